@@ -1,0 +1,61 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import staticFiles from '@fastify/static';
+import swagger from '@fastify/swagger';
+import { ApiError, PROTOCOL_VERSION } from '@mill/core';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import type { Context } from './context';
+import { authRoutes } from './http/authRoutes';
+import { sendError } from './http/errors';
+import { checkProtocol, perMinute } from './http/guards';
+import { millRoutes } from './http/millRoutes';
+import { syncRoutes } from './http/syncRoutes';
+import { LIMITS } from './limits';
+
+// The browser build runs SQLite as WebAssembly, and saves backups as blobs.
+const PAGE_POLICY = {
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  workerSrc: ["'self'", 'blob:'],
+  upgradeInsecureRequests: null,
+};
+
+export async function buildApp(
+  context: Context,
+  options: { webRoot?: string; trustProxy?: string } = {},
+): Promise<FastifyInstance> {
+  const app = Fastify({ bodyLimit: LIMITS.bodyBytes, trustProxy: options.trustProxy, requestTimeout: 60_000 });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => Promise.reject(new ApiError('not_found', 'There is no such call.')));
+
+  await app.register(helmet, {
+    contentSecurityPolicy: { directives: PAGE_POLICY },
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  await app.register(rateLimit, perMinute(LIMITS.requestsAMinute).config.rateLimit);
+  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Flour Mill Ledger', version: String(PROTOCOL_VERSION) },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  if (options.webRoot) await app.register(staticFiles, { root: options.webRoot });
+
+  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+  app.get('/health', { schema: { summary: 'Whether the server and its database answer' } }, async () => {
+    await sql`SELECT 1`.execute(context.db);
+    return { status: 'ok' };
+  });
+  await app.register(async (api) => {
+    api.addHook('onRequest', checkProtocol);
+    api.addHook('onSend', async (_, reply) => void reply.header('cache-control', 'no-store'));
+    for (const addRoutes of [authRoutes, millRoutes, syncRoutes]) addRoutes(api, context);
+  });
+  return app;
+}

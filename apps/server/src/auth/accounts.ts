@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { v5 as uuidFromName } from 'uuid';
+import type { Db } from '../database/schema';
+
+/** A random value that only this server knows. */
+export async function readNamespace(db: Db): Promise<string> {
+  return (await db.selectFrom('secrets').select('value').where('name', '=', 'namespace').executeTakeFirstOrThrow())
+    .value;
+}
+
+const findUser = (db: Db, contact: string) =>
+  db.selectFrom('users').select('id').where('contact', '=', contact).executeTakeFirst();
+
+/**
+ * The id follows from the contact. Someone who signed up after the copy that a server was put back to therefore
+ * gets the same id again, and their phone's entries are still theirs.
+ */
+export async function userIdFor(db: Db, contact: string): Promise<string> {
+  // The usual id is taken only when an account was moved away from this contact.
+  for (const id of [uuidFromName(contact, await readNamespace(db)), randomUUID()]) {
+    await db
+      .insertInto('users')
+      .values({ id, contact })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    const user = await findUser(db, contact);
+    if (user) return user.id;
+  }
+  throw new Error('No user could be stored.');
+}
+
+/** Signs the account's phones out, since a lost phone is the usual reason to move. */
+export async function moveAccount(db: Db, oldContact: string, newContact: string): Promise<void> {
+  await db.transaction().execute(async (transaction) => {
+    const user = await transaction
+      .updateTable('users')
+      .set({ contact: oldContact })
+      .where('contact', '=', oldContact)
+      .returning('id')
+      .executeTakeFirst();
+    if (!user) throw new Error(`No account signs in as ${oldContact}.`);
+    const other = await findUser(transaction, newContact);
+    if (other) {
+      const membership = await transaction
+        .selectFrom('memberships')
+        .select('mill_id')
+        .where('user_id', '=', other.id)
+        .executeTakeFirst();
+      if (membership) throw new Error(`${newContact} already belongs to a mill.`);
+      await transaction.deleteFrom('sessions').where('user_id', '=', other.id).execute();
+      await transaction.deleteFrom('users').where('id', '=', other.id).execute();
+    }
+    await transaction.updateTable('users').set({ contact: newContact }).where('id', '=', user.id).execute();
+    await transaction.deleteFrom('sessions').where('user_id', '=', user.id).execute();
+  });
+}

@@ -1,0 +1,21 @@
+import { toWire, type SignIn } from '@mill/core';
+import type { Context } from '../context';
+import { readRows } from '../mills/rows';
+import { userIdFor } from './accounts';
+import { spendCode } from './codes';
+import { startSession } from './sessions';
+
+export async function signIn(context: Context, contact: string, code: string): Promise<SignIn> {
+  const { db } = context;
+  await spendCode(context, contact, code);
+  const userId = await userIdFor(db, contact);
+  const membership = await db
+    .selectFrom('memberships')
+    .select(['mill_id', 'member_id'])
+    .where('user_id', '=', userId)
+    .executeTakeFirst();
+  const token = await startSession(db, userId, membership?.mill_id ?? null);
+  if (!membership) return { token, userId, contact, members: [] };
+  const members = await readRows(db, membership.mill_id, [{ table: 'members', id: membership.member_id }]);
+  return { token, userId, contact, members: members.map((member) => toWire(member, membership.mill_id)) };
+}

@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+import { sql, type Migration } from 'kysely';
+
+// Plain SQL that SQLite and PostgreSQL read alike.
+const FIRST_TABLES = `
+  CREATE TABLE secrets (name text PRIMARY KEY, value text NOT NULL);
+  CREATE TABLE users (id text PRIMARY KEY, contact text NOT NULL UNIQUE);
+  CREATE TABLE sign_in_codes (contact text PRIMARY KEY, code_hash text NOT NULL, expires_at bigint NOT NULL,
+    tries integer NOT NULL, sent integer NOT NULL, window_start bigint NOT NULL);
+  CREATE TABLE mills (id text PRIMARY KEY, cursor bigint NOT NULL, commit_token text NOT NULL);
+  CREATE TABLE sessions (token_hash text PRIMARY KEY, user_id text NOT NULL REFERENCES users, mill_id text REFERENCES mills,
+    removed integer NOT NULL, last_pulled_at bigint);
+  CREATE INDEX sessions_by_user ON sessions (user_id);
+  CREATE TABLE memberships (user_id text PRIMARY KEY REFERENCES users, mill_id text NOT NULL REFERENCES mills,
+    member_id text NOT NULL, role text NOT NULL, last_synced_at bigint, UNIQUE (mill_id, member_id));
+  CREATE TABLE invite_codes (code text PRIMARY KEY, mill_id text NOT NULL REFERENCES mills, invite_id text NOT NULL,
+    expires_at bigint NOT NULL);
+  CREATE TABLE commits (mill_id text NOT NULL, token text NOT NULL, PRIMARY KEY (mill_id, token));
+  CREATE TABLE default_rates (mill_id text NOT NULL, milli_per_kg integer NOT NULL, PRIMARY KEY (mill_id, milli_per_kg));
+  CREATE TABLE mill_rows (mill_id text NOT NULL, table_name text NOT NULL, id text NOT NULL, cursor bigint NOT NULL,
+    order_id text, body text NOT NULL, PRIMARY KEY (id, table_name, mill_id));
+  CREATE INDEX mill_rows_by_cursor ON mill_rows (mill_id, cursor);
+  CREATE INDEX mill_rows_by_order ON mill_rows (order_id) WHERE order_id IS NOT NULL`;
+
+/** A released migration never changes. Add the next one at the end. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-first-tables': {
+    async up(db) {
+      for (const statement of FIRST_TABLES.split(';')) await sql.raw(statement).execute(db);
+      await sql`INSERT INTO secrets VALUES ('namespace', ${randomUUID()})`.execute(db);
+    },
+  },
+};

@@ -1,0 +1,45 @@
+import { closeSync, mkdirSync, openSync } from 'node:fs';
+import Sqlite from 'better-sqlite3';
+import { Kysely, Migrator, PostgresDialect, SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
+import pg from 'pg';
+import { sqliteFileOf, type Settings } from '../settings';
+import { MIGRATIONS } from './migrations';
+import type { Db, Schema } from './schema';
+
+/** SQLite can roll a schema change back. Kysely assumes not, and a kill would leave a migration half done. */
+class AtomicSqliteDialect extends SqliteDialect {
+  override createAdapter() {
+    return Object.defineProperty(new SqliteAdapter(), 'supportsTransactionalDdl', { value: true });
+  }
+}
+
+function sqliteDialect(settings: Settings): Dialect {
+  // Made here so that only the server's own user can read the books.
+  mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+  closeSync(openSync(sqliteFileOf(settings), 'a', 0o600));
+  const database = new Sqlite(sqliteFileOf(settings));
+  database.exec(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -65536; PRAGMA wal_autocheckpoint = 10000',
+  );
+  return new AtomicSqliteDialect({ database });
+}
+
+function postgresDialect(connectionString: string): Dialect {
+  // Every bigint here is a time in milliseconds, which a number holds exactly.
+  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString });
+  // A lost connection must not end the process: its query fails, and the pool opens another.
+  pool.on('error', (error) => console.error(`PostgreSQL: ${error.message}`));
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  return new PostgresDialect({ pool });
+}
+
+export async function openDatabase(settings: Settings): Promise<Db> {
+  const db = new Kysely<Schema>({
+    dialect: settings.DATABASE_URL ? postgresDialect(settings.DATABASE_URL) : sqliteDialect(settings),
+  });
+  const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
+  if (!error) return db;
+  await db.destroy();
+  throw new Error(`The database could not be opened: ${(error as Error).message || error}`, { cause: error });
+}

@@ -1,0 +1,44 @@
+import type { Instant, Role, TableName } from '@mill/core';
+import type { Kysely } from 'kysely';
+
+export interface Schema {
+  secrets: { name: string; value: string };
+  users: { id: string; contact: string };
+  sign_in_codes: {
+    contact: string;
+    code_hash: string;
+    expires_at: Instant;
+    tries: number;
+    /** Codes sent since `window_start`. */
+    sent: number;
+    window_start: Instant;
+  };
+  sessions: {
+    token_hash: string;
+    user_id: string;
+    /** Once set, the token never opens another mill by itself. */
+    mill_id: string | null;
+    /** 1 once its member was removed. A new invite does not revive the tokens of a lost phone. */
+    removed: number;
+    last_pulled_at: Instant | null;
+  };
+  /** Who has access. The synced `members` rows are only names. */
+  memberships: { user_id: string; mill_id: string; member_id: string; role: Role; last_synced_at: Instant | null };
+  /** The invites that are not spent yet. */
+  invite_codes: { code: string; mill_id: string; invite_id: string; expires_at: Instant };
+  mills: { id: string; cursor: Instant; commit_token: string };
+  commits: { mill_id: string; token: string };
+  default_rates: { mill_id: string; milli_per_kg: number };
+  mill_rows: {
+    mill_id: string;
+    table_name: TableName;
+    id: string;
+    cursor: Instant;
+    /** A delivery's order. */
+    order_id: string | null;
+    /** The row as JSON, with integer quantities. */
+    body: string;
+  };
+}
+
+export type Db = Kysely<Schema>;

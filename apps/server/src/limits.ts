@@ -1,0 +1,12 @@
+/** Every limit of size or rate that the server has, besides the rows in a push or a pull. */
+export const LIMITS = {
+  bodyBytes: 16 * 1024,
+  /** Room for a full push of rows that all have the longest notes. */
+  pushBodyBytes: 8 * 1024 * 1024,
+  unusedCodesAnHour: 5,
+  triesACode: 5,
+  /** Per minute and client address. A ten-year restore sends about 2,000 pushes, one after another. */
+  requestsAMinute: 6000,
+  signInRequestsAMinute: 60,
+  redeemsAMinute: 20,
+};

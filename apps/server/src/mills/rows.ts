@@ -1,0 +1,160 @@
+import { randomUUID } from 'node:crypto';
+import {
+  ApiError,
+  tableRow,
+  type Delivery,
+  type Instant,
+  type MillCopy,
+  type RowKey,
+  type Rows,
+  type TableName,
+  type TableRow,
+} from '@mill/core';
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import type { Db } from '../database/schema';
+
+export const fromStored = ({ table_name, body }: { table_name: TableName; body: string }) =>
+  tableRow(table_name, JSON.parse(body));
+
+/**
+ * Joining '' keeps a planner from walking the mill's whole cursor index, which looks short before it has statistics.
+ */
+const ofMill = (millId: string) => sql<boolean>`mill_id || '' = ${millId}`;
+
+const inList = (column: string, values: string[]) =>
+  sql<boolean>`${sql.ref(column)} IN (${sql.join([...new Set(values)])})`;
+
+export async function readRows(db: Db, millId: string, keys: RowKey[]): Promise<TableRow[]> {
+  if (!keys.length) return [];
+  const found = await db
+    .selectFrom('mill_rows')
+    .select(['table_name', 'body'])
+    .where(
+      inList(
+        'id',
+        keys.map(({ id }) => id),
+      ),
+    )
+    .where(ofMill(millId))
+    .execute();
+  const wanted = new Set(keys.map(({ table, id }) => table + id));
+  return found.map(fromStored).filter(({ table, row }) => wanted.has(table + row.id));
+}
+
+export async function readRow<Table extends TableName>(db: Db, millId: string, table: Table, id: string) {
+  const [found] = await readRows(db, millId, [{ table, id }]);
+  return found?.row as Rows[Table] | undefined;
+}
+
+export function millCopy(db: Db, millId: string): MillCopy {
+  return {
+    millId,
+    rowsFor: (keys) => readRows(db, millId, keys),
+    async deliveriesOf(orderIds) {
+      if (!orderIds.length) return [];
+      const found = await db
+        .selectFrom('mill_rows')
+        .select('body')
+        .where(inList('order_id', orderIds))
+        .where(ofMill(millId))
+        .execute();
+      return found.map(({ body }): Delivery => JSON.parse(body));
+    },
+    async defaultRates() {
+      const found = await db.selectFrom('default_rates').select('milli_per_kg').where('mill_id', '=', millId).execute();
+      return found.map((rate) => rate.milli_per_kg);
+    },
+  };
+}
+
+/** A token that this database never issued shows that it was put back to an older copy. */
+export async function checkCommit(db: Db, millId: string, token: string | undefined): Promise<void> {
+  if (!token) return;
+  const known = await db
+    .selectFrom('commits')
+    .select('token')
+    .where('mill_id', '=', millId)
+    .where('token', '=', token)
+    .executeTakeFirst();
+  if (!known)
+    throw new ApiError(
+      'unknown_commit',
+      'The server was put back to an older copy. Send every row, and pull from the start.',
+    );
+}
+
+/** Writes to one mill inside a transaction. */
+export class MillWriter {
+  private constructor(
+    readonly db: Db,
+    readonly millId: string,
+    readonly now: Instant,
+    private cursor: Instant,
+    public commit: string,
+  ) {}
+
+  /** Updating the mill's row first makes its writers take turns, so cursors rise in commit order. */
+  static async lock(transaction: Db, millId: string, now: Instant): Promise<MillWriter> {
+    const head = await transaction
+      .updateTable('mills')
+      .set({ cursor: sql`cursor` })
+      .where('id', '=', millId)
+      .returning(['cursor', 'commit_token'])
+      .executeTakeFirstOrThrow();
+    return new MillWriter(transaction, millId, now, head.cursor, head.commit_token);
+  }
+
+  /** Each row gets a cursor of its own, so a page of a pull can end anywhere. */
+  async store(rows: TableRow[]): Promise<void> {
+    if (!rows.length) return;
+    const { db, millId } = this;
+    const first = Math.max(this.now, this.cursor + 1);
+    await db
+      .insertInto('mill_rows')
+      .values(
+        rows.map(({ table, row }, index) => ({
+          mill_id: millId,
+          table_name: table,
+          id: row.id,
+          cursor: first + index,
+          order_id: table === 'deliveries' ? row.orderId : null,
+          body: JSON.stringify(row),
+        })),
+      )
+      .onConflict((conflict) =>
+        conflict.columns(['id', 'table_name', 'mill_id']).doUpdateSet(({ ref }) => ({
+          cursor: ref('excluded.cursor'),
+          order_id: ref('excluded.order_id'),
+          body: ref('excluded.body'),
+        })),
+      )
+      .execute();
+    this.cursor = first + rows.length - 1;
+    this.commit = randomUUID();
+    await db.insertInto('commits').values({ mill_id: millId, token: this.commit }).execute();
+    await db
+      .updateTable('mills')
+      .set({ cursor: this.cursor, commit_token: this.commit })
+      .where('id', '=', millId)
+      .execute();
+  }
+
+  async noteDefaultRates(rates: number[]): Promise<void> {
+    if (!rates.length) return;
+    const values = rates.map((rate) => ({ mill_id: this.millId, milli_per_kg: rate }));
+    await this.db
+      .insertInto('default_rates')
+      .values(values)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
+
+export function writeToMill<Result>(
+  { db, clock }: Context,
+  millId: string,
+  work: (writer: MillWriter) => Promise<Result>,
+) {
+  return db.transaction().execute(async (transaction) => work(await MillWriter.lock(transaction, millId, clock())));
+}

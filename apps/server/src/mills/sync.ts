@@ -1,0 +1,78 @@
+import {
+  admitRows,
+  mayRead,
+  TABLE_NAMES,
+  toIso,
+  toWire,
+  type Instant,
+  type PullReply,
+  type PushReply,
+} from '@mill/core';
+import { callerFor, type Caller } from '../auth/sessions';
+import type { Context } from '../context';
+import { checkCommit, fromStored, millCopy, writeToMill } from './rows';
+
+export function pushRows(context: Context, caller: Caller, rows: unknown[], commit?: string): Promise<PushReply> {
+  return writeToMill(context, caller.millId, async (writer) => {
+    const { db, millId, now } = writer;
+    // Asked again under the mill's lock, so that no row slips in behind a removal.
+    const sender = await callerFor(db, caller);
+    await checkCommit(db, millId, commit);
+    const { results, writes, defaultRates } = await admitRows(millCopy(db, millId), sender, rows, now);
+    await writer.store(writes);
+    await writer.noteDefaultRates(defaultRates);
+    return { results, serverTime: toIso(context.clock()), commit: writer.commit };
+  });
+}
+
+export async function pullRows(
+  { db, clock }: Context,
+  caller: Caller,
+  { since, commit, limit }: { since?: Instant; commit?: string; limit: number },
+): Promise<PullReply> {
+  const { millId } = caller;
+  await checkCommit(db, millId, commit);
+  // The head is read first. A row written after it has a later cursor, and comes with the next pull.
+  const head = await db
+    .selectFrom('mills')
+    .select(['cursor', 'commit_token'])
+    .where('id', '=', millId)
+    .executeTakeFirstOrThrow();
+  const found = await db
+    .selectFrom('mill_rows')
+    .select(['table_name', 'body', 'cursor'])
+    .where('mill_id', '=', millId)
+    .where('cursor', '>', since ?? -1)
+    .where('cursor', '<=', head.cursor)
+    .where(
+      'table_name',
+      'in',
+      TABLE_NAMES.filter((table) => mayRead(caller, table)),
+    )
+    .orderBy('cursor')
+    .limit(limit + 1)
+    .execute();
+  const page = found.slice(0, limit);
+  const more = found.length > limit;
+
+  const now = clock();
+  await db.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('memberships')
+      .set({ last_synced_at: now })
+      .where('user_id', '=', caller.userId)
+      .execute();
+    await transaction
+      .updateTable('sessions')
+      .set({ last_pulled_at: now })
+      .where('token_hash', '=', caller.tokenHash)
+      .execute();
+  });
+  return {
+    rows: page.map((stored) => ({ table: stored.table_name, row: toWire(fromStored(stored), millId) })),
+    cursor: toIso(more ? page[limit - 1]!.cursor : head.cursor),
+    more,
+    serverTime: toIso(now),
+    commit: head.commit_token,
+  };
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import {
+  BACKUP_CHUNK_BYTES,
+  openBooks,
+  readBackupCover,
+  restoreBackup,
+  type BackupSource,
+  type Books,
+} from '@mill/core';
+import { openNodeSql } from './nodeSql';
+
+export async function fileSource(path: string): Promise<BackupSource> {
+  const { size } = await stat(path);
+  return { sizeBytes: size, chunks: () => createReadStream(path, { highWaterMark: BACKUP_CHUNK_BYTES }) };
+}
+
+/** Restores a backup into new, temporary books, exactly as a phone would. */
+export async function loadBackup(path: string): Promise<Books> {
+  const source = await fileSource(path);
+  const { mill } = await readBackupCover(source);
+  const books = await openBooks(openNodeSql(''), {
+    millId: mill.id,
+    actor: { id: randomUUID(), role: 'owner' },
+    clock: Date.now,
+    newId: randomUUID,
+  });
+  await restoreBackup(books, source);
+  return books;
+}

@@ -1,0 +1,29 @@
+import type { TableName } from '../rows/types';
+import type { Sql } from '../store/database';
+import { IN_LIST } from '../store/readRows';
+import { BackupError } from './format';
+
+/** Finds an id that a file holds twice, with one byte for each row that the books had before, and none for new ones. */
+export class SeenRows {
+  private readonly seen: Uint8Array;
+
+  constructor(
+    private readonly table: TableName,
+    lastRowid: number,
+  ) {
+    this.seen = new Uint8Array(lastRowid + 1);
+  }
+
+  /** `heldIds` are those of `ids` that the table has now. One past the last old row came from this same file. */
+  async note(sql: Sql, ids: string[], heldIds: string[]): Promise<void> {
+    const held = heldIds.length
+      ? await sql.all<{ rowid: number }>(`SELECT rowid FROM ${this.table} WHERE id ${IN_LIST}`, [
+          JSON.stringify(heldIds),
+        ])
+      : [];
+    if (new Set(ids).size < ids.length || held.some(({ rowid }) => this.seen[rowid] !== 0)) {
+      throw new BackupError('damaged', `In ${this.table}, two rows have the same id.`);
+    }
+    for (const { rowid } of held) this.seen[rowid] = 1;
+  }
+}

@@ -1,0 +1,89 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
+
+/** Milliseconds since 1970, UTC. */
+export type Instant = number;
+/** A calendar date, YYYY-MM-DD. Days sort as text. */
+export type Day = string;
+
+/** From `from` up to, but without, `until`. */
+export interface TimeRange {
+  from: Instant;
+  until: Instant;
+}
+
+export const ALL_TIME: TimeRange = { from: 0, until: Number.MAX_SAFE_INTEGER };
+
+/** A month keeps a day too, so that toggling back to Day keeps the user's place. */
+export interface Period {
+  unit: 'day' | 'month';
+  day: Day;
+}
+
+const DAY_FORMAT = 'YYYY-MM-DD';
+
+// Calendar arithmetic runs in UTC, where no clock change can skip or repeat a midnight.
+const shifted = (day: Day, count: number, unit: Period['unit']) => dayjs.utc(day).add(count, unit).format(DAY_FORMAT);
+
+export const dayOf = (instant: Instant): Day => dayjs(instant).format(DAY_FORMAT);
+
+export const startOfDay = (day: Day): Instant => dayjs(day).valueOf();
+
+const firstDay = ({ unit, day }: Period): Day => (unit === 'day' ? day : `${day.slice(0, 7)}-01`);
+
+/** Both days included, in the device's zone. */
+export const rangeOfDays = (first: Day, last: Day): TimeRange => ({
+  from: startOfDay(first),
+  until: startOfDay(shifted(last, 1, 'day')),
+});
+
+export function rangeOf(period: Period): TimeRange {
+  const first = firstDay(period);
+  return { from: startOfDay(first), until: startOfDay(shifted(first, 1, period.unit)) };
+}
+
+export function daysOf(period: Period): Day[] {
+  if (period.unit === 'day') return [period.day];
+  return Array.from(
+    { length: dayjs.utc(period.day).daysInMonth() },
+    (_, index) => `${period.day.slice(0, 8)}${String(index + 1).padStart(2, '0')}`,
+  );
+}
+
+export const containsDay = (period: Period, day: Day) => firstDay(period) === firstDay({ ...period, day });
+
+/** The next or previous period, never past today. */
+export function stepPeriod(period: Period, count: number, today: Day): Period {
+  const day = shifted(period.day, count, period.unit);
+  return { unit: period.unit, day: day > today ? today : day };
+}
+
+/** The days that a period is fairly compared with: a running month meets only as much of the month before. */
+export function earlierDays(period: Period, today: Day): { first: Day; last: Day; isPartOfMonth: boolean } {
+  const isPartOfMonth = period.unit === 'month' && containsDay(period, today);
+  const first = firstDay(period);
+  return {
+    first: shifted(first, -1, period.unit),
+    last: isPartOfMonth ? shifted(today, -1, 'month') : shifted(first, -1, 'day'),
+    isPartOfMonth,
+  };
+}
+
+/** Reads YYYY-MM or YYYY-MM-DD. */
+export function parsePeriod(text: string): Period | undefined {
+  if (!/^[12]\d{3}-\d\d(-\d\d)?$/.test(text)) return undefined;
+  const period: Period = text.length === 7 ? { unit: 'month', day: `${text}-01` } : { unit: 'day', day: text };
+  return shifted(period.day, 0, 'day') === period.day ? period : undefined;
+}
+
+/** `instant` moved to another day, at the same time of day, but never past `now`. */
+export function movedToDay(instant: Instant, day: Day, now: Instant): Instant {
+  if (dayOf(instant) === day) return instant;
+  const { from, until } = rangeOfDays(day, day);
+  const sameTime = dayjs(`${day}T${dayjs(instant).format('HH:mm:ss.SSS')}`).valueOf();
+  return Math.max(from, Math.min(sameTime, until - 1, now));
+}
+
+export const toIso = (instant: Instant) => new Date(instant).toISOString();

@@ -1,0 +1,21 @@
+import { toDecimal } from './decimal';
+
+// Not Intl: on a phone it comes from the system, and many lack Indian grouping.
+function grouped(scaled: number, decimals: number, shownDecimals: number): string {
+  const [whole = '', fraction = ''] = toDecimal(Math.abs(scaled), decimals).split('.');
+  const tail = fraction.replace(/0+$/, '').padEnd(shownDecimals, '0');
+  return whole.replace(/\B(?=(\d{2})*\d{3}$)/g, ',') + (tail && `.${tail}`);
+}
+
+export const formatMoney = (paise: number) => `${paise < 0 ? '−' : ''}₹${grouped(paise, 2, 2)}`;
+
+export const formatSignedMoney = (paise: number) => (paise > 0 ? '+' : '') + formatMoney(paise);
+
+/** The space does not break, so a weight stays on one line. */
+export const formatKg = (grams: number) => `${grouped(grams, 3, 0)}\u00a0kg`;
+
+export const formatRate = (milliPerKg: number) => `₹${grouped(milliPerKg, 3, 2)}`;
+
+export const formatPercent = (basisPoints: number) => `${grouped(basisPoints, 2, 0)}%`;
+
+export const formatCount = (count: number) => grouped(count * 10, 1, 0);

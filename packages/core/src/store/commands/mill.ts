@@ -1,0 +1,9 @@
+import type { Mill } from '../../rows/types';
+import type { Books } from '../books';
+import { readMill } from '../readRows';
+import { act } from './action';
+
+export type MillInput = Pick<Mill, 'name' | 'defaultRateMilliPerKg' | 'expectedYieldBps' | 'timeZone'>;
+
+export const editMill = (books: Books, changes: Partial<MillInput>) =>
+  act(books, async (action) => action.edit('mills', await readMill(action.sql), changes));

@@ -1,0 +1,60 @@
+import { ALL_TIME, type TimeRange } from '../../periods';
+import type { Books } from '../books';
+import { PAGE_ROWS, pageOf, type Page } from './conditions';
+import { balancePaiseOf } from './customers';
+import { selectEntries, type Entry, type EntryKind, type EntryPlace } from './entries';
+
+export const MONEY_KINDS: readonly EntryKind[] = ['opening', 'charge', 'payment', 'writeOff', 'refund'];
+const LEDGER_KINDS: readonly EntryKind[] = [...MONEY_KINDS, 'cancelled', 'handOver'];
+
+/** `balancePaise` is the balance just after the entry. */
+export type LedgerLine = Entry & { balancePaise: number };
+
+/** Carries the balance before the last line, where the next page starts. */
+type LedgerPlace = EntryPlace & { balancePaise: number };
+
+function walkBack(newestFirst: Entry[], closingPaise: number): LedgerLine[] {
+  let balancePaise = closingPaise;
+  return newestFirst.map((entry) => {
+    const line = { ...entry, balancePaise };
+    balancePaise -= entry.changePaise;
+    return line;
+  });
+}
+
+const balanceBefore = (line: LedgerLine) => line.balancePaise - line.changePaise;
+
+/** Newest first. */
+export function listLedger(
+  books: Books,
+  customerId: string,
+  after?: LedgerPlace,
+): Promise<Page<LedgerLine, LedgerPlace>> {
+  return books.database.read(async (sql) => {
+    const entries = await selectEntries(
+      sql,
+      { kinds: LEDGER_KINDS, customerId },
+      { order: 'newestFirst', after, limit: PAGE_ROWS + 1 },
+    );
+    const lines = walkBack(entries, after?.balancePaise ?? (await balancePaiseOf(sql, customerId)));
+    return pageOf(lines, (last) => ({ at: last.at, kind: last.kind, id: last.id, balancePaise: balanceBefore(last) }));
+  });
+}
+
+export interface Statement {
+  openingPaise: number;
+  /** Oldest first. */
+  lines: LedgerLine[];
+  closingPaise: number;
+}
+
+export function readStatement(books: Books, customerId: string, range: TimeRange = ALL_TIME): Promise<Statement> {
+  return books.database.read(async (sql) => {
+    const filter = { kinds: LEDGER_KINDS, customerId, range: { ...ALL_TIME, from: range.from } };
+    const todayPaise = await balancePaiseOf(sql, customerId);
+    const since = walkBack(await selectEntries(sql, filter, { order: 'newestFirst', limit: -1 }), todayPaise).reverse();
+    const openingPaise = since[0] ? balanceBefore(since[0]) : todayPaise;
+    const lines = since.filter(({ at }) => at < range.until);
+    return { openingPaise, lines, closingPaise: lines[lines.length - 1]?.balancePaise ?? openingPaise };
+  });
+}

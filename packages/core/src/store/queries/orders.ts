@@ -1,0 +1,135 @@
+import { ALL_TIME, type Instant, type TimeRange } from '../../periods';
+import type { Delivery, OrderStatus, Payment } from '../../rows/types';
+import { flourHeldGrams, type Job } from '../../rules/orders';
+import type { Books } from '../books';
+import { only, type Sql } from '../database';
+import { requireRow, rowsById, selectRows } from '../readRows';
+import { allOf, condition, IS_OPEN_ORDER, matching, PAGE_ROWS, pageOf, type Condition, type Page } from './conditions';
+
+export type OrderLine = Job & { customerName: string | null };
+
+export interface OrderFilter {
+  status?: OrderStatus | 'open' | 'flagged';
+  range?: TimeRange;
+  search?: string;
+  customerId?: string;
+}
+
+type OrderPlace = { receivedAt: Instant; id: string };
+
+/** Few customers are quickest to look up one by one. The orders of many turn up at once by reading back in time. */
+const FEW_CUSTOMERS = 150;
+
+function ofStatus(status: OrderFilter['status']): Condition {
+  if (status === undefined) return condition('deleted = 0');
+  if (status === 'open') return condition(IS_OPEN_ORDER);
+  if (status === 'flagged') return condition('deleted = 0 AND rateFlagged = 1');
+  if (status === 'delivered') return condition("deleted = 0 AND status = 'delivered'");
+  return condition("deleted = 0 AND status != 'delivered' AND status = ?", status);
+}
+
+const STATUS_INDEXES = {
+  open: 'orders_by_status',
+  received: 'orders_by_status',
+  ground: 'orders_by_status',
+  cancelled: 'orders_by_status',
+  flagged: 'orders_flagged',
+  delivered: undefined,
+};
+
+/** The ways that an order can match, each with the index that finds it fastest. */
+async function routesTo(sql: Sql, { status, search = '', customerId }: OrderFilter): Promise<[string, Condition][]> {
+  const byStatus = status && STATUS_INDEXES[status];
+  if (customerId) return [[byStatus ?? 'orders_by_customer', condition('customerId = ?', customerId)]];
+  if (!search.trim()) return [[byStatus ?? 'orders_by_time', allOf()]];
+
+  const { text, parameters } = matching('searchKey', search);
+  const customers = `SELECT id FROM customers WHERE ${text}`;
+  const { count } = await only<{ count: number }>(
+    sql,
+    `SELECT count(*) AS count FROM (${customers} LIMIT ${FEW_CUSTOMERS})`,
+    parameters,
+  );
+  return [
+    [
+      byStatus ?? (count < FEW_CUSTOMERS ? 'orders_by_customer' : 'orders_by_time'),
+      condition(`customerId IN (${customers})`, ...parameters),
+    ],
+    ['orders_by_note', condition(`searchKey != '' AND ${text}`, ...parameters)],
+  ];
+}
+
+/** Newest first. */
+export function listOrders(
+  books: Books,
+  filter: OrderFilter,
+  after?: OrderPlace,
+): Promise<Page<OrderLine, OrderPlace>> {
+  const { from, until } = filter.range ?? ALL_TIME;
+  const common = allOf(
+    ofStatus(filter.status),
+    condition('receivedAt >= ? AND receivedAt < ?', from, after ? after.receivedAt + 1 : until),
+    after && condition('(receivedAt, id) < (?, ?)', after.receivedAt, after.id),
+  );
+  const newest = `ORDER BY receivedAt DESC, id DESC LIMIT ${PAGE_ROWS + 1}`;
+  return books.database.read(async (sql) => {
+    const routes = (await routesTo(sql, filter)).map(([index, match]) => ({ index, ...allOf(common, match) }));
+    const found = routes.map(
+      ({ index, text }) => `rowid IN (SELECT rowid FROM orders INDEXED BY ${index} WHERE ${text} ${newest})`,
+    );
+    const jobs = await selectRows(
+      sql,
+      'orders',
+      `WHERE ${found.join(' OR ')} ${newest}`,
+      routes.flatMap((route) => route.parameters),
+    );
+    const customers = await rowsById(
+      sql,
+      'customers',
+      jobs.map((job) => job.customerId),
+    );
+    const lines = jobs.map((job) => ({ ...job, customerName: customers.get(job.customerId)?.name ?? null }));
+    return pageOf(lines, ({ receivedAt, id }) => ({ receivedAt, id }));
+  });
+}
+
+export interface OrderDetail {
+  job: Job;
+  deliveries: Delivery[];
+  payments: Payment[];
+}
+
+export function readOrder(books: Books, id: string): Promise<OrderDetail> {
+  return books.database.read(async (sql) => ({
+    job: await requireRow(sql, 'orders', id),
+    deliveries: await selectRows(sql, 'deliveries', 'WHERE orderId = ? AND NOT deleted ORDER BY deliveredAt, id', [id]),
+    payments: await selectRows(sql, 'payments', 'WHERE orderId = ? AND deleted = 0 ORDER BY paidAt, id', [id]),
+  }));
+}
+
+export interface Stock {
+  openOrders: number;
+  wheatWaitingGrams: number;
+  flourHeldGrams: number;
+  flaggedOrders: number;
+}
+
+export function readStock(books: Books): Promise<Stock> {
+  return books.database.read(async (sql) => {
+    const open = await sql.all<Pick<Job, 'status' | 'wheatGrams' | 'flourProducedGrams' | 'flourDeliveredGrams'>>(
+      `SELECT status, sum(wheatGrams) AS wheatGrams, sum(flourProducedGrams) AS flourProducedGrams,
+         sum(flourDeliveredGrams) AS flourDeliveredGrams
+       FROM orders WHERE ${IS_OPEN_ORDER} GROUP BY status`,
+    );
+    const counts = await only<Pick<Stock, 'openOrders' | 'flaggedOrders'>>(
+      sql,
+      `SELECT (SELECT count(*) FROM orders WHERE ${IS_OPEN_ORDER}) AS openOrders,
+         (SELECT count(*) FROM orders WHERE ${ofStatus('flagged').text}) AS flaggedOrders`,
+    );
+    return {
+      ...counts,
+      wheatWaitingGrams: open.find(({ status }) => status === 'received')?.wheatGrams ?? 0,
+      flourHeldGrams: open.reduce((grams, totals) => grams + flourHeldGrams(totals), 0),
+    };
+  });
+}

@@ -1,0 +1,85 @@
+import { groupBy } from '../groupBy';
+import { perTable } from '../rows/tables';
+import { fieldsOf, type Customer, type Delivery, type Order, type Rows, type TableName } from '../rows/types';
+import { BALANCE_CHANGE_PAISE } from '../rules/balance';
+import { isSameState, jobOf, type Job } from '../rules/orders';
+import { customerSearchKey, fold } from '../search';
+import type { Sql, Transaction } from './database';
+import { idsOf, IN_LIST, ROW_COLUMNS, rowsById, selectRows, STATE_COLUMNS } from './readRows';
+
+/** Columns that exist for queries alone, each worked out from its row. */
+const QUERY_COLUMNS: Partial<Record<TableName, Record<string, (row: never) => unknown>>> = {
+  customers: { searchKey: (customer: Customer) => customerSearchKey(customer) },
+  orders: {
+    changePaise: BALANCE_CHANGE_PAISE.orders,
+    cancelled: (job: Job) => job.status === 'cancelled',
+    searchKey: (job: Job) => job.note && fold(job.note),
+  },
+  deliveries: { customerId: (delivery: { customerId: string | null }) => delivery.customerId },
+  payments: { changePaise: BALANCE_CHANGE_PAISE.payments },
+  adjustments: { changePaise: BALANCE_CHANGE_PAISE.adjustments },
+};
+
+/** Rows travel as one JSON parameter: on a phone each statement and each parameter is a costly call. */
+function asJson(table: TableName, columns: string[], rows: object[]): string {
+  const readers = columns.map((column) => QUERY_COLUMNS[table]?.[column] ?? ((row: object) => fieldsOf(row)[column]));
+  return JSON.stringify(rows.map((row) => readers.map((read) => read(row as never))));
+}
+
+/** The LIMIT makes SQLite parse each row once, and not once for each column. */
+const EACH_ROW = '(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)';
+
+const UPSERTS = perTable((table) => {
+  const columns = [...ROW_COLUMNS[table], ...Object.keys(QUERY_COLUMNS[table] ?? {})];
+  const statement = `INSERT INTO ${table} (${columns.join(', ')})
+    SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM ${EACH_ROW} WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${columns
+      .slice(1)
+      .map((column) => `${column} = excluded.${column}`)
+      .join(', ')}`;
+  return (sql: Sql, rows: object[]) => sql.run(statement, [asJson(table, columns, rows)]);
+});
+
+const RESTATED = ['id', ...STATE_COLUMNS, 'changePaise', 'cancelled'];
+const RESTATE = `UPDATE orders SET ${RESTATED.map((column, index) => `${column} = value ->> ${index}`)
+  .slice(1)
+  .join(', ')}
+  FROM ${EACH_ROW} WHERE orders.id = value ->> 0`;
+
+async function jobsOf(sql: Sql, orders: Order[]): Promise<Job[]> {
+  const deliveries = groupBy(
+    await selectRows(sql, 'deliveries', `WHERE orderId ${IN_LIST}`, [idsOf(orders)]),
+    (row) => row.orderId,
+  );
+  return orders.map((order) => jobOf(order, deliveries.get(order.id) ?? []));
+}
+
+async function restate(sql: Sql, held: Job[]): Promise<void> {
+  const changed = (await jobsOf(sql, held)).filter((job, index) => !isSameState(job, held[index]!));
+  if (changed.length) await sql.run(RESTATE, [asJson('orders', RESTATED, changed)]);
+}
+
+async function saveDeliveries(sql: Sql, deliveries: Delivery[]): Promise<void> {
+  const before = await sql.all<{ orderId: string }>(`SELECT orderId FROM deliveries WHERE id ${IN_LIST}`, [
+    idsOf(deliveries),
+  ]);
+  const orders = await rowsById(
+    sql,
+    'orders',
+    [...before, ...deliveries].map(({ orderId }) => orderId),
+  );
+  const withCustomers = deliveries.map((delivery) => {
+    const order = orders.get(delivery.orderId);
+    return { customerId: order && !order.deleted ? order.customerId : null, ...delivery };
+  });
+  await UPSERTS.deliveries(sql, withCustomers);
+  await restate(sql, [...orders.values()]);
+}
+
+/** The one way into the tables. It keeps orders' states and the query columns in step with the rows. */
+export async function saveRows<Table extends TableName>(transaction: Transaction, table: Table, rows: Rows[Table][]) {
+  if (!rows.length) return;
+  transaction.effects.rowsChanged = true;
+  if (table === 'deliveries') await saveDeliveries(transaction, rows as Delivery[]);
+  else await UPSERTS[table](transaction, table === 'orders' ? await jobsOf(transaction, rows as Order[]) : rows);
+}

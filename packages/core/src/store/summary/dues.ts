@@ -1,0 +1,75 @@
+import type { Instant } from '../../periods';
+import { EVENT_TIME_FIELDS } from '../../rules/permissions';
+import type { Books } from '../books';
+import { only, type Sql } from '../database';
+import { PAGE_ROWS, pageOf, type Page } from '../queries/conditions';
+import { STANDING, type CustomerLine } from '../queries/customers';
+
+export type DuesSide = 'owed' | 'advance' | 'both';
+
+export interface Balances {
+  owedPaise: number;
+  advancePaise: number;
+  /** The largest first. */
+  customers: CustomerLine[];
+}
+
+function nearestUtcMonthStart(instant: Instant): Instant {
+  const date = new Date(instant);
+  return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + (date.getUTCDate() > 15 ? 1 : 0));
+}
+
+const CHANGES = (['orders', 'payments', 'adjustments'] as const)
+  .map((table) => {
+    const at = EVENT_TIME_FIELDS[table];
+    return `SELECT customerId, changePaise FROM ${table} WHERE deleted = 0 AND ${at} >= min(?1, ?2) AND ${at} < max(?1, ?2)`;
+  })
+  .join(' UNION ALL ');
+
+/*
+ * Each balance at the instant ?1 is today's, less the whole months since the nearby month start ?2, put right by the
+ * entries between the two. So the work grows with the customers, and hardly with the years of books.
+ */
+const CLOSING = `
+  nearby AS MATERIALIZED (
+    SELECT (SELECT account FROM accounts a WHERE a.customerId = c.customerId) AS account, sum(changePaise) AS paise
+    FROM (${CHANGES}) c GROUP BY customerId),
+  closing AS MATERIALIZED (
+    SELECT account, balancePaise + sign(?1 - ?2) * ifnull(nearby.paise, 0) - CASE WHEN lastEntryAt < ?2 THEN 0 ELSE
+      (SELECT ifnull(sum(changePaise), 0) FROM account_months m WHERE m.account = accounts.account AND monthStart >= ?2) END AS paise
+    FROM accounts LEFT JOIN nearby USING (account))`;
+
+const SIDES: Record<DuesSide, string> = { owed: 'paise > 0', advance: 'paise < 0', both: 'paise != 0' };
+
+/** Customers' balances just before an instant. A deleted customer's balance still counts. */
+export async function selectBalances(
+  sql: Sql,
+  instant: Instant,
+  side: DuesSide,
+  limit: number,
+  offset = 0,
+): Promise<Balances> {
+  const { customers, ...sums } = await only<Omit<Balances, 'customers'> & { customers: string }>(
+    sql,
+    `WITH ${CLOSING},
+       largest AS (SELECT account, paise FROM closing WHERE ${SIDES[side]} ORDER BY abs(paise) DESC, account LIMIT ?3 OFFSET ?4)
+     SELECT ifnull(sum(max(paise, 0)), 0) AS owedPaise, ifnull(sum(max(-paise, 0)), 0) AS advancePaise,
+       (SELECT json_group_array(json_object('id', customerId, 'name', ifnull(name, ''), 'village', village,
+           'balancePaise', paise, 'standing', ${STANDING}) ORDER BY abs(paise) DESC, account)
+         FROM largest CROSS JOIN accounts USING (account) LEFT JOIN customers c ON c.id = customerId) AS customers
+     FROM closing`,
+    [instant, nearestUtcMonthStart(instant), limit, offset],
+  );
+  return { ...sums, customers: JSON.parse(customers) };
+}
+
+/** The customers behind a dues figure, the largest balance first. */
+export async function listDues(
+  books: Books,
+  instant: Instant,
+  side: DuesSide,
+  offset = 0,
+): Promise<Page<CustomerLine, number>> {
+  const { customers } = await books.database.read((sql) => selectBalances(sql, instant, side, PAGE_ROWS + 1, offset));
+  return pageOf(customers, () => offset + PAGE_ROWS);
+}

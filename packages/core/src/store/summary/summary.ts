@@ -1,0 +1,105 @@
+import {
+  daysOf,
+  earlierDays,
+  rangeOf,
+  rangeOfDays,
+  startOfDay,
+  type Day,
+  type Period,
+  type TimeRange,
+} from '../../periods';
+import { yieldBpsOf } from '../../rules/yield';
+import type { Books } from '../books';
+import type { Sql } from '../database';
+import type { CustomerLine } from '../queries/customers';
+import { selectBreakdown, type Breakdown } from './breakdown';
+import { selectBalances } from './dues';
+import { addTotals, selectTotals, type Totals } from './totals';
+
+const LARGEST_DEBTS = 5;
+
+export type DayTotals = Totals & { day: Day };
+
+/** A period's own entries, added up. Home shows this much. */
+export interface Takings extends Totals, Breakdown {
+  period: Period;
+  range: TimeRange;
+  /** Every day of the period. They add up to it. */
+  days: DayTotals[];
+  /** Null when nothing was ground. */
+  yieldBps: number | null;
+}
+
+export interface Dues {
+  openingPaise: number;
+  closingPaise: number;
+  owedPaise: number;
+  advancePaise: number;
+  largestDebts: CustomerLine[];
+}
+
+/** How far this period's figures are above those of the days before. */
+export interface Comparison extends ReturnType<typeof earlierDays> {
+  paymentsChangePaise: number;
+  expensesChangePaise: number;
+  netChangePaise: number;
+}
+
+export interface Summary extends Takings {
+  dues: Dues;
+  /** Null when those days have no entries. */
+  comparison: Comparison | null;
+}
+
+async function selectTakings(sql: Sql, period: Period): Promise<Takings> {
+  const range = rangeOf(period);
+  const dayNames = daysOf(period);
+  const starts = dayNames.map(startOfDay);
+  const perDay = await selectTotals(
+    sql,
+    starts.map((from, index) => ({ from, until: starts[index + 1] ?? range.until })),
+  );
+  const totals = addTotals(perDay);
+  return {
+    ...totals,
+    ...(await selectBreakdown(sql, range)),
+    period,
+    range,
+    days: perDay.map((each, index) => ({ ...each, day: dayNames[index]! })),
+    yieldBps: totals.wheatGroundGrams ? yieldBpsOf(totals.flourProducedGrams, totals.wheatGroundGrams) : null,
+  };
+}
+
+async function selectDues(sql: Sql, takings: Takings): Promise<Dues> {
+  const { owedPaise, advancePaise, customers } = await selectBalances(sql, takings.range.until, 'owed', LARGEST_DEBTS);
+  const closingPaise = owedPaise - advancePaise;
+  const risePaise =
+    takings.broughtForwardPaise + takings.chargesPaise - takings.paymentsPaise - takings.writtenOffPaise;
+  return { openingPaise: closingPaise - risePaise, closingPaise, owedPaise, advancePaise, largestDebts: customers };
+}
+
+async function selectComparison(sql: Sql, takings: Takings, today: Day): Promise<Comparison | null> {
+  const days = earlierDays(takings.period, today);
+  const [earlier] = await selectTotals(sql, [rangeOfDays(days.first, days.last)]);
+  if (!earlier?.hasEntries) return null;
+  return {
+    ...days,
+    paymentsChangePaise: takings.paymentsPaise - earlier.paymentsPaise,
+    expensesChangePaise: takings.expensesPaise - earlier.expensesPaise,
+    netChangePaise: takings.netPaise - earlier.netPaise,
+  };
+}
+
+export const readTakings = (books: Books, period: Period) => books.database.read((sql) => selectTakings(sql, period));
+
+/** Every figure of a day or a month, in the device's time zone. */
+export function readSummary(books: Books, period: Period, today: Day): Promise<Summary> {
+  return books.database.read(async (sql) => {
+    const takings = await selectTakings(sql, period);
+    return {
+      ...takings,
+      dues: await selectDues(sql, takings),
+      comparison: await selectComparison(sql, takings, today),
+    };
+  });
+}

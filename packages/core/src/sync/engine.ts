@@ -1,0 +1,124 @@
+import { fromWire, toWire } from '../rows/wire';
+import { nowIn, type Books } from '../store/books';
+import { readDeviceState, writeDeviceState, type DeviceState } from '../store/deviceState';
+import { countPending, entriesAfter, recordAttempt } from '../store/outbox';
+import { countRefusals } from '../store/refusals';
+import { ApiError, isApiFailure, MAX_PULL_ROWS, type Api } from './api';
+import { applyPulled } from './applyPull';
+import { applyPushResults } from './applyPushResults';
+import { recoverFromRollback } from './recovery';
+
+const MAX_BATCH_ROWS = 500;
+const MIN_BATCH_ROWS = 10;
+/** A smaller difference from the server's clock may be only the network's delay. */
+const CLOCK_NOISE_MS = 2000;
+
+export interface SyncProgress {
+  sentRows: number;
+  receivedRows: number;
+}
+
+export function readSyncStanding(books: Books) {
+  return books.database.read(async (sql) => ({
+    pending: await countPending(sql),
+    refused: await countRefusals(sql),
+    lastSyncedAt: (await readDeviceState(sql)).lastSyncedAt,
+  }));
+}
+
+/** Sends the outbox, then fetches what is new. One flush runs at a time. */
+export class SyncEngine {
+  private running?: Promise<void>;
+  private isAskedAgain = false;
+  private progress: SyncProgress = { sentRows: 0, receivedRows: 0 };
+  /** Shrinks on a network too slow for a full batch to beat the timeout. */
+  private batchRows = MAX_BATCH_ROWS;
+
+  constructor(
+    private readonly books: Books,
+    private readonly api: Api,
+    private readonly onProgress?: (progress: SyncProgress) => void,
+  ) {}
+
+  /** Resolves once everything saved before the call is sent. A failure leaves the outbox as it was. */
+  flush(): Promise<void> {
+    this.isAskedAgain = true;
+    this.running ??= this.flushWhileAsked().finally(() => (this.running = undefined));
+    return this.running;
+  }
+
+  private async flushWhileAsked(): Promise<void> {
+    this.progress = { sentRows: 0, receivedRows: 0 };
+    while (this.isAskedAgain) {
+      this.isAskedAgain = false;
+      try {
+        await this.pushAll();
+        await this.pullAll();
+        this.batchRows = Math.min(MAX_BATCH_ROWS, this.batchRows * 2);
+      } catch (error) {
+        if (isApiFailure(error, 'timed_out', 'too_large'))
+          this.batchRows = Math.max(MIN_BATCH_ROWS, this.batchRows >> 2);
+        if (!isApiFailure(error, 'unknown_commit')) throw error;
+        await recoverFromRollback(this.books, this.api);
+        this.isAskedAgain = true;
+      }
+    }
+  }
+
+  private async pushAll(): Promise<void> {
+    const { database, millId, actor } = this.books;
+    for (let afterId = 0; ;) {
+      const entries = await database.read((sql) => entriesAfter(sql, afterId, this.batchRows));
+      if (!entries.length) return;
+      const { commit } = await database.read(readDeviceState);
+      const rows = entries.map((entry) => ({ table: entry.table, row: toWire(entry, millId) }));
+      const reply = await this.api.push(rows, commit ?? undefined).catch(async (error: Error) => {
+        await database.write((transaction) => recordAttempt(transaction, entries, error.message));
+        throw error;
+      });
+      if (reply.results.length !== entries.length)
+        throw new ApiError('server_error', 'The reply does not match the rows sent.');
+      await database.write(async (transaction) => {
+        await applyPushResults(transaction, actor, entries, reply.results);
+        await writeDeviceState(transaction, { commit: reply.commit });
+      });
+      afterId = entries[entries.length - 1]!.id;
+      this.report({ sentRows: this.progress.sentRows + entries.length });
+    }
+  }
+
+  private async pullAll(): Promise<void> {
+    const { database, millId } = this.books;
+    for (let more = true; more;) {
+      const { cursor, commit } = await database.read(readDeviceState);
+      const limit = (this.batchRows * MAX_PULL_ROWS) / MAX_BATCH_ROWS;
+      const reply = await this.api.pull({ since: cursor ?? undefined, commit: commit ?? undefined, limit });
+      const state: Partial<DeviceState> = {
+        cursor: reply.cursor,
+        commit: reply.commit,
+        ...this.learnClock(reply.serverTime),
+      };
+      const rows = reply.rows.map(({ table, row }) => fromWire(table, row));
+      if (rows.some((row) => row.millId !== millId))
+        throw new ApiError('signed_out', 'This sign-in is for another mill.');
+      more = reply.more;
+      await database.write(async (transaction) => {
+        await applyPulled(transaction, rows);
+        await writeDeviceState(transaction, more ? state : { ...state, lastSyncedAt: nowIn(this.books) });
+        this.isAskedAgain ||= transaction.effects.queued;
+      });
+      this.report({ receivedRows: this.progress.receivedRows + rows.length });
+    }
+  }
+
+  private learnClock(serverTime: string): Pick<DeviceState, 'clockOffsetMs'> {
+    const offsetMs = Date.parse(serverTime) - this.books.clock();
+    if (Math.abs(offsetMs - this.books.clockOffsetMs) > CLOCK_NOISE_MS) this.books.clockOffsetMs = offsetMs;
+    return { clockOffsetMs: this.books.clockOffsetMs };
+  }
+
+  private report(change: Partial<SyncProgress>): void {
+    this.progress = { ...this.progress, ...change };
+    this.onProgress?.(this.progress);
+  }
+}
