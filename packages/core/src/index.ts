@@ -38,7 +38,7 @@ export * from './store/queries/records';
 export type { StoredRows } from './store/readRows';
 export { dismissRefusal, listRefusals, type Refusal } from './store/refusals';
 export type { MethodTotals, Taker } from './store/summary/breakdown';
-export { listDues, type DuesSide } from './store/summary/dues';
+export { listDues, readDuesTotal, type DuesSide } from './store/summary/dues';
 export * from './store/summary/summary';
 export type { Totals } from './store/summary/totals';
 export * from './sync/admit';

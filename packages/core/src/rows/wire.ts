@@ -57,6 +57,8 @@ function contradiction({ table, row }: TableRow): string | undefined {
 }
 
 /** An order's charge, status and flour delivered are not read: they are worked out, whatever the row says. */
+export function fromWire<Table extends TableName>(table: Table, input: unknown): TableRow<Table> & { millId: string };
+export function fromWire(table: unknown, input: unknown): TableRow & { millId: string };
 export function fromWire(table: unknown, input: unknown): TableRow & { millId: string } {
   if (!isTableName(table)) throw new WireError(`table must be one of ${TABLE_NAMES.join(', ')}`);
   const parsed = WIRE_SCHEMAS[table].safeParse(input);

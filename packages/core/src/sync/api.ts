@@ -79,6 +79,7 @@ export type CodeDelivery = 'email' | 'sms' | 'console';
 export const API_FAILURES = {
   unreachable: 0,
   timed_out: 0,
+  not_our_server: 0,
   bad_request: 400,
   bad_contact: 400,
   email_only: 400,

@@ -5,7 +5,7 @@ import { nowIn, type Books } from '../store/books';
 import type { Transaction } from '../store/database';
 import { writeDeviceState } from '../store/deviceState';
 import { countPending, enqueue, enqueueStored, startAction } from '../store/outbox';
-import { forEachBatch, readMill, selectRows } from '../store/readRows';
+import { forEachBatch, selectRows } from '../store/readRows';
 import { saveRows } from '../store/saveRows';
 import { isApiFailure, type Api } from './api';
 
@@ -45,11 +45,11 @@ export async function recoverFromRollback(books: Books, api: Api): Promise<void>
   await books.database.write((transaction) => queueEverything(transaction, books));
 }
 
-/** The server lost the mill: `books`, opened as the new mill's, become that mill's and are sent to it. */
+/** If `books` hold another mill than the one they were opened as, they become this mill's and are sent to it. */
 export function carryIntoNewMill(books: Books): Promise<void> {
   return books.database.write(async (transaction) => {
-    const old = await readMill(transaction);
-    if (old.id === books.millId) return;
+    const [old] = await selectRows(transaction, 'mills');
+    if (!old || old.id === books.millId) return;
     await transaction.script(
       'DELETE FROM mills; DELETE FROM invites; DELETE FROM outbox; UPDATE members SET active = 0',
     );

@@ -73,3 +73,8 @@ export async function listDues(
   const { customers } = await books.database.read((sql) => selectBalances(sql, instant, side, PAGE_ROWS + 1, offset));
   return pageOf(customers, () => offset + PAGE_ROWS);
 }
+
+export async function readDuesTotal(books: Books, instant: Instant, side: DuesSide): Promise<number> {
+  const { owedPaise, advancePaise } = await books.database.read((sql) => selectBalances(sql, instant, side, 0));
+  return { owed: owedPaise, advance: advancePaise, both: owedPaise - advancePaise }[side];
+}

@@ -1,0 +1,68 @@
+import './i18n';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { Failure, Spinner } from './components/Page';
+import { queryClient } from './data/queryClient';
+import { layout } from './design/layout';
+import { ThemeProvider, useTheme } from './design/theme';
+import { BlockedNotice } from './features/signIn/BlockedNotice';
+import { ChooseMillScreen } from './features/signIn/ChooseMillScreen';
+import { SignInScreen } from './features/signIn/SignInScreen';
+import { StrandedBooksScreen } from './features/signIn/StrandedBooksScreen';
+import { Gateway } from './navigation/Gateway';
+import { OpenBooks } from './navigation/OpenBooks';
+import { resumeSession } from './session/session';
+import { useSessionState } from './session/sessionState';
+
+function Stage() {
+  const { t } = useTranslation();
+  const state = useSessionState();
+  switch (state.stage) {
+    case 'open':
+      return <OpenBooks session={state} />;
+    case 'signedOut':
+      return <SignInScreen notice={state.notice} />;
+    case 'needsMill':
+      return <ChooseMillScreen account={state.account} />;
+    case 'hasStrandedBooks':
+      return <StrandedBooksScreen {...state} />;
+    default:
+      return (
+        <Gateway title={t('appName')}>
+          {state.stage === 'starting' && <Spinner />}
+          {state.stage === 'blocked' && <BlockedNotice reason={state.reason} />}
+          {state.stage === 'failed' && <Failure error={state.error} onRetry={resumeSession} />}
+        </Gateway>
+      );
+  }
+}
+
+/** Keeps every screen clear of the keyboard and the home bar. Headers keep clear of the status bar themselves. */
+function Frame() {
+  const { colors } = useTheme();
+  return (
+    <SafeAreaView edges={['bottom', 'left', 'right']} style={[layout.fill, { backgroundColor: colors.background }]}>
+      <StatusBar style="light" />
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <Stage />
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+export function App() {
+  useEffect(() => void resumeSession(), []);
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider>
+        <QueryClientProvider client={queryClient}>
+          <Frame />
+        </QueryClientProvider>
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}

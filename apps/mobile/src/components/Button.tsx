@@ -1,0 +1,72 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { layout } from '../design/layout';
+import { useTheme } from '../design/theme';
+import { radius, size, space, type Colors, type Tone } from '../design/tokens';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+const KINDS = {
+  main: { ground: 'primary', tone: 'onPrimary' },
+  tinted: { ground: 'primaryTint', tone: 'primary' },
+  danger: { ground: 'dangerTint', tone: 'danger' },
+  plain: { ground: undefined, tone: 'primary' },
+} satisfies Record<string, { ground: keyof Colors | undefined; tone: Tone }>;
+
+export interface ButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): unknown;
+  kind?: keyof typeof KINDS;
+  disabled?: boolean;
+  /** Shares a wrapping row with other buttons. */
+  isPaired?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({ icon, label, onPress, kind = 'main', disabled, isPaired, style }: ButtonProps) {
+  const { colors } = useTheme();
+  const { ground, tone } = KINDS[kind];
+  return (
+    <Tappable
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={[
+        styles.button,
+        ground && { backgroundColor: colors[ground], minHeight: size.button },
+        isPaired && styles.paired,
+        style,
+      ]}
+    >
+      <Icon name={icon} tone={tone} />
+      <Text variant="strong" tone={tone} isCentered style={layout.shrink}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  disabled,
+  tone = 'primary',
+}: Pick<ButtonProps, 'icon' | 'label' | 'onPress' | 'disabled'> & { tone?: Tone }) {
+  return (
+    <Tappable label={label} onPress={() => onPress()} disabled={disabled} style={layout.centered}>
+      <Icon name={icon} tone={tone} dp={space.xl} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    ...layout.row,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.medium,
+  },
+  paired: { flexGrow: 1, maxWidth: '100%' },
+});

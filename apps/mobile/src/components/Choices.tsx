@@ -1,0 +1,105 @@
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../design/layout';
+import { useTheme } from '../design/theme';
+import { radius, size, space } from '../design/tokens';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+export interface ChoicesProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function Chip({
+  label,
+  icon,
+  isChosen,
+  onPress,
+}: {
+  label: string;
+  icon?: IconName;
+  isChosen?: boolean;
+  onPress(): void;
+}) {
+  const { colors } = useTheme();
+  const isShortcut = isChosen === undefined;
+  const tone = isChosen ? 'onPrimary' : isShortcut ? 'primary' : 'text';
+  const backgroundColor = isChosen ? colors.primary : isShortcut ? colors.primaryTint : colors.surface;
+  return (
+    <Tappable
+      role={isShortcut ? 'button' : 'radio'}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={[styles.chip, { backgroundColor, borderColor: isChosen === false ? colors.border : backgroundColor }]}
+    >
+      {icon && <Icon name={icon} tone={tone} dp={size.smallIcon} />}
+      <Text variant="strong" tone={tone} fit style={layout.shrink}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function Chips<Value>({ label, options, value, onChange }: ChoicesProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={layout.wrap}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          isChosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function Toggle<Value extends string>({ label, options, value, onChange }: ChoicesProps<Value>) {
+  const { colors } = useTheme();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Tappable
+            key={option.value}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isChosen && { backgroundColor: colors.surface, borderColor: colors.primary }]}
+          >
+            <Text variant="strong" tone={isChosen ? 'primary' : 'muted'} isCentered>
+              {option.label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    ...layout.row,
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    borderWidth: size.line,
+    borderRadius: radius.large,
+  },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.large },
+  segment: {
+    ...layout.centered,
+    flexGrow: 1,
+    minWidth: '50%',
+    maxWidth: '100%',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.large,
+    borderWidth: size.line,
+    borderColor: 'transparent',
+  },
+});

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../design/layout';
+import { useTheme } from '../design/theme';
+import { size, space, type Tone } from '../design/tokens';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface FigureLineProps {
+  label: string;
+  value: string;
+  note?: string | false;
+  /** The line's place in a sum. */
+  sign?: '+' | '−' | '=';
+  tone?: Tone;
+  onPress?(): unknown;
+  /** Drawn under the line, such as a bar. */
+  children?: ReactNode;
+}
+
+/** A label and its value, on one line of a card. */
+export function FigureLine({ label, value, note, sign, tone, onPress, children }: FigureLineProps) {
+  const { colors, textScale } = useTheme();
+  const isTotal = sign === '=';
+  const title = sign ? `${sign} ${label}` : label;
+  const spoken = [`${title}: ${value}`, note].filter(Boolean).join(', ');
+  const style = [styles.line, isTotal && { backgroundColor: colors.surfaceMuted }];
+  const content = (
+    <View style={[layout.fill, layout.tight]}>
+      <View style={layout.spread}>
+        <View style={[layout.start, { flexBasis: size.label * textScale }]}>
+          <Text variant={isTotal ? 'strong' : 'body'}>{title}</Text>
+          {!!note && (
+            <Text variant="caption" tone="muted">
+              {note}
+            </Text>
+          )}
+        </View>
+        <Text variant={isTotal ? 'headline' : 'strong'} tone={tone} fit style={layout.end}>
+          {value}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+  return onPress ? (
+    <Tappable label={spoken} onPress={() => onPress()} style={[style, styles.opens]}>
+      {content}
+      <Icon name="chevron-right" dp={size.smallIcon} />
+    </Tappable>
+  ) : (
+    <View accessible role="group" aria-label={spoken} style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    ...layout.row,
+    gap: space.xxs,
+    minHeight: size.target,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.md,
+  },
+  opens: { paddingRight: space.xs },
+});

@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../design/layout';
+import { useTheme } from '../design/theme';
+import { size, space, type Tint, type Tone } from '../design/tokens';
+import { Icon, IconTile, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** On a narrower page, or in larger text, the words need the icon's room. */
+const ICON_NEEDS_WIDTH = 340;
+
+interface ListRowProps {
+  icon: IconName;
+  tint?: Tint;
+  title: string;
+  subtitle?: string;
+  figure?: string;
+  figureTone?: Tone;
+  underFigure?: string;
+  isStruck?: boolean;
+  onPress(): unknown;
+}
+
+export function ListRow({
+  icon,
+  tint = 'primary',
+  title,
+  subtitle,
+  figure,
+  figureTone,
+  underFigure,
+  isStruck,
+  onPress,
+}: ListRowProps) {
+  const { colors, pageWidth, textScale } = useTheme();
+  return (
+    <Tappable
+      label={[title, subtitle, figure, underFigure].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }]}
+    >
+      {pageWidth / textScale >= ICON_NEEDS_WIDTH && <IconTile name={icon} tint={tint} />}
+      <View style={[layout.fill, layout.spread]}>
+        <View style={[layout.start, { flexBasis: size.label * textScale }]}>
+          <Text variant="strong" isStruck={isStruck}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <View style={layout.end}>
+          {!!figure && (
+            <Text variant="strong" tone={figureTone} isStruck={isStruck} fit>
+              {figure}
+            </Text>
+          )}
+          {!!underFigure && (
+            <Text variant="caption" tone="muted" fit>
+              {underFigure}
+            </Text>
+          )}
+        </View>
+      </View>
+      <Icon name="chevron-right" dp={size.smallIcon} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    ...layout.row,
+    gap: space.sm,
+    minHeight: size.row,
+    paddingVertical: space.xs,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderTopWidth: size.line,
+    // In a card, the first row's line hides under the card's own edge.
+    marginTop: -size.line,
+  },
+});

@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Pages } from '../data/queries';
+import { layout } from '../design/layout';
+import { size, space } from '../design/tokens';
+import { Button, type ButtonProps } from './Button';
+import { Rule } from './Card';
+import { Loaded, usePullToSync } from './Page';
+
+interface PagedListProps<Item> {
+  pages: Pages<Item>;
+  row(item: Item): ReactElement;
+  header?: ReactNode;
+  empty: ReactNode;
+  footer?: ReactNode;
+  /** Floats over the end of the list. */
+  add?: Pick<ButtonProps, 'label' | 'onPress'> | false;
+}
+
+/** An order is in a list twice when both its intake and its grinding are. */
+const keyOf = (item: { id: string; kind?: string }) => item.id + item.kind;
+
+export function PagedList<Item extends { id: string }>({
+  pages,
+  row,
+  header,
+  empty,
+  footer,
+  add,
+}: PagedListProps<Item>) {
+  const items = pages.error ? [] : pages.data;
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => row(item)}
+        onEndReached={pages.loadMore}
+        onEndReachedThreshold={1}
+        refreshControl={usePullToSync()}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<View style={layout.page}>{header}</View>}
+        ListEmptyComponent={<Loaded query={pages}>{() => empty}</Loaded>}
+        ListFooterComponent={
+          <>
+            {!!items?.length && <Rule />}
+            <View style={[layout.page, add && styles.clearOfButton]}>{footer}</View>
+          </>
+        }
+      />
+      {add && <Button icon="plus" {...add} style={styles.floating} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, width: '100%', maxWidth: size.page, alignSelf: 'center' },
+  clearOfButton: { paddingBottom: size.button + 2 * space.lg },
+  floating: { position: 'absolute', right: space.md, bottom: space.md, maxWidth: '90%', paddingHorizontal: space.lg },
+});

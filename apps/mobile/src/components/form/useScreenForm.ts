@@ -1,0 +1,62 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { device } from '../../native/device';
+import { showToast } from '../../native/toast';
+import { confirm } from '../questions';
+import { useEntryForm } from './useEntryForm';
+
+type Options<Typed extends FieldValues, Values extends FieldValues> = Parameters<
+  typeof useEntryForm<Typed, Values>
+>[0] & {
+  /** Where to go once it is saved, if not back. */
+  onSaved?(): void;
+  savedMessage?(values: Values): string | false;
+};
+
+/** A form that is a whole screen: it leaves when saved, and asks before it loses what was typed. */
+export function useScreenForm<Typed extends FieldValues, Values extends FieldValues>({
+  save,
+  onSaved,
+  savedMessage,
+  ...options
+}: Options<Typed, Values>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isSaved, setIsSaved] = useState(false);
+  const entryForm = useEntryForm<Typed, Values>({
+    ...options,
+    async save(values, changes) {
+      if (isSaved) return;
+      await save(values, changes);
+      showToast(savedMessage?.(values) || t('common.saved'));
+      setIsSaved(true);
+    },
+  });
+  const { isDirty } = useFormState({ control: entryForm.form.control });
+
+  usePreventRemove(isDirty && !isSaved, async ({ data }) => {
+    const isSure = await confirm({
+      title: t('common.leaveTitle'),
+      body: t('common.leaveBody'),
+      icon: 'delete-outline',
+      kind: 'danger',
+      label: t('common.leave'),
+      closeLabel: t('common.keepTyping'),
+    });
+    if (isSure) navigation.dispatch(data.action);
+  });
+
+  const hasLeft = useRef(false);
+  useEffect(() => {
+    if (!isSaved || hasLeft.current) return;
+    hasLeft.current = true;
+    (onSaved ?? navigation.goBack)();
+  });
+
+  return entryForm;
+}
+
+/** The id of the entry that a form will make, chosen once so that Save tapped twice makes one. */
+export const useNewId = () => useState(device.newId)[0];

@@ -1,0 +1,37 @@
+import { formatPercent } from '@mill/core';
+import { View } from 'react-native';
+import { create } from 'zustand';
+import { layout } from '../design/layout';
+import { Bar } from './Bar';
+import { Dialog } from './Dialog';
+import { Text } from './Text';
+
+const useProgress = create<{ title: string; percent: number } | null>(() => null);
+
+/** Holds the screen with a progress bar while long work has the books to itself. */
+export async function withProgress<Result>(
+  title: string,
+  work: (report: (fraction: number) => void) => Promise<Result>,
+) {
+  const report = (fraction: number) => {
+    const percent = Math.floor(fraction * 100);
+    if (percent !== useProgress.getState()?.percent) useProgress.setState({ title, percent }, true);
+  };
+  report(0);
+  return work(report).finally(() => useProgress.setState(null, true));
+}
+
+export function ProgressDialog() {
+  const progress = useProgress();
+  if (!progress) return null;
+  const { title, percent } = progress;
+  return (
+    <Dialog label={title} onClose={() => undefined}>
+      <View accessible role="progressbar" aria-label={title} aria-valuenow={percent} style={layout.stack}>
+        <Text variant="section">{title}</Text>
+        <Bar part={percent} whole={100} tone="primary" />
+        <Text tone="muted">{formatPercent(percent * 100)}</Text>
+      </View>
+    </Dialog>
+  );
+}

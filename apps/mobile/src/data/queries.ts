@@ -1,0 +1,74 @@
+import {
+  listMembers,
+  nowIn,
+  readCustomer,
+  readMillSettings,
+  readRow,
+  type Books,
+  type Page,
+  type TableName,
+} from '@mill/core';
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useId, useMemo } from 'react';
+import { useBooks } from '../session/sessionState';
+
+export interface Loading<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch(): unknown;
+}
+
+/** Only the screen in view asks again after a write. The others do when the user comes back to them. */
+export function useRead<Data>(queryKey: unknown[], read: (books: Books) => Promise<Data>, { keepsLast = false } = {}) {
+  const books = useBooks();
+  return useQuery({
+    queryKey,
+    queryFn: () => read(books),
+    subscribed: useIsFocused(),
+    placeholderData: keepsLast ? keepPreviousData : undefined,
+  });
+}
+
+/** For a form's starting values, which must never come from an earlier visit's cache. */
+export function useFreshRead<Data>(read: (books: Books) => Promise<Data>) {
+  const books = useBooks();
+  return useQuery({ queryKey: ['fresh', useId()], queryFn: () => read(books), gcTime: 0 });
+}
+
+/** The row that a form corrects, or null when the form makes a new one. */
+export const useRowToCorrect = <Table extends TableName>(table: Table, id: string | undefined) =>
+  useFreshRead(async (books) => (id ? readRow(books, table, id) : null));
+
+export interface Pages<Item> extends Loading<Item[]> {
+  loadMore(): void;
+}
+
+export function usePages<Item, Place>(
+  queryKey: unknown[],
+  readPage: (books: Books, after?: Place) => Promise<Page<Item, Place>>,
+): Pages<Item> {
+  const books = useBooks();
+  const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => readPage(books, pageParam as Place | undefined),
+    initialPageParam: undefined as Place | undefined,
+    getNextPageParam: (page) => page.next,
+    subscribed: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  return { data: items, error, refetch, loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()) };
+}
+
+export const useMill = () => useRead(['mill'], readMillSettings);
+
+export const useCustomer = (id: string) => useRead(['customer', id], (books) => readCustomer(books, id));
+
+export const useMembers = () => useRead(['members'], listMembers);
+
+/** What permissions are judged by. */
+export function useActorNow() {
+  const books = useBooks();
+  return { actor: books.actor, now: nowIn(books) };
+}

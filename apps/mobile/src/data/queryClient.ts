@@ -1,0 +1,6 @@
+import { QueryClient } from '@tanstack/react-query';
+
+/** Queries read the phone's own books, so they run offline, and go stale only when something is written. */
+export const queryClient = new QueryClient({
+  defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false, gcTime: 60_000 } },
+});

@@ -1,0 +1,60 @@
+import { listRecentCustomers, readCustomer } from '@mill/core';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNewId } from '../../components/form/useScreenForm';
+import { SearchBox } from '../../components/Input';
+import { Notice } from '../../components/Page';
+import { PagedList } from '../../components/PagedList';
+import { Text } from '../../components/Text';
+import { usePages } from '../../data/queries';
+import { useNavigator } from '../../navigation/routes';
+import { useBooks } from '../../session/sessionState';
+import { CustomerRow } from './CustomerRow';
+
+export function CustomerPicker({ onPick }: { onPick(customerId: string): void }) {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const navigator = useNavigator();
+  const [search, setSearch] = useState('');
+  const pages = usePages(['recentCustomers', search], (books, offset?: number) =>
+    listRecentCustomers(books, search, offset),
+  );
+
+  // A customer who is added from here gets this id, and is picked on the way back.
+  const newId = useNewId();
+  useFocusEffect(
+    useCallback(() => {
+      readCustomer(books, newId).then(
+        () => onPick(newId),
+        () => undefined,
+      );
+    }, [books, newId, onPick]),
+  );
+
+  return (
+    <PagedList
+      pages={pages}
+      row={(customer) => <CustomerRow customer={customer} onPress={() => onPick(customer.id)} />}
+      header={
+        <>
+          <Text role="heading" variant="section">
+            {t('customers.pick')}
+          </Text>
+          <SearchBox label={t('customers.search')} value={search} onChangeText={setSearch} autoFocus />
+        </>
+      }
+      empty={
+        <Notice
+          icon="account-search-outline"
+          title={t(search ? 'customers.noMatch' : 'customers.noneTitle')}
+          body={t('customers.addHere')}
+        />
+      }
+      add={{
+        label: t('customers.add'),
+        onPress: () => navigator.navigate('CustomerForm', { newId, name: search.trim() }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { formatMoney, listCustomers, readCustomerTotals, type CustomerFilter } from '@mill/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Chips } from '../../components/Choices';
+import { SearchBox } from '../../components/Input';
+import { Notice, Page } from '../../components/Page';
+import { PagedList } from '../../components/PagedList';
+import { Text } from '../../components/Text';
+import { usePages, useRead } from '../../data/queries';
+import { useNavigator } from '../../navigation/routes';
+import { CustomerRow } from './CustomerRow';
+
+const FILTERS = ['all', 'owing', 'openOrders'] as const;
+
+export const useCustomerPages = (search: string, filter: CustomerFilter) =>
+  usePages(['customers', search, filter], (books, offset?: number) => listCustomers(books, { search, filter }, offset));
+
+export function CustomersScreen() {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState<CustomerFilter>('all');
+  const pages = useCustomerPages(search, filter);
+  const totals = useRead(['customerTotals'], readCustomerTotals).data;
+  const add = () => navigator.navigate('CustomerForm', {});
+
+  if (totals && !totals.hasAny) {
+    return (
+      <Page>
+        <Notice icon="account-group-outline" title={t('customers.noneTitle')} body={t('customers.noneBody')}>
+          <Button icon="plus" label={t('customers.addFirst')} onPress={add} />
+        </Notice>
+      </Page>
+    );
+  }
+  return (
+    <PagedList
+      pages={pages}
+      row={(customer) => <CustomerRow customer={customer} />}
+      header={
+        <>
+          <SearchBox label={t('customers.search')} value={search} onChangeText={setSearch} />
+          <Chips
+            label={t('common.show')}
+            value={filter}
+            onChange={setFilter}
+            options={FILTERS.map((value) => ({ value, label: t(`customers.filters.${value}`) }))}
+          />
+          {filter === 'owing' && totals && (
+            <Text variant="strong">{t('customers.owedInAll', { amount: formatMoney(totals.owedPaise) })}</Text>
+          )}
+        </>
+      }
+      empty={<Notice icon="account-search-outline" title={t('customers.noMatch')} body={t('common.tryOtherSearch')} />}
+      footer={
+        !!totals?.hasPutAway && (
+          <Button
+            kind="plain"
+            icon="archive-outline"
+            label={t('titles.PutAwayCustomers')}
+            onPress={() => navigator.navigate('PutAwayCustomers')}
+          />
+        )
+      }
+      add={{ label: t('customers.add'), onPress: add }}
+    />
+  );
+}

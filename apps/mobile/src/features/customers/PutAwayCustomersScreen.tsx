@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SearchBox } from '../../components/Input';
+import { Notice } from '../../components/Page';
+import { PagedList } from '../../components/PagedList';
+import { CustomerRow } from './CustomerRow';
+import { useCustomerPages } from './CustomersScreen';
+
+export function PutAwayCustomersScreen() {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  return (
+    <PagedList
+      pages={useCustomerPages(search, 'putAway')}
+      row={(customer) => <CustomerRow customer={customer} />}
+      header={<SearchBox label={t('customers.search')} value={search} onChangeText={setSearch} />}
+      empty={<Notice icon="archive-outline" title={t('customers.noMatch')} />}
+    />
+  );
+}

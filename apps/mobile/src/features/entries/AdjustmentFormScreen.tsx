@@ -1,0 +1,76 @@
+import { addAdjustment, dayOf, editAdjustment, METHODS, QUANTITIES, toTyped, type Adjustment } from '@mill/core';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { ChoiceField, DayField, MethodField, NoteField, QuantityField } from '../../components/form/fields';
+import { Form } from '../../components/form/Form';
+import { typedNote, typedQuantity } from '../../components/form/schemas';
+import { useNewId, useScreenForm } from '../../components/form/useScreenForm';
+import { Loaded } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { useCustomer, useRowToCorrect } from '../../data/queries';
+import type { Routes, ScreenProps } from '../../navigation/routes';
+import { useBooks } from '../../session/sessionState';
+import { DueChip } from './DueChip';
+
+// Many number pads have no minus, so an advance can be chosen. A typed minus means the same.
+const schema = z
+  .object({
+    amountPaise: typedQuantity(QUANTITIES.signedAmount),
+    isAdvance: z.boolean(),
+    method: z.enum(METHODS),
+    day: z.string().optional(),
+    note: typedNote,
+  })
+  .transform(({ isAdvance, amountPaise, ...rest }) => ({
+    ...rest,
+    amountPaise: isAdvance ? -Math.abs(amountPaise) : amountPaise,
+  }));
+
+function AdjustmentForm({
+  adjustment,
+  customerId,
+  kind,
+}: Routes['AdjustmentForm'] & { adjustment: Adjustment | null }) {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const newId = useNewId();
+  const entryForm = useScreenForm({
+    schema,
+    initial: {
+      amountPaise: adjustment ? toTyped(QUANTITIES.amount, Math.abs(adjustment.amountPaise)) : '',
+      isAdvance: !!adjustment && adjustment.amountPaise < 0,
+      method: adjustment?.method ?? 'cash',
+      day: adjustment ? dayOf(adjustment.madeAt) : undefined,
+      note: adjustment?.note ?? '',
+    },
+    save: (values, changes) =>
+      adjustment
+        ? editAdjustment(books, adjustment.id, changes)
+        : addAdjustment(books, newId, { ...values, customerId, kind }),
+  });
+  const sides = [false, true].map((value) => ({
+    value,
+    label: t(value ? 'adjustments.theyPaidAhead' : 'adjustments.theyOwe'),
+  }));
+  return (
+    <Form {...entryForm}>
+      <Text>{t(`adjustments.${kind}.body`, { name: useCustomer(customerId).data?.name ?? '' })}</Text>
+      <QuantityField name="amountPaise" label={t('fields.amount')} quantity={QUANTITIES.signedAmount} autoFocus />
+      {kind === 'opening' && <ChoiceField name="isAdvance" label={t('adjustments.side')} options={sides} />}
+      {kind !== 'opening' && !adjustment && (
+        <DueChip customerId={customerId} side={kind === 'refund' ? 'advance' : 'owed'} />
+      )}
+      {kind === 'refund' && <MethodField />}
+      <DayField />
+      <NoteField />
+    </Form>
+  );
+}
+
+export function AdjustmentFormScreen({ route: { params } }: ScreenProps<'AdjustmentForm'>) {
+  return (
+    <Loaded query={useRowToCorrect('adjustments', params.id)}>
+      {(adjustment) => <AdjustmentForm {...params} adjustment={adjustment} />}
+    </Loaded>
+  );
+}

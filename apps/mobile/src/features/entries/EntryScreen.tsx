@@ -1,0 +1,119 @@
+import {
+  eventTimeOf,
+  formatKg,
+  formatMoney,
+  mayChangeEntry,
+  readRow,
+  tableRow,
+  type Books,
+  type TableRow,
+} from '@mill/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FigureLine } from '../../components/FigureLine';
+import { Loaded, Notice, Page } from '../../components/Page';
+import { useActorNow, useMembers, useRead } from '../../data/queries';
+import { layout } from '../../design/layout';
+import { formatDateTime } from '../../i18n/dates';
+import { useNavigator, type Routes, type ScreenProps } from '../../navigation/routes';
+import { useBooks } from '../../session/sessionState';
+import { confirmDelete } from './confirmDelete';
+import { KIND_LOOKS } from './kindLooks';
+
+type ShownEntry = TableRow<Routes['Entry']['table']>;
+
+async function readEntry(books: Books, { table, id }: Routes['Entry']) {
+  const entry = tableRow(table, await readRow(books, table, id)) as ShownEntry;
+  const owned = entry.table === 'deliveries' ? await readRow(books, 'orders', entry.row.orderId) : entry.row;
+  return { entry, customer: 'customerId' in owned ? await readRow(books, 'customers', owned.customerId) : null };
+}
+
+function kindOf({ table, row }: ShownEntry) {
+  return table === 'adjustments'
+    ? row.kind
+    : ({ deliveries: 'handOver', payments: 'payment', expenses: 'expense' } as const)[table];
+}
+
+function Actions({ entry }: { entry: ShownEntry }) {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const navigator = useNavigator();
+  const { actor, now } = useActorNow();
+  const { table, row } = entry;
+  const { id } = row;
+
+  function correct() {
+    if (table === 'payments') navigator.navigate('PaymentForm', { id });
+    else if (table === 'expenses') navigator.navigate('ExpenseForm', { id });
+    else if (table === 'deliveries') navigator.navigate('DeliveryForm', { id, orderId: row.orderId });
+    else navigator.navigate('AdjustmentForm', { id, customerId: row.customerId, kind: row.kind });
+  }
+
+  if (row.deleted) return <Banner tint="muted" text={t('entry.isDeleted')} />;
+  if (!mayChangeEntry(actor, table, row, now))
+    return <Banner tint="muted" icon="lock-outline" text={t('entry.ownerCorrects')} />;
+  return (
+    <View style={layout.wrap}>
+      <Button isPaired kind="tinted" icon="pencil-outline" label={t('entry.correct')} onPress={correct} />
+      <Button
+        isPaired
+        kind="danger"
+        icon="delete-outline"
+        label={t('common.delete')}
+        onPress={() => confirmDelete(books, table, id, navigator.goBack)}
+      />
+    </View>
+  );
+}
+
+export function EntryScreen({ route: { params }, navigation }: ScreenProps<'Entry'>) {
+  const { t } = useTranslation();
+  const members = useMembers().data;
+  return (
+    <Loaded query={useRead(['entry', params.table, params.id], (books) => readEntry(books, params))}>
+      {({ entry, customer }) => {
+        const { table, row } = entry;
+        const author = members?.find(({ id }) => id === row.createdBy);
+        const orderId = 'orderId' in row && row.orderId;
+        return (
+          <Page>
+            <Notice
+              {...KIND_LOOKS[kindOf(entry)]}
+              title={table === 'deliveries' ? formatKg(row.flourGrams) : formatMoney(row.amountPaise)}
+              body={t(`kinds.${kindOf(entry)}`)}
+            />
+            <Card>
+              {customer && (
+                <FigureLine
+                  label={t('fields.customer')}
+                  value={customer.name}
+                  onPress={() => navigation.push('Customer', { id: customer.id })}
+                />
+              )}
+              {table === 'expenses' && (
+                <FigureLine label={t('fields.category')} value={t(`categories.${row.category}`)} />
+              )}
+              {table !== 'deliveries' && row.method && (
+                <FigureLine label={t('fields.method')} value={t(`methods.${row.method}`)} />
+              )}
+              <FigureLine label={t('fields.date')} value={formatDateTime(eventTimeOf(table, row))} />
+              {author && <FigureLine label={t('entry.author')} value={author.displayName} />}
+              {table !== 'deliveries' && !!row.note && <FigureLine label={t('entry.note')} value={row.note} />}
+              {!!orderId && (
+                <FigureLine
+                  label={t('titles.Order')}
+                  value={t('entry.openOrder')}
+                  onPress={() => navigation.push('Order', { id: orderId })}
+                />
+              )}
+            </Card>
+            <Actions entry={entry} />
+          </Page>
+        );
+      }}
+    </Loaded>
+  );
+}

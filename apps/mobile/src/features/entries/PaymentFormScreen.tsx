@@ -1,0 +1,99 @@
+import {
+  addPayment,
+  dayOf,
+  editPayment,
+  formatKg,
+  listOrders,
+  METHODS,
+  QUANTITIES,
+  readRow,
+  toTyped,
+  type Payment,
+} from '@mill/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { ChoiceField, DayField, MethodField, NoteField, QuantityField } from '../../components/form/fields';
+import { typedNote, typedQuantity } from '../../components/form/schemas';
+import { useNewId, useScreenForm } from '../../components/form/useScreenForm';
+import { Loaded } from '../../components/Page';
+import { useRead, useRowToCorrect } from '../../data/queries';
+import { formatShortDate } from '../../i18n/dates';
+import { dotted } from '../../i18n/describe';
+import type { Routes, ScreenProps } from '../../navigation/routes';
+import { useBooks } from '../../session/sessionState';
+import { CustomerFirstForm } from '../customers/CustomerFirstForm';
+import { DueChip } from './DueChip';
+
+const ORDERS_OFFERED = 3;
+
+const schema = z.object({
+  customerId: z.string(),
+  amountPaise: typedQuantity(QUANTITIES.amount),
+  method: z.enum(METHODS),
+  orderId: z.string().nullable(),
+  day: z.string().optional(),
+  note: typedNote,
+});
+
+/** The customer's latest orders, and the linked one however old it is. */
+function OrderField({ customerId, linkedId }: { customerId: string; linkedId: string | null }) {
+  const { t } = useTranslation();
+  const { data: orders } = useRead(['linkableOrders', customerId, linkedId], async (books) => {
+    const latest = (await listOrders(books, { customerId })).items.slice(0, ORDERS_OFFERED);
+    const isMissing = linkedId && !latest.some(({ id }) => id === linkedId);
+    return isMissing
+      ? [...latest, await readRow(books, 'orders', linkedId)].filter((order) => order.customerId === customerId)
+      : latest;
+  });
+  if (!orders?.length) return null;
+  const options = orders.map((order) => ({
+    value: order.id,
+    label: dotted(formatShortDate(order.receivedAt), formatKg(order.wheatGrams)),
+  }));
+  return (
+    <ChoiceField
+      name="orderId"
+      label={t('payment.order')}
+      options={[{ value: null, label: t('payment.noOrder') }, ...options]}
+    />
+  );
+}
+
+function PaymentForm({ payment, params }: { payment: Payment | null; params: Routes['PaymentForm'] }) {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const newId = useNewId();
+  const linkedId = payment?.orderId ?? params.orderId ?? null;
+  const entryForm = useScreenForm({
+    schema,
+    initial: {
+      customerId: payment?.customerId ?? params.customerId ?? '',
+      amountPaise: payment ? toTyped(QUANTITIES.amount, payment.amountPaise) : '',
+      method: payment?.method ?? 'cash',
+      orderId: linkedId,
+      day: payment ? dayOf(payment.paidAt) : undefined,
+      note: payment?.note ?? '',
+    },
+    save: (values, changes) => (payment ? editPayment(books, payment.id, changes) : addPayment(books, newId, values)),
+  });
+  const customerId = useWatch({ control: entryForm.form.control, name: 'customerId' });
+  return (
+    <CustomerFirstForm {...entryForm}>
+      <QuantityField name="amountPaise" label={t('fields.amount')} quantity={QUANTITIES.amount} autoFocus />
+      {!payment && <DueChip customerId={customerId} />}
+      <MethodField />
+      <OrderField customerId={customerId} linkedId={linkedId} />
+      <DayField />
+      <NoteField />
+    </CustomerFirstForm>
+  );
+}
+
+export function PaymentFormScreen({ route: { params } }: ScreenProps<'PaymentForm'>) {
+  return (
+    <Loaded query={useRowToCorrect('payments', params.id)}>
+      {(payment) => <PaymentForm payment={payment} params={params} />}
+    </Loaded>
+  );
+}

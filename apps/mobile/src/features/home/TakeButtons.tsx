@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { layout } from '../../design/layout';
+import { useNavigator } from '../../navigation/routes';
+
+/** The counter's two jobs: taking wheat and taking money. */
+export function TakeButtons({ customerId }: { customerId?: string }) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  return (
+    <View style={layout.wrap}>
+      <Button
+        isPaired
+        icon="barley"
+        label={t('titles.IntakeForm')}
+        onPress={() => navigator.navigate('IntakeForm', { customerId })}
+      />
+      <Button
+        isPaired
+        kind="tinted"
+        icon="currency-inr"
+        label={t('titles.PaymentForm')}
+        onPress={() => navigator.navigate('PaymentForm', { customerId })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import {
+  expectedFlourGrams,
+  formatKg,
+  grindOrder,
+  QUANTITIES,
+  readMillSettings,
+  readRow,
+  toTyped,
+  type Mill,
+  type Order,
+} from '@mill/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { Banner } from '../../components/Banner';
+import { Chip } from '../../components/Choices';
+import { QuantityField } from '../../components/form/fields';
+import { Form } from '../../components/form/Form';
+import { soFar, typedQuantity } from '../../components/form/schemas';
+import { useScreenForm } from '../../components/form/useScreenForm';
+import { Loaded } from '../../components/Page';
+import { useFreshRead } from '../../data/queries';
+import { layout } from '../../design/layout';
+import type { ScreenProps } from '../../navigation/routes';
+import { useBooks } from '../../session/sessionState';
+import { yieldWarning } from './yieldWarning';
+
+const schema = z.object({ flourProducedGrams: typedQuantity(QUANTITIES.weight) });
+
+function GrindForm({ order, mill }: { order: Order; mill: Mill }) {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const entryForm = useScreenForm({
+    schema,
+    initial: {
+      flourProducedGrams: order.flourProducedGrams ? toTyped(QUANTITIES.weight, order.flourProducedGrams) : '',
+    },
+    save: ({ flourProducedGrams }) => grindOrder(books, order.id, flourProducedGrams),
+    savedMessage: ({ flourProducedGrams }) =>
+      !!yieldWarning(flourProducedGrams, order.wheatGrams, mill) && t('order.savedUnusual'),
+  });
+  const { control, setValue } = entryForm.form;
+  const warning = yieldWarning(
+    soFar(QUANTITIES.weight, useWatch({ control, name: 'flourProducedGrams' })),
+    order.wheatGrams,
+    mill,
+  );
+  const expectedGrams = expectedFlourGrams(order.wheatGrams, mill.expectedYieldBps);
+  const fill = () =>
+    setValue('flourProducedGrams', toTyped(QUANTITIES.weight, expectedGrams), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  return (
+    <Form {...entryForm}>
+      <QuantityField
+        name="flourProducedGrams"
+        label={t('fields.flourProduced')}
+        hint={t('order.fromWheat', { wheat: formatKg(order.wheatGrams) })}
+        quantity={QUANTITIES.weight}
+        autoFocus
+      />
+      <View style={layout.wrap}>
+        <Chip icon="gesture-tap" label={t('order.expected', { flour: formatKg(expectedGrams) })} onPress={fill} />
+      </View>
+      {warning && <Banner text={warning} />}
+    </Form>
+  );
+}
+
+export function GrindFormScreen({ route: { params } }: ScreenProps<'GrindForm'>) {
+  const start = useFreshRead(async (books) => ({
+    order: await readRow(books, 'orders', params.orderId),
+    mill: await readMillSettings(books),
+  }));
+  return <Loaded query={start}>{(found) => <GrindForm {...found} />}</Loaded>;
+}

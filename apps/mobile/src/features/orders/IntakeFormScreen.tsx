@@ -1,0 +1,114 @@
+import {
+  addOrder,
+  chargePaiseOf,
+  dayOf,
+  editOrder,
+  formatMoney,
+  isOwner,
+  QUANTITIES,
+  readMillSettings,
+  readRow,
+  toTyped,
+  type Mill,
+  type Order,
+} from '@mill/core';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { DayField, NoteField, QuantityField } from '../../components/form/fields';
+import { soFar, typedNote, typedQuantity } from '../../components/form/schemas';
+import { useNewId, useScreenForm } from '../../components/form/useScreenForm';
+import { Loaded } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { useFreshRead } from '../../data/queries';
+import { layout } from '../../design/layout';
+import { useNavigator, type ScreenProps } from '../../navigation/routes';
+import { useBooks } from '../../session/sessionState';
+import { CustomerFirstForm } from '../customers/CustomerFirstForm';
+
+const schema = z.object({
+  customerId: z.string(),
+  wheatGrams: typedQuantity(QUANTITIES.weight),
+  rateMilliPerKg: typedQuantity(QUANTITIES.rate),
+  extraPaise: typedQuantity(QUANTITIES.optionalAmount),
+  day: z.string().optional(),
+  note: typedNote,
+});
+
+function LiveCharge() {
+  const { t } = useTranslation();
+  const [wheat, rate, extra] = useWatch({ name: ['wheatGrams', 'rateMilliPerKg', 'extraPaise'] });
+  const wheatGrams = soFar(QUANTITIES.weight, wheat);
+  const rateMilliPerKg = soFar(QUANTITIES.rate, rate);
+  const extraPaise = soFar(QUANTITIES.optionalAmount, extra);
+  const isComplete = wheatGrams !== undefined && rateMilliPerKg !== undefined && extraPaise !== undefined;
+  const charge = isComplete ? formatMoney(chargePaiseOf({ wheatGrams, rateMilliPerKg, extraPaise })) : '—';
+  return (
+    <View
+      accessible
+      role="group"
+      aria-live="polite"
+      aria-label={`${t('fields.charge')}: ${charge}`}
+      style={layout.spread}
+    >
+      <Text variant="headline">{t('fields.charge')}</Text>
+      <Text variant="title" tone="primary" fit>
+        {charge}
+      </Text>
+    </View>
+  );
+}
+
+function IntakeForm({ order, mill, customerId }: { order: Order | null; mill: Mill; customerId?: string }) {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const navigator = useNavigator();
+  const newId = useNewId();
+  const setsRate = isOwner(books.actor);
+  const rate = toTyped(QUANTITIES.rate, order?.rateMilliPerKg ?? mill.defaultRateMilliPerKg);
+  const entryForm = useScreenForm({
+    schema,
+    initial: {
+      customerId: order?.customerId ?? customerId ?? '',
+      wheatGrams: order ? toTyped(QUANTITIES.weight, order.wheatGrams) : '',
+      rateMilliPerKg: rate,
+      extraPaise: order?.extraPaise ? toTyped(QUANTITIES.optionalAmount, order.extraPaise) : '',
+      day: order ? dayOf(order.receivedAt) : undefined,
+      note: order?.note ?? '',
+    },
+    save: (values, changes) => (order ? editOrder(books, order.id, changes) : addOrder(books, newId, values)),
+    onSaved: order ? undefined : () => navigator.replace('Order', { id: newId }),
+  });
+
+  // Staff cannot type a rate, so theirs follows a new one that a sync brings while the form is open.
+  const { setValue } = entryForm.form;
+  useEffect(() => {
+    if (!setsRate) setValue('rateMilliPerKg', rate);
+  }, [rate, setsRate, setValue]);
+
+  return (
+    <CustomerFirstForm {...entryForm} pinned={<LiveCharge />}>
+      <QuantityField name="wheatGrams" label={t('fields.wheat')} quantity={QUANTITIES.weight} autoFocus />
+      <QuantityField
+        name="rateMilliPerKg"
+        label={t('fields.rate')}
+        quantity={QUANTITIES.rate}
+        readOnly={!setsRate}
+        hint={!setsRate && t('order.ownerSetsRate')}
+      />
+      <QuantityField name="extraPaise" label={t('fields.optionalExtra')} quantity={QUANTITIES.optionalAmount} />
+      <DayField />
+      <NoteField />
+    </CustomerFirstForm>
+  );
+}
+
+export function IntakeFormScreen({ route: { params } }: ScreenProps<'IntakeForm'>) {
+  const start = useFreshRead(async (books) => ({
+    order: params.id ? await readRow(books, 'orders', params.id) : null,
+    mill: await readMillSettings(books),
+  }));
+  return <Loaded query={start}>{(found) => <IntakeForm {...found} customerId={params.customerId} />}</Loaded>;
+}

@@ -1,0 +1,40 @@
+import { formatKg, formatMoney, isOwner, weightConflictOf, type OrderLine, type OrderStatus } from '@mill/core';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { useToday } from '../../data/today';
+import type { Tint } from '../../design/tokens';
+import { formatWhen } from '../../i18n/dates';
+import { dotted } from '../../i18n/describe';
+import { useNavigator } from '../../navigation/routes';
+import { useBooks } from '../../session/sessionState';
+
+export const STATUS_LOOKS: Record<OrderStatus, { icon: IconName; tint: Tint }> = {
+  received: { icon: 'barley', tint: 'accent' },
+  ground: { icon: 'sack-outline', tint: 'primary' },
+  delivered: { icon: 'check', tint: 'muted' },
+  cancelled: { icon: 'cancel', tint: 'muted' },
+};
+
+export function OrderRow({ order, isCustomerKnown }: { order: OrderLine; isCustomerKnown?: boolean }) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const { actor } = useBooks();
+  const status = t(`statuses.${order.status}`);
+  const needsChecking = !!weightConflictOf(order) || (order.rateFlagged && isOwner(actor));
+  return (
+    <ListRow
+      {...(needsChecking ? { icon: 'alert-circle-outline', tint: 'danger' } : STATUS_LOOKS[order.status])}
+      title={isCustomerKnown ? status : (order.customerName ?? t('customers.unknown'))}
+      subtitle={dotted(
+        needsChecking && t('order.check'),
+        !isCustomerKnown && status,
+        formatWhen(order.receivedAt, useToday()),
+      )}
+      figure={formatKg(order.wheatGrams)}
+      underFigure={formatMoney(order.chargePaise)}
+      isStruck={order.status === 'cancelled'}
+      onPress={() => navigator.push('Order', { id: order.id })}
+    />
+  );
+}

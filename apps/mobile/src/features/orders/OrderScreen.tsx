@@ -1,0 +1,151 @@
+import {
+  acceptOrderRate,
+  flourHeldGrams,
+  formatKg,
+  formatMoney,
+  formatRate,
+  isOwner,
+  readOrder,
+  weightConflictOf,
+  type Job,
+  type OrderDetail,
+} from '@mill/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card, Section } from '../../components/Card';
+import { FigureLine } from '../../components/FigureLine';
+import { IconTile } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Loaded, Page } from '../../components/Page';
+import { attempt } from '../../components/questions';
+import { Text } from '../../components/Text';
+import { useMembers, useMill, useRead } from '../../data/queries';
+import { layout } from '../../design/layout';
+import { formatDateTime } from '../../i18n/dates';
+import { dotted } from '../../i18n/describe';
+import { useNavigator, type ScreenProps } from '../../navigation/routes';
+import { useBooks } from '../../session/sessionState';
+import { CustomerCard } from '../customers/CustomerRow';
+import { KIND_LOOKS } from '../entries/kindLooks';
+import { NextStepButton, OtherActions } from './OrderActions';
+import { STATUS_LOOKS } from './OrderRow';
+import { yieldWarning } from './yieldWarning';
+
+function Warnings({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const mill = useMill().data;
+  const conflict = weightConflictOf(job);
+  const unusualYield = mill && yieldWarning(job.flourProducedGrams, job.wheatGrams, mill);
+  if (job.deleted) return <Banner tint="muted" text={t('entry.isDeleted')} />;
+  return (
+    <>
+      {conflict && <Banner tint="danger" text={t(`order.${conflict}`)} />}
+      {unusualYield && <Banner text={unusualYield} />}
+      {job.rateFlagged && isOwner(books.actor) && (
+        <>
+          <Banner text={t('order.rateFlagged')} />
+          <Button
+            kind="tinted"
+            icon="check"
+            label={t('order.acceptRate')}
+            onPress={() => attempt(() => acceptOrderRate(books, job.id))}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function Facts({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const author = useMembers().data?.find(({ id }) => id === job.createdBy);
+  const received = dotted(formatDateTime(job.receivedAt), author && t('entry.by', { name: author.displayName }));
+  return (
+    <Card>
+      <FigureLine label={t('fields.wheat')} value={formatKg(job.wheatGrams)} note={received} />
+      <FigureLine label={t('fields.rate')} value={formatRate(job.rateMilliPerKg)} />
+      {job.extraPaise > 0 && <FigureLine label={t('fields.extra')} value={formatMoney(job.extraPaise)} />}
+      <FigureLine
+        label={t('fields.charge')}
+        value={formatMoney(job.chargePaise)}
+        note={job.status === 'cancelled' && t('order.notCharged')}
+      />
+      {job.groundAt !== null && (
+        <FigureLine
+          label={t('fields.flourProduced')}
+          value={formatKg(job.flourProducedGrams ?? 0)}
+          note={formatDateTime(job.groundAt)}
+        />
+      )}
+      {job.flourDeliveredGrams > 0 && (
+        <FigureLine label={t('fields.flourHandedOver')} value={formatKg(job.flourDeliveredGrams)} />
+      )}
+      {job.status === 'ground' && <FigureLine label={t('order.stillHere')} value={formatKg(flourHeldGrams(job))} />}
+      {!!job.note && <FigureLine label={t('entry.note')} value={job.note} />}
+    </Card>
+  );
+}
+
+function History({ deliveries, payments }: OrderDetail) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  if (!deliveries.length && !payments.length) return null;
+  return (
+    <Section title={t('order.history')}>
+      <Card>
+        {deliveries.map(({ id, deliveredAt, flourGrams }) => (
+          <ListRow
+            key={id}
+            {...KIND_LOOKS.handOver}
+            title={t('kinds.handOver')}
+            subtitle={formatDateTime(deliveredAt)}
+            figure={formatKg(flourGrams)}
+            onPress={() => navigator.push('Entry', { table: 'deliveries', id })}
+          />
+        ))}
+        {payments.map(({ id, paidAt, amountPaise, method }) => (
+          <ListRow
+            key={id}
+            {...KIND_LOOKS.payment}
+            title={t('kinds.payment')}
+            subtitle={formatDateTime(paidAt)}
+            figure={formatMoney(amountPaise)}
+            underFigure={t(`methods.${method}`)}
+            onPress={() => navigator.push('Entry', { table: 'payments', id })}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function OrderScreen({ route: { params } }: ScreenProps<'Order'>) {
+  const { t } = useTranslation();
+  return (
+    <Loaded query={useRead(['order', params.id], (books) => readOrder(books, params.id))}>
+      {(detail) => {
+        const { job } = detail;
+        const { icon, tint } = STATUS_LOOKS[job.status];
+        return (
+          <Page>
+            <View style={layout.row}>
+              <IconTile name={icon} tint={tint} />
+              <Text role="heading" variant="title" fit>
+                {t(`statuses.${job.status}`)}
+              </Text>
+            </View>
+            <CustomerCard id={job.customerId} />
+            <Warnings job={job} />
+            <NextStepButton job={job} />
+            <Facts job={job} />
+            <History {...detail} />
+            <OtherActions job={job} />
+          </Page>
+        );
+      }}
+    </Loaded>
+  );
+}

@@ -1,0 +1,14 @@
+import { formatPercent, isYieldUnusual, yieldBpsOf, type Mill } from '@mill/core';
+import { t } from 'i18next';
+
+export function yieldWarning(
+  flourGrams: number | null | undefined,
+  wheatGrams: number,
+  { expectedYieldBps }: Mill,
+): string | false {
+  if (!flourGrams || flourGrams > wheatGrams || !isYieldUnusual(flourGrams, wheatGrams, expectedYieldBps)) return false;
+  return t('order.yieldWarning', {
+    actual: formatPercent(yieldBpsOf(flourGrams, wheatGrams)),
+    expected: formatPercent(expectedYieldBps),
+  });
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Form } from '../../components/form/Form';
+import { FormMessage } from '../../components/form/useEntryForm';
+import { useScreenForm } from '../../components/form/useScreenForm';
+import { choosePin } from '../../session/pin';
+import { checkPin, NewPinFields, newPinSchema, PinField, typedPin } from './pinFields';
+
+export function ChangePinScreen() {
+  const { t } = useTranslation();
+  const entryForm = useScreenForm({
+    schema: z.object({ current: typedPin }).and(newPinSchema),
+    initial: { current: '', pin: '', again: '' },
+    async save({ current, pin }) {
+      const message = await checkPin(current);
+      if (message) throw new FormMessage('current', message);
+      await choosePin(pin);
+    },
+  });
+  return (
+    <Form {...entryForm}>
+      <PinField name="current" label={t('pin.current')} autoFocus />
+      <NewPinFields onDone={entryForm.submit} />
+    </Form>
+  );
+}

@@ -1,0 +1,31 @@
+import { formatMoney, listDues, rangeOf, readDuesTotal } from '@mill/core';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Page';
+import { PagedList } from '../../components/PagedList';
+import { usePages, useRead } from '../../data/queries';
+import { formatPeriod } from '../../i18n/dates';
+import type { ScreenProps } from '../../navigation/routes';
+import { CustomerRow } from '../customers/CustomerRow';
+import { ListTotal } from './ListTotal';
+
+/** The customers behind a dues figure, each with their balance at the period's start or end. */
+export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>) {
+  const { t } = useTranslation();
+  const { period, edge, side } = params;
+  const instant = rangeOf(period)[edge === 'opening' ? 'from' : 'until'];
+  const pages = usePages(['dues', instant, side], (books, offset?: number) => listDues(books, instant, side, offset));
+  const totalPaise = useRead(['duesTotal', instant, side], (books) => readDuesTotal(books, instant, side)).data;
+  return (
+    <PagedList
+      pages={pages}
+      row={(customer) => <CustomerRow customer={customer} />}
+      header={
+        <ListTotal
+          label={t(`reports.dues.at.${edge}`, { period: formatPeriod(period) })}
+          value={totalPaise === undefined ? undefined : formatMoney(totalPaise)}
+        />
+      }
+      empty={<Notice icon="check" title={t('reports.dues.none')} />}
+    />
+  );
+}

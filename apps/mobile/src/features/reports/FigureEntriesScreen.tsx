@@ -1,0 +1,34 @@
+import { listEntries, rangeOf, readTakings, type EntryPlace } from '@mill/core';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Page';
+import { PagedList } from '../../components/PagedList';
+import { usePages, useRead } from '../../data/queries';
+import { formatPeriod } from '../../i18n/dates';
+import type { ScreenProps } from '../../navigation/routes';
+import { EntryRow } from '../entries/EntryRow';
+import { entriesBehind, textOf } from './figures';
+import { ListTotal } from './ListTotal';
+
+/** The entries behind one figure, under that figure as it stands now. */
+export function FigureEntriesScreen({ route: { params } }: ScreenProps<'FigureEntries'>) {
+  const { t } = useTranslation();
+  const { period, figure } = params;
+  const { name } = figure;
+  const takings = useRead(['takings', period], (books) => readTakings(books, period)).data;
+  const pages = usePages(['entries', period, figure], (books, after?: EntryPlace) =>
+    listEntries(books, { ...entriesBehind(figure), range: rangeOf(period) }, after),
+  );
+  return (
+    <PagedList
+      pages={pages}
+      row={(entry) => <EntryRow entry={entry} showsDate={period.unit === 'month'} />}
+      header={
+        <ListTotal
+          label={formatPeriod(period)}
+          value={name === 'everything' ? undefined : takings && textOf(takings, { ...figure, name })}
+        />
+      }
+      empty={<Notice icon="book-open-variant" title={t('reports.nothingBehind')} />}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { CATEGORIES, type Day, type Summary } from '@mill/core';
+import { useTranslation } from 'react-i18next';
+import { Bar } from '../../../components/Bar';
+import { Button } from '../../../components/Button';
+import { Card, Section } from '../../../components/Card';
+import { FigureLine } from '../../../components/FigureLine';
+import { useNavigator } from '../../../navigation/routes';
+import { useFigure } from '../useFigure';
+
+export function Expenses({ summary, today }: { summary: Summary; today: Day }) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const figure = useFigure(summary);
+  const { expensesByCategory: spent, period } = summary;
+  const categories = CATEGORIES.filter((category) => spent[category] > 0).sort((a, b) => spent[b] - spent[a]);
+  return (
+    <Section title={t('reports.spentOn')}>
+      {categories.length > 0 && (
+        <Card>
+          {categories.map((category) => (
+            <FigureLine key={category} {...figure('expenses', { category, label: t(`categories.${category}`) })}>
+              <Bar part={spent[category]} whole={summary.expensesPaise} tone="accent" />
+            </FigureLine>
+          ))}
+        </Card>
+      )}
+      <Button
+        kind="tinted"
+        icon="plus"
+        label={t('titles.ExpenseForm')}
+        onPress={() => navigator.navigate('ExpenseForm', { day: period.day < today ? period.day : undefined })}
+      />
+    </Section>
+  );
+}

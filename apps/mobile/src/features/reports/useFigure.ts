@@ -1,0 +1,21 @@
+import type { Takings } from '@mill/core';
+import { useTranslation } from 'react-i18next';
+import { useNavigator } from '../../navigation/routes';
+import { textOf, type Figure, type FigureName } from './figures';
+
+/** Gives a figure's label, its value and the tap that opens its entries, so the three cannot disagree. */
+export function useFigure(takings: Takings) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  return (
+    name: FigureName,
+    { label = t(`figures.${name}`), ...narrowing }: Omit<Figure, 'name'> & { label?: string } = {},
+  ) => {
+    const figure = { name, ...narrowing };
+    return {
+      label,
+      value: textOf(takings, figure),
+      onPress: () => navigator.push('FigureEntries', { period: takings.period, figure, title: label }),
+    };
+  };
+}

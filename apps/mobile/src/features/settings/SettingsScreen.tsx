@@ -1,0 +1,65 @@
+import { formatPercent, formatRate, isOwner } from '@mill/core';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FigureLine } from '../../components/FigureLine';
+import { ListRow } from '../../components/ListRow';
+import { Loaded, Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { useMill } from '../../data/queries';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSession } from '../../session/sessionState';
+import { confirmSignOut } from './confirmSignOut';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { t } = useTranslation();
+  const { account } = useSession();
+  const owns = isOwner(account.actor);
+  const editMill = owns ? () => navigation.navigate('MillForm') : undefined;
+  return (
+    <Page>
+      <Loaded query={useMill()}>
+        {(mill) => (
+          <Card>
+            <FigureLine label={t('fields.millName')} value={mill.name} onPress={editMill} />
+            <FigureLine
+              label={t('fields.defaultRate')}
+              value={formatRate(mill.defaultRateMilliPerKg)}
+              onPress={editMill}
+            />
+            <FigureLine
+              label={t('fields.expectedYield')}
+              value={formatPercent(mill.expectedYieldBps)}
+              onPress={editMill}
+            />
+          </Card>
+        )}
+      </Loaded>
+      <Card>
+        {owns && (
+          <ListRow
+            icon="account-multiple-plus-outline"
+            title={t('titles.Members')}
+            onPress={() => navigation.navigate('Members')}
+          />
+        )}
+        {owns && (
+          <ListRow
+            icon="content-save-outline"
+            title={t('titles.Backup')}
+            onPress={() => navigation.navigate('Backup')}
+          />
+        )}
+        <ListRow icon="lock-outline" title={t('titles.ChangePin')} onPress={() => navigation.navigate('ChangePin')} />
+      </Card>
+      <Button kind="danger" icon="logout" label={t('settings.signOut')} onPress={confirmSignOut} />
+      <Text variant="caption" tone="muted" isCentered>
+        {t('settings.signedInAs', {
+          contact: account.contact,
+          role: t(`roles.${account.actor.role}`),
+          server: account.server,
+        })}
+      </Text>
+    </Page>
+  );
+}

@@ -1,0 +1,89 @@
+import { isApiFailure, QUANTITIES, toDecimal } from '@mill/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { httpApi } from '../../api/httpApi';
+import { Button } from '../../components/Button';
+import { QuantityField, TextField } from '../../components/form/fields';
+import { Form } from '../../components/form/Form';
+import { typedName, typedQuantity } from '../../components/form/schemas';
+import { useEntryForm } from '../../components/form/useEntryForm';
+import { Notice, Page } from '../../components/Page';
+import { deviceTimeZone } from '../../native/device';
+import { Gateway } from '../../navigation/Gateway';
+import { signOut, takeSeat } from '../../session/session';
+import type { Account } from '../../session/stored';
+
+function CreateMillForm({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  const entryForm = useEntryForm({
+    schema: z.object({ name: typedName, rate: typedQuantity(QUANTITIES.rate), displayName: typedName }),
+    initial: { name: '', rate: '', displayName: '' },
+    async save({ rate, ...names }) {
+      const mill = {
+        ...names,
+        defaultRatePerKg: toDecimal(rate, QUANTITIES.rate.unit.decimals),
+        timeZone: deviceTimeZone(),
+      };
+      await takeSeat(account, (await httpApi(account.server, account.token).createMill(mill)).member);
+    },
+  });
+  return (
+    <Form {...entryForm} submitLabel={t('newMill.create')}>
+      <TextField name="name" label={t('fields.millName')} autoCapitalize="words" autoFocus />
+      <QuantityField name="rate" label={t('fields.defaultRate')} quantity={QUANTITIES.rate} />
+      <TextField name="displayName" label={t('fields.yourName')} autoCapitalize="words" />
+    </Form>
+  );
+}
+
+function JoinMillForm({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  const entryForm = useEntryForm({
+    schema: z.object({ code: typedName, displayName: typedName }),
+    initial: { code: '', displayName: '' },
+    save: async ({ code, displayName }) =>
+      takeSeat(account, (await httpApi(account.server, account.token).redeemInvite(code, displayName)).member),
+    fieldFor: (error) => (isApiFailure(error, 'bad_invite') ? 'code' : undefined),
+  });
+  return (
+    <Form {...entryForm} submitLabel={t('newMill.join')}>
+      <TextField
+        name="code"
+        label={t('newMill.code')}
+        hint={t('newMill.codeHint')}
+        variant="section"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoFocus
+      />
+      <TextField name="displayName" label={t('fields.yourName')} autoCapitalize="words" />
+    </Form>
+  );
+}
+
+export function ChooseMillScreen({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  const [choice, setChoice] = useState<'create' | 'join'>();
+  return (
+    <Gateway
+      title={choice ? t(`newMill.${choice}`) : t('appName')}
+      onBack={choice ? () => setChoice(undefined) : signOut}
+    >
+      {choice === 'create' && <CreateMillForm account={account} />}
+      {choice === 'join' && <JoinMillForm account={account} />}
+      {!choice && (
+        <Page>
+          <Notice icon="barley" title={t('newMill.title')} body={t('newMill.body')} />
+          <Button icon="storefront-outline" label={t('newMill.asOwner')} onPress={() => setChoice('create')} />
+          <Button
+            icon="account-key-outline"
+            kind="tinted"
+            label={t('newMill.asStaff')}
+            onPress={() => setChoice('join')}
+          />
+        </Page>
+      )}
+    </Gateway>
+  );
+}

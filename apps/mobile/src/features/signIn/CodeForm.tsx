@@ -1,0 +1,35 @@
+import { isApiFailure, type CodeDelivery } from '@mill/core';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { httpApi } from '../../api/httpApi';
+import { TextField } from '../../components/form/fields';
+import { Form } from '../../components/form/Form';
+import { useEntryForm } from '../../components/form/useEntryForm';
+import { Text } from '../../components/Text';
+import { finishSignIn } from '../../session/session';
+import type { Address } from './ContactForm';
+
+export function CodeForm({ server, contact, delivery }: Address & { delivery: CodeDelivery }) {
+  const { t } = useTranslation();
+  const entryForm = useEntryForm({
+    schema: z.object({ code: z.string().trim().min(1, t('signIn.enterCode')) }),
+    initial: { code: '' },
+    save: async ({ code }) => finishSignIn(server, await httpApi(server).verify(contact, code)),
+    fieldFor: (error) => (isApiFailure(error, 'bad_code') ? 'code' : undefined),
+  });
+  return (
+    <Form {...entryForm} submitLabel={t('signIn.title')}>
+      <Text>{t(`signIn.sentBy.${delivery}`, { contact })}</Text>
+      <TextField
+        name="code"
+        label={t('signIn.code')}
+        hint={t('signIn.codeHint')}
+        variant="title"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={entryForm.submit}
+      />
+    </Form>
+  );
+}

@@ -1,0 +1,49 @@
+import type { CodeDelivery } from '@mill/core';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Gateway } from '../../navigation/Gateway';
+import type { SignOutNotice } from '../../session/sessionState';
+import { readShelf } from '../../session/shelf';
+import { CodeForm } from './CodeForm';
+import { ContactForm, type Address } from './ContactForm';
+
+interface SignInScreenProps {
+  notice?: SignOutNotice;
+  /** For "Forgot PIN": only this user on this server may sign in, and backing out returns to the lock. */
+  onlyAs?: Address;
+  onBack?(): void;
+}
+
+export function SignInScreen({ notice, onlyAs, onBack }: SignInScreenProps) {
+  const { t } = useTranslation();
+  const [asked, setAsked] = useState<Address>();
+  const [delivery, setDelivery] = useState<CodeDelivery>();
+  const shelf = useQuery({ queryKey: ['shelf'], queryFn: readShelf, gcTime: 0 });
+
+  if (asked && delivery) {
+    return (
+      <Gateway title={t('signIn.codeTitle')} onBack={() => setDelivery(undefined)}>
+        <CodeForm {...asked} delivery={delivery} />
+      </Gateway>
+    );
+  }
+  return (
+    <Gateway title={onlyAs ? t('pin.forgot') : t('appName')} onBack={onBack}>
+      {!shelf.isPending && (
+        <ContactForm
+          known={onlyAs ?? asked ?? { server: shelf.data?.[0]?.server }}
+          isFixed={!!onlyAs}
+          onSent={(address, how) => {
+            setAsked(address);
+            setDelivery(how);
+          }}
+        >
+          {notice?.reason === 'expired' && <Banner text={t('signIn.expired')} />}
+          {notice?.reason === 'removed' && <Banner text={t('signIn.removed', { count: notice.unsent })} />}
+        </ContactForm>
+      )}
+    </Gateway>
+  );
+}

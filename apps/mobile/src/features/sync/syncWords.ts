@@ -1,0 +1,43 @@
+import { formatCount, isApiFailure, type Day, type SyncProgress } from '@mill/core';
+import { t } from 'i18next';
+import type { IconName } from '../../components/Icon';
+import { formatWhen } from '../../i18n/dates';
+import { dotted } from '../../i18n/describe';
+import type { SyncStatus } from '../../session/syncRunner';
+
+const isOffline = ({ isConnected, failure }: SyncStatus) =>
+  !isConnected || isApiFailure(failure, 'unreachable', 'timed_out', 'not_our_server');
+
+/** "Pending" shows whenever anything is, offline too. */
+export function badgeOf(status: SyncStatus): { icon: IconName; label: string } {
+  const { pending, refused, failure } = status;
+  if (pending)
+    return {
+      icon: isOffline(status) ? 'cloud-off-outline' : 'cloud-upload-outline',
+      label: t('sync.pending', { count: pending }),
+    };
+  if (refused) return { icon: 'alert-circle-outline', label: t('sync.refused', { count: refused }) };
+  if (isOffline(status)) return { icon: 'cloud-off-outline', label: t('sync.offline') };
+  if (isApiFailure(failure, 'app_too_old')) return { icon: 'update', label: t('sync.update') };
+  if (failure) return { icon: 'cloud-alert-outline', label: t('sync.failed') };
+  return { icon: 'cloud-check-outline', label: t('sync.synced') };
+}
+
+export const describeLastSync = (lastSyncedAt: number | null, today: Day) =>
+  lastSyncedAt === null ? t('sync.never') : t('sync.last', { when: formatWhen(lastSyncedAt, today) });
+
+/** Why the figures may lack entries, or may not be on the other phones. Undefined when all is synced. */
+export function describeLag(status: SyncStatus, today: Day): string | undefined {
+  if (!status.pending && !status.failure && status.isConnected) return undefined;
+  return dotted(
+    isOffline(status) && t('sync.offline'),
+    status.pending > 0 && t('sync.waiting', { count: status.pending }),
+    describeLastSync(status.lastSyncedAt, today),
+  );
+}
+
+export const describeProgress = ({ sentRows, receivedRows }: SyncProgress) =>
+  dotted(
+    sentRows > 0 && t('sync.sent', { rows: formatCount(sentRows) }),
+    t('sync.received', { rows: formatCount(receivedRows) }),
+  );

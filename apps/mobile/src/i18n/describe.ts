@@ -1,0 +1,24 @@
+import { ApiError, BackupError, formatMoney, NewerDatabaseError, RuleError, type Problem } from '@mill/core';
+import { t } from 'i18next';
+
+export const describeProblem = ({ code, values }: Problem): string => t(`problems.${code}`, { replace: values });
+
+const isDiskFull = (error: unknown) => /disk is full|SQLITE_FULL|ENOSPC|no space|quota|disk I\/O/i.test(String(error));
+
+/** A sentence for the user that names the cause. */
+export function describeError(error: unknown): string {
+  if (error instanceof RuleError) return describeProblem(error.problem);
+  if (error instanceof ApiError) return t(`apiFailures.${error.code}`, { detail: error.message });
+  if (error instanceof BackupError)
+    return [t(`backupFaults.${error.fault}`), error.detail, t('backup.unchanged')].filter(Boolean).join(' ');
+  if (error instanceof NewerDatabaseError) return t('errors.newerBooks');
+  if (isDiskFull(error)) return t('errors.diskFull');
+  return t('errors.unexpected', { detail: error instanceof Error ? error.message : String(error) });
+}
+
+/** A balance below 0 is an advance, and never shows a minus. */
+export const describeBalance = (paise: number) =>
+  paise < 0 ? t('balance.inAdvance', { amount: formatMoney(-paise) }) : formatMoney(paise);
+
+/** Joins the parts of a line that are there. */
+export const dotted = (...parts: (string | null | undefined | false)[]) => parts.filter(Boolean).join(' · ');

@@ -1,0 +1,1 @@
+export const DEFAULT_SERVER = process.env.EXPO_PUBLIC_SERVER_URL ?? '';

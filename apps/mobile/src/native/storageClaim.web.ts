@@ -1,0 +1,16 @@
+/** Long enough for a page that is being reloaded to let go. */
+const WAIT_MS = 2000;
+
+let isClaimed = false;
+
+/** Only one tab can hold the database, and only on HTTPS or localhost. */
+export async function claimStorage(): Promise<'claimed' | 'otherTab' | 'insecure'> {
+  if (!isSecureContext) return 'insecure';
+  isClaimed ||= await new Promise<boolean>((resolve) => {
+    const holdForever = () => new Promise(() => resolve(true));
+    navigator.locks.request('books', { signal: AbortSignal.timeout(WAIT_MS) }, holdForever).catch(() => resolve(false));
+  });
+  // Asks the browser not to clear the books when it runs short of space.
+  void navigator.storage.persist();
+  return isClaimed ? 'claimed' : 'otherTab';
+}

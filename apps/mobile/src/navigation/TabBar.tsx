@@ -1,0 +1,53 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '../components/Icon';
+import { Tappable } from '../components/Tappable';
+import { Text } from '../components/Text';
+import { layout } from '../design/layout';
+import { useTheme } from '../design/theme';
+import { radius, size, space } from '../design/tokens';
+import type { TabRoutes } from './routes';
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'home-outline',
+  Customers: 'account-group-outline',
+  Orders: 'sack-outline',
+  Reports: 'chart-box-outline',
+};
+
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const { colors, pageWidth } = useTheme();
+  return (
+    <View role="tablist" style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+      {state.routeNames.map((route, index) => {
+        const name = route as keyof TabRoutes;
+        const isActive = index === state.index;
+        const tone = isActive ? 'primary' : 'muted';
+        return (
+          <Tappable
+            key={name}
+            role="tab"
+            aria-selected={isActive}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isActive && { backgroundColor: colors.primaryTint }]}>
+              <Icon name={ICONS[name]} tone={tone} />
+            </View>
+            <Text variant="caption" tone={tone} fit={pageWidth / state.routeNames.length}>
+              {t(`titles.${name}`)}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', justifyContent: 'center', minHeight: size.tabBar, borderTopWidth: size.line },
+  tab: { alignItems: 'center', flex: 1, maxWidth: size.page / 4, paddingTop: space.xs, paddingBottom: space.xxs },
+  pill: { ...layout.centered, width: size.tabPill, paddingVertical: space.xxs, borderRadius: radius.pill },
+});

@@ -1,0 +1,71 @@
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { buildApp } from '../../src/app';
+import { readContact } from '../../src/auth/contact';
+import { openDatabase } from '../../src/database/open';
+import { readSettings } from '../../src/settings';
+
+export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'flour-mill-ledger-'));
+
+/** The real server on a loopback port, with a clock that a test can set and the codes that it would have sent. */
+export async function startServer({
+  databaseUrl = undefined,
+  webRoot = undefined,
+  clock = undefined,
+  dataDir = scratchFolder(),
+} = {}) {
+  const settings = readSettings({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl });
+  const codes = new Map();
+  const copies = [];
+  let aheadMs = 0;
+  let app;
+
+  const server = {
+    url: '',
+    dataDir,
+    db: undefined,
+    now: clock ?? (() => Date.now() + aheadMs),
+    setTime: (iso) => void (aheadMs = Date.parse(iso) - Date.now()),
+    advance: (ms) => void (aheadMs += ms),
+    codeFor: (contact) => codes.get(readContact(contact)),
+
+    async start() {
+      server.db = await openDatabase(settings);
+      const sendCode = async (contact, code) => (codes.set(contact, code), 'console' as const);
+      app = await buildApp({ db: server.db, clock: server.now, sendCode }, { webRoot });
+      server.url = await app.listen({ host: '127.0.0.1', port: server.url ? Number(new URL(server.url).port) : 0 });
+    },
+
+    async stop() {
+      const closing = app.close();
+      app.server.closeAllConnections();
+      await closing;
+      await server.db.destroy();
+    },
+
+    /** Copies the SQLite database, and returns a function that puts the server back to that copy. */
+    async snapshot() {
+      const copy = scratchFolder();
+      copies.push(copy);
+      await server.stop();
+      cpSync(dataDir, copy, { recursive: true });
+      await server.start();
+      return () => server.replaceData(copy);
+    },
+
+    async replaceData(folder = undefined) {
+      await server.stop();
+      rmSync(dataDir, { recursive: true });
+      if (folder) cpSync(folder, dataDir, { recursive: true });
+      await server.start();
+    },
+
+    async dispose() {
+      await server.stop();
+      for (const folder of [dataDir, ...copies]) rmSync(folder, { recursive: true, force: true });
+    },
+  };
+  await server.start();
+  return server;
+}

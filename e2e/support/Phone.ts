@@ -1,0 +1,223 @@
+import { rmSync } from 'node:fs';
+import { chromium, expect, type BrowserContext, type Page } from '@playwright/test';
+import { scratchFolder } from '../../apps/server/test/support/testServer';
+import { findChromium } from '../../scripts/programs.js';
+
+export const PIN = '4826';
+export const OWNER = '98765 43210';
+export const STAFF = 'geeta@example.com';
+
+const startingWith = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/ /g, '\\s')}`);
+
+/** The app in a Chromium profile of its own, used only through what a person can see. */
+export class Phone {
+  context: BrowserContext;
+  page: Page;
+  readonly pageErrors = [];
+  private readonly profile = scratchFolder();
+
+  constructor(
+    readonly server,
+    private readonly options = {},
+  ) {}
+
+  async launch() {
+    this.context = await chromium.launchPersistentContext(this.profile, {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-quic'],
+      viewport: { width: 360, height: 740 },
+      timezoneId: 'Asia/Kolkata',
+      permissions: ['clipboard-read', 'clipboard-write'],
+      ...this.options,
+    });
+    this.context.setDefaultTimeout(20_000);
+    this.page = this.context.pages()[0];
+    this.page.on('pageerror', (error) => this.pageErrors.push(error.message));
+    await this.page.goto(this.server.url);
+    return this;
+  }
+
+  async dispose() {
+    await this.context.close();
+    rmSync(this.profile, { recursive: true, force: true });
+  }
+
+  role(role, name) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  button = (name) => this.role('button', name).last();
+  field = (name) =>
+    this.page.getByLabel(name, { exact: true }).and(this.page.locator('input:visible, textarea:visible'));
+  text = (text) => this.page.getByText(text).filter({ visible: true }).first();
+  row = (start) => this.role('button', startingWith(start));
+  tap = (name) => this.button(name).click();
+  choose = (name) => this.role('radio', name).click();
+  tab = (name) => this.role('tab', name).click();
+  back = () => this.tap('Back');
+  clipboard = async () => (await this.page.evaluate(() => navigator.clipboard.readText())).replaceAll('\u00a0', ' ');
+
+  /** What a screen reader hears for each figure and row in a part of the screen. */
+  async spoken(region = undefined) {
+    const scope = region ? this.role('region', region) : this.page;
+    const figures = scope.getByRole('button').or(scope.getByRole('group')).or(scope.getByRole('img'));
+    const labels = await figures.evaluateAll((found) => found.map((element) => element.getAttribute('aria-label')));
+    return labels.filter(Boolean).map((label) => label.replaceAll('\u00a0', ' '));
+  }
+
+  /** Waits for figures such as "Balance: ₹50.00", each of which may go on after a comma. */
+  async shows(...figures) {
+    const missing = async () => {
+      const labels = await this.spoken();
+      const absent = figures.filter((figure) => !labels.some((label) => `${label},`.startsWith(`${figure},`)));
+      return absent.length ? { absent, labels } : null;
+    };
+    await expect.poll(missing).toBeNull();
+  }
+
+  async fill(values) {
+    for (const [label, value] of Object.entries(values)) await this.field(label).fill(String(value));
+  }
+
+  /** Saves a form, and waits for it to close. */
+  async save(values = {}) {
+    await this.fill(values);
+    await this.tap('Save');
+    await expect(this.role('button', 'Save')).toHaveCount(0);
+  }
+
+  async signIn(contact) {
+    if (await this.field('Phone number or e-mail').isEditable()) await this.fill({ 'Phone number or e-mail': contact });
+    await this.tap('Send code');
+    await this.field('Six-digit code').waitFor();
+    await this.fill({ 'Six-digit code': this.server.codeFor(contact) });
+    await this.tap('Sign in');
+  }
+
+  async choosePin(pin = PIN) {
+    await this.save({ 'New PIN': pin, 'New PIN again': pin });
+    await this.role('tab', 'Home').waitFor({ timeout: 900_000 });
+  }
+
+  async unlock(pin = PIN) {
+    await this.fill({ PIN: pin });
+    await this.tap('Unlock');
+  }
+
+  async createMill(name = 'Kheda Flour Mill') {
+    await this.tap('I own a mill');
+    await this.fill({ 'Mill name': name, 'Rate per kg': '2.50', 'Your name': 'Hari' });
+    await this.tap('Create mill');
+  }
+
+  async signUpAsOwner() {
+    await this.signIn(OWNER);
+    await this.createMill();
+    await this.choosePin();
+    return this;
+  }
+
+  async joinAsStaff(owner) {
+    await owner.settings('Members and invites');
+    await owner.tap('New invite code');
+    const code = await owner.text(/^[A-Z0-9]{8}$/).textContent();
+    await owner.home();
+    await this.signIn(STAFF);
+    await this.tap('I have an invite code');
+    await this.fill({ 'Invite code': code.toLowerCase(), 'Your name': 'Geeta' });
+    await this.tap('Join mill');
+    await this.choosePin();
+    return this;
+  }
+
+  async home(tab = 'Home') {
+    while (!(await this.role('tab', tab).isVisible())) await this.back();
+    await this.tab(tab);
+  }
+
+  async settings(row = undefined) {
+    await this.home();
+    await this.tap('Settings');
+    if (row) await this.row(row).click();
+  }
+
+  async syncNow() {
+    await this.home();
+    await this.row('Sync:').click();
+    const pulled = this.page.waitForResponse((reply) => reply.url().includes('/sync?') && reply.ok());
+    await this.button(/^(Sync now|Try again)$/).click();
+    await pulled;
+    await expect(this.button('Sync now')).toBeEnabled();
+    await this.back();
+  }
+
+  async addCustomer(name, village = '', phone = '') {
+    await this.home('Customers');
+    await this.button(/^Add (your first )?customer$/).click();
+    await this.save({ Name: name, 'Village (optional)': village, 'Phone (optional)': phone });
+  }
+
+  async openCustomer(name) {
+    await this.home('Customers');
+    await this.row(name).click();
+  }
+
+  /** Ends on the new order's screen. */
+  async intake(customer, wheatKg, more = {}) {
+    await this.home();
+    await this.tap('New intake');
+    await this.role('heading', 'Which customer?').waitFor();
+    await this.row(customer).click();
+    await this.save({ Wheat: wheatKg, ...more });
+  }
+
+  async grind(flourKg) {
+    await this.tap('Mark ground');
+    await this.save({ 'Flour produced': flourKg });
+  }
+
+  async pay(customer, amount, method = 'Cash') {
+    await this.openCustomer(customer);
+    await this.tap('Record payment');
+    await this.choose(method);
+    await this.save({ Amount: amount });
+  }
+
+  async spend(amount, category, method = 'Cash') {
+    await this.home('Reports');
+    await this.tap('Add expense');
+    await this.role('radiogroup', 'Spent on').getByRole('radio', { name: category }).click();
+    await this.role('radiogroup', 'Paid by').getByRole('radio', { name: method }).click();
+    await this.save({ Amount: amount });
+  }
+
+  pickDate = (label, day) => this.page.getByLabel(startingWith(label)).filter({ visible: true }).fill(day);
+
+  async report(unit, day = undefined) {
+    await this.home('Reports');
+    await this.choose(unit);
+    if (day) await this.pickDate('Pick a date', day);
+  }
+
+  async exportBackup() {
+    await this.settings('Backup and restore');
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download', { timeout: 900_000 }),
+      this.tap('Export backup'),
+    ]);
+    return download.path();
+  }
+
+  async pickBackup(file) {
+    await this.settings('Backup and restore');
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap('Restore from a file')]);
+    await chooser.setFiles(file);
+  }
+
+  async restore(file) {
+    await this.pickBackup(file);
+    await this.tap('Restore');
+    await this.role('heading', 'Restored').waitFor({ timeout: 900_000 });
+    await this.tap('Close');
+  }
+}
