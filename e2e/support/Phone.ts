@@ -1,6 +1,6 @@
 import { rmSync } from 'node:fs';
 import { chromium, expect, type BrowserContext, type Page } from '@playwright/test';
-import { scratchFolder } from '../../apps/server/test/support/testServer';
+import { scratchFolder } from '../../apps/server/test/support/scratch';
 import { findChromium } from '../../scripts/programs.js';
 
 export const PIN = '4826';
@@ -90,7 +90,7 @@ export class Phone {
     if (await this.field('Phone number or e-mail').isEditable()) await this.fill({ 'Phone number or e-mail': contact });
     await this.tap('Send code');
     await this.field('Six-digit code').waitFor();
-    await this.fill({ 'Six-digit code': this.server.codeFor(contact) });
+    await this.fill({ 'Six-digit code': await this.server.codeFor(contact) });
     await this.tap('Sign in');
   }
 

@@ -3,7 +3,7 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
-import { ApiError, PROTOCOL_VERSION } from '@mill/core';
+import { ApiError, PROTOCOL_HEADER, PROTOCOL_VERSION } from '@mill/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
@@ -54,7 +54,10 @@ export async function buildApp(
   });
   await app.register(async (api) => {
     api.addHook('onRequest', checkProtocol);
-    api.addHook('onSend', async (_, reply) => void reply.header('cache-control', 'no-store'));
+    api.addHook(
+      'onSend',
+      async (_, reply) => void reply.headers({ 'cache-control': 'no-store', [PROTOCOL_HEADER]: PROTOCOL_VERSION }),
+    );
     for (const addRoutes of [authRoutes, millRoutes, syncRoutes]) addRoutes(api, context);
   });
   return app;

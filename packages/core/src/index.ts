@@ -6,7 +6,7 @@ export * from './groupBy';
 export * from './periods';
 export * from './pin';
 export * from './problem';
-export { toDecimal } from './quantities/decimal';
+export { shareBpsOf, toDecimal } from './quantities/decimal';
 export * from './quantities/format';
 export * from './quantities/limits';
 export { readTyped, toTyped } from './quantities/typed';

@@ -33,8 +33,8 @@ export function httpApi(server: string, token?: string): Api {
 
   async function request(config: AxiosRequestConfig) {
     const response = await client.request(config).catch((error) => Promise.reject(failureOf(error)));
-    // A hotspot's sign-in page answers every address with 200.
-    if (response.status !== 204 && typeof response.data !== 'object') throw new ApiError('not_our_server');
+    // A hotspot's sign-in page answers every address with 200, but without our header.
+    if (!response.headers[PROTOCOL_HEADER]) throw new ApiError('not_our_server');
     return response;
   }
   const get = async (url: string, params?: object) => (await request({ url, params })).data;

@@ -10,6 +10,7 @@ const KINDS = {
   main: { ground: 'primary', tone: 'onPrimary' },
   tinted: { ground: 'primaryTint', tone: 'primary' },
   danger: { ground: 'dangerTint', tone: 'danger' },
+  outlined: { ground: 'surface', tone: 'primary' },
   plain: { ground: undefined, tone: 'primary' },
 } satisfies Record<string, { ground: keyof Colors | undefined; tone: Tone }>;
 
@@ -34,6 +35,7 @@ export function Button({ icon, label, onPress, kind = 'main', disabled, isPaired
       style={[
         styles.button,
         ground && { backgroundColor: colors[ground], minHeight: size.button },
+        kind === 'outlined' && [styles.outlined, { borderColor: colors.border }],
         isPaired && styles.paired,
         style,
       ]}
@@ -68,5 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.medium,
   },
+  outlined: { minHeight: size.target, borderWidth: size.line },
   paired: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -13,17 +13,16 @@ export interface ChoicesProps<Value> {
   onChange(value: Value): void;
 }
 
-export function Chip({
-  label,
-  icon,
-  isChosen,
-  onPress,
-}: {
+interface ChipProps {
   label: string;
   icon?: IconName;
+  /** Left out for a chip that acts instead of choosing. */
   isChosen?: boolean;
+  disabled?: boolean;
   onPress(): void;
-}) {
+}
+
+export function Chip({ label, icon, isChosen, disabled, onPress }: ChipProps) {
   const { colors } = useTheme();
   const isShortcut = isChosen === undefined;
   const tone = isChosen ? 'onPrimary' : isShortcut ? 'primary' : 'text';
@@ -32,6 +31,7 @@ export function Chip({
     <Tappable
       role={isShortcut ? 'button' : 'radio'}
       aria-checked={isChosen}
+      disabled={disabled}
       onPress={onPress}
       style={[styles.chip, { backgroundColor, borderColor: isChosen === false ? colors.border : backgroundColor }]}
     >

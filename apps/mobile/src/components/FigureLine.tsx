@@ -14,18 +14,23 @@ interface FigureLineProps {
   /** The line's place in a sum. */
   sign?: '+' | '−' | '=';
   tone?: Tone;
+  isRuled?: boolean;
   onPress?(): unknown;
   /** Drawn under the line, such as a bar. */
   children?: ReactNode;
 }
 
 /** A label and its value, on one line of a card. */
-export function FigureLine({ label, value, note, sign, tone, onPress, children }: FigureLineProps) {
+export function FigureLine({ label, value, note, sign, tone, isRuled, onPress, children }: FigureLineProps) {
   const { colors, textScale } = useTheme();
   const isTotal = sign === '=';
   const title = sign ? `${sign} ${label}` : label;
   const spoken = [`${title}: ${value}`, note].filter(Boolean).join(', ');
-  const style = [styles.line, isTotal && { backgroundColor: colors.surfaceMuted }];
+  const style = [
+    styles.line,
+    isTotal && { backgroundColor: colors.surfaceMuted },
+    isRuled && { borderTopWidth: size.line, borderColor: colors.border },
+  ];
   const content = (
     <View style={[layout.fill, layout.tight]}>
       <View style={layout.spread}>

@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
     paddingVertical: space.sm,
   },
-  stat: { minWidth: '50%', maxWidth: '100%', paddingRight: space.xs },
+  stat: { minWidth: '50%', maxWidth: '100%', paddingRight: space.sm },
   name: { flexDirection: 'row', alignItems: 'center' },
 });

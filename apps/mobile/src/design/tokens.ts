@@ -72,7 +72,7 @@ export const size = {
   smallIcon: 18,
   largeIcon: 36,
   bar: 7,
-  chart: 96,
+  chart: 128,
   line: 1,
   thickLine: 2,
   /** A row's text wraps its figure onto a new line before it gets narrower than this. */

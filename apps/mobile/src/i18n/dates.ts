@@ -10,6 +10,7 @@ export const formatDate = as('date');
 export const formatShortDate = as('shortDate');
 export const formatWeekday = as('weekday');
 export const formatTime = as('time');
+export const formatShortDateTime = as('shortDateTime');
 export const formatDateTime = as('dateTime');
 
 export const formatPeriod = ({ unit, day }: Period) => as(unit)(day);

@@ -12,8 +12,9 @@ import {
 import { openNodeSql } from './nodeSql';
 
 export async function fileSource(path: string): Promise<BackupSource> {
-  const { size } = await stat(path);
-  return { sizeBytes: size, chunks: () => createReadStream(path, { highWaterMark: BACKUP_CHUNK_BYTES }) };
+  const file = await stat(path);
+  if (!file.isFile()) throw new Error(`${path} is not a file.`);
+  return { sizeBytes: file.size, chunks: () => createReadStream(path, { highWaterMark: BACKUP_CHUNK_BYTES }) };
 }
 
 /** Restores a backup into new, temporary books, exactly as a phone would. */

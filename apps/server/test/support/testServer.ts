@@ -1,12 +1,11 @@
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { cpSync, rmSync } from 'node:fs';
+import { globalAgent } from 'node:http';
+import { httpApi } from '../../../mobile/src/api/httpApi';
 import { buildApp } from '../../src/app';
 import { readContact } from '../../src/auth/contact';
 import { openDatabase } from '../../src/database/open';
 import { readSettings } from '../../src/settings';
-
-export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'flour-mill-ledger-'));
+import { scratchFolder } from './scratch';
 
 /** The real server on a loopback port, with a clock that a test can set and the codes that it would have sent. */
 export async function startServer({
@@ -28,6 +27,7 @@ export async function startServer({
     now: clock ?? (() => Date.now() + aheadMs),
     setTime: (iso) => void (aheadMs = Date.parse(iso) - Date.now()),
     advance: (ms) => void (aheadMs += ms),
+    api: (token) => httpApi(server.url, token),
     codeFor: (contact) => codes.get(readContact(contact)),
 
     async start() {
@@ -41,6 +41,8 @@ export async function startServer({
       const closing = app.close();
       app.server.closeAllConnections();
       await closing;
+      // Or the next call would reuse a socket that has just been closed.
+      for (const socket of Object.values(globalAgent.freeSockets).flat()) socket.destroy();
       await server.db.destroy();
     },
 

@@ -26,8 +26,10 @@ class Outline {
     else if (token === TokenType.STRING && this.depth <= 2) this.lastText = value as string;
     else if (opens && ++this.depth <= 3) {
       this.path[this.depth] = this.lastText;
-      if (this.depth === 3 && this.path[2] === 'tables' && token === TokenType.LEFT_BRACKET)
-        this.tables.add(this.lastText);
+      if (this.depth !== 3 || this.path[2] !== 'tables' || token !== TokenType.LEFT_BRACKET) return;
+      if (this.tables.has(this.lastText))
+        throw new BackupError('damaged', `The table ${this.lastText} is there twice.`);
+      this.tables.add(this.lastText);
     }
   }
 }

@@ -19,3 +19,8 @@ export function toDecimal(scaled: number, decimals: number): string {
 export function scaleHalfUp(value: number, multiplier: number, divisor: number): number {
   return Number((2n * BigInt(value) * BigInt(multiplier) + BigInt(divisor)) / (2n * BigInt(divisor)));
 }
+
+export const WHOLE_BPS = 10_000;
+
+/** A part of a whole in basis points, such as flour of wheat. */
+export const shareBpsOf = (part: number, whole: number) => scaleHalfUp(part, WHOLE_BPS, whole);

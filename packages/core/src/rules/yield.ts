@@ -1,9 +1,6 @@
-import { scaleHalfUp } from '../quantities/decimal';
+import { scaleHalfUp, WHOLE_BPS } from '../quantities/decimal';
 
-const WHOLE_BPS = 10_000;
 const TOLERANCE_BPS = 500;
-
-export const yieldBpsOf = (flourGrams: number, wheatGrams: number) => scaleHalfUp(flourGrams, WHOLE_BPS, wheatGrams);
 
 export const expectedFlourGrams = (wheatGrams: number, expectedYieldBps: number) =>
   Math.max(1, scaleHalfUp(wheatGrams, expectedYieldBps, WHOLE_BPS));

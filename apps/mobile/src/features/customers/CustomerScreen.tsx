@@ -66,7 +66,7 @@ function Actions({ customer }: { customer: CustomerAccount }) {
       <View style={layout.wrap}>
         <Button
           isPaired
-          kind="plain"
+          kind="outlined"
           icon="share-variant-outline"
           label={t('statement.share')}
           onPress={() => shareStatement(books, customer)}
@@ -74,13 +74,15 @@ function Actions({ customer }: { customer: CustomerAccount }) {
         {!deleted && (
           <Button
             isPaired
-            kind="plain"
+            kind="outlined"
             icon="pencil-outline"
             label={t('common.edit')}
             onPress={() => navigator.navigate('CustomerForm', { id })}
           />
         )}
-        {owns && <Button isPaired kind="plain" icon="scale-balance" label={t('customers.adjust')} onPress={adjust} />}
+        {owns && (
+          <Button isPaired kind="outlined" icon="scale-balance" label={t('customers.adjust')} onPress={adjust} />
+        )}
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import { formatKg, formatMoney, formatSignedMoney, type Entry, type LedgerLine } from '@mill/core';
 import { t } from 'i18next';
 import { ListRow } from '../../components/ListRow';
-import { formatDateTime, formatTime } from '../../i18n/dates';
+import { formatDateTime, formatShortDateTime, formatTime } from '../../i18n/dates';
 import { describeBalance, dotted } from '../../i18n/describe';
 import { useNavigator } from '../../navigation/routes';
 import { KIND_LOOKS } from './kindLooks';
@@ -32,7 +32,7 @@ export function EntryRow({ entry, showsDate }: { entry: Entry; showsDate: boolea
       {...props}
       title={category ? t(`categories.${category}`) : (entry.customerName ?? t('customers.unknown'))}
       subtitle={dotted(
-        showsDate ? formatDateTime(at) : formatTime(at),
+        showsDate ? formatShortDateTime(at) : formatTime(at),
         t(`kinds.${kind}`),
         memberName && t('entry.by', { name: memberName }),
       )}

@@ -1,4 +1,4 @@
-import { formatPercent, isYieldUnusual, yieldBpsOf, type Mill } from '@mill/core';
+import { formatPercent, isYieldUnusual, shareBpsOf, type Mill } from '@mill/core';
 import { t } from 'i18next';
 
 export function yieldWarning(
@@ -8,7 +8,7 @@ export function yieldWarning(
 ): string | false {
   if (!flourGrams || flourGrams > wheatGrams || !isYieldUnusual(flourGrams, wheatGrams, expectedYieldBps)) return false;
   return t('order.yieldWarning', {
-    actual: formatPercent(yieldBpsOf(flourGrams, wheatGrams)),
+    actual: formatPercent(shareBpsOf(flourGrams, wheatGrams)),
     expected: formatPercent(expectedYieldBps),
   });
 }

@@ -37,13 +37,12 @@ export function PeriodBar({ period, shown, today, onChange }: PeriodBarProps) {
             onChange={(chosen) => onChange({ ...period, unit: chosen })}
           />
         </View>
-        {!isCurrent && (
-          <Chip
-            icon="calendar-today"
-            label={t(`reports.${unit}.current`)}
-            onPress={() => onChange({ unit, day: today })}
-          />
-        )}
+        <Chip
+          icon="calendar-today"
+          label={t('reports.today')}
+          disabled={isCurrent}
+          onPress={() => onChange({ unit, day: today })}
+        />
       </View>
       <View style={styles.stepper}>
         <IconButton

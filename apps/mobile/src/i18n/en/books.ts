@@ -70,13 +70,13 @@ export const books = {
   },
   entry: {
     author: 'Entered by',
-    by: 'by {{name}}',
+    by: 'by\u00a0{{name}}',
     correct: 'Correct',
     deleteTitle: 'Delete this entry?',
     deleteBody: 'It will be taken out of the ledger and every total. This cannot be undone.',
     isDeleted: 'This entry is deleted. It counts in no total.',
     note: 'Note',
-    openOrder: 'Open',
+    openOrder: 'View',
     ownerCorrects: 'Staff can change only their own entries from today. Ask the Owner.',
   },
   adjustments: {

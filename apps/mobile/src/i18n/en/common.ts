@@ -79,6 +79,7 @@ export const common = {
     shortDate: 'D MMM',
     weekday: 'ddd D MMM',
     time: 'h:mm\u00a0a',
+    shortDateTime: 'D MMM, h:mm\u00a0a',
     dateTime: 'D MMM YYYY, h:mm\u00a0a',
   },
   methods: { cash: 'Cash', upi: 'UPI', other: 'Other' },

@@ -18,19 +18,20 @@ export const reports = {
     unit: 'Summary of a',
     day: {
       name: 'Day',
-      current: 'Today',
+
       previous: 'Previous day',
       next: 'Next day',
       empty: 'Nothing was entered for this day.',
     },
     month: {
       name: 'Month',
-      current: 'This month',
+
       previous: 'Previous month',
       next: 'Next month',
       empty: 'Nothing was entered for this month.',
     },
     pickDate: 'Pick a date. Showing {{period}}',
+    today: 'Today',
     totals: 'Totals',
     netNote: 'Payments less expenses',
     netShort: 'More went out than came in',
@@ -46,6 +47,8 @@ export const reports = {
       payments: 'Payments: highest {{amount}} on {{date}}',
       expenses: 'Expenses: highest {{amount}} on {{date}}',
     },
+    brokenBar: ' (its bar is cut short)',
+    shareOfExpenses: '{{share}} of expenses',
     moneyIn: 'In\u00a0{{amount}}',
     moneyOut: 'Out\u00a0{{amount}}',
     wheatOnly: '{{wheat}} of wheat in',

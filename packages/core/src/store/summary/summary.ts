@@ -8,7 +8,7 @@ import {
   type Period,
   type TimeRange,
 } from '../../periods';
-import { yieldBpsOf } from '../../rules/yield';
+import { shareBpsOf } from '../../quantities/decimal';
 import type { Books } from '../books';
 import type { Sql } from '../database';
 import type { CustomerLine } from '../queries/customers';
@@ -66,7 +66,7 @@ async function selectTakings(sql: Sql, period: Period): Promise<Takings> {
     period,
     range,
     days: perDay.map((each, index) => ({ ...each, day: dayNames[index]! })),
-    yieldBps: totals.wheatGroundGrams ? yieldBpsOf(totals.flourProducedGrams, totals.wheatGroundGrams) : null,
+    yieldBps: totals.wheatGroundGrams ? shareBpsOf(totals.flourProducedGrams, totals.wheatGroundGrams) : null,
   };
 }
 

@@ -1,6 +1,6 @@
 import { formatKg, formatMoney, type Day, type DayTotals, type Summary } from '@mill/core';
 import { useTranslation } from 'react-i18next';
-import { Card, Rule, Section } from '../../../components/Card';
+import { Card, Section } from '../../../components/Card';
 import { FigureLine } from '../../../components/FigureLine';
 import { formatWeekday } from '../../../i18n/dates';
 import { dotted } from '../../../i18n/describe';
@@ -19,13 +19,13 @@ export function Days({ summary, onOpenDay }: { summary: Summary; onOpenDay(day: 
     <Section title={t('reports.dayByDay')}>
       <Card>
         <DaysChart days={summary.days} />
-        <Rule />
         {summary.days
           .filter((day) => day.hasEntries)
           .map((day, index) => (
             // Keyed by place, so stepping a month changes the rows' text and builds none anew.
             <FigureLine
               key={index}
+              isRuled
               label={formatWeekday(day.day)}
               note={noteOf(day)}
               value={formatMoney(day.netPaise)}

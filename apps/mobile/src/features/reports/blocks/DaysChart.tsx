@@ -5,38 +5,49 @@ import { lengthOf } from '../../../components/Bar';
 import { Text } from '../../../components/Text';
 import { layout } from '../../../design/layout';
 import { useTheme } from '../../../design/theme';
-import { radius, size, space } from '../../../design/tokens';
+import { size, space } from '../../../design/tokens';
 import { formatShortDate } from '../../../i18n/dates';
 
-const highest = (days: DayTotals[], figure: 'paymentsPaise' | 'expensesPaise') =>
-  days.reduce((top, day) => (day[figure] > top[figure] ? day : top));
+type Series = 'payments' | 'expenses';
+
+/** An expense this many times the best day's payments is drawn broken, or it would flatten every other bar. */
+const TOWERING = 2;
+
+function peakOf(days: DayTotals[], series: Series) {
+  const top = days.reduce((best, day) => (day[`${series}Paise`] > best[`${series}Paise`] ? day : best));
+  return { day: top.day, paise: Math.max(0, top[`${series}Paise`]) };
+}
 
 /** Payments rise from the line and expenses hang under it, on one scale, so they differ by more than colour. */
 export function DaysChart({ days }: { days: DayTotals[] }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const best = highest(days, 'paymentsPaise');
-  const dearest = highest(days, 'expensesPaise');
-  const spanPaise = Math.max(0, best.paymentsPaise) + dearest.expensesPaise;
+  const peaks = { payments: peakOf(days, 'payments'), expenses: peakOf(days, 'expenses') };
+  const isBroken = peaks.payments.paise > 0 && peaks.expenses.paise > TOWERING * peaks.payments.paise;
+  const reachPaise = {
+    payments: peaks.payments.paise,
+    expenses: isBroken ? peaks.payments.paise : peaks.expenses.paise,
+  };
+  const spanPaise = reachPaise.payments + reachPaise.expenses;
   if (!spanPaise) return null;
 
-  const side = (figure: 'paymentsPaise' | 'expensesPaise', top: DayTotals, backgroundColor: string) => (
-    <View
-      style={[
-        styles.side,
-        { height: (size.chart * Math.max(0, top[figure])) / spanPaise },
-        figure === 'paymentsPaise' && styles.rising,
-      ]}
-    >
-      {days.map((day) => (
-        <View key={day.day} style={[styles.bar, { backgroundColor, height: lengthOf(day[figure], top[figure]) }]} />
-      ))}
+  const bars = (series: Series, backgroundColor: string) => (
+    <View style={[styles.side, styles[series], { height: (size.chart * reachPaise[series]) / spanPaise }]}>
+      {days.map((day, place) => {
+        const [paise, reach] = [day[`${series}Paise`], reachPaise[series]];
+        return (
+          <View key={place} style={[styles.bar, { backgroundColor, height: lengthOf(Math.min(paise, reach), reach) }]}>
+            {paise > reach && <View style={[styles.gap, { backgroundColor: colors.surface }]} />}
+          </View>
+        );
+      })}
     </View>
   );
-  const peakOf = (name: 'payments' | 'expenses', top: DayTotals, paise: number) =>
-    paise > 0 ? t(`reports.peak.${name}`, { amount: formatMoney(paise), date: formatShortDate(top.day) }) : '';
-  const above = peakOf('payments', best, best.paymentsPaise);
-  const below = peakOf('expenses', dearest, dearest.expensesPaise);
+  const captionOf = (series: Series) => {
+    const { paise, day } = peaks[series];
+    return paise ? t(`reports.peak.${series}`, { amount: formatMoney(paise), date: formatShortDate(day) }) : '';
+  };
+  const [above, below] = [captionOf('payments'), captionOf('expenses')];
 
   return (
     <View
@@ -47,9 +58,9 @@ export function DaysChart({ days }: { days: DayTotals[] }) {
     >
       {!!above && <Text variant="caption" tone="primary">{`▲ ${above}`}</Text>}
       <View>
-        {side('paymentsPaise', best, colors.primary)}
+        {bars('payments', colors.primary)}
         <View style={[styles.axis, { backgroundColor: colors.outline }]} />
-        {side('expensesPaise', dearest, colors.accent)}
+        {bars('expenses', colors.accent)}
         <View style={styles.ends}>
           {[days[0]!, days[days.length - 1]!].map(({ day }) => (
             <Text key={day} variant="caption" tone="muted">
@@ -58,15 +69,17 @@ export function DaysChart({ days }: { days: DayTotals[] }) {
           ))}
         </View>
       </View>
-      {!!below && <Text variant="caption" tone="accent">{`▼ ${below}`}</Text>}
+      {!!below && <Text variant="caption" tone="accent">{`▼ ${below}${isBroken ? t('reports.brokenBar') : ''}`}</Text>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  side: { flexDirection: 'row', alignItems: 'flex-start', gap: size.thickLine },
-  rising: { alignItems: 'flex-end' },
-  bar: { flex: 1, borderRadius: Math.min(radius.small, size.thickLine) },
+  side: { flexDirection: 'row', gap: size.thickLine },
+  payments: { alignItems: 'flex-end' },
+  expenses: { alignItems: 'flex-start' },
+  bar: { flex: 1, justifyContent: 'flex-end', borderRadius: size.thickLine },
+  gap: { height: space.xxs, marginBottom: space.xs, transform: [{ skewY: '-25deg' }] },
   axis: { height: size.line, marginVertical: size.line },
   ends: { ...layout.spread, marginTop: space.xxs },
 });

@@ -1,4 +1,4 @@
-import { CATEGORIES, type Day, type Summary } from '@mill/core';
+import { CATEGORIES, formatPercent, shareBpsOf, type Day, type Summary } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { Bar } from '../../../components/Bar';
 import { Button } from '../../../components/Button';
@@ -18,7 +18,13 @@ export function Expenses({ summary, today }: { summary: Summary; today: Day }) {
       {categories.length > 0 && (
         <Card>
           {categories.map((category) => (
-            <FigureLine key={category} {...figure('expenses', { category, label: t(`categories.${category}`) })}>
+            <FigureLine
+              key={category}
+              {...figure('expenses', { category, label: t(`categories.${category}`) })}
+              note={t('reports.shareOfExpenses', {
+                share: formatPercent(shareBpsOf(spent[category], summary.expensesPaise)),
+              })}
+            >
               <Bar part={spent[category]} whole={summary.expensesPaise} tone="accent" />
             </FigureLine>
           ))}

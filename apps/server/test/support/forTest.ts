@@ -1,0 +1,32 @@
+import { rmSync } from 'node:fs';
+import { inject, onTestFinished } from 'vitest';
+import { newPostgresDatabase } from './postgres';
+import { scratchFolder } from './scratch';
+import { startServerProcess } from './serverProcess';
+import { startServer } from './testServer';
+
+// Each of these cleans up when its test ends.
+
+export const DATABASES = ['SQLite', 'PostgreSQL'];
+
+export const databaseUrlFor = async (database) =>
+  database === 'PostgreSQL' ? newPostgresDatabase(inject('postgresFolder')) : undefined;
+
+export async function serverOn(database, time = '2026-01-30T10:00:00+05:30') {
+  const server = await startServer({ databaseUrl: await databaseUrlFor(database) });
+  server.setTime(time);
+  onTestFinished(server.dispose);
+  return server;
+}
+
+export function folderForTest() {
+  const folder = scratchFolder();
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+export async function processForTest(settings) {
+  const server = await startServerProcess({ DATA_DIR: folderForTest(), ...settings });
+  onTestFinished(server.kill);
+  return server;
+}

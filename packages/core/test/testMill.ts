@@ -1,0 +1,157 @@
+import { randomUUID } from 'node:crypto';
+import { openNodeSql } from '../../../apps/server/src/report/nodeSql';
+import * as core from '../src';
+import { selectRows } from '../src/store/readRows';
+import { MemoryBackend } from '../src/sync/memoryApi';
+
+/** A time in India, such as '2026-01-31 23:59:59.5'. */
+export const at = (time) => Date.parse(`${time.replace(' ', 'T')}+05:30`);
+
+export const rupees = (amount) => Math.round(amount * 100);
+export const kg = (weight) => Math.round(weight * 1000);
+
+/** Everyday actions on one phone's books, in rupees and kg. Those that make a row return its id. */
+export function clerk(books) {
+  const making = (command) => async (input) => {
+    const id = books.newId();
+    await command(books, id, input);
+    return id;
+  };
+  return {
+    books,
+    customer: (name, more = {}) => making(core.addCustomer)({ name, phone: null, village: null, notes: '', ...more }),
+    intake: (customerId, wheat, more = {}) =>
+      making(core.addOrder)({ customerId, wheatGrams: kg(wheat), extraPaise: 0, note: '', ...more }),
+    grind: (orderId, flour) => core.grindOrder(books, orderId, kg(flour)),
+    deliver: (orderId, flour, more = {}) =>
+      making(core.deliverOrder)({ orderId, flourGrams: kg(flour), completes: false, ...more }),
+    pay: (customerId, amount, more = {}) =>
+      making(core.addPayment)({
+        customerId,
+        amountPaise: rupees(amount),
+        method: 'cash',
+        orderId: null,
+        note: '',
+        ...more,
+      }),
+    adjust: (customerId, kind, amount, more = {}) =>
+      making(core.addAdjustment)({ customerId, kind, amountPaise: rupees(amount), method: null, note: '', ...more }),
+    spend: (amount, more = {}) =>
+      making(core.addExpense)({ amountPaise: rupees(amount), category: 'other', method: 'cash', note: '', ...more }),
+    row: (table, id) => core.readRow(books, table, id),
+    rows: (table) => books.database.read((sql) => selectRows(sql, table, 'ORDER BY id')),
+    balance: async (customerId) => (await core.readCustomer(books, customerId)).balancePaise / 100,
+    summary: (period) => core.readSummary(books, core.parsePeriod(period), core.dayOf(core.nowIn(books))),
+    pending: async () => (await core.readSyncStanding(books)).pending,
+  };
+}
+
+/** A phone with real SQLite, for a member whom `api` has just admitted. */
+export async function phoneFor(api, membership, device, file = ':memory:') {
+  const { row, millId } = core.fromWire('members', membership.member);
+  const books = await core.openBooks(openNodeSql(file), {
+    newId: randomUUID,
+    ...device,
+    millId,
+    actor: { id: row.id, role: row.role },
+  });
+  const engine = new core.SyncEngine(books, api);
+  return { ...clerk(books), api, sync: () => engine.flush() };
+}
+
+export async function signIn(backend, contact) {
+  await backend.api().startAuth(contact);
+  const signedIn = await backend.api().verify(contact, await backend.codeFor(contact));
+  return { ...signedIn, api: backend.api(signedIn.token) };
+}
+
+export const NEW_MILL = {
+  name: 'Kheda Flour Mill',
+  defaultRatePerKg: '2.50',
+  displayName: 'Hari',
+  timeZone: 'Asia/Kolkata',
+};
+
+/** A mill at a rate of 2.50, with an Owner's phone and a staff phone that are in step. */
+export async function millOn(backend, clock, { file = undefined, newId = randomUUID } = {}) {
+  const { api } = await signIn(backend, 'hari@example.com');
+  const owner = await phoneFor(api, await api.createMill(NEW_MILL), { clock, newId }, file);
+  const hire = async (name, device = { clock }) => {
+    const joiner = await signIn(backend, `${name.toLowerCase()}@example.com`);
+    const phone = await phoneFor(
+      joiner.api,
+      await joiner.api.redeemInvite((await api.createInvite()).code, name),
+      device,
+    );
+    await phone.sync();
+    return phone;
+  };
+  const staff = await hire('Geeta');
+  await owner.sync();
+  return { owner, staff, hire, backend };
+}
+
+export async function testMill(time = '2026-01-30 10:00', options = {}) {
+  let now = at(time);
+  const backend = new MemoryBackend({ clock: () => now, newId: randomUUID });
+  return {
+    ...(await millOn(backend, () => now, options)),
+    setTime: (next) => void (now = typeof next === 'string' ? at(next) : next),
+  };
+}
+
+export async function exported(books) {
+  let text = '';
+  await core.exportBackup(books, (piece) => void (text += piece));
+  return text;
+}
+
+export function sourceOf(content, chunkBytes = 4096) {
+  const bytes = Buffer.from(content);
+  return {
+    sizeBytes: bytes.length,
+    async *chunks() {
+      for (let offset = 0; offset < bytes.length; offset += chunkBytes)
+        yield bytes.subarray(offset, offset + chunkBytes);
+    },
+  };
+}
+
+export async function allPages(readPage) {
+  const items = [];
+  let page = { next: undefined };
+  do {
+    page = await readPage(page.next);
+    items.push(...page.items);
+  } while (page.next !== undefined);
+  return items;
+}
+
+/** The month end that the docs explain. Ends at 00:10 on 1 February. */
+export async function playMonthEnd({ owner, setTime }) {
+  setTime('2026-01-30 10:00');
+  const [ramu, sita, mohan] = [
+    await owner.customer('Ramu', { village: 'Kheda' }),
+    await owner.customer('Sita', { village: 'Pali' }),
+    await owner.customer('Mohan'),
+  ];
+  const ramusJob = await owner.intake(ramu, 40, { extraPaise: 1000 });
+  await owner.pay(ramu, 60);
+  await owner.grind(ramusJob, 38.8);
+  await owner.deliver(ramusJob, 20);
+  setTime('2026-01-31 11:00');
+  await owner.intake(sita, 20);
+  await owner.pay(sita, 200);
+  setTime('2026-01-31 12:00');
+  const mohansJob = await owner.intake(mohan, 10);
+  await owner.pay(mohan, 25, { orderId: mohansJob });
+  setTime('2026-01-31 18:00');
+  await owner.spend(75, { category: 'repair' });
+  setTime('2026-01-31 18:30');
+  await owner.spend(500, { category: 'electricity', method: 'upi' });
+  setTime('2026-02-01 00:10');
+  await owner.deliver(ramusJob, 18.8, { payment: { amountPaise: 5000, method: 'upi' } });
+  await core.cancelOrder(owner.books, mohansJob);
+  await owner.adjust(mohan, 'refund', 25);
+  return { ramu, sita, mohan };
+}
