@@ -1,5 +1,5 @@
 import { rmSync } from 'node:fs';
-import { chromium, expect, type BrowserContext, type Page } from '@playwright/test';
+import { chromium, expect, type BrowserContext, type CDPSession, type Page } from '@playwright/test';
 import { scratchFolder } from '../../apps/server/test/support/scratch';
 import { findChromium } from '../../scripts/programs.js';
 
@@ -13,6 +13,7 @@ const startingWith = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g
 export class Phone {
   context: BrowserContext;
   page: Page;
+  devTools: CDPSession;
   readonly pageErrors = [];
   private readonly profile = scratchFolder();
 
@@ -26,15 +27,27 @@ export class Phone {
       executablePath: findChromium(),
       args: ['--disable-gpu', '--disable-quic'],
       viewport: { width: 360, height: 740 },
-      timezoneId: 'Asia/Kolkata',
       permissions: ['clipboard-read', 'clipboard-write'],
       ...this.options,
     });
     this.context.setDefaultTimeout(20_000);
     this.page = this.context.pages()[0];
     this.page.on('pageerror', (error) => this.pageErrors.push(error.message));
+    this.devTools = await this.context.newCDPSession(this.page);
+    await this.moveTo('Asia/Kolkata');
     await this.page.goto(this.server.url);
     return this;
+  }
+
+  moveTo = (timezoneId) => this.devTools.send('Emulation.setTimezoneOverride', { timezoneId });
+
+  /** Kills the page's process, with no chance to finish a write. */
+  async killAndRelaunch() {
+    const crashed = this.page.waitForEvent('crash');
+    this.devTools.send('Page.crash').catch(() => undefined);
+    await crashed;
+    await this.context.close();
+    await this.launch();
   }
 
   async dispose() {

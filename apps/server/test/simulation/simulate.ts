@@ -8,6 +8,7 @@ import { doSomething, seeded } from '../../../../packages/core/test/randomWork';
 import { NEW_MILL, phoneFor, signIn } from '../../../../packages/core/test/testMill';
 import { scratchFolder } from '../support/scratch';
 import { startServer } from '../support/testServer';
+import { withApi } from '../support/withApi';
 
 const STEPS = 150;
 const DAY_MS = 86_400_000;
@@ -111,13 +112,15 @@ async function checkOutcome({ seats, owner, written }) {
     }
     for (const { seat, row } of written.filter((each) => each.table === table)) {
       const kept = final.find(({ id }) => id === row.id);
-      assert.ok(kept, `an entry of ${seat.contact} in ${table} is lost`);
+      assert.ok(kept, `an entry of ${seat.contact} in ${table} is lost: ${row.id}`);
       const edited = FIELD_GROUPS[table].filter((group) => stampOf(row, group) === row.updatedAt);
       if (edited.every((group) => stampOf(kept, group) >= row.updatedAt)) continue;
+      // A cancellation yields to a grinding, so nothing follows from it.
+      if (String(edited) === 'cancelledAt' && kept.status !== 'received') continue;
       const isRefused = (await core.listRefusals(seat.phone.books)).some((refusal) => refusal.row.id === row.id);
       assert.ok(
         isRefused && seat !== owner,
-        `an edit of ${seat.contact} to ${table} ${edited} is lost, and was not refused`,
+        `an edit of ${seat.contact} to ${table} ${edited} is lost, and was not refused: ${row.id}`,
       );
     }
     // Each field that stands was set to that value, at that stamp, by somebody.
@@ -150,7 +153,7 @@ export async function simulate(seed, tamper = (api) => api) {
     written: [],
     isCalm: true,
   };
-  const server = (world.server = await startServer({ clock: () => world.now }));
+  const server = (world.server = withApi(await startServer({ clock: () => world.now })));
   const seats = (world.seats = ['hari', 'geeta', 'imran', 'lakshmi'].map(
     (name) => new Seat(world, `${name}@example.com`),
   ));

@@ -5,9 +5,15 @@ import { simulate } from './simulate';
 const [first, last] = (process.env.SEEDS ?? '1-20').split('-').map(Number);
 const seeds = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
 
-test.each(seeds(first, last))('seed %i ends with the same books on every phone, and nothing lost', async (seed) => {
-  expect(await simulate(seed)).toBeGreaterThan(2);
-});
+// Each of these once found a fault.
+const REGRESSIONS = [26, 221, 356, 1659];
+
+test.each([...new Set([...seeds(first, last), ...REGRESSIONS])])(
+  'seed %i ends with the same books on every phone, and nothing lost',
+  async (seed) => {
+    expect(await simulate(seed)).toBeGreaterThan(2);
+  },
+);
 
 const BROKEN_RULES = {
   'commit tokens are not echoed': (api) => ({

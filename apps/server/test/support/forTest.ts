@@ -4,6 +4,7 @@ import { newPostgresDatabase } from './postgres';
 import { scratchFolder } from './scratch';
 import { startServerProcess } from './serverProcess';
 import { startServer } from './testServer';
+import { withApi } from './withApi';
 
 // Each of these cleans up when its test ends.
 
@@ -16,7 +17,7 @@ export async function serverOn(database, time = '2026-01-30T10:00:00+05:30') {
   const server = await startServer({ databaseUrl: await databaseUrlFor(database) });
   server.setTime(time);
   onTestFinished(server.dispose);
-  return server;
+  return withApi(server);
 }
 
 export function folderForTest() {
@@ -28,5 +29,5 @@ export function folderForTest() {
 export async function processForTest(settings) {
   const server = await startServerProcess({ DATA_DIR: folderForTest(), ...settings });
   onTestFinished(server.kill);
-  return server;
+  return withApi(server);
 }

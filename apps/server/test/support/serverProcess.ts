@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
-import { httpApi } from '../../../mobile/src/api/httpApi';
 import { readContact } from '../../src/auth/contact';
 
 export const CLI = resolve('dist/server/cli.js');
@@ -29,7 +28,6 @@ export async function startServerProcess(settings, command = CLI) {
   return {
     url,
     log: () => log,
-    api: (token) => httpApi(url, token),
     async codeFor(contact) {
       // The console's pipe can trail the HTTP reply.
       while (!codeLine(contact)) await once(child.stdout, 'data');

@@ -1,6 +1,5 @@
 import { cpSync, rmSync } from 'node:fs';
 import { globalAgent } from 'node:http';
-import { httpApi } from '../../../mobile/src/api/httpApi';
 import { buildApp } from '../../src/app';
 import { readContact } from '../../src/auth/contact';
 import { openDatabase } from '../../src/database/open';
@@ -27,7 +26,6 @@ export async function startServer({
     now: clock ?? (() => Date.now() + aheadMs),
     setTime: (iso) => void (aheadMs = Date.parse(iso) - Date.now()),
     advance: (ms) => void (aheadMs += ms),
-    api: (token) => httpApi(server.url, token),
     codeFor: (contact) => codes.get(readContact(contact)),
 
     async start() {

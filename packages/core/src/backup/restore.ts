@@ -3,6 +3,7 @@ import { refuse } from '../problem';
 import { editRow, mergeRows } from '../rows/merge';
 import { perTable } from '../rows/tables';
 import { fieldsOf, type Customer, type Rows, type TableName, type TableRow } from '../rows/types';
+import { asNameOnly } from '../rules/members';
 import { isOwner } from '../rules/permissions';
 import { nowIn, type Books } from '../store/books';
 import type { Sql, Transaction } from '../store/database';
@@ -19,7 +20,7 @@ type Row = Rows[TableName];
 /** What a row of the file makes of the row that is held. Returning `held` changes nothing. */
 function restored(books: Books, { table, row }: TableRow, held: Row | undefined): Row | undefined {
   if (table === 'mills' && row.id !== books.millId) return held;
-  if (table === 'members') return held ?? { ...row, active: false };
+  if (table === 'members') return held ?? asNameOnly(row);
   if (!held) return row;
   const merged = mergeRows(
     table,

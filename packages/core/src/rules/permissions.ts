@@ -44,8 +44,9 @@ function staffOrderRefusal(actor: Actor, held: Job, sent: Order, field: string, 
   const wasFinished = held.finishedAt !== null && held.finishedAt <= stamp;
   const notOwnFromToday = () => ownEntryRefusal(actor, held, isSameDay(held.receivedAt, stamp));
   switch (field) {
-    case 'rateMilliPerKg':
     case 'rateFlagged':
+      return sent.rateFlagged ? undefined : 'owner_only';
+    case 'rateMilliPerKg':
     case 'receivedAt':
       return 'owner_only';
     case 'cancelledAt':

@@ -129,8 +129,9 @@ export async function admitRows(copy: MillCopy, sender: Sender, items: unknown[]
   const admit = (sent: TableRow): ProblemCode | undefined => {
     const held = working.get(sent.table, sent.row.id);
     if (sent.table === 'orders' && !isOwner(sender)) {
-      const isUnusual = sent.row.rateFlagged || !pastRates.includes(sent.row.rateMilliPerKg);
-      sent.row.rateFlagged = working.get('orders', sent.row.id)?.rateFlagged ?? isUnusual;
+      // Staff can pass a flag on, but never clear one.
+      sent.row.rateFlagged ||=
+        working.get('orders', sent.row.id)?.rateFlagged ?? !pastRates.includes(sent.row.rateMilliPerKg);
     }
     const merged = held ? mergeRows(sent.table, held, sent.row) : sent.row;
     const isRepeat = merged === held && mayRead(sender, sent.table);

@@ -9,6 +9,9 @@ import { saveRows } from '../store/saveRows';
 import type { PushResult } from './api';
 import { isServerKept } from './applyPull';
 
+/** A resent edit that is refused for these reasons was made on another phone, which will send it too. */
+const SOMEONE_ELSES = ['owner_only', 'not_yours'];
+
 const isAuthor = (actor: Actor, { row }: OutboxEntry) => (fieldsOf(row).createdBy ?? actor.id) === actor.id;
 
 /** Takes the server's row, with whatever else is still pending for it on top. */
@@ -32,7 +35,7 @@ async function settleRefusal(transaction: Transaction, actor: Actor, entry: Outb
   const serverRow = fromWire(table, result.row).row;
   const edits = isServerKept(table) ? [] : separateEdits(table, serverRow, entry.row);
   if (edits.length > 1) await enqueue(transaction, entry, table, edits);
-  else if (edits.length && (!entry.resent || fieldsOf(entry.row).createdBy === actor.id)) {
+  else if (edits.length && !(entry.resent && SOMEONE_ELSES.includes(code))) {
     await recordRefusal(transaction, entry, code);
   }
   await adopt(transaction, table, serverRow);

@@ -1,5 +1,6 @@
 import { TABLE_NAMES } from '../rows/tables';
-import type { Member, TableName } from '../rows/types';
+import type { TableName } from '../rows/types';
+import { asNameOnly, wasRemoved } from '../rules/members';
 import { isOwner } from '../rules/permissions';
 import { nowIn, type Books } from '../store/books';
 import type { Transaction } from '../store/database';
@@ -14,7 +15,7 @@ const STAFF_TABLES: TableName[] = ['customers', 'orders', 'deliveries', 'payment
 /** Members go as names without access: only a new invite gives that back. */
 async function queueFormerMembers(transaction: Transaction, books: Books): Promise<void> {
   const others = await selectRows(transaction, 'members', 'WHERE id != ?', [books.actor.id]);
-  const names = others.map((member): Member => ({ ...member, active: false }));
+  const names = others.map((member) => (member.active ? asNameOnly(member) : member));
   await enqueue(transaction, await startAction(transaction, true), 'members', names);
 }
 
@@ -34,10 +35,8 @@ async function queueEverything(transaction: Transaction, books: Books): Promise<
 /** The server was put back to an older copy: send it all that this phone holds, and pull from the start. */
 export async function recoverFromRollback(books: Books, api: Api): Promise<void> {
   // Removals come first. If the app dies here, the old commit token brings it back to this point.
-  const removed = isOwner(books.actor)
-    ? await books.database.read((sql) => selectRows(sql, 'members', 'WHERE NOT active'))
-    : [];
-  for (const { id } of removed) {
+  const members = isOwner(books.actor) ? await books.database.read((sql) => selectRows(sql, 'members')) : [];
+  for (const { id } of members.filter(wasRemoved)) {
     await api.removeMember(id).catch((error) => {
       if (!isApiFailure(error, 'not_found')) throw error;
     });
@@ -60,7 +59,7 @@ export function carryIntoNewMill(books: Books): Promise<void> {
 
 /** After a removal: clears the mill's rows and keeps the outbox for a new invite. Returns how many entries are unsent. */
 export async function clearMillRows(books: Books): Promise<number> {
-  const tables = [...TABLE_NAMES, 'accounts', 'account_months', 'refusals', 'device_state'];
+  const tables = [...TABLE_NAMES, 'accounts', 'account_months', 'device_state'];
   return books.database.write(async (transaction) => {
     await transaction.script(tables.map((table) => `DELETE FROM ${table}`).join(';'));
     return countPending(transaction);

@@ -1,0 +1,117 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { playMonthEnd } from '../packages/core/test/testMill';
+import { backupOf } from './support/books';
+import { expect, test } from './support/test';
+
+const scratch = (name) => test.info().outputPath(name);
+
+/** The month end, with this many more payments of one rupee from Sita. */
+async function largeBackup(payments) {
+  const file = await backupOf(scratch('large.json'), playMonthEnd);
+  const backup = JSON.parse(readFileSync(file, 'utf8'));
+  const model = backup.tables.payments.find(({ amount }) => amount === '200.00');
+  for (let count = 0; count < payments; count++)
+    backup.tables.payments.push({ ...model, id: randomUUID(), amount: '1.00', note: 'n'.repeat(900) });
+  writeFileSync(file, JSON.stringify(backup));
+  return file;
+}
+
+test("another mill's file needs a confirmation that names both, and a bad file changes nothing", async ({ owner }) => {
+  await owner.settings('Mill name');
+  await owner.save({ 'Mill name': 'Pali Mill' });
+  const file = await backupOf(scratch('good.json'), playMonthEnd);
+  const text = readFileSync(file, 'utf8');
+  await owner.pickBackup(file);
+  await expect(owner.text('“Kheda Flour Mill” will be added to “Pali Mill”')).toBeVisible();
+  await owner.tap('Go back');
+
+  const faults = [
+    [text.slice(0, -30), true, 'The file is cut short'],
+    [text.replace('"version":1', '"version":2'), false, 'made by a newer version'],
+    ['name,amount\nRamu,60\n', false, 'not a Flour Mill Ledger backup'],
+  ];
+  for (const [content, reachesConfirmation, cause] of faults) {
+    writeFileSync(scratch('bad.json'), content);
+    await owner.pickBackup(scratch('bad.json'));
+    if (reachesConfirmation) await owner.tap('Restore');
+    await expect(owner.text(cause)).toContainText('Nothing was changed.');
+    await owner.tap('Close');
+  }
+  await owner.home('Customers');
+  await expect(owner.role('heading', 'No customers yet')).toBeVisible();
+});
+
+test('the reminder comes after seven days, and a failed export does not count', async ({ owner, server }) => {
+  const reminder = owner.button(/Export (one now|a new one)/);
+  await expect(owner.text('Cash collected')).toBeVisible();
+  await expect(reminder).toHaveCount(0);
+  server.advance(8 * 86_400_000);
+  await owner.syncNow();
+  await reminder.click();
+
+  await owner.page.evaluate(() => {
+    const { createObjectURL } = URL;
+    URL.createObjectURL = () => {
+      URL.createObjectURL = createObjectURL;
+      throw new DOMException('No room', 'QuotaExceededError');
+    };
+  });
+  await owner.tap('Export backup');
+  await expect(owner.text('storage is full')).toBeVisible();
+  await owner.tap('Close');
+  await expect(owner.role('heading', 'No backup yet')).toBeVisible();
+
+  expect(JSON.parse(readFileSync(await owner.exportBackup(), 'utf8'))).toMatchObject({
+    version: 1,
+    tables: { mills: [{ name: 'Kheda Flour Mill' }] },
+  });
+  await expect(owner.role('heading', /^Last backup 26 Mar 2026/)).toBeVisible();
+  await owner.home();
+  await expect(reminder).toHaveCount(0);
+});
+
+test('a restore that is killed halfway leaves the books sound, and can be run again', async ({ owner }) => {
+  await owner.context.route('**/sync*', (route) => route.abort());
+  await owner.addCustomer('Imran');
+  await owner.pay('Imran', 7);
+  // More than the page cache holds, so that the file on disk is half written.
+  const file = await largeBackup(50_000);
+  await owner.pickBackup(file);
+  await owner.tap('Restore');
+  await owner.page.waitForFunction(
+    () => document.querySelector('[role=progressbar][aria-valuenow]')?.getAttribute('aria-valuenow') > 75,
+    null,
+    { timeout: 120_000 },
+  );
+  await owner.killAndRelaunch();
+
+  await owner.unlock();
+  await owner.tab('Customers');
+  await expect(owner.role('button', /₹/)).toHaveText([/Imran/]);
+  await owner.shows('Imran, ₹7.00, advance');
+  await owner.restore(file);
+  await owner.home('Customers');
+  await owner.shows('Sita, Pali, ₹50,150.00, advance', 'Imran, ₹7.00, advance');
+});
+
+test('with the storage full, a save fails with a message, keeps what was typed, and works once there is room', async ({
+  owner,
+}) => {
+  await owner.addCustomer('Ramu');
+  await owner.syncNow();
+  const { devTools } = owner;
+  const origin = owner.server.url;
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  await owner.page.reload();
+  await owner.unlock();
+  await owner.openCustomer('Ramu');
+  await owner.tap('Record payment');
+  await owner.fill({ Amount: 60 });
+  await owner.tap('Save');
+  await expect(owner.page.getByRole('alert')).toContainText('storage is full');
+  await expect(owner.field('Amount')).toHaveValue('60');
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin });
+  await owner.save();
+  await owner.shows('Balance: ₹60.00');
+});

@@ -1,0 +1,261 @@
+import { playMonthEnd } from '../packages/core/test/testMill';
+import { backupOf } from './support/books';
+import { expect, test } from './support/test';
+
+test.beforeEach(async ({ owner, server }) => {
+  server.setTime('2026-02-01T09:00:00+05:30');
+  await owner.restore(await backupOf(test.info().outputPath('month-end.json'), playMonthEnd));
+  await owner.syncNow();
+});
+
+const block = (phone, title) => expect.poll(() => phone.spoken(title));
+
+test('each block of January at the month end', async ({ owner }) => {
+  await owner.report('Month', '2026-01-31');
+  await block(owner, 'Totals').toEqual([
+    'Net: −₹290.00, More went out than came in',
+    'Charges billed: ₹160.00',
+    'Payments: ₹285.00',
+    'Expenses: ₹575.00',
+    'Wheat in: 60 kg',
+    'Flour out: 20 kg',
+  ]);
+  await expect(owner.role('heading', /^Against/)).toHaveCount(0);
+  await block(owner, 'Day by day').toEqual([
+    'Chart of each day’s payments and expenses. Payments: highest ₹225.00 on 31 Jan. Expenses: highest ₹575.00 on 31 Jan',
+    'Fri 30 Jan: ₹60.00, In ₹60.00',
+    'Sat 31 Jan: −₹350.00, In ₹225.00 · Out ₹575.00',
+    '= Net for the month: −₹290.00, In ₹285.00 · Out ₹575.00',
+  ]);
+  await block(owner, 'Cash drawer').toEqual([
+    'Cash taken: ₹285.00',
+    '− Cash expenses: ₹75.00',
+    '= Net cash: ₹210.00',
+    'Spent by UPI: ₹500.00',
+  ]);
+  await block(owner, 'Who took payments').toEqual(['Hari: ₹285.00, ₹285.00 in cash']);
+  await block(owner, 'Expenses').toEqual([
+    'Electricity: ₹500.00, 86.96% of expenses',
+    'Repair: ₹75.00, 13.04% of expenses',
+  ]);
+  await block(owner, 'Dues').toEqual([
+    'Dues at the start: ₹0.00',
+    '+ Charges billed: ₹160.00',
+    '− Payments: ₹285.00',
+    '= Dues at the end: −₹125.00, Advances are more than debts',
+    'Customers owe: ₹50.00',
+    'Paid in advance: ₹175.00',
+  ]);
+  await block(owner, 'Largest debts').toEqual(['Ramu, Kheda, ₹50.00, owes']);
+  await block(owner, 'Grain').toEqual([
+    'Jobs: 2',
+    'Cancelled jobs: 1',
+    'Flour produced: 38.8 kg, From 40 kg of wheat',
+    'Yield: 97%, 97% expected',
+  ]);
+
+  await owner.tap('Share summary');
+  await expect
+    .poll(owner.clipboard)
+    .toBe(
+      [
+        'Kheda Flour Mill\nJanuary 2026',
+        'Net: −₹290.00\nPayments: ₹285.00\nExpenses: ₹575.00\nCharges billed: ₹160.00\nWheat in: 60 kg\nFlour out: 20 kg',
+        'Cash taken: ₹285.00\nCash expenses: ₹75.00\nNet cash: ₹210.00\nSpent by UPI: ₹500.00',
+        'Expense · Electricity: ₹500.00\nExpense · Repair: ₹75.00',
+        'Customers owe: ₹50.00\nPaid in advance: ₹175.00',
+        'Jobs: 2\nCancelled jobs: 1\nFlour produced: 38.8 kg\nYield: 97%',
+      ].join('\n\n'),
+    );
+});
+
+test('each block of 1 February', async ({ owner }) => {
+  await owner.report('Day');
+  await owner.shows('Net: ₹25.00', 'Payments: ₹25.00', 'Flour out: 18.8 kg', 'Charges billed: ₹0.00');
+  await block(owner, 'Against the day before').toEqual([
+    'Payments: ▼ ₹200.00 less',
+    'Expenses: ▼ ₹575.00 less',
+    'Net: ▲ ₹375.00 more',
+  ]);
+  await block(owner, 'Cash drawer').toEqual([
+    'Cash taken: ₹0.00',
+    '− Cash refunds: ₹25.00',
+    '= Net cash: −₹25.00',
+    'Taken by UPI: ₹50.00',
+  ]);
+  await block(owner, 'Dues').toEqual([
+    'Dues at the start: −₹125.00',
+    '− Payments: ₹25.00',
+    '= Dues at the end: −₹150.00, Advances are more than debts',
+    'Paid in advance: ₹150.00',
+  ]);
+  await block(owner, 'The day’s entries').toEqual([
+    'Ramu, 12:10 am · Flour out · by Hari, 18.8 kg',
+    'Ramu, 12:10 am · Payment · by Hari, +₹50.00, UPI',
+    'Mohan, 12:10 am · Refund · by Hari, −₹25.00, Cash',
+  ]);
+  await expect(owner.role('heading', /^(Grain|Largest debts|Day by day)$/)).toHaveCount(0);
+  await owner.home();
+  await owner.shows(
+    'Cash collected: ₹25.00, −₹25.00 in cash',
+    'Flour out: 18.8 kg',
+    'Open orders: 1',
+    'Wheat awaiting grinding: 20 kg',
+  );
+});
+
+test('stepping and toggling keep the place, and never reach the future', async ({ owner, server }) => {
+  server.setTime('2026-03-31T09:00:00+05:30');
+  await owner.syncNow();
+  const expectTitle = (title) => expect(owner.role('heading', title)).toBeVisible();
+  await owner.report('Month');
+  await expect(owner.button('Next month')).toBeDisabled();
+  await expect(owner.text('Nothing was entered for this month.')).toBeVisible();
+  await owner.shows('Net: ₹0.00', 'Wheat in: 0 kg');
+  await owner.tap('Previous month');
+  await expectTitle('February 2026');
+  await expectTitle('Against January 2026');
+  await owner.tap('Next month');
+  await expectTitle('March 2026');
+
+  await owner.pickDate('Pick a date', '2026-01-05');
+  await owner.row('Fri 30 Jan').click();
+  await expectTitle('Fri, 30 Jan 2026');
+  await owner.choose('Month');
+  await owner.choose('Day');
+  await expectTitle('Fri, 30 Jan 2026');
+  await owner.tap('Today');
+  await expectTitle('Today, 31 Mar');
+
+  // All in one turn of the page's script, so that every answer is still on its way.
+  await owner.button('Previous day').evaluate(async (button) => {
+    for (let step = 0; step < 59; step++) await button.click();
+  });
+  await expectTitle('Sat, 31 Jan 2026');
+  await owner.shows('Net: −₹350.00');
+});
+
+test('a running month is compared with the same days of the month before', async ({ owner, server }) => {
+  server.setTime('2026-03-04T09:00:00+05:30');
+  await owner.syncNow();
+  await owner.pay('Sita', 40);
+  await owner.report('Month');
+  await block(owner, 'Against the same days last month (1 Feb – 4 Feb)').toEqual([
+    'Payments: ▲ ₹15.00 more',
+    'Expenses: The same',
+    'Net: ▲ ₹15.00 more',
+  ]);
+});
+
+test('a total opens its entries, where a correction or a deletion restates its own day', async ({ owner }) => {
+  await owner.report('Month', '2026-01-31');
+  await owner.row('Payments: ₹285.00').click();
+  await owner.shows('January 2026: ₹285.00');
+  await expect(owner.role('button', /Payment ·/)).toHaveCount(3);
+  await owner.row('Sita').click();
+  await owner.tap('Correct');
+  await owner.save({ Amount: 150 });
+  await owner.back();
+  await owner.shows('January 2026: ₹235.00');
+  await owner.row('Ramu').click();
+  await owner.tap('Delete');
+  await owner.tap('Delete');
+  await owner.shows('January 2026: ₹175.00');
+  await owner.back();
+  await owner.shows('Net: −₹400.00', 'Customers owe: ₹110.00');
+
+  await owner.row('Paid in advance').click();
+  await owner.shows('At the end of January 2026: ₹125.00', 'Sita, Pali, ₹100.00, advance', 'Mohan, ₹25.00, advance');
+  await owner.back();
+  await owner.row('Ramu, Kheda').click();
+  await owner.shows('Balance: ₹60.00');
+});
+
+test('an expense is dated to the day shown', async ({ owner }) => {
+  await owner.report('Day', '2026-01-30');
+  await owner.spend(40, 'Wages');
+  await owner.shows('Net: ₹20.00', 'Wages: ₹40.00');
+  await owner.tap('Today');
+  await owner.shows('Expenses: ₹0.00');
+});
+
+test('figures follow midnight and a change of time zone, and say when they may lag', async ({ owner }) => {
+  await owner.context.setOffline(true);
+  await owner.pay('Sita', 5);
+  await owner.report('Day');
+  await expect(owner.page.getByRole('alert')).toHaveText(/Offline · 1 entry pending · Last synced 9:0\d\sam/);
+  await owner.shows('Payments: ₹30.00');
+
+  await owner.page.clock.setFixedTime(Date.now() + 16 * 3_600_000);
+  await expect(owner.role('heading', 'Today, 2 Feb')).toBeVisible();
+  await owner.shows('Payments: ₹0.00');
+  await owner.home();
+  await expect(owner.text('Today, 2 Feb')).toBeVisible();
+  await owner.shows('Cash collected: ₹0.00');
+
+  await owner.report('Month', '2026-01-31');
+  await owner.shows('Payments: ₹285.00');
+  await owner.moveTo('UTC');
+  await owner.shows('Payments: ₹310.00');
+});
+
+test('the ledger shows hand-overs, a cancelled job struck through, advances and statements', async ({ owner }) => {
+  await owner.openCustomer('Mohan');
+  await owner.shows(
+    'Refund · Cash, 1 Feb 2026, 12:10 am, +₹25.00, Balance ₹0.00',
+    'Payment · Cash, 31 Jan 2026, 12:00 pm, −₹25.00, Balance ₹25.00 advance',
+  );
+  await expect(owner.text('Cancelled job')).toHaveCSS('text-decoration-line', 'line-through');
+
+  await owner.openCustomer('Ramu');
+  await owner.shows('Flour out · 18.8 kg, 1 Feb 2026, 12:10 am, Balance ₹50.00');
+  const statement = async (span) => {
+    await owner.page.evaluate(() => navigator.clipboard.writeText(''));
+    await owner.tap('Share statement');
+    await owner.tap(span);
+    await expect.poll(owner.clipboard).not.toBe('');
+    return owner.clipboard();
+  };
+  expect(await statement('This month')).toBe(
+    [
+      'Kheda Flour Mill\nStatement for Ramu · Kheda\nFebruary 2026',
+      'Opening balance: ₹50.00',
+      '1 Feb 2026 · Flour out · 18.8 kg\n1 Feb 2026 · Payment · UPI\n   −₹50.00 → ₹0.00',
+      'Closing balance: ₹0.00',
+    ].join('\n\n'),
+  );
+  expect(await statement('Last month')).toMatch(/January 2026\n\nOpening balance: ₹0.00\n[^]+Closing balance: ₹50.00$/);
+  expect(await statement('Everything')).toMatch(
+    /Opening balance: ₹0.00\n[^]+30 Jan[^]+1 Feb[^]+Closing balance: ₹0.00$/,
+  );
+});
+
+test('the Owner brings a balance from the paper book, writes off, refunds and back-dates', async ({ owner }) => {
+  const adjust = async (kind, enter) => {
+    await owner.tap('Adjust balance');
+    await owner.tap(kind);
+    await enter();
+    await owner.save();
+  };
+  await owner.openCustomer('Ramu');
+  await adjust('Balance from paper book', async () => {
+    await owner.fill({ Amount: '1,250' });
+    await owner.pickDate('Date', '2026-01-01');
+  });
+  await owner.shows('Balance: ₹1,250.00', 'From the paper book, 1 Jan 2026');
+  await adjust('Write off dues', () => owner.tap('All due: ₹1,250.00'));
+  await owner.shows('Balance: ₹0.00, Nothing owed');
+  await adjust('Balance from paper book', async () => {
+    await owner.fill({ Amount: 50 });
+    await owner.choose('They paid ahead');
+  });
+  await owner.shows('Balance: ₹50.00, Advance: paid ahead');
+  await adjust('Record refund', () => owner.tap('All of the advance: ₹50.00'));
+  await owner.tap('New intake');
+  await owner.pickDate('Date', '2026-01-15');
+  await owner.save({ Wheat: 4 });
+  await owner.report('Month', '2026-01-15');
+  await owner.shows('+ From the paper book: ₹1,250.00', 'Charges billed: ₹170.00');
+  await owner.tap('Today');
+  await owner.shows('− Written off: ₹1,250.00', '− Cash refunds: ₹75.00');
+});

@@ -1,0 +1,182 @@
+import { rmSync } from 'node:fs';
+import { scratchFolder } from '../apps/server/test/support/scratch';
+import { startServerProcess } from '../apps/server/test/support/serverProcess';
+import { OWNER, Phone, STAFF } from './support/Phone';
+import { expect, test } from './support/test';
+
+test('the built command serves a working sign-in, with the code on its console', async () => {
+  const folder = scratchFolder();
+  const server = await startServerProcess({ DATA_DIR: folder });
+  const phone = await new Phone(server).launch();
+  try {
+    await phone.signUpAsOwner();
+    await phone.shows('Sync: Synced');
+  } finally {
+    await phone.dispose();
+    await server.kill();
+    rmSync(folder, { recursive: true });
+  }
+});
+
+test('the first sign-in needs a connection, and says so', async ({ newPhone }) => {
+  const phone = await newPhone();
+  await phone.fill({ 'Phone number or e-mail': '12345' });
+  await phone.tap('Send code');
+  await expect(phone.page.getByRole('alert')).toContainText('Enter a ten-digit mobile number');
+  await phone.context.setOffline(true);
+  await phone.fill({ 'Phone number or e-mail': OWNER });
+  await phone.tap('Send code');
+  await expect(phone.page.getByRole('alert')).toContainText('The server cannot be reached');
+});
+
+test('a later launch works with the backend out of reach, and keeps what is pending', async ({ owner }) => {
+  await owner.context.route('**/sync*', (route) => route.abort());
+  await owner.addCustomer('Ramu');
+  await owner.page.reload();
+  await owner.unlock();
+  await owner.pay('Ramu', 5);
+  await owner.home();
+  await owner.shows('Sync: Pending 2', 'Cash collected: ₹5.00');
+});
+
+test('after one 503 the entry syncs within 30 seconds, with no tap', async ({ owner }) => {
+  let refusals = 0;
+  await owner.context.route('**/sync', (route) => (refusals++ ? route.continue() : route.fulfill({ status: 503 })));
+  await owner.addCustomer('Ramu');
+  await owner.shows('Sync: Pending 1');
+  await expect(owner.button('Sync: Synced')).toBeVisible({ timeout: 30_000 });
+  expect(refusals).toBe(2);
+});
+
+test('an app that is too old is told to update, and loses nothing', async ({ owner }) => {
+  await owner.context.route('**/sync*', (route) =>
+    route.continue({ headers: { ...route.request().headers(), 'x-protocol-version': '0' } }),
+  );
+  await owner.addCustomer('Ramu');
+  await owner.tap('Sync: Pending 1');
+  await expect(owner.page.getByRole('alert')).toContainText('Update the app');
+  await owner.context.unroute('**/sync*');
+  await owner.syncNow();
+  await owner.shows('Sync: Synced');
+});
+
+test('staff correct only their own entries from today, and a refused change stays readable', async ({
+  owner,
+  staff,
+  server,
+}) => {
+  await owner.addCustomer('Ramu');
+  await owner.pay('Ramu', 10, 'UPI');
+  await owner.syncNow();
+  await staff.syncNow();
+  await staff.pay('Ramu', 20);
+  await staff.row('Payment · UPI').click();
+  await expect(staff.text('Ask the Owner.')).toBeVisible();
+  await expect(staff.button(/^(Correct|Delete)$/)).toHaveCount(0);
+
+  // The phone pulls tomorrow, and is then set back to today to get round the rule.
+  server.advance(86_400_000);
+  await staff.syncNow();
+  await staff.context.setOffline(true);
+  await staff.page.clock.setFixedTime(Date.now() - 86_000_000);
+  await staff.openCustomer('Ramu');
+  await staff.row('Payment · Cash').click();
+  await staff.tap('Correct');
+  await staff.save({ Amount: 2 });
+  await staff.context.setOffline(false);
+  await staff.home();
+  await staff.tap('Sync: Refused 1');
+  await expect(staff.text(/Ramu · Payment · ₹2\.00 · Cash/)).toBeVisible();
+  await expect(staff.text('Staff can change an entry only on the day it was made.')).toBeVisible();
+  await staff.tap('Dismiss');
+  await staff.openCustomer('Ramu');
+  await staff.shows('Balance: ₹30.00');
+});
+
+test('two phones that hand over the same flour both count, and the order points it out', async ({ owner, staff }) => {
+  await owner.addCustomer('Ramu');
+  await owner.intake('Ramu', 10);
+  await owner.grind(9.7);
+  await owner.syncNow();
+  await staff.syncNow();
+  for (const phone of [owner, staff]) {
+    await phone.context.setOffline(true);
+    await phone.row('Ramu, Ground').click();
+    await phone.tap('Deliver');
+    await phone.save();
+  }
+  for (const phone of [staff, owner]) {
+    await phone.context.setOffline(false);
+    await phone.syncNow();
+  }
+  await owner.shows('Flour held for customers: 0 kg', 'Flour out: 19.4 kg');
+  await owner.tab('Orders');
+  await owner.row('Ramu, Check this').click();
+  await expect(owner.page.getByRole('alert')).toContainText('More flour was handed over than was ground');
+});
+
+test('the Owner sees a staff order at a rate that was never the mill’s', async ({ owner, staff }) => {
+  await staff.context.route('**/sync', (route) =>
+    route.continue({ postData: route.request().postData().replace('"2.500"', '"1.000"') }),
+  );
+  await staff.addCustomer('Ramu');
+  await staff.intake('Ramu', 10);
+  await staff.syncNow();
+  await owner.syncNow();
+  await owner.tap(/1 order came in at an unusual rate/);
+  await owner.row('Ramu, Check this').click();
+  await owner.tap('The rate is right');
+  await owner.home();
+  await expect(owner.button(/unusual rate\./)).toHaveCount(0);
+});
+
+test('a removed member is signed out, hears what was unsent, and it arrives after a new invite', async ({
+  owner,
+  staff,
+}) => {
+  await staff.context.setOffline(true);
+  await staff.addCustomer('Ramu');
+  await owner.syncNow();
+  await owner.settings('Members and invites');
+  await expect(owner.text(/Staff · Last synced 10:0\d/)).toBeVisible();
+  await owner.tap('Remove');
+  await owner.tap('Remove');
+  await expect(owner.text('Geeta')).toHaveCount(0);
+
+  await staff.context.setOffline(false);
+  await expect(staff.page.getByRole('alert')).toContainText('removed you from the mill. 1 entry was not sent.');
+  await staff.joinAsStaff(owner);
+  await owner.syncNow();
+  await owner.tab('Customers');
+  await expect(owner.row('Ramu')).toBeVisible();
+});
+
+test('a 401 signs out and keeps the outbox', async ({ staff, server }) => {
+  await staff.context.setOffline(true);
+  await staff.addCustomer('Ramu');
+  await server.db.deleteFrom('sessions').execute();
+  await staff.context.setOffline(false);
+  await expect(staff.page.getByRole('alert')).toContainText('You were signed out');
+  await staff.signIn(STAFF);
+  await staff.choosePin();
+  await staff.tab('Customers');
+  await staff.shows('Ramu, ₹0.00', 'Sync: Synced');
+});
+
+test('an Owner whose server lost the mill carries the books into a new one', async ({ owner, server, newPhone }) => {
+  await owner.addCustomer('Ramu');
+  await owner.pay('Ramu', 60);
+  await owner.syncNow();
+  await server.replaceData();
+  await owner.page.reload();
+  await owner.signIn(OWNER);
+  await owner.createMill();
+  await owner.tap('Carry the books over');
+  await owner.choosePin();
+  await owner.syncNow();
+
+  const second = await newPhone();
+  await second.signIn(OWNER);
+  await second.choosePin();
+  await second.shows('Cash collected: ₹60.00');
+});
