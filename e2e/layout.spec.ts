@@ -43,7 +43,8 @@ function findFaults() {
     const frame = (
       parent.closest('[role=button], [role=radio], [role=tab], [role=group]') ?? parent
     ).getBoundingClientRect();
-    for (const box of boxesOf(node)) {
+    const words = [...data.matchAll(/\S+/g)];
+    for (const box of words.flatMap(({ index, 0: word }) => boxesOf(node, index, index + word.length))) {
       if (box.left < Math.max(0, frame.left) - 1 || box.right > Math.min(innerWidth, frame.right) + 1)
         faults.push(`clipped: ${data}`);
       const group = parent.closest('[role=button], [role=group]');
@@ -84,6 +85,7 @@ for (const [width, colorScheme] of [
         await expect(landmark).toBeVisible();
         await phone.page.setViewportSize({ width, height: name.startsWith('reports') ? 45 * percent + 500 : 1000 });
         await expect
+          .configure({ soft: true })
           .poll(() => phone.page.evaluate(findFaults), { message: `${name} at ${percent}%`, timeout: 3000 })
           .toEqual([]);
         await phone.page.screenshot({ path: test.info().outputPath(`${name}-${percent}.png`) });

@@ -35,7 +35,7 @@ function build(name, command, sources) {
   writeFileSync(stampFile, stamp);
 }
 
-const server = () => build('server', 'node scripts/build-server.js', ['apps/server/src', 'scripts/build-server.js']);
+const server = () => build('server', 'node scripts/build-server.js', ['apps/server/src', 'scripts/bundle.js']);
 
 const web = () =>
   build(

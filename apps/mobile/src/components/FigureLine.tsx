@@ -32,21 +32,21 @@ export function FigureLine({ label, value, note, sign, tone, isRuled, onPress, c
     isRuled && { borderTopWidth: size.line, borderColor: colors.border },
   ];
   const content = (
-    <View style={[layout.fill, layout.tight]}>
+    <View style={layout.fill}>
       <View style={layout.spread}>
-        <View style={[layout.start, { flexBasis: size.label * textScale }]}>
-          <Text variant={isTotal ? 'strong' : 'body'}>{title}</Text>
-          {!!note && (
-            <Text variant="caption" tone="muted">
-              {note}
-            </Text>
-          )}
-        </View>
+        <Text variant={isTotal ? 'strong' : 'body'} style={[layout.start, { flexBasis: size.label * textScale }]}>
+          {title}
+        </Text>
         <Text variant={isTotal ? 'headline' : 'strong'} tone={tone} fit style={layout.end}>
           {value}
         </Text>
       </View>
-      {children}
+      {children && <View style={styles.under}>{children}</View>}
+      {!!note && (
+        <Text variant="caption" tone="muted" fit>
+          {note}
+        </Text>
+      )}
     </View>
   );
   return onPress ? (
@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     paddingHorizontal: space.md,
   },
+  under: { marginVertical: space.xxs },
   opens: { paddingRight: space.xs },
 });

@@ -25,7 +25,8 @@ export function Text({ variant = 'body', tone = 'text', isCentered, isStruck, fi
         .split(' ')
         .map((word) => word.length),
     );
-    fontSize = Math.min(fontSize, (fit === true ? pageWidth - USUAL_INSET : fit) / (longest * CHARACTER_WIDTH_EM));
+    const fitting = (fit === true ? pageWidth - USUAL_INSET : fit) / (longest * CHARACTER_WIDTH_EM);
+    fontSize = Math.min(fontSize, Math.max(fitting, TYPE.caption.fontSize));
   }
   return (
     <NativeText

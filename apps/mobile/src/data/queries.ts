@@ -10,7 +10,7 @@ import {
 } from '@mill/core';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useId, useMemo } from 'react';
+import { useEffect, useId, useMemo, useState } from 'react';
 import { useBooks } from '../session/sessionState';
 
 export interface Loading<Data> {
@@ -58,7 +58,14 @@ export function usePages<Item, Place>(
     placeholderData: keepPreviousData,
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
-  return { data: items, error, refetch, loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()) };
+
+  // The list says only once that its end is near. If a refresh is running then, the wish waits for it.
+  const [wantedAfter, setWantedAfter] = useState<Item[]>();
+  const isWanted = !!items && wantedAfter === items && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (isWanted) void fetchNextPage();
+  }, [isWanted, fetchNextPage]);
+  return { data: items, error, refetch, loadMore: () => setWantedAfter(items) };
 }
 
 export const useMill = () => useRead(['mill'], readMillSettings);

@@ -19,6 +19,10 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors, pageWidth } = useTheme();
+  const labelOf = (name: string) => t(`titles.${name as keyof TabRoutes}`);
+  // In large text, every label shrinks as far as the longest must.
+  const widthPerLetter =
+    pageWidth / state.routeNames.length / Math.max(...state.routeNames.map((name) => labelOf(name).length));
   return (
     <View role="tablist" style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}>
       {state.routeNames.map((route, index) => {
@@ -36,8 +40,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             <View style={[styles.pill, isActive && { backgroundColor: colors.primaryTint }]}>
               <Icon name={ICONS[name]} tone={tone} />
             </View>
-            <Text variant="caption" tone={tone} fit={pageWidth / state.routeNames.length}>
-              {t(`titles.${name}`)}
+            <Text variant="caption" tone={tone} fit={widthPerLetter * labelOf(name).length}>
+              {labelOf(name)}
             </Text>
           </Tappable>
         );

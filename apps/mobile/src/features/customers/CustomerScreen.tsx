@@ -97,7 +97,7 @@ function Account({ customer }: { customer: CustomerAccount }) {
   return (
     <>
       <View>
-        <Text role="heading" variant="title" fit>
+        <Text role="heading" variant="title">
           {name}
         </Text>
         {!!(village || phone) && <Text tone="muted">{dotted(village, phone)}</Text>}

@@ -27,7 +27,7 @@ export function PeriodBar({ period, shown, today, onChange }: PeriodBarProps) {
   const title = formatPeriodFrom(today, shown);
   const units = (['day', 'month'] as const).map((value) => ({ value, label: t(`reports.${value}.name`) }));
   return (
-    <View style={layout.tight}>
+    <View style={styles.bar}>
       <View style={layout.wrap}>
         <View style={[layout.start, { flexBasis: size.column * textScale }]}>
           <Toggle
@@ -80,6 +80,7 @@ export function PeriodBar({ period, shown, today, onChange }: PeriodBarProps) {
 }
 
 const styles = StyleSheet.create({
+  bar: { gap: space.xxs, marginBottom: -space.xs },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   picker: { ...layout.row, flex: 1, justifyContent: 'center' },
 });

@@ -5,7 +5,7 @@ import { formatPeriod, formatShortDate } from '../../i18n/dates';
 export function comparisonTitle({ first, last, isPartOfMonth }: Comparison, unit: Period['unit']): string {
   if (isPartOfMonth) {
     const days = first === last ? formatShortDate(first) : `${formatShortDate(first)} – ${formatShortDate(last)}`;
-    return t('reports.comparedWithPart', { days });
+    return t('reports.comparedWithPart', { days: days.replace(/ /g, '\u00a0') });
   }
   return unit === 'day'
     ? t('reports.comparedWithDay')

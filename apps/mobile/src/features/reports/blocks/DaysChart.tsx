@@ -56,7 +56,7 @@ export function DaysChart({ days }: { days: DayTotals[] }) {
       aria-label={[t('reports.chart'), above, below].filter(Boolean).join('. ')}
       style={layout.padded}
     >
-      {!!above && <Text variant="caption" tone="primary">{`▲ ${above}`}</Text>}
+      {!!above && <Text variant="caption" tone="primary" fit>{`▲ ${above}`}</Text>}
       <View>
         {bars('payments', colors.primary)}
         <View style={[styles.axis, { backgroundColor: colors.outline }]} />
@@ -69,7 +69,9 @@ export function DaysChart({ days }: { days: DayTotals[] }) {
           ))}
         </View>
       </View>
-      {!!below && <Text variant="caption" tone="accent">{`▼ ${below}${isBroken ? t('reports.brokenBar') : ''}`}</Text>}
+      {!!below && (
+        <Text variant="caption" tone="accent" fit>{`▼ ${below}${isBroken ? t('reports.brokenBar') : ''}`}</Text>
+      )}
     </View>
   );
 }
