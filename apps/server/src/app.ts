@@ -10,7 +10,7 @@ import { sql } from 'kysely';
 import type { Context } from './context';
 import { authRoutes } from './http/authRoutes';
 import { sendError } from './http/errors';
-import { checkProtocol, perMinute } from './http/guards';
+import { allowEmptyBody, checkProtocol, perMinute } from './http/guards';
 import { millRoutes } from './http/millRoutes';
 import { syncRoutes } from './http/syncRoutes';
 import { LIMITS } from './limits';
@@ -54,6 +54,7 @@ export async function buildApp(
   });
   await app.register(async (api) => {
     api.addHook('onRequest', checkProtocol);
+    api.addHook('onRequest', allowEmptyBody);
     api.addHook(
       'onSend',
       async (_, reply) => void reply.headers({ 'cache-control': 'no-store', [PROTOCOL_HEADER]: PROTOCOL_VERSION }),

@@ -67,6 +67,8 @@ test('bad requests name their cause', async () => {
     expect(await call(server, method, path, request)).toMatchObject({ status, error: expect.stringMatching(cause) });
   }
   expect(await call(server, 'GET', '/sync?since=&commit=', { token })).toMatchObject({ status: 200, more: false });
+  const labelled = { token, headers: { 'content-type': 'application/json' } };
+  expect(await call(server, 'POST', '/auth/sign-out', labelled)).toEqual({ status: 204 });
 });
 
 test.each([

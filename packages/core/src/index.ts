@@ -44,6 +44,7 @@ export type { Totals } from './store/summary/totals';
 export * from './sync/admit';
 export * from './sync/api';
 export * from './sync/engine';
+export { toSyncRows, type MillCopy, type RowKey } from './sync/millCopy';
 export { carryIntoNewMill, clearMillRows } from './sync/recovery';
 export { isTimeZone } from './sync/timeZones';
 export * from './text';

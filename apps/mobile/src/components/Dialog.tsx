@@ -1,22 +1,27 @@
-import { createContext, use, type ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { radius, size, space } from '../design/tokens';
+import { useBackButton } from '../native/backButton';
 import { Card } from './Card';
 
-/** True while the lock screen hides the books. A dialog has a window of its own, which would show above it. */
-export const CoveredContext = createContext(false);
-
+/** Covers its parent. Not a Modal: iOS cannot open one, or a share sheet, while another is closing. */
 export function Dialog({ label, onClose, children }: { label: string; onClose(): void; children: ReactNode }) {
   const { colors } = useTheme();
-  if (use(CoveredContext)) return null;
+  useBackButton(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Modal transparent statusBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.scrim}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+    >
+      <ScrollView contentContainerStyle={styles.scrim}>
         <Card style={styles.sheet}>{children}</Card>
       </ScrollView>
-    </Modal>
+    </View>
   );
 }
 

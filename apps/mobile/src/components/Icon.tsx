@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
@@ -7,18 +7,34 @@ import { radius, size, TINTS, type Tint, type Tone } from '../design/tokens';
 
 export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
 
-export function Icon({ name, tone = 'muted', dp = size.icon }: { name: IconName; tone?: Tone; dp?: number }) {
+export const Icon = memo(function Icon({
+  name,
+  tone = 'muted',
+  dp = size.icon,
+}: {
+  name: IconName;
+  tone?: Tone;
+  dp?: number;
+}) {
   return <MaterialCommunityIcons aria-hidden name={name} size={dp} color={useTheme().colors[tone]} />;
-}
+});
 
-export function IconTile({ name, tint, isLarge }: { name: IconName; tint: Tint; isLarge?: boolean }) {
+export const IconTile = memo(function IconTile({
+  name,
+  tint,
+  isLarge,
+}: {
+  name: IconName;
+  tint: Tint;
+  isLarge?: boolean;
+}) {
   const { colors } = useTheme();
   return (
     <View style={[layout.centered, isLarge ? styles.emblem : styles.tile, { backgroundColor: colors[TINTS[tint]] }]}>
       <Icon name={name} tone={tint} dp={isLarge ? size.largeIcon : size.icon} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { width: size.tile, height: size.tile, borderRadius: radius.small },

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import type { Pages } from '../data/queries';
 import { layout } from '../design/layout';
 import { size, space } from '../design/tokens';
@@ -10,6 +11,7 @@ import { Loaded, usePullToSync } from './Page';
 
 interface PagedListProps<Item> {
   pages: Pages<Item>;
+  /** Only the first one given is used, so it must depend on nothing that changes. */
   row(item: Item): ReactElement;
   header?: ReactNode;
   empty: ReactNode;
@@ -21,6 +23,12 @@ interface PagedListProps<Item> {
 /** An order is in a list twice when both its intake and its grinding are. */
 const keyOf = (item: { id: string; kind?: string }) => item.id + item.kind;
 
+/** A row draws again only when its item's values change, so a save or a keystroke costs a few rows and not all. */
+const Row = memo(
+  ({ item, draw }: { item: object; draw(item: never): ReactElement }) => draw(item as never),
+  (before, after) => shallow(before.item, after.item),
+);
+
 export function PagedList<Item extends { id: string }>({
   pages,
   row,
@@ -30,12 +38,14 @@ export function PagedList<Item extends { id: string }>({
   add,
 }: PagedListProps<Item>) {
   const items = pages.error ? [] : pages.data;
+  const [renderItem] = useState(() => ({ item }: { item: Item }) => <Row item={item} draw={row} />);
   return (
     <View style={styles.frame}>
       <FlashList
         data={items}
         keyExtractor={keyOf}
-        renderItem={({ item }) => row(item)}
+        renderItem={renderItem}
+        drawDistance={size.row}
         onEndReached={pages.loadMore}
         onEndReachedThreshold={1}
         refreshControl={usePullToSync()}

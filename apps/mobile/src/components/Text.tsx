@@ -1,6 +1,8 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { sized } from '../design/textStyles';
 import { useTheme } from '../design/theme';
-import { LINE_HEIGHT, space, TYPE, type Tone } from '../design/tokens';
+import { space, TYPE, type Tone } from '../design/tokens';
 
 /** Of a bold digit, in the widest font that phones ship with. */
 const CHARACTER_WIDTH_EM = 0.62;
@@ -16,35 +18,31 @@ export interface TextProps extends NativeTextProps {
   fit?: boolean | number;
 }
 
-export function Text({ variant = 'body', tone = 'text', isCentered, isStruck, fit, style, ...props }: TextProps) {
-  const { colors, textScale, pageWidth } = useTheme();
-  let fontSize = TYPE[variant].fontSize * textScale;
-  if (fit) {
-    const longest = Math.max(
-      ...String(props.children)
-        .split(' ')
-        .map((word) => word.length),
-    );
-    const fitting = (fit === true ? pageWidth - USUAL_INSET : fit) / (longest * CHARACTER_WIDTH_EM);
-    fontSize = Math.min(fontSize, Math.max(fitting, TYPE.caption.fontSize));
-  }
+function fittingSize(text: string, width: number): number {
+  const longest = Math.max(...text.split(' ').map((word) => word.length));
+  return Math.max(width / (longest * CHARACTER_WIDTH_EM), TYPE.caption.fontSize);
+}
+
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'text',
+  isCentered,
+  isStruck,
+  fit,
+  style,
+  ...props
+}: TextProps) {
+  const { tones, variants, textScale, pageWidth } = useTheme();
+  const largest = fit ? fittingSize(String(props.children), fit === true ? pageWidth - USUAL_INSET : fit) : Infinity;
+  const shrunk = largest < TYPE[variant].fontSize * textScale && sized(largest);
   return (
     <NativeText
-      // Scaled above instead, so that `fit` knows the size that is drawn.
+      // The theme scales it instead, so that `fit` knows the size that is drawn.
       allowFontScaling={false}
-      style={[
-        {
-          color: colors[tone],
-          fontSize,
-          lineHeight: Math.round(fontSize * LINE_HEIGHT),
-          fontWeight: TYPE[variant].fontWeight,
-          fontVariant: ['tabular-nums'],
-          textAlign: isCentered ? 'center' : undefined,
-          textDecorationLine: isStruck ? 'line-through' : undefined,
-        },
-        style,
-      ]}
+      style={[variants[variant], tones[tone], shrunk, isCentered && styles.centered, isStruck && styles.struck, style]}
       {...props}
     />
   );
-}
+});
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' }, struck: { textDecorationLine: 'line-through' } });

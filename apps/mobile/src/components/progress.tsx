@@ -6,7 +6,7 @@ import { Bar } from './Bar';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
 
-const useProgress = create<{ title: string; percent: number } | null>(() => null);
+export const useProgress = create<{ title: string; percent: number } | null>(() => null);
 
 /** Holds the screen with a progress bar while long work has the books to itself. */
 export async function withProgress<Result>(
@@ -21,12 +21,14 @@ export async function withProgress<Result>(
   return work(report).finally(() => useProgress.setState(null, true));
 }
 
+const stayOpen = () => undefined;
+
 export function ProgressDialog() {
   const progress = useProgress();
   if (!progress) return null;
   const { title, percent } = progress;
   return (
-    <Dialog label={title} onClose={() => undefined}>
+    <Dialog label={title} onClose={stayOpen}>
       <View accessible role="progressbar" aria-label={title} aria-valuenow={percent} style={layout.stack}>
         <Text variant="section">{title}</Text>
         <Bar part={percent} whole={100} tone="primary" />

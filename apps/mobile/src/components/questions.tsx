@@ -16,7 +16,7 @@ interface Question<Value> {
   closeLabel?: string;
 }
 
-const useQuestion = create<(Question<unknown> & { settle(value: unknown): void }) | null>(() => null);
+export const useQuestion = create<(Question<unknown> & { settle(value: unknown): void }) | null>(() => null);
 
 export const dismissQuestion = () => useQuestion.getState()?.settle(undefined);
 

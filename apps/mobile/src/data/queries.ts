@@ -8,7 +8,7 @@ import {
   type Page,
   type TableName,
 } from '@mill/core';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useId, useMemo, useState } from 'react';
 import { useBooks } from '../session/sessionState';
@@ -19,13 +19,21 @@ export interface Loading<Data> {
   refetch(): unknown;
 }
 
-/** Only the screen in view asks again after a write. The others do when the user comes back to them. */
+/**
+ * After a write, a tab asks again only when it is in view. The few screens on the stack ask at once, so the one
+ * under a form is ready when the form closes.
+ */
+function useIsWatching(): boolean {
+  const isTab = useNavigation().getState()?.type === 'tab';
+  return useIsFocused() || !isTab;
+}
+
 export function useRead<Data>(queryKey: unknown[], read: (books: Books) => Promise<Data>, { keepsLast = false } = {}) {
   const books = useBooks();
   return useQuery({
     queryKey,
     queryFn: () => read(books),
-    subscribed: useIsFocused(),
+    subscribed: useIsWatching(),
     placeholderData: keepsLast ? keepPreviousData : undefined,
   });
 }
@@ -54,7 +62,7 @@ export function usePages<Item, Place>(
     queryFn: ({ pageParam }) => readPage(books, pageParam as Place | undefined),
     initialPageParam: undefined as Place | undefined,
     getNextPageParam: (page) => page.next,
-    subscribed: useIsFocused(),
+    subscribed: useIsWatching(),
     placeholderData: keepPreviousData,
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);

@@ -1,35 +1,21 @@
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { textScaleOf } from '../native/textScale';
-import { PALETTES, size, type Colors } from './tokens';
+import { textStylesFor } from './textStyles';
+import { PALETTES, size } from './tokens';
 
-interface Theme {
-  colors: Colors;
-  isDark: boolean;
-  /** The user's text size: 2 at 200%. */
-  textScale: number;
-  pageWidth: number;
+/** `textScale` is the user's text size: 2 at 200%. */
+function themeFor(isDark: boolean, textScale: number, width: number) {
+  const colors = PALETTES[isDark ? 'dark' : 'light'];
+  return { colors, isDark, textScale, pageWidth: Math.min(width, size.page), ...textStylesFor(colors, textScale) };
 }
 
-const ThemeContext = createContext<Theme>({
-  colors: PALETTES.light,
-  isDark: false,
-  textScale: 1,
-  pageWidth: size.page,
-});
+const ThemeContext = createContext(themeFor(false, 1, size.page));
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const isDark = useColorScheme() === 'dark';
   const { width, fontScale } = useWindowDimensions();
-  const theme = useMemo(
-    () => ({
-      colors: PALETTES[isDark ? 'dark' : 'light'],
-      isDark,
-      textScale: textScaleOf(fontScale),
-      pageWidth: Math.min(width, size.page),
-    }),
-    [isDark, fontScale, width],
-  );
+  const theme = useMemo(() => themeFor(isDark, textScaleOf(fontScale), width), [isDark, fontScale, width]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -2,10 +2,11 @@ import { dayOf, startOfDay, type Day } from '@mill/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, type StyleProp, type ViewStyle } from 'react-native';
+import { Modal, Platform, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
 import { Tappable } from '../components/Tappable';
+import { usePin } from '../session/pin';
 
 export interface DayPickerProps {
   label: string;
@@ -23,6 +24,7 @@ export function DayPicker({ label, latest, day = latest, onPick, style, children
   const { t } = useTranslation();
   // iOS has no dialog of its own, and reports each turn of the month, so the choice waits for Done.
   const [draft, setDraft] = useState<Date>();
+  const isLocked = usePin((pin) => pin.isLocked);
   const limits = { mode: 'date', maximumDate: dateOf(latest) } as const;
   const pick = (date: Date) => onPick(dayOf(date.getTime()));
 
@@ -41,11 +43,14 @@ export function DayPicker({ label, latest, day = latest, onPick, style, children
       <Tappable label={label} onPress={open} style={style}>
         {children}
       </Tappable>
-      {draft && (
-        <Dialog label={label} onClose={() => setDraft(undefined)}>
-          <DateTimePicker {...limits} display="inline" value={draft} onValueChange={(_, date) => setDraft(date)} />
-          <Button icon="check" label={t('common.done')} onPress={() => finish(draft)} />
-        </Dialog>
+      {/* A modal has a window of its own, which would show above the lock screen. */}
+      {draft && !isLocked && (
+        <Modal transparent>
+          <Dialog label={label} onClose={() => setDraft(undefined)}>
+            <DateTimePicker {...limits} display="inline" value={draft} onValueChange={(_, date) => setDraft(date)} />
+            <Button icon="check" label={t('common.done')} onPress={() => finish(draft)} />
+          </Dialog>
+        </Modal>
       )}
     </>
   );

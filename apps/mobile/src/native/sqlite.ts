@@ -1,12 +1,28 @@
-import type { Sql } from '@mill/core';
-import { openDatabaseAsync } from 'expo-sqlite';
+import type { Sql, SqlValue } from '@mill/core';
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 export async function openSql(fileName: string): Promise<Sql> {
   const database = await openDatabaseAsync(fileName);
+  // Kept, because preparing and finalising are two more trips to the database's thread. Closing finalises them.
+  const statements = new Map<string, SQLiteStatement>();
+
+  async function all<Row>(text: string, parameters: SqlValue[] = []): Promise<Row[]> {
+    const statement = statements.get(text) ?? (await database.prepareAsync(text));
+    statements.set(text, statement);
+    try {
+      return await (await statement.executeAsync<Row>(parameters)).getAllAsync();
+    } catch (error) {
+      // A failed statement would report its failure again on closing.
+      statements.delete(text);
+      await statement.finalizeAsync().catch(() => undefined);
+      throw error;
+    }
+  }
+
   return {
-    all: (statement, parameters = []) => database.getAllAsync(statement, parameters),
-    run: async (statement, parameters = []) => void (await database.runAsync(statement, parameters)),
-    script: (statements) => database.execAsync(statements),
+    all,
+    run: async (text, parameters) => void (await all(text, parameters)),
+    script: (text) => database.execAsync(text),
     close: () => database.closeAsync(),
   };
 }

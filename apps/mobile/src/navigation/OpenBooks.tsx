@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { CoveredContext } from '../components/Dialog';
-import { ProgressDialog } from '../components/progress';
-import { dismissQuestion, QuestionDialog } from '../components/questions';
-import { Toast } from '../components/Toast';
+import { StyleSheet, View } from 'react-native';
+import { Overlays } from '../components/Overlays';
+import { dismissQuestion } from '../components/questions';
 import { useMidnightWatch } from '../data/today';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
@@ -28,21 +26,13 @@ export function OpenBooks({ session }: { session: OpenSession }) {
 
   useMidnightWatch(session.books);
   useEffect(() => dismissQuestion, []);
-  useEffect(() => {
-    if (isLocked && wasUnlocked) Keyboard.dismiss();
-  }, [isLocked, wasUnlocked]);
 
   return (
     <OpenSessionContext value={session}>
       {wasUnlocked && (
-        <CoveredContext value={isLocked}>
-          <View aria-hidden={isLocked} style={isLocked ? layout.hidden : layout.fill}>
-            {hasSynced ? <Navigator /> : <FirstSyncScreen />}
-            <Toast />
-            <QuestionDialog />
-            <ProgressDialog />
-          </View>
-        </CoveredContext>
+        <View aria-hidden={isLocked} style={isLocked ? layout.hidden : layout.fill}>
+          <Overlays>{hasSynced ? <Navigator /> : <FirstSyncScreen />}</Overlays>
+        </View>
       )}
       {isLocked && (hasPin ? <LockScreen /> : <PinSetupScreen />)}
       {isAway && <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]} />}

@@ -28,7 +28,8 @@ function hold(security: DeviceSecurity | null): void {
 
 async function keep(security: DeviceSecurity, changes: Partial<PinTries>): Promise<void> {
   const changed = { ...security, ...changes };
-  await writeStored('security', changed).finally(() => hold(changed));
+  hold(changed);
+  await writeStored('security', changed);
 }
 
 /** Says whether this phone has a PIN. */
@@ -60,7 +61,7 @@ export async function tryPin(pin: string): Promise<boolean> {
 export const lock = () => usePin.setState({ isLocked: true });
 
 export async function forgetPin(): Promise<void> {
-  await deleteStored('security');
   lock();
   hold(null);
+  await deleteStored('security');
 }

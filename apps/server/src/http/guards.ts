@@ -32,3 +32,8 @@ export async function checkProtocol(request: FastifyRequest): Promise<void> {
   if (version > PROTOCOL_VERSION)
     throw new ApiError('server_too_old', 'The server is older than the app. Update the server.');
 }
+
+/** Many clients label every request as JSON, also one with no body, which Fastify would refuse. */
+export async function allowEmptyBody({ headers }: FastifyRequest): Promise<void> {
+  if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+}

@@ -12,6 +12,7 @@ import {
 } from '@mill/core';
 import { sql } from 'kysely';
 import type { Context } from '../context';
+import { isInList, listTable } from '../database/lists';
 import type { Db } from '../database/schema';
 
 export const fromStored = ({ table_name, body }: { table_name: TableName; body: string }) =>
@@ -22,16 +23,14 @@ export const fromStored = ({ table_name, body }: { table_name: TableName; body: 
  */
 const ofMill = (millId: string) => sql<boolean>`mill_id || '' = ${millId}`;
 
-const inList = (column: string, values: string[]) =>
-  sql<boolean>`${sql.ref(column)} IN (${sql.join([...new Set(values)])})`;
-
 export async function readRows(db: Db, millId: string, keys: RowKey[]): Promise<TableRow[]> {
   if (!keys.length) return [];
   const found = await db
     .selectFrom('mill_rows')
     .select(['table_name', 'body'])
     .where(
-      inList(
+      isInList(
+        db,
         'id',
         keys.map(({ id }) => id),
       ),
@@ -56,7 +55,7 @@ export function millCopy(db: Db, millId: string): MillCopy {
       const found = await db
         .selectFrom('mill_rows')
         .select('body')
-        .where(inList('order_id', orderIds))
+        .where(isInList(db, 'order_id', orderIds))
         .where(ofMill(millId))
         .execute();
       return found.map(({ body }): Delivery => JSON.parse(body));
@@ -110,26 +109,19 @@ export class MillWriter {
     if (!rows.length) return;
     const { db, millId } = this;
     const first = Math.max(this.now, this.cursor + 1);
-    await db
-      .insertInto('mill_rows')
-      .values(
-        rows.map(({ table, row }, index) => ({
-          mill_id: millId,
-          table_name: table,
-          id: row.id,
-          cursor: first + index,
-          order_id: table === 'deliveries' ? row.orderId : null,
-          body: JSON.stringify(row),
-        })),
-      )
-      .onConflict((conflict) =>
-        conflict.columns(['id', 'table_name', 'mill_id']).doUpdateSet(({ ref }) => ({
-          cursor: ref('excluded.cursor'),
-          order_id: ref('excluded.order_id'),
-          body: ref('excluded.body'),
-        })),
-      )
-      .execute();
+    const list = rows.map(({ table, row }, index) => [
+      table,
+      row.id,
+      first + index,
+      table === 'deliveries' ? row.orderId : null,
+      JSON.stringify(row),
+    ]);
+    await sql`
+      INSERT INTO mill_rows (mill_id, table_name, id, cursor, order_id, body)
+      SELECT ${millId}, value ->> 0, value ->> 1, CAST(value ->> 2 AS bigint), value ->> 3, value ->> 4
+      FROM ${listTable(db, list)} WHERE true
+      ON CONFLICT (id, table_name, mill_id)
+      DO UPDATE SET cursor = excluded.cursor, order_id = excluded.order_id, body = excluded.body`.execute(db);
     this.cursor = first + rows.length - 1;
     this.commit = randomUUID();
     await db.insertInto('commits').values({ mill_id: millId, token: this.commit }).execute();

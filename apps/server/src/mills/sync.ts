@@ -3,7 +3,7 @@ import {
   mayRead,
   TABLE_NAMES,
   toIso,
-  toWire,
+  toSyncRows,
   type Instant,
   type PullReply,
   type PushReply,
@@ -69,7 +69,7 @@ export async function pullRows(
       .execute();
   });
   return {
-    rows: page.map((stored) => ({ table: stored.table_name, row: toWire(fromStored(stored), millId) })),
+    rows: await toSyncRows(millCopy(db, millId), page.map(fromStored)),
     cursor: toIso(more ? page[limit - 1]!.cursor : head.cursor),
     more,
     serverTime: toIso(now),

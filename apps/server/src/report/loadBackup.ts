@@ -17,7 +17,7 @@ export async function fileSource(path: string): Promise<BackupSource> {
   return { sizeBytes: file.size, chunks: () => createReadStream(path, { highWaterMark: BACKUP_CHUNK_BYTES }) };
 }
 
-/** Restores a backup into new, temporary books, exactly as a phone would. */
+/** Restores a backup into new, temporary books, with the phone's own code. */
 export async function loadBackup(path: string): Promise<Books> {
   const source = await fileSource(path);
   const { mill } = await readBackupCover(source);
@@ -27,6 +27,8 @@ export async function loadBackup(path: string): Promise<Books> {
     clock: Date.now,
     newId: randomUUID,
   });
+  // A computer can spare twice a phone's cache.
+  await books.database.read((sql) => sql.script('PRAGMA cache_size = -65536'));
   await restoreBackup(books, source);
   return books;
 }

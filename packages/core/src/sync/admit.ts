@@ -1,27 +1,13 @@
-import { groupBy } from '../groupBy';
 import type { Instant } from '../periods';
 import type { ProblemCode } from '../problem';
 import { mergeRows } from '../rows/merge';
-import { tableRow, type Delivery, type Rows, type TableName, type TableRow } from '../rows/types';
+import { tableRow, type Delivery, type Order, type Rows, type TableName, type TableRow } from '../rows/types';
 import { fromWire, toWire, WireError } from '../rows/wire';
-import { isSameState, jobOf, type Job } from '../rules/orders';
+import { jobOf } from '../rules/orders';
 import { isOwner, mayRead, writeRefusal, type Actor, type IsSameDay } from '../rules/permissions';
 import type { PushResult } from './api';
+import { orderIdsIn, type MillCopy } from './millCopy';
 import { dayInZone, isTimeZone } from './timeZones';
-
-export interface RowKey {
-  table: TableName;
-  id: string;
-}
-
-/** A server's copy of one mill, inside the transaction that will store the outcome. Orders carry their state. */
-export interface MillCopy {
-  millId: string;
-  rowsFor(keys: RowKey[]): Promise<TableRow[]>;
-  deliveriesOf(orderIds: string[]): Promise<Delivery[]>;
-  /** Every default rate that the mill has had. */
-  defaultRates(): Promise<number[]>;
-}
 
 export interface Sender extends Actor {
   lastPulledAt: Instant | null;
@@ -62,42 +48,35 @@ const keyOf = (table: TableName, id: string) => `${table} ${id}`;
 /** The rows that a push touches, as they stand after each of its rows in turn. */
 class WorkingRows {
   private readonly rows = new Map<string, TableRow>();
-  private deliveries = new Map<string, Delivery[]>();
+  private readonly deliveries = new Map<string, Delivery>();
   readonly written = new Map<string, TableRow>();
 
   async load(copy: MillCopy, sent: TableRow[]): Promise<void> {
-    const keep = (found: TableRow[]) => found.forEach((each) => this.rows.set(keyOf(each.table, each.row.id), each));
-    const keys = sent.map(({ table, row }) => ({ table, id: row.id }));
-    keep(await copy.rowsFor([{ table: 'mills', id: copy.millId }, ...keys]));
-    const parentIds = [...sent, ...this.rows.values()].flatMap(({ table, row }) =>
-      table === 'deliveries' ? row.orderId : [],
-    );
-    keep(await copy.rowsFor(parentIds.map((id) => ({ table: 'orders', id }))));
-    const orderIds = [...parentIds, ...keys.filter(({ table }) => table === 'orders').map(({ id }) => id)];
-    this.deliveries = groupBy(await copy.deliveriesOf(orderIds), ({ orderId }) => orderId);
+    const held = await copy.rowsFor([
+      { table: 'mills', id: copy.millId },
+      ...sent.map(({ table, row }) => ({ table, id: row.id })),
+    ]);
+    for (const each of held) this.rows.set(keyOf(each.table, each.row.id), each);
+    for (const delivery of await copy.deliveriesOf(orderIdsIn(held))) this.deliveries.set(delivery.id, delivery);
   }
 
   get<Table extends TableName>(table: Table, id: string) {
     return this.rows.get(keyOf(table, id))?.row as Rows[Table] | undefined;
   }
 
-  put(entry: TableRow): void {
-    const replaced = entry.table === 'deliveries' ? this.get('deliveries', entry.row.id) : undefined;
-    const stored =
-      entry.table === 'orders' ? tableRow('orders', jobOf(entry.row, this.deliveries.get(entry.row.id) ?? [])) : entry;
-    this.rows.set(keyOf(entry.table, entry.row.id), stored);
-    this.written.set(keyOf(entry.table, entry.row.id), stored);
-    if (entry.table !== 'deliveries') return;
-    for (const orderId of new Set([entry.row.orderId, replaced?.orderId ?? entry.row.orderId]))
-      this.restate(orderId, entry.row);
+  /** An order comes with its state, which permissions and replies need. */
+  getWithState(table: TableName, id: string) {
+    const row = this.get(table, id);
+    if (!row || table !== 'orders') return row;
+    return jobOf(
+      row as Order,
+      [...this.deliveries.values()].filter(({ orderId }) => orderId === id),
+    );
   }
 
-  private restate(orderId: string, delivery: Delivery): void {
-    const others = (this.deliveries.get(orderId) ?? []).filter(({ id }) => id !== delivery.id);
-    const deliveries = delivery.orderId === orderId ? [...others, delivery] : others;
-    this.deliveries.set(orderId, deliveries);
-    const job = this.get('orders', orderId) as Job | undefined;
-    if (job && !isSameState(job, jobOf(job, deliveries))) this.put(tableRow('orders', job));
+  put(entry: TableRow): void {
+    for (const rows of [this.rows, this.written]) rows.set(keyOf(entry.table, entry.row.id), entry);
+    if (entry.table === 'deliveries') this.deliveries.set(entry.row.id, entry.row);
   }
 }
 
@@ -137,7 +116,12 @@ export async function admitRows(copy: MillCopy, sender: Sender, items: unknown[]
     const isRepeat = merged === held && mayRead(sender, sent.table);
     const problem = isRepeat
       ? undefined
-      : writeRefusal(sender, sent, held, sameDayRule(timeZone, sender, now, held?.updatedAt));
+      : writeRefusal(
+          sender,
+          sent,
+          working.getWithState(sent.table, sent.row.id),
+          sameDayRule(timeZone, sender, now, held?.updatedAt),
+        );
     if (problem) return problem;
     // Even a rate that loses the merge was the default on some phone.
     if (sent.table === 'mills' && isOwner(sender)) defaultRates.push(sent.row.defaultRateMilliPerKg);
@@ -149,7 +133,7 @@ export async function admitRows(copy: MillCopy, sender: Sender, items: unknown[]
     if (!('table' in reading)) return reading;
     const problem = problems[index];
     if (!problem) return { status: 200 };
-    const held = mayRead(sender, reading.table) ? working.get(reading.table, reading.row.id) : undefined;
+    const held = mayRead(sender, reading.table) ? working.getWithState(reading.table, reading.row.id) : undefined;
     return { ...refusal(problem), row: held && toWire(tableRow(reading.table, held), copy.millId) };
   });
   return { results, writes: [...working.written.values()], defaultRates };

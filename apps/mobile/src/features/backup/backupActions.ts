@@ -19,7 +19,6 @@ import { showToast } from '../../native/toast';
 export function exportAndShare(books: Books): Promise<void> {
   return attempt(async () => {
     const name = `flour-mill-backup-${dayOf(nowIn(books))}.json`;
-    // The progress stays up under the share sheet: iOS cannot open a sheet while a dialog is closing.
     await withProgress(t('backup.exporting'), (report) =>
       shareBackupFile(name, (write) => exportBackup(books, write, report)),
     );

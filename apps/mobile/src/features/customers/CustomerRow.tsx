@@ -1,4 +1,5 @@
 import { formatMoney, type CustomerLine } from '@mill/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -8,7 +9,13 @@ import { dotted } from '../../i18n/describe';
 import { useNavigator } from '../../navigation/routes';
 
 /** Opens the customer, unless it is told what else to do. */
-export function CustomerRow({ customer, onPress }: { customer: CustomerLine; onPress?(): void }) {
+export const CustomerRow = memo(function CustomerRow({
+  customer,
+  onPress,
+}: {
+  customer: CustomerLine;
+  onPress?(): void;
+}) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { id, name, village, balancePaise, standing } = customer;
@@ -24,7 +31,7 @@ export function CustomerRow({ customer, onPress }: { customer: CustomerLine; onP
       onPress={onPress ?? (() => navigator.push('Customer', { id }))}
     />
   );
-}
+});
 
 /** One customer's row by itself, with their balance as it stands. */
 export function CustomerCard({ id, onPress }: { id: string; onPress?(): void }) {

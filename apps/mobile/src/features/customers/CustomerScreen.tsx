@@ -7,6 +7,7 @@ import {
   listOrders,
   type CustomerAccount,
 } from '@mill/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -28,7 +29,7 @@ import { TakeButtons } from '../home/TakeButtons';
 import { OrderRow } from '../orders/OrderRow';
 import { shareStatement } from './statement';
 
-function Actions({ customer }: { customer: CustomerAccount }) {
+const Actions = memo(function Actions({ customer }: { customer: CustomerAccount }) {
   const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
@@ -86,7 +87,7 @@ function Actions({ customer }: { customer: CustomerAccount }) {
       </View>
     </View>
   );
-}
+});
 
 function Account({ customer }: { customer: CustomerAccount }) {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -5,7 +6,7 @@ import { layout } from '../../design/layout';
 import { useNavigator } from '../../navigation/routes';
 
 /** The counter's two jobs: taking wheat and taking money. */
-export function TakeButtons({ customerId }: { customerId?: string }) {
+export const TakeButtons = memo(function TakeButtons({ customerId }: { customerId?: string }) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   return (
@@ -25,4 +26,4 @@ export function TakeButtons({ customerId }: { customerId?: string }) {
       />
     </View>
   );
-}
+});

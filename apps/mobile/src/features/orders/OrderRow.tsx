@@ -1,4 +1,5 @@
 import { formatKg, formatMoney, isOwner, weightConflictOf, type OrderLine, type OrderStatus } from '@mill/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -16,7 +17,13 @@ export const STATUS_LOOKS: Record<OrderStatus, { icon: IconName; tint: Tint }> =
   cancelled: { icon: 'cancel', tint: 'muted' },
 };
 
-export function OrderRow({ order, isCustomerKnown }: { order: OrderLine; isCustomerKnown?: boolean }) {
+export const OrderRow = memo(function OrderRow({
+  order,
+  isCustomerKnown,
+}: {
+  order: OrderLine;
+  isCustomerKnown?: boolean;
+}) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { actor } = useBooks();
@@ -37,4 +44,4 @@ export function OrderRow({ order, isCustomerKnown }: { order: OrderLine; isCusto
       onPress={() => navigator.push('Order', { id: order.id })}
     />
   );
-}
+});

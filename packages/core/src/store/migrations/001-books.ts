@@ -74,6 +74,10 @@ export const books = `
   -- The only running totals. Months are UTC, so a change of time zone leaves them right.
   CREATE TABLE accounts (account INTEGER PRIMARY KEY, customerId TEXT NOT NULL UNIQUE, balancePaise INTEGER NOT NULL,
     lastEntryAt INTEGER NOT NULL) STRICT;
+  CREATE INDEX accounts_by_recency ON accounts (lastEntryAt);
+  CREATE TRIGGER customer_arrived AFTER INSERT ON customers BEGIN
+    INSERT INTO accounts (customerId, balancePaise, lastEntryAt) VALUES (new.id, 0, new.createdAt) ON CONFLICT DO NOTHING;
+  END;
   CREATE TABLE account_months (account INTEGER NOT NULL, monthStart INTEGER NOT NULL, changePaise INTEGER NOT NULL,
     PRIMARY KEY (account, monthStart)) STRICT, WITHOUT ROWID;
   ${runningTotals('orders', 'receivedAt')}

@@ -44,9 +44,11 @@ export function listCustomers(
 /** For pickers: the most recent first. A search also finds archived customers, who may have come back. */
 export function listRecentCustomers(books: Books, search: string, offset = 0): Promise<Page<CustomerLine, number>> {
   const where = allOf(matching('c.searchKey', search), condition(search.trim() ? 'NOT c.deleted' : FILTERS.all));
-  const order = 'max(c.createdAt, ifnull(a.lastEntryAt, 0)) DESC, c.searchKey, c.id';
-  const from = 'customers c LEFT JOIN accounts a ON a.customerId = c.id';
-  return books.database.read((sql) => linePage(sql, from, where, order, offset));
+  // The table named first is read first: the matches when searching, or else the latest accounts until the page is full.
+  const tables = search.trim() ? 'customers c CROSS JOIN accounts a' : 'accounts a CROSS JOIN customers c';
+  return books.database.read((sql) =>
+    linePage(sql, `${tables} ON a.customerId = c.id`, where, 'a.lastEntryAt DESC, a.account DESC', offset),
+  );
 }
 
 export async function balancePaiseOf(sql: Sql, customerId: string): Promise<number> {

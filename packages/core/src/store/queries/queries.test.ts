@@ -57,8 +57,8 @@ test('pickers put the most recent customer first', async () => {
   await owner.pay(zoya, 5);
   expect((await core.listRecentCustomers(owner.books, '')).items.map(({ name }) => name)).toEqual([
     'Zoya',
-    'Bala',
     'Chand',
+    'Bala',
   ]);
 });
 

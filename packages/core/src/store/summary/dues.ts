@@ -26,17 +26,25 @@ const CHANGES = (['orders', 'payments', 'adjustments'] as const)
   })
   .join(' UNION ALL ');
 
+const sumOfMonths = (side: '<' | '>=') =>
+  `(SELECT ifnull(sum(changePaise), 0) FROM account_months m WHERE m.account = accounts.account AND monthStart ${side} ?2)`;
+
+const IS_EARLY = `(SELECT 2 * ?2 < (SELECT min(receivedAt) FROM orders WHERE deleted = 0)
+  + (SELECT max(receivedAt) FROM orders WHERE deleted = 0))`;
+
 /*
- * Each balance at the instant ?1 is today's, less the whole months since the nearby month start ?2, put right by the
- * entries between the two. So the work grows with the customers, and hardly with the years of books.
+ * Each balance at the nearby month start ?2 is summed from whole months, from whichever end of the books is closer.
+ * The entries between ?2 and the instant ?1 then put it right. So the work grows with the customers, not the entries.
  */
 const CLOSING = `
   nearby AS MATERIALIZED (
     SELECT (SELECT account FROM accounts a WHERE a.customerId = c.customerId) AS account, sum(changePaise) AS paise
     FROM (${CHANGES}) c GROUP BY customerId),
   closing AS MATERIALIZED (
-    SELECT account, balancePaise + sign(?1 - ?2) * ifnull(nearby.paise, 0) - CASE WHEN lastEntryAt < ?2 THEN 0 ELSE
-      (SELECT ifnull(sum(changePaise), 0) FROM account_months m WHERE m.account = accounts.account AND monthStart >= ?2) END AS paise
+    SELECT account, sign(?1 - ?2) * ifnull(nearby.paise, 0) + CASE
+        WHEN lastEntryAt < ?2 THEN balancePaise
+        WHEN ${IS_EARLY} THEN ${sumOfMonths('<')}
+        ELSE balancePaise - ${sumOfMonths('>=')} END AS paise
     FROM accounts LEFT JOIN nearby USING (account))`;
 
 const SIDES: Record<DuesSide, string> = { owed: 'paise > 0', advance: 'paise < 0', both: 'paise != 0' };

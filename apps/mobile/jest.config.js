@@ -1,0 +1,13 @@
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  testMatch: ['<rootDir>/test/*.test.tsx'],
+  setupFiles: ['<rootDir>/test/standIns.ts'],
+  // These ship as ES modules, which Jest must compile as Metro does.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@streamparser))',
+  ],
+});
+
+module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 120_000, verbose: true, forceExit: true };

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '../design/layout';
+import { ProgressDialog, useProgress } from './progress';
+import { QuestionDialog, useQuestion } from './questions';
+import { Toast } from './Toast';
+
+/** Draws dialogs and toasts over the screens, which are out of reach while a dialog is up. */
+export function Overlays({ children }: { children: ReactNode }) {
+  const isAsking = useQuestion(Boolean);
+  const isWorking = useProgress(Boolean);
+  // `inert` keeps a browser's keyboard out too.
+  const reach = { 'aria-hidden': isAsking || isWorking, inert: isAsking || isWorking };
+  return (
+    <>
+      <View {...reach} collapsable={false} style={layout.fill}>
+        {children}
+      </View>
+      <Toast />
+      <QuestionDialog />
+      <ProgressDialog />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Day } from '@mill/core';
+import { memo, useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { attempt } from '../../components/questions';
+import { layout } from '../../design/layout';
+import { shareText } from '../../native/shareText';
+import { useBooks } from '../../session/sessionState';
+import { useSyncStatus } from '../../session/syncRunner';
+import { exportAndShare } from '../backup/backupActions';
+import { describeLag } from '../sync/syncWords';
+import { Cash } from './blocks/Cash';
+import { ComparisonStrip } from './blocks/ComparisonStrip';
+import { DayBook } from './blocks/DayBook';
+import { Days } from './blocks/Days';
+import { Dues } from './blocks/Dues';
+import { Expenses } from './blocks/Expenses';
+import { Grain } from './blocks/Grain';
+import { Headline } from './blocks/Headline';
+import { summaryText } from './summaryText';
+import type { ReportData } from './useReport';
+
+type ReportProps = ReportData & { today: Day; onOpenDay(day: Day): void };
+
+export const Report = memo(function Report({ summary, entries, mill, today, onOpenDay }: ReportProps) {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const { period } = summary;
+  // The first screenful is drawn first, and what lies under it a moment later.
+  const showsDetail = useDeferredValue(true, false);
+  const share = () =>
+    attempt(() => shareText(summaryText(mill.name, summary, describeLag(useSyncStatus.getState(), today))));
+  return (
+    <>
+      <Headline summary={summary} />
+      {summary.hasEntries ? (
+        <ComparisonStrip summary={summary} />
+      ) : (
+        <Banner tint="muted" icon="information-outline" text={t(`reports.${period.unit}.empty`)} />
+      )}
+      {showsDetail && (
+        <>
+          {period.unit === 'month' && <Days summary={summary} onOpenDay={onOpenDay} />}
+          <Cash summary={summary} />
+          <Expenses summary={summary} today={today} />
+          <Dues summary={summary} />
+          <Grain summary={summary} mill={mill} />
+          <DayBook period={period} entries={entries} />
+          <View style={layout.wrap}>
+            <Button isPaired icon="share-variant-outline" label={t('reports.share')} onPress={share} />
+            <Button
+              isPaired
+              kind="tinted"
+              icon="export-variant"
+              label={t('backup.export')}
+              onPress={() => exportAndShare(books)}
+            />
+          </View>
+        </>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,210 @@
+import { randomUUID } from 'node:crypto';
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import * as core from '@mill/core';
+import AndroidDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
+import NetInfo from '@react-native-community/netinfo';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import DocumentPicker from 'expo-document-picker/build/ExpoDocumentPicker';
+import { File } from 'expo-file-system';
+import SecureStore from 'expo-secure-store/build/ExpoSecureStore';
+import Sharing from 'expo-sharing/build/SharingNativeModule';
+import { AppState, BackHandler, DeviceEventEmitter, Platform, Share, ToastAndroid } from 'react-native';
+import { MemoryBackend } from '../../../packages/core/src/sync/memoryApi';
+import { clerk } from '../../../packages/core/test/testMill';
+import appConfig from '../app.json';
+import { App } from '../src/App';
+import { signOut } from '../src/session/session';
+import { useSessionState } from '../src/session/sessionState';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const isAndroid = Platform.OS === 'android';
+/** Also lets the saves and queries that it starts finish. */
+const settled = (work) =>
+  act(async () => {
+    work();
+    await new Promise((resolve) => setTimeout(resolve, 20));
+  });
+
+async function press(name, role = 'button') {
+  const found = await screen.findAllByRole(role, { name });
+  await settled(() => fireEvent.press(found.at(-1)));
+}
+
+async function type(label, text) {
+  const field = await screen.findByLabelText(label);
+  await settled(() => fireEvent.changeText(field, text));
+}
+
+const books = () => useSessionState.getState().books;
+
+let appStateListeners;
+const setAppState = (state) => act(async () => appStateListeners.forEach((listener) => listener(state)));
+
+beforeEach(async () => {
+  globalThis.backend = new MemoryBackend({ clock: () => Date.now(), newId: randomUUID });
+  appStateListeners = new Set();
+  AppState.addEventListener.mockImplementation(
+    (_, listener) => (appStateListeners.add(listener), { remove: () => appStateListeners.delete(listener) }),
+  );
+  SecureStore.items.clear();
+  Sharing.shareAsync.mockClear();
+  jest.spyOn(ToastAndroid, 'show').mockImplementation(() => undefined);
+
+  // The app's own timers and lists update between a test's steps, which React would warn of.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  render(<App />);
+  await type('Phone number or e-mail', 'hari@example.com');
+  await type('Server address', 'mill.example.com');
+  await press('Send code');
+  await type('Six-digit code', globalThis.backend.codeFor('hari@example.com'));
+  await press('Sign in');
+  await press('I own a mill');
+  for (const [label, text] of [
+    ['Mill name', 'Kheda Flour Mill'],
+    ['Rate per kg', '2.50'],
+    ['Your name', 'Hari'],
+  ])
+    await type(label, text);
+  await press('Create mill');
+  for (const label of ['New PIN', 'New PIN again']) await type(label, '739152');
+  await press('Save');
+  await screen.findByText('At the mill');
+});
+
+afterEach(() => act(signOut));
+
+async function openBackupScreen() {
+  await press('Settings');
+  await press('Backup and restore');
+}
+
+test('the token and a salted hash of the PIN live in the secure store, on this device only, until sign-out', async () => {
+  const stored = (key) => JSON.parse(SecureStore.items.get(key).value);
+  expect(stored('account')).toMatchObject({ server: 'https://mill.example.com', token: expect.any(String) });
+  expect(stored('security')).toMatchObject({
+    pinHash: expect.stringMatching(/^[0-9a-f]{64}$/),
+    salt: expect.any(String),
+  });
+  expect(JSON.stringify([...SecureStore.items])).not.toMatch(/\b739152\b/);
+  expect(new Set([...SecureStore.items.values()].map(({ options }) => options.keychainAccessible))).toEqual(
+    new Set(['this device only']),
+  );
+  expect(appConfig.expo.android.allowBackup).toBe(false);
+  await act(signOut);
+  expect([...SecureStore.items.keys()]).toEqual(['shelf']);
+});
+
+test('the connection is watched without probing anyone else’s server', () => {
+  expect(NetInfo.configure.mock.calls.map(([settings]) => settings.reachabilityShouldRun())).toEqual([false]);
+});
+
+test('a backup is written to a file, shared, picked and restored', async () => {
+  const owner = clerk(books());
+  const ramu = await act(() => owner.customer('रमेश'));
+  // Enough to need several pieces of the file.
+  await act(async () => {
+    for (let count = 0; count < 250; count++) await owner.pay(ramu, 1, { note: 'न'.repeat(1000) });
+  });
+  await openBackupScreen();
+  await press('Export backup');
+  await screen.findByText(/^Last backup/);
+  const [uri, options] = Sharing.shareAsync.mock.calls[0];
+  expect([uri, options.mimeType]).toEqual([
+    expect.stringMatching(/^file:.*flour-mill-backup-\d{4}-\d\d-\d\d\.json$/),
+    'application/json',
+  ]);
+  expect(JSON.parse(await new File(uri).text()).tables.payments).toHaveLength(250);
+
+  await act(() => core.deleteCustomer(books(), ramu));
+  DocumentPicker.getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri }] });
+  await press('Restore from a file');
+  await screen.findByText('Restore this backup?');
+  await press('Restore');
+  await screen.findByText('1 record was added or brought back.');
+  expect(await core.readCustomer(books(), ramu)).toMatchObject({ name: 'रमेश', deleted: false, balancePaise: -25_000 });
+});
+
+test('a share sheet that fails is no backup, and a closed picker does nothing', async () => {
+  await openBackupScreen();
+  DocumentPicker.getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  await press('Restore from a file');
+  Sharing.shareAsync.mockRejectedValueOnce(new Error('No app can share this'));
+  await press('Export backup');
+  await screen.findByText(/No app can share this/);
+  await press('Close');
+  expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+});
+
+test('the date picker moves Reports, and the summary goes to the share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const picked = new Date(2025, 0, 30, 15);
+  await press('Reports', 'tab');
+  AndroidDatePicker.open.mockResolvedValue({ action: 'dateSetAction', timestamp: picked.getTime(), utcOffset: 0 });
+  await press(/^Pick a date/);
+  if (!isAndroid) {
+    const picker = screen.UNSAFE_getByProps({ display: 'inline' });
+    expect(core.dayOf(picker.props.maximumDate.getTime())).toBe(core.dayOf(Date.now()));
+    fireEvent(
+      picker.find(({ type }) => type === 'RNDateTimePicker'),
+      'change',
+      { nativeEvent: { timestamp: picked.getTime() } },
+    );
+    await press('Done');
+  }
+  await screen.findByText('Thu, 30 Jan 2025');
+  await press('Share summary');
+  await waitFor(() =>
+    expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('Thu, 30 Jan 2025\n\nNet: ₹0.00') }),
+  );
+});
+
+test('a save is confirmed by a toast', async () => {
+  await press('Customers', 'tab');
+  await press('Add your first customer');
+  await type('Name', 'Ramu');
+  await press('Save');
+  if (isAndroid) await waitFor(() => expect(ToastAndroid.show.mock.calls.at(-1)[0]).toBe('Saved'));
+  else expect(await screen.findByText('Saved')).toBeOnTheScreen();
+});
+
+async function leaveFor(ms) {
+  await setAppState('background');
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + ms);
+  await setAppState('active');
+  clock.mockRestore();
+}
+
+test('returning after two minutes asks for the PIN, and sooner does not', async () => {
+  await leaveFor(100_000);
+  expect(screen.getByText('At the mill')).toBeOnTheScreen();
+  await leaveFor(120_000);
+  expect(screen.queryByText('At the mill')).toBeNull();
+  await type('PIN', '739152');
+  await press('Unlock');
+  expect(await screen.findByText('At the mill')).toBeOnTheScreen();
+});
+
+if (isAndroid) {
+  test('the back button asks before losing what was typed, closes a dialog, and never gets past the lock', async () => {
+    const exit = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => undefined);
+    const back = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await press('Customers', 'tab');
+    await press('Add your first customer');
+    await type('Name', 'Ramu');
+    await back();
+    await screen.findByText('Leave this form?');
+    await back();
+    expect(screen.queryByText('Leave this form?')).toBeNull();
+
+    await leaveFor(120_000);
+    await press('Forgot PIN');
+    await back();
+    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+    await back();
+    expect(exit).toHaveBeenCalledTimes(1);
+    await type('PIN', '739152');
+    await press('Unlock');
+    expect(await screen.findByDisplayValue('Ramu')).toBeOnTheScreen();
+  });
+}

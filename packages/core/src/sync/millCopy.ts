@@ -1,0 +1,31 @@
+import { groupBy } from '../groupBy';
+import { tableRow, type Delivery, type TableName, type TableRow } from '../rows/types';
+import { toWire } from '../rows/wire';
+import { jobOf } from '../rules/orders';
+import type { SyncRow } from './api';
+
+export interface RowKey {
+  table: TableName;
+  id: string;
+}
+
+/** What the sync rules need to read of a server's copy of one mill. */
+export interface MillCopy {
+  millId: string;
+  rowsFor(keys: RowKey[]): Promise<TableRow[]>;
+  deliveriesOf(orderIds: string[]): Promise<Delivery[]>;
+  /** Every default rate that the mill has had. */
+  defaultRates(): Promise<number[]>;
+}
+
+export const orderIdsIn = (rows: TableRow[]) => rows.filter(({ table }) => table === 'orders').map(({ row }) => row.id);
+
+/** A page of a pull. A server stores no order's state, and works it out on the way out. */
+export async function toSyncRows(copy: MillCopy, rows: TableRow[]): Promise<SyncRow[]> {
+  const deliveries = groupBy(await copy.deliveriesOf(orderIdsIn(rows)), ({ orderId }) => orderId);
+  return rows.map((each) => {
+    const sent =
+      each.table === 'orders' ? tableRow('orders', jobOf(each.row, deliveries.get(each.row.id) ?? [])) : each;
+    return { table: each.table, row: toWire(sent, copy.millId) };
+  });
+}
