@@ -96,6 +96,8 @@ test('acceptance 7: five wrong PINs disable entry for five minutes, through a re
   await page.clock.setSystemTime(Date.now() + 86_400_000);
   await page.reload();
   await expect(owner.text(/try again in (5:00|4:\d\d)/)).toBeVisible();
+  // Until the button has its icon, a jump in time would run out the icon font's own timeout.
+  await expect(owner.button('Unlock')).not.toHaveText('Unlock');
   await page.clock.fastForward('04:00');
   await expect(owner.text(/try again in (1:00|0:\d\d)/)).toBeVisible();
   await expect(owner.field('PIN')).not.toBeEditable();

@@ -7,6 +7,7 @@ export async function bundle(entryPoints, outdir) {
   await build({
     entryPoints,
     outdir,
+    entryNames: '[name]',
     bundle: true,
     splitting: true,
     format: 'esm',

@@ -35,7 +35,7 @@ function build(name, command, sources) {
   writeFileSync(stampFile, stamp);
 }
 
-const server = () => build('server', 'node scripts/build-server.js', ['apps/server/src', 'scripts/bundle.js']);
+const server = () => build('server', 'node scripts/build-server.js', ['apps/server/src', 'scripts']);
 
 const web = () =>
   build(

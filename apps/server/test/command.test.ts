@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { statSync, writeFileSync } from 'node:fs';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { exported, playMonthEnd, signIn, testMill } from '../../../packages/core/test/testMill';
@@ -62,7 +62,12 @@ test('a bad file, period or setting is named on standard error, with exit code 1
   const { file } = await monthEndFile();
   const folder = folderForTest();
   writeFileSync(join(folder, 'cut.json'), '{"version":1,"tables":{');
+  writeFileSync(
+    join(folder, 'late.json'),
+    readFileSync(file, 'utf8').replace('"500.00"', `${' '.repeat(2_000_000)}"-1"`),
+  );
   const cases = [
+    [['report', join(folder, 'late.json'), '2026-01'], {}, /In expenses, row 2: amount must be above 0/],
     [['report', join(folder, 'cut.json'), '2026-01'], {}, /cut short/],
     [['report', join(folder, 'absent.json'), '2026-01'], {}, /no such file/],
     [['report', folder, '2026-01'], {}, /is not a file/],

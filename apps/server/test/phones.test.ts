@@ -58,6 +58,19 @@ describe.each(DATABASES)('phones syncing through %s', (database) => {
     expect(core.dayOf((await slow.row('payments', await slow.pay(ramu, 5))).paidAt)).toBe('2026-01-30');
   });
 
+  test('a clock that jumps back offline, or a sleep during a sync, misdates nothing', async () => {
+    const { server, hire, ramu } = await millWithRamu(database);
+    let skewMs = 0;
+    const phone = await hire('Imran', { clock: () => server.now() + skewMs });
+    const dayOfPayment = async () => core.dayOf((await phone.row('payments', await phone.pay(ramu, 5))).paidAt);
+    duringNext(phone, 'pull', () => server.advance(24 * HOUR_MS));
+    await phone.sync();
+    expect(await dayOfPayment()).toBe('2026-01-31');
+    await phone.sync();
+    skewMs = -server.now();
+    expect(await dayOfPayment()).toBe('2026-01-31');
+  });
+
   test.each(['pull', 'push'])('an edit made during a %s survives it', async (call) => {
     const { owner, staff, ramu, syncAll } = await millWithRamu(database);
     await core.editCustomer(owner.books, ramu, { village: 'Kheda' });
@@ -87,17 +100,17 @@ describe.each(DATABASES)('phones syncing through %s', (database) => {
     const { server, owner, staff, ramu, syncAll } = await millWithRamu(database);
     const job = await staff.intake(ramu, 10);
     await syncAll();
-    server.advance(24 * HOUR_MS);
-    await staff.sync();
-    staff.books.clockOffsetMs -= 23 * HOUR_MS;
+    await owner.grind(job, 9.5);
+    await owner.deliver(job, 9.5, { completes: true });
+    server.advance(HOUR_MS);
     await core.editOrder(staff.books, job, { extraPaise: 900 });
     await staff.grind(job, 9.7);
     await staff.pay(ramu, 5);
     await syncAll();
-    expect(await staff.row('orders', job)).toMatchObject({ extraPaise: 0, status: 'ground' });
+    expect(await staff.row('orders', job)).toMatchObject({ extraPaise: 0, flourProducedGrams: 9700 });
     expect(await owner.rows('orders')).toEqual(await staff.rows('orders'));
     const refusals = await core.listRefusals(staff.books);
-    expect(refusals).toMatchObject([{ code: 'not_today', customerName: 'Ramu', row: { extraPaise: 900 } }]);
+    expect(refusals).toMatchObject([{ code: 'order_finished', customerName: 'Ramu', row: { extraPaise: 900 } }]);
     await core.dismissRefusal(staff.books, refusals[0].id);
     expect(await core.readSyncStanding(staff.books)).toMatchObject({ pending: 0, refused: 0 });
     expect(await owner.balance(ramu)).toBe(20);

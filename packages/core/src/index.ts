@@ -1,6 +1,6 @@
 export * from './backup/export';
 export * from './backup/format';
-export { readBackupCover, type BackupCover } from './backup/readBackup';
+export { readBackup, readBackupCover, type BackupPiece } from './backup/readBackup';
 export * from './backup/restore';
 export * from './groupBy';
 export * from './periods';

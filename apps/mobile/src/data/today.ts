@@ -1,7 +1,7 @@
 import { dayOf, nowIn, startOfDay, type Books, type Day } from '@mill/core';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useBooks } from '../session/sessionState';
-import { queryClient } from './queryClient';
+import { refreshQueries } from './queryClient';
 
 const CHECK_EVERY_MS = 1000;
 
@@ -26,7 +26,7 @@ export function useMidnightWatch(books: Books): void {
       if (dayStart === readDayStart()) return;
       dayStart = readDayStart();
       for (const listener of listeners) listener();
-      void queryClient.invalidateQueries();
+      refreshQueries();
     }, CHECK_EVERY_MS);
     return () => clearInterval(timer);
   }, [books]);

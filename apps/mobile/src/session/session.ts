@@ -1,6 +1,6 @@
 import { carryIntoNewMill, clearMillRows, fromWire, openBooks, type SignIn, type WireRow } from '@mill/core';
 import { httpApi } from '../api/httpApi';
-import { queryClient } from '../data/queryClient';
+import { queryClient, refreshQueries } from '../data/queryClient';
 import { device } from '../native/device';
 import { openSql } from '../native/sqlite';
 import { claimStorage } from '../native/storageClaim';
@@ -23,7 +23,7 @@ async function open(account: Account & Seat, carried?: ShelvedBooks): Promise<vo
       cause === 'signed_out' ? { reason: 'expired' } : { reason: 'removed', unsent: await clearMillRows(books) },
     ),
   );
-  books.database.onCommit(({ rowsChanged }) => rowsChanged && void queryClient.invalidateQueries());
+  books.database.onCommit(({ rowsChanged }) => rowsChanged && refreshQueries());
   await sync.start();
   setSessionState({ stage: 'open', account, books, api, sync });
 }

@@ -12,7 +12,7 @@ import { lastRowids, rowsById } from '../store/readRows';
 import { saveRows } from '../store/saveRows';
 import { withoutIndexes } from '../store/withoutIndexes';
 import { BackupError, type BackupSource } from './format';
-import { readBackup } from './readBackup';
+import { readBackup, type BackupPiece } from './readBackup';
 import { SeenRows } from './seenRows';
 
 type Row = Rows[TableName];
@@ -78,6 +78,12 @@ async function checkParents(sql: Sql, lastOldRowids: Record<TableName, number>):
 
 const TYPICAL_ROW_BYTES = 400;
 
+interface RestoreOptions {
+  onProgress?(fraction: number): void;
+  /** The source's rows, for a caller that reads them on another thread. */
+  pieces?: AsyncIterable<BackupPiece>;
+}
+
 /**
  * Merges a backup into the books, queues what changed, and returns how many rows that was. It is one transaction,
  * so a fault anywhere in the file, a full disk or a kill leaves the books as they were.
@@ -85,7 +91,7 @@ const TYPICAL_ROW_BYTES = 400;
 export async function restoreBackup(
   books: Books,
   source: BackupSource,
-  onProgress?: (fraction: number) => void,
+  { onProgress, pieces = readBackup(source) }: RestoreOptions = {},
 ): Promise<number> {
   if (!isOwner(books.actor)) refuse('owner_only');
   return books.database.write(async (transaction) => {
@@ -95,7 +101,7 @@ export async function restoreBackup(
     let changedRows = 0;
 
     const restoreAll = async () => {
-      for await (const { rows, readBytes } of readBackup(source)) {
+      for await (const { rows, readBytes } of pieces) {
         for (const [table, group] of groupBy(rows, (each) => each.table)) {
           const changed = await restoreTable(transaction, books, seen[table], table, group);
           await enqueueStored(transaction, batch, table, changed);

@@ -16,10 +16,12 @@ export interface Books extends Device {
   millId: string;
   actor: Actor;
   clockOffsetMs: number;
+  /** The server's time at the last sync. */
+  earliestNow: Instant;
 }
 
-/** The time by the server's clock, as last heard. */
-export const nowIn = (books: Books): Instant => books.clock() + books.clockOffsetMs;
+/** The time by the server's clock, as last heard. A phone whose clock jumps back, as after a flat battery, waits at that. */
+export const nowIn = (books: Books): Instant => Math.max(books.clock() + books.clockOffsetMs, books.earliestNow);
 
 const SETTINGS = `
   PRAGMA journal_mode = WAL;
@@ -32,6 +34,6 @@ export async function openBooks(sql: Sql, holder: Device & Pick<Books, 'millId' 
   await sql.script(SETTINGS);
   const database = new Database(sql);
   await migrate(database);
-  const { clockOffsetMs } = await database.read(readDeviceState);
-  return { ...holder, database, clockOffsetMs };
+  const { clockOffsetMs, lastSyncedAt } = await database.read(readDeviceState);
+  return { ...holder, database, clockOffsetMs, earliestNow: lastSyncedAt ?? 0 };
 }

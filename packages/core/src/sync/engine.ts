@@ -1,5 +1,6 @@
+import type { Instant } from '../periods';
 import { fromWire, toWire } from '../rows/wire';
-import { nowIn, type Books } from '../store/books';
+import type { Books } from '../store/books';
 import { readDeviceState, writeDeviceState, type DeviceState } from '../store/deviceState';
 import { countPending, entriesAfter, recordAttempt } from '../store/outbox';
 import { countRefusals } from '../store/refusals';
@@ -10,8 +11,6 @@ import { recoverFromRollback } from './recovery';
 
 const MAX_BATCH_ROWS = 500;
 const MIN_BATCH_ROWS = 10;
-/** A smaller difference from the server's clock may be only the network's delay. */
-const CLOCK_NOISE_MS = 2000;
 
 export interface SyncProgress {
   sentRows: number;
@@ -92,11 +91,12 @@ export class SyncEngine {
     for (let more = true; more;) {
       const { cursor, commit } = await database.read(readDeviceState);
       const limit = (this.batchRows * MAX_PULL_ROWS) / MAX_BATCH_ROWS;
+      const askedAt = this.books.clock();
       const reply = await this.api.pull({ since: cursor ?? undefined, commit: commit ?? undefined, limit });
       const state: Partial<DeviceState> = {
         cursor: reply.cursor,
         commit: reply.commit,
-        ...this.learnClock(reply.serverTime),
+        ...this.learnClock(askedAt, Date.parse(reply.serverTime)),
       };
       const rows = reply.rows.map(({ table, row }) => fromWire(table, row));
       if (rows.some((row) => row.millId !== millId))
@@ -104,17 +104,22 @@ export class SyncEngine {
       more = reply.more;
       await database.write(async (transaction) => {
         await applyPulled(transaction, rows);
-        await writeDeviceState(transaction, more ? state : { ...state, lastSyncedAt: nowIn(this.books) });
+        await writeDeviceState(transaction, more ? state : { ...state, lastSyncedAt: this.books.earliestNow });
         this.isAskedAgain ||= transaction.effects.queued;
       });
       this.report({ receivedRows: this.progress.receivedRows + rows.length });
     }
   }
 
-  private learnClock(serverTime: string): Pick<DeviceState, 'clockOffsetMs'> {
-    const offsetMs = Date.parse(serverTime) - this.books.clock();
-    if (Math.abs(offsetMs - this.books.clockOffsetMs) > CLOCK_NOISE_MS) this.books.clockOffsetMs = offsetMs;
-    return { clockOffsetMs: this.books.clockOffsetMs };
+  /**
+   * The server read its clock some time between the asking and now, which is hours if the phone slept meanwhile.
+   * So the offset moves only as far as that proves it wrong.
+   */
+  private learnClock(askedAt: Instant, serverAt: Instant): Pick<DeviceState, 'clockOffsetMs'> {
+    const { books } = this;
+    books.clockOffsetMs = Math.max(serverAt - books.clock(), Math.min(books.clockOffsetMs, serverAt - askedAt));
+    books.earliestNow = serverAt;
+    return { clockOffsetMs: books.clockOffsetMs };
   }
 
   private report(change: Partial<SyncProgress>): void {

@@ -48,7 +48,9 @@ export function pickAndRestore(books: Books): Promise<void> {
       }))
     )
       return;
-    const changedRows = await withProgress(t('backup.restoring'), (report) => restoreBackup(books, source, report));
+    const changedRows = await withProgress(t('backup.restoring'), (onProgress) =>
+      restoreBackup(books, source, { onProgress }),
+    );
     await tell(t('backup.restored'), t('backup.changed', { count: changedRows, rows: formatCount(changedRows) }));
   });
 }

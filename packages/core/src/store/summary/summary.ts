@@ -14,7 +14,7 @@ import type { Sql } from '../database';
 import type { CustomerLine } from '../queries/customers';
 import { selectBreakdown, type Breakdown } from './breakdown';
 import { selectBalances } from './dues';
-import { addTotals, selectTotals, type Totals } from './totals';
+import { addTotals, selectMoneyTotals, selectTotals, type Totals } from './totals';
 
 const LARGEST_DEBTS = 5;
 
@@ -80,8 +80,9 @@ async function selectDues(sql: Sql, takings: Takings): Promise<Dues> {
 
 async function selectComparison(sql: Sql, takings: Takings, today: Day): Promise<Comparison | null> {
   const days = earlierDays(takings.period, today);
-  const [earlier] = await selectTotals(sql, [rangeOfDays(days.first, days.last)]);
-  if (!earlier?.hasEntries) return null;
+  const ranges = [rangeOfDays(days.first, days.last)];
+  const earlier = (await selectMoneyTotals(sql, ranges))[0]!;
+  if (!earlier.hasEntries && !(await selectTotals(sql, ranges))[0]!.hasEntries) return null;
   return {
     ...days,
     paymentsChangePaise: takings.paymentsPaise - earlier.paymentsPaise,

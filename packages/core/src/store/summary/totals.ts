@@ -43,37 +43,47 @@ export interface Totals extends Sums {
   hasEntries: boolean;
 }
 
-const FIGURES = SUMS.flatMap(({ figures }) => Object.keys(figures)) as (keyof Sums)[];
+type Source = (typeof SUMS)[number];
 
-// A subquery for each range reads only that range of an index, with nothing to sort or group.
-const SELECT_SUMS = `
-  WITH ranges AS MATERIALIZED (SELECT key, value ->> 'from' AS since, value ->> 'until' AS until FROM json_each(?))
-  SELECT json_array(${SUMS.map(
-    ({ from, at, figures }) => `json((
-      SELECT json_array(${Object.values(figures)
-        .map((figure) => `sum(${figure})`)
-        .join(', ')})
-      FROM ${from} WHERE deleted = 0 AND ${at} >= since AND ${at} < until))`,
-  ).join(', ')}) AS sums
-  FROM ranges ORDER BY key`;
+const figuresOf = (sources: readonly Source[]) =>
+  sources.flatMap(({ figures }) => Object.keys(figures)) as (keyof Sums)[];
 
-function totalsOf(sumOf: (figure: keyof Sums, index: number) => number, hasEntries: boolean): Totals {
-  const sums = Object.fromEntries(FIGURES.map((figure, index) => [figure, sumOf(figure, index)])) as Sums;
-  const paymentsPaise = sums.takenPaise - sums.refundsPaise;
-  return { ...sums, paymentsPaise, netPaise: paymentsPaise - sums.expensesPaise, hasEntries };
+const FIGURES = figuresOf(SUMS);
+
+function totalsOf(sumOf: (figure: keyof Sums) => number, hasEntries: boolean): Totals {
+  const totals = { hasEntries } as Totals;
+  for (const figure of FIGURES) totals[figure] = sumOf(figure);
+  totals.paymentsPaise = totals.takenPaise - totals.refundsPaise;
+  totals.netPaise = totals.paymentsPaise - totals.expensesPaise;
+  return totals;
 }
 
-export async function selectTotals(sql: Sql, ranges: TimeRange[]): Promise<Totals[]> {
-  const found = await sql.all<{ sums: string }>(SELECT_SUMS, [JSON.stringify(ranges)]);
-  return found.map(({ sums }) => {
-    // The sum of no rows is NULL, which tells an empty day from one whose entries come to 0.
-    const values = (JSON.parse(sums) as (number | null)[][]).flat();
-    return totalsOf(
-      (_, index) => values[index] ?? 0,
-      values.some((value) => value !== null),
-    );
+function totalsQuery(sources: readonly Source[]) {
+  const figures = figuresOf(sources);
+  // A subquery for each range reads only that range of an index, with nothing to sort or group.
+  const subqueries = sources.map(({ from, at, figures }) => {
+    const sums = Object.values(figures).map((figure) => `sum(${figure})`);
+    return `(SELECT json_array(${sums.join(', ')}) FROM ${from} WHERE deleted = 0 AND ${at} >= since AND ${at} < until)`;
   });
+  const statement = `
+    WITH ranges AS MATERIALIZED (SELECT key, value ->> 'from' AS since, value ->> 'until' AS until FROM json_each(?))
+    SELECT '[' || ${subqueries.join(" || ',' || ")} || ']' AS sums FROM ranges ORDER BY key`;
+
+  return async (sql: Sql, ranges: TimeRange[]): Promise<Totals[]> =>
+    (await sql.all<{ sums: string }>(statement, [JSON.stringify(ranges)])).map(({ sums }) => {
+      // The sum of no rows is NULL, which tells an empty day from one whose entries come to 0.
+      const values = (JSON.parse(sums) as (number | null)[][]).flat();
+      return totalsOf(
+        (figure) => values[figures.indexOf(figure)] ?? 0,
+        values.some((value) => value !== null),
+      );
+    });
 }
+
+export const selectTotals = totalsQuery(SUMS);
+
+/** Leaves out the orders and hand-overs, which are most of the rows and none of the net. */
+export const selectMoneyTotals = totalsQuery(SUMS.filter(({ from }) => from !== 'orders' && from !== 'deliveries'));
 
 export const addTotals = (parts: Totals[]): Totals =>
   totalsOf(
