@@ -185,3 +185,31 @@ test('an Owner whose server lost the mill carries the books into a new one', asy
   await second.choosePin();
   await second.shows('Cash collected: ₹60.00');
 });
+
+test('a kill during a save leaves the whole entry or none of it, on the phone and the server alike', async ({
+  owner,
+  server,
+}) => {
+  await owner.addCustomer('Ramu');
+  await owner.pay('Ramu', 10);
+  for (const delayMs of [0, 4, 10, 25]) {
+    await owner.openCustomer('Ramu');
+    await owner.tap('Record payment');
+    await owner.fill({ Amount: 10 });
+    await owner
+      .button('Save')
+      .evaluate((button, ms) => new Promise((resolve) => setTimeout(resolve, ms, button.click())), delayMs);
+    await owner.killAndRelaunch();
+    await owner.unlock();
+    await owner.role('tab', 'Home').waitFor();
+  }
+  await owner.syncNow();
+  const { length } = await server.db
+    .selectFrom('mill_rows')
+    .select('id')
+    .where('table_name', '=', 'payments')
+    .execute();
+  await owner.openCustomer('Ramu');
+  await owner.shows(`Balance: ₹${10 * length}.00`);
+  await expect(owner.row('Payment · Cash')).toHaveCount(length);
+});

@@ -21,7 +21,6 @@ export const layout = StyleSheet.create({
   end: { marginLeft: 'auto', alignItems: 'flex-end', maxWidth: '100%' },
   tight: { gap: space.xxs },
   stack: { gap: space.xs },
-  loose: { gap: space.md },
   padded: { padding: space.md, gap: space.sm },
   centered: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,14 +1,11 @@
 import type { Member, TableName } from '../../rows/types';
 import { nowIn, type Books } from '../books';
-import { readDeviceState } from '../deviceState';
 import { readMill, requireRow, selectRows } from '../readRows';
 
 export const readRow = <Table extends TableName>(books: Books, table: Table, id: string) =>
   books.database.read((sql) => requireRow(sql, table, id));
 
 export const readMillSettings = (books: Books) => books.database.read(readMill);
-
-export const readDevice = (books: Books) => books.database.read(readDeviceState);
 
 /** Former members too, whose names old entries still show. */
 export const listMembers = (books: Books): Promise<Member[]> =>
