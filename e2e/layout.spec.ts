@@ -16,9 +16,9 @@ async function playCrores({ owner, setTime }) {
   ]) {
     setTime(`2026-${day} 09:00`);
     for (let count = 0; count < rounds; count++) {
-      const job = await owner.intake(debtor, 4999.999, { rateMilliPerKg: 1_999_999 });
-      await owner.grind(job, 4849.999);
-      await owner.deliver(job, 4000.001);
+      const order = await owner.intake(debtor, 4999.999, { rateMilliPerKg: 1_999_999 });
+      await owner.grind(order, 4849.999);
+      await owner.deliver(order, 4000.001);
       await owner.pay(payer, 9_876_543.21, { method: count % 5 ? 'cash' : 'upi' });
       for (const category of ['electricity', 'wages']) await owner.spend(9_999_999.99, { category });
     }

@@ -9,7 +9,7 @@ import { File } from 'expo-file-system';
 import SecureStore from 'expo-secure-store/build/ExpoSecureStore';
 import Sharing from 'expo-sharing/build/SharingNativeModule';
 import { AppState, BackHandler, DeviceEventEmitter, Platform, Share, ToastAndroid } from 'react-native';
-import { MemoryBackend } from '../../../packages/core/src/sync/memoryApi';
+import { MemoryBackend } from '../../../packages/core/test/memoryBackend';
 import { clerk } from '../../../packages/core/test/testMill';
 import appConfig from '../app.json';
 import { App } from '../src/App';

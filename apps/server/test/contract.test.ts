@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { MemoryBackend } from '../../../packages/core/src/sync/memoryApi';
+import { MemoryBackend } from '../../../packages/core/test/memoryBackend';
 import { signIn } from '../../../packages/core/test/testMill';
 import { DATABASES, serverOn } from './support/forTest';
 import { failureOf, ownerOn, staffOn } from './support/rows';

@@ -98,16 +98,16 @@ describe.each(DATABASES)('phones syncing through %s', (database) => {
 
   test('a refused edit is undone and kept readable, and takes nothing else with it', async () => {
     const { server, owner, staff, ramu, syncAll } = await millWithRamu(database);
-    const job = await staff.intake(ramu, 10);
+    const order = await staff.intake(ramu, 10);
     await syncAll();
-    await owner.grind(job, 9.5);
-    await owner.deliver(job, 9.5, { completes: true });
+    await owner.grind(order, 9.5);
+    await owner.deliver(order, 9.5, { completes: true });
     server.advance(HOUR_MS);
-    await core.editOrder(staff.books, job, { extraPaise: 900 });
-    await staff.grind(job, 9.7);
+    await core.editOrder(staff.books, order, { extraPaise: 900 });
+    await staff.grind(order, 9.7);
     await staff.pay(ramu, 5);
     await syncAll();
-    expect(await staff.row('orders', job)).toMatchObject({ extraPaise: 0, flourProducedGrams: 9700 });
+    expect(await staff.row('orders', order)).toMatchObject({ extraPaise: 0, flourProducedGrams: 9700 });
     expect(await owner.rows('orders')).toEqual(await staff.rows('orders'));
     const refusals = await core.listRefusals(staff.books);
     expect(refusals).toMatchObject([{ code: 'order_finished', customerName: 'Ramu', row: { extraPaise: 900 } }]);
@@ -145,17 +145,17 @@ test('a server put back to an older copy gets everything again, and the removals
   const { server, owner, staff, hire, ramu, syncAll } = await millWithRamu('SQLite');
   const leaver = await hire('Imran');
   const putBack = await server.snapshot();
-  const job = await owner.intake(ramu, 10);
+  const order = await owner.intake(ramu, 10);
   await owner.api.removeMember(leaver.books.actor.id);
   await syncAll();
-  await staff.grind(job, 9.7);
+  await staff.grind(order, 9.7);
   await staff.sync();
   await putBack();
 
   await staff.sync();
-  expect(await staff.row('orders', job)).toMatchObject({ status: 'ground' });
+  expect(await staff.row('orders', order)).toMatchObject({ status: 'ground' });
   await syncAll();
-  expect(await owner.row('orders', job)).toMatchObject({ status: 'ground' });
+  expect(await owner.row('orders', order)).toMatchObject({ status: 'ground' });
   expect([await failureOf(leaver.sync()), await core.listRefusals(staff.books)]).toEqual(['member_removed', []]);
 });
 

@@ -2,7 +2,7 @@ import type { Instant } from './periods';
 
 export const MAX_PIN_TRIES = 5;
 export const PIN_LOCKOUT_MS = 5 * 60_000;
-const RELOCK_AFTER_MS = 2 * 60_000;
+const PIN_NEEDED_AFTER_AWAY_MS = 2 * 60_000;
 /** Phones nudge their clocks by a second or two on their own. */
 const CLOCK_DRIFT_MS = 5000;
 
@@ -34,5 +34,5 @@ export interface ClockReading {
 export function needsPinAfter(left: ClockReading, returned: ClockReading): boolean {
   const wallMs = returned.wallMs - left.wallMs;
   const steadyMs = returned.steadyMs - left.steadyMs;
-  return Math.max(wallMs, steadyMs) >= RELOCK_AFTER_MS || wallMs < steadyMs - CLOCK_DRIFT_MS;
+  return Math.max(wallMs, steadyMs) >= PIN_NEEDED_AFTER_AWAY_MS || wallMs < steadyMs - CLOCK_DRIFT_MS;
 }

@@ -30,13 +30,13 @@ export async function doSomething(phone, random) {
   const intake = async () =>
     phone.intake(await any('customers'), (1 + below(60_000)) / 1000, { extraPaise: below(3) * 505, ...day() });
   const grind = async () => {
-    const job = await phone.row('orders', await any('orders'));
-    await core.grindOrder(books, job.id, job.wheatGrams - below(job.wheatGrams / 10));
+    const order = await phone.row('orders', await any('orders'));
+    await core.grindOrder(books, order.id, order.wheatGrams - below(order.wheatGrams / 10));
   };
   const deliver = async () => {
-    const job = await phone.row('orders', await any('orders'));
-    const flour = (core.flourHeldGrams(job) >> below(2)) / 1000;
-    await phone.deliver(job.id, flour, {
+    const order = await phone.row('orders', await any('orders'));
+    const flour = (core.flourHeldGrams(order) >> below(2)) / 1000;
+    await phone.deliver(order.id, flour, {
       completes: chance(0.2),
       payment: chance(0.5) ? { amountPaise: 1 + below(9000), method: method() } : undefined,
     });

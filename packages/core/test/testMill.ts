@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { openNodeSql } from '../../../apps/server/src/report/nodeSql';
 import * as core from '../src';
 import { selectRows } from '../src/store/readRows';
-import { MemoryBackend } from '../src/sync/memoryApi';
+import { MemoryBackend } from './memoryBackend';
 
 /** A time in India, such as '2026-01-31 23:59:59.5'. */
 export const at = (time) => Date.parse(`${time.replace(' ', 'T')}+05:30`);
@@ -135,23 +135,23 @@ export async function playMonthEnd({ owner, setTime }) {
     await owner.customer('Sita', { village: 'Pali' }),
     await owner.customer('Mohan'),
   ];
-  const ramusJob = await owner.intake(ramu, 40, { extraPaise: 1000 });
+  const ramusOrder = await owner.intake(ramu, 40, { extraPaise: 1000 });
   await owner.pay(ramu, 60);
-  await owner.grind(ramusJob, 38.8);
-  await owner.deliver(ramusJob, 20);
+  await owner.grind(ramusOrder, 38.8);
+  await owner.deliver(ramusOrder, 20);
   setTime('2026-01-31 11:00');
   await owner.intake(sita, 20);
   await owner.pay(sita, 200);
   setTime('2026-01-31 12:00');
-  const mohansJob = await owner.intake(mohan, 10);
-  await owner.pay(mohan, 25, { orderId: mohansJob });
+  const mohansOrder = await owner.intake(mohan, 10);
+  await owner.pay(mohan, 25, { orderId: mohansOrder });
   setTime('2026-01-31 18:00');
   await owner.spend(75, { category: 'repair' });
   setTime('2026-01-31 18:30');
   await owner.spend(500, { category: 'electricity', method: 'upi' });
   setTime('2026-02-01 00:10');
-  await owner.deliver(ramusJob, 18.8, { payment: { amountPaise: 5000, method: 'upi' } });
-  await core.cancelOrder(owner.books, mohansJob);
+  await owner.deliver(ramusOrder, 18.8, { payment: { amountPaise: 5000, method: 'upi' } });
+  await core.cancelOrder(owner.books, mohansOrder);
   await owner.adjust(mohan, 'refund', 25);
   return { ramu, sita, mohan };
 }

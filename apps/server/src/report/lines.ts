@@ -10,8 +10,8 @@ export function summaryLine(period: string, summary: Summary) {
   const { dues, yieldBps } = summary;
   return {
     period,
-    jobs: summary.jobs,
-    cancelledJobs: summary.cancelledJobs,
+    jobs: summary.orders,
+    cancelledJobs: summary.cancelledOrders,
     wheatKg: kg(summary.wheatGrams),
     flourProducedKg: kg(summary.flourProducedGrams),
     yieldPct: yieldBps === null ? null : toDecimal(yieldBps, QUANTITIES.yield.unit.decimals),

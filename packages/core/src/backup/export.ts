@@ -14,7 +14,7 @@ const REMINDER_AFTER_MS = 7 * 24 * 60 * 60 * 1000;
 
 /*
  * After a broken sync the phone can hold entries whose customer or order has yet to arrive. A restore refuses a file
- * like that, so the customer goes in as a blank that any real row outranks, and the hand-over, which counts nowhere, stays out.
+ * like that, so the customer goes in as a blank that any real row outranks, and the delivery, which counts nowhere, stays out.
  */
 async function missingCustomers(sql: Sql): Promise<Customer[]> {
   const missing = await sql.all<{ id: string }>(

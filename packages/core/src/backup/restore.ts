@@ -61,7 +61,7 @@ const PARENTS = [
 
 async function checkParents(sql: Sql, lastOldRowids: Record<TableName, number>): Promise<void> {
   for (const [table, column, parents] of PARENTS) {
-    // A hand-over that has a customer has its order, which saves looking up nearly all of them.
+    // A delivery that has a customer has its order, which saves looking up nearly all of them.
     const [orphan] = await sql.all<{ id: string; parentId: string }>(
       `SELECT id, ${column} AS parentId FROM ${table} t WHERE rowid > ? ${table === 'deliveries' ? 'AND customerId IS NULL' : ''}
          AND NOT EXISTS (SELECT 1 FROM ${parents} WHERE id = t.${column}) LIMIT 1`,

@@ -25,7 +25,7 @@ export interface Quantity {
 
 export const QUANTITIES = {
   weight: { unit: KG, sign: 'positive' },
-  handOver: { unit: KG, sign: 'zeroOrMore' },
+  deliveredWeight: { unit: KG, sign: 'zeroOrMore' },
   rate: { unit: RATE, sign: 'zeroOrMore' },
   amount: { unit: MONEY, sign: 'positive' },
   optionalAmount: { unit: MONEY, sign: 'zeroOrMore', blankIsZero: true },

@@ -56,7 +56,7 @@ test.each([
   ['optionalAmount', '', 0],
   ['signedAmount', '-50', -5000],
   ['signedAmount', '−₹50', -5000],
-  ['handOver', '0', 0],
+  ['deliveredWeight', '0', 0],
   ['yield', '97 %', 9700],
   ['yield', '100.01', 'too_large'],
 ])('%s typed as "%s" is %s', (quantity, typed, expected) => {

@@ -49,7 +49,7 @@ export const FIELDS: { [Table in TableName]: Fields<Rows[Table]> } = {
   },
   deliveries: {
     orderId: id,
-    flourGrams: quantity('kg', QUANTITIES.handOver),
+    flourGrams: quantity('kg', QUANTITIES.deliveredWeight),
     deliveredAt: instant,
     completes: flag,
     ...booked,

@@ -5,6 +5,6 @@ import type { Order } from '../rows/types';
 const MICRORUPEES_PER_PAISA = 10_000;
 
 /** Wheat × rate + extra, rounded half up, once. */
-export function chargePaiseOf(job: Pick<Order, 'wheatGrams' | 'rateMilliPerKg' | 'extraPaise'>): number {
-  return scaleHalfUp(job.wheatGrams, job.rateMilliPerKg, MICRORUPEES_PER_PAISA) + job.extraPaise;
+export function chargePaiseOf(order: Pick<Order, 'wheatGrams' | 'rateMilliPerKg' | 'extraPaise'>): number {
+  return scaleHalfUp(order.wheatGrams, order.rateMilliPerKg, MICRORUPEES_PER_PAISA) + order.extraPaise;
 }

@@ -2,7 +2,7 @@ import type { Instant } from '../periods';
 import type { Delivery, Order, OrderStatus } from '../rows/types';
 import { chargePaiseOf } from './charge';
 
-/** What follows from an order's fields and its hand-overs. It is never merged, only worked out. */
+/** What follows from an order's fields and its deliveries. It is never merged, only worked out. */
 export interface OrderState {
   chargePaise: number;
   flourDeliveredGrams: number;
@@ -11,12 +11,12 @@ export interface OrderState {
   finishedAt: Instant | null;
 }
 
-export type Job = Order & OrderState;
+export type OrderWithState = Order & OrderState;
 
-export function jobOf(order: Order, deliveries: readonly Delivery[]): Job {
+export function withState(order: Order, deliveries: readonly Delivery[]): OrderWithState {
   const live = deliveries.filter((delivery) => !delivery.deleted);
   const flourDeliveredGrams = live.reduce((sum, delivery) => sum + delivery.flourGrams, 0);
-  const withStatus = (status: OrderStatus, finishedAt: Instant | null = null): Job =>
+  const withStatus = (status: OrderStatus, finishedAt: Instant | null = null): OrderWithState =>
     Object.assign({}, order, { chargePaise: chargePaiseOf(order), flourDeliveredGrams, status, finishedAt });
 
   // A cancellation yields to work done meanwhile on another phone, which must still be billed.
@@ -35,12 +35,12 @@ export const isSameState = (a: OrderState, b: OrderState) =>
   a.status === b.status && a.flourDeliveredGrams === b.flourDeliveredGrams && a.finishedAt === b.finishedAt;
 
 /** Flour that is ground and still at the mill. */
-export const flourHeldGrams = (job: Pick<Job, 'status' | 'flourProducedGrams' | 'flourDeliveredGrams'>) =>
-  job.status === 'ground' ? (job.flourProducedGrams ?? 0) - job.flourDeliveredGrams : 0;
+export const flourHeldGrams = (order: Pick<OrderWithState, 'status' | 'flourProducedGrams' | 'flourDeliveredGrams'>) =>
+  order.status === 'ground' ? (order.flourProducedGrams ?? 0) - order.flourDeliveredGrams : 0;
 
 /** Two valid offline edits can merge into weights that no command would take. */
-export function weightConflictOf(job: Job): 'flourAboveWheat' | 'deliveredAboveFlour' | undefined {
-  const flourGrams = job.flourProducedGrams ?? 0;
-  if (flourGrams > job.wheatGrams) return 'flourAboveWheat';
-  if (job.flourDeliveredGrams > flourGrams) return 'deliveredAboveFlour';
+export function weightConflictOf(order: OrderWithState): 'flourAboveWheat' | 'deliveredAboveFlour' | undefined {
+  const flourGrams = order.flourProducedGrams ?? 0;
+  if (flourGrams > order.wheatGrams) return 'flourAboveWheat';
+  if (order.flourDeliveredGrams > flourGrams) return 'deliveredAboveFlour';
 }

@@ -11,7 +11,7 @@ import {
   type TableName,
   type TableRow,
 } from '../rows/types';
-import type { Job } from './orders';
+import type { OrderWithState } from './orders';
 
 export type Actor = Pick<Member, 'id' | 'role'>;
 
@@ -40,7 +40,14 @@ function ownEntryRefusal(actor: Actor, row: Booked, isOnItsDay: boolean): Proble
   if (!isOnItsDay) return 'not_today';
 }
 
-function staffOrderRefusal(actor: Actor, held: Job, sent: Order, field: string, stamp: Instant, isSameDay: IsSameDay) {
+function staffOrderRefusal(
+  actor: Actor,
+  held: OrderWithState,
+  sent: Order,
+  field: string,
+  stamp: Instant,
+  isSameDay: IsSameDay,
+) {
   const wasFinished = held.finishedAt !== null && held.finishedAt <= stamp;
   const notOwnFromToday = () => ownEntryRefusal(actor, held, isSameDay(held.receivedAt, stamp));
   switch (field) {
@@ -75,7 +82,7 @@ function staffRefusal(actor: Actor, { table, row }: TableRow, held: Rows[TableNa
   const entry = held as Booked;
   return changesIn(table, held, row)
     .map(({ field, stamp }) => {
-      if (table === 'orders') return staffOrderRefusal(actor, held as Job, row, field, stamp, isSameDay);
+      if (table === 'orders') return staffOrderRefusal(actor, held as OrderWithState, row, field, stamp, isSameDay);
       if (field === EVENT_TIME_FIELDS[table]) return 'owner_only';
       return ownEntryRefusal(actor, entry, isSameDay(eventTimeOf(table, entry), stamp));
     })
@@ -107,20 +114,20 @@ export function mayChangeEntry(actor: Actor, table: EntryTable, row: Booked, now
 }
 
 /** A delivered or cancelled order is closed, except to the Owner on the day it was finished. */
-export function isOpenToEdits(actor: Actor, job: Job, now: Instant): boolean {
-  return job.finishedAt === null || (isOwner(actor) && isSameDayOnDevice(job.finishedAt, now));
+export function isOpenToEdits(actor: Actor, order: OrderWithState, now: Instant): boolean {
+  return order.finishedAt === null || (isOwner(actor) && isSameDayOnDevice(order.finishedAt, now));
 }
 
-export function orderActions(actor: Actor, job: Job, now: Instant) {
-  const isLive = !job.deleted;
-  const mayDelete = isLive && mayChangeEntry(actor, 'orders', job, now);
-  const isOpen = isLive && isOpenToEdits(actor, job, now);
-  const hasNoHandOver = job.status === 'ground' && job.flourDeliveredGrams === 0;
+export function orderActions(actor: Actor, order: OrderWithState, now: Instant) {
+  const isLive = !order.deleted;
+  const mayDelete = isLive && mayChangeEntry(actor, 'orders', order, now);
+  const isOpen = isLive && isOpenToEdits(actor, order, now);
+  const hasNoDelivery = order.status === 'ground' && order.flourDeliveredGrams === 0;
   return {
-    grind: isLive && job.status === 'received',
-    correctFlour: isOpen && (job.status === 'ground' || job.status === 'delivered'),
-    deliver: isLive && job.status === 'ground',
-    cancel: isLive && (job.status === 'received' || (hasNoHandOver && isOwner(actor))),
+    grind: isLive && order.status === 'received',
+    correctFlour: isOpen && (order.status === 'ground' || order.status === 'delivered'),
+    deliver: isLive && order.status === 'ground',
+    cancel: isLive && (order.status === 'received' || (hasNoDelivery && isOwner(actor))),
     edit: mayDelete && isOpen,
     delete: mayDelete,
   };

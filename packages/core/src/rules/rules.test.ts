@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { chargePaiseOf } from './charge';
-import { flourHeldGrams, jobOf, weightConflictOf } from './orders';
+import { flourHeldGrams, withState, weightConflictOf } from './orders';
 import { isYieldUnusual } from './yield';
 
 test.each([
@@ -23,7 +23,7 @@ test.each([
   expect(isYieldUnusual(flourGrams, 40_000, expectedBps)).toBe(isUnusual);
 });
 
-const order = { wheatGrams: 40_000, rateMilliPerKg: 2500, extraPaise: 0, flourProducedGrams: null, cancelledAt: null };
+const intake = { wheatGrams: 40_000, rateMilliPerKg: 2500, extraPaise: 0, flourProducedGrams: null, cancelledAt: null };
 const ground = { flourProducedGrams: 38_400 };
 const handed = (flourGrams, more = {}) => ({ flourGrams, deliveredAt: 7, ...more });
 
@@ -39,6 +39,6 @@ test.each([
   ['delivered by two phones', ground, [handed(38_400), handed(38_400)], 'delivered', 0, 'deliveredAboveFlour'],
   ['wheat lowered while ground elsewhere', { ...ground, wheatGrams: 4000 }, [], 'ground', 38_400, 'flourAboveWheat'],
 ])('an order with %s', (_, fields, deliveries, status, heldGrams, conflict) => {
-  const job = jobOf({ ...order, ...fields }, deliveries);
-  expect([job.status, flourHeldGrams(job), weightConflictOf(job)]).toEqual([status, heldGrams, conflict]);
+  const order = withState({ ...intake, ...fields }, deliveries);
+  expect([order.status, flourHeldGrams(order), weightConflictOf(order)]).toEqual([status, heldGrams, conflict]);
 });

@@ -1,11 +1,11 @@
 import { refuse } from '../problem';
 import { FIELD_LISTS, perTable, TABLE_NAMES } from '../rows/tables';
 import type { Mill, Rows, TableName } from '../rows/types';
-import type { Job } from '../rules/orders';
+import type { OrderWithState } from '../rules/orders';
 import { only, type Sql, type SqlValue } from './database';
 
 /** Rows as the store returns them: an order comes with its state. */
-export type StoredRows = Omit<Rows, 'orders'> & { orders: Job };
+export type StoredRows = Omit<Rows, 'orders'> & { orders: OrderWithState };
 
 export const STATE_COLUMNS = ['chargePaise', 'flourDeliveredGrams', 'status', 'finishedAt'] as const;
 

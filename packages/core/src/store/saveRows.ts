@@ -2,7 +2,7 @@ import { groupBy } from '../groupBy';
 import { perTable } from '../rows/tables';
 import { fieldsOf, type Customer, type Delivery, type Order, type Rows, type TableName } from '../rows/types';
 import { BALANCE_CHANGE_PAISE } from '../rules/balance';
-import { isSameState, jobOf, type Job } from '../rules/orders';
+import { isSameState, withState, type OrderWithState } from '../rules/orders';
 import { customerSearchKey, fold } from '../search';
 import type { Sql, Transaction } from './database';
 import { idsOf, IN_LIST, ROW_COLUMNS, rowsById, selectRows, STATE_COLUMNS } from './readRows';
@@ -12,8 +12,8 @@ const QUERY_COLUMNS: Partial<Record<TableName, Record<string, (row: never) => un
   customers: { searchKey: (customer: Customer) => customerSearchKey(customer) },
   orders: {
     changePaise: BALANCE_CHANGE_PAISE.orders,
-    cancelled: (job: Job) => job.status === 'cancelled',
-    searchKey: (job: Job) => job.note && fold(job.note),
+    cancelled: (order: OrderWithState) => order.status === 'cancelled',
+    searchKey: (order: OrderWithState) => order.note && fold(order.note),
   },
   deliveries: { customerId: (delivery: { customerId: string | null }) => delivery.customerId },
   payments: { changePaise: BALANCE_CHANGE_PAISE.payments },
@@ -46,16 +46,16 @@ const RESTATE = `UPDATE orders SET ${RESTATED.map((column, index) => `${column} 
   .join(', ')}
   FROM ${EACH_ROW} WHERE orders.id = value ->> 0`;
 
-async function jobsOf(sql: Sql, orders: Order[]): Promise<Job[]> {
+async function withStates(sql: Sql, orders: Order[]): Promise<OrderWithState[]> {
   const deliveries = groupBy(
     await selectRows(sql, 'deliveries', `WHERE orderId ${IN_LIST}`, [idsOf(orders)]),
     (row) => row.orderId,
   );
-  return orders.map((order) => jobOf(order, deliveries.get(order.id) ?? []));
+  return orders.map((order) => withState(order, deliveries.get(order.id) ?? []));
 }
 
-async function restate(sql: Sql, held: Job[]): Promise<void> {
-  const changed = (await jobsOf(sql, held)).filter((job, index) => !isSameState(job, held[index]!));
+async function restate(sql: Sql, held: OrderWithState[]): Promise<void> {
+  const changed = (await withStates(sql, held)).filter((order, index) => !isSameState(order, held[index]!));
   if (changed.length) await sql.run(RESTATE, [asJson('orders', RESTATED, changed)]);
 }
 
@@ -81,5 +81,5 @@ export async function saveRows<Table extends TableName>(transaction: Transaction
   if (!rows.length) return;
   transaction.effects.rowsChanged = true;
   if (table === 'deliveries') await saveDeliveries(transaction, rows as Delivery[]);
-  else await UPSERTS[table](transaction, table === 'orders' ? await jobsOf(transaction, rows as Order[]) : rows);
+  else await UPSERTS[table](transaction, table === 'orders' ? await withStates(transaction, rows as Order[]) : rows);
 }

@@ -5,7 +5,7 @@ import type { Sql } from './database';
  * scattered inserts. Only for use inside a transaction, whose rollback brings them back.
  */
 export async function withoutIndexes(transaction: Sql, write: () => Promise<void>): Promise<void> {
-  // Saving a row needs the unique indexes, which have no SQL of their own, and an order's hand-overs.
+  // Saving a row needs the unique indexes, which have no SQL of their own, and an order's deliveries.
   const indexes = await transaction.all<{ name: string; sql: string }>(
     "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL AND name != 'deliveries_by_order'",
   );

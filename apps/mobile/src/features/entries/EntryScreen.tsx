@@ -34,7 +34,7 @@ async function readEntry(books: Books, { table, id }: Routes['Entry']) {
 function kindOf({ table, row }: ShownEntry) {
   return table === 'adjustments'
     ? row.kind
-    : ({ deliveries: 'handOver', payments: 'payment', expenses: 'expense' } as const)[table];
+    : ({ deliveries: 'delivery', payments: 'payment', expenses: 'expense' } as const)[table];
 }
 
 function Actions({ entry }: { entry: ShownEntry }) {

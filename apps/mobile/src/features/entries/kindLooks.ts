@@ -8,7 +8,7 @@ export const KIND_LOOKS: Record<EntryKind, { icon: IconName; tint: Tint }> = {
   charge: { icon: 'barley', tint: 'muted' },
   cancelled: { icon: 'cancel', tint: 'muted' },
   ground: { icon: 'grain', tint: 'muted' },
-  handOver: { icon: 'sack-outline', tint: 'muted' },
+  delivery: { icon: 'sack-outline', tint: 'muted' },
   payment: { icon: 'currency-inr', tint: 'primary' },
   writeOff: { icon: 'eraser', tint: 'muted' },
   refund: { icon: 'cash-refund', tint: 'accent' },

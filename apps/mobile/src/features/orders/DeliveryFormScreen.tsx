@@ -9,7 +9,7 @@ import {
   readRow,
   toTyped,
   type Delivery,
-  type Job,
+  type OrderWithState,
 } from '@mill/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,38 +25,38 @@ import { useBooks } from '../../session/sessionState';
 import { DueChip } from '../entries/DueChip';
 
 const schema = z.object({
-  flourGrams: typedQuantity(QUANTITIES.handOver),
+  flourGrams: typedQuantity(QUANTITIES.deliveredWeight),
   completes: z.boolean(),
   amountPaise: typedQuantity(QUANTITIES.optionalAmount),
   method: z.enum(METHODS),
   day: z.string().optional(),
 });
 
-function DeliveryForm({ job, delivery }: { job: Job; delivery: Delivery | null }) {
+function DeliveryForm({ order, delivery }: { order: OrderWithState; delivery: Delivery | null }) {
   const { t } = useTranslation();
   const books = useBooks();
   const newId = useNewId();
-  const heldGrams = flourHeldGrams(job);
+  const heldGrams = flourHeldGrams(order);
   const entryForm = useScreenForm({
     schema,
     initial: {
-      flourGrams: toTyped(QUANTITIES.handOver, delivery?.flourGrams ?? heldGrams),
+      flourGrams: toTyped(QUANTITIES.deliveredWeight, delivery?.flourGrams ?? heldGrams),
       completes: delivery?.completes ?? false,
       amountPaise: '',
       method: 'cash' as const,
       day: delivery ? dayOf(delivery.deliveredAt) : undefined,
     },
-    save: ({ amountPaise, method, ...handOver }, changes) =>
+    save: ({ amountPaise, method, ...values }, changes) =>
       delivery
         ? editDelivery(books, delivery.id, changes)
         : deliverOrder(books, newId, {
-            ...handOver,
-            orderId: job.id,
+            ...values,
+            orderId: order.id,
             payment: amountPaise ? { amountPaise, method } : undefined,
           }),
   });
   const [flour, amount] = useWatch({ control: entryForm.form.control, name: ['flourGrams', 'amountPaise'] });
-  const leavesFlour = !!delivery || (soFar(QUANTITIES.handOver, flour) ?? heldGrams) < heldGrams;
+  const leavesFlour = !!delivery || (soFar(QUANTITIES.deliveredWeight, flour) ?? heldGrams) < heldGrams;
   const endings = [false, true].map((value) => ({ value, label: t(value ? 'delivery.complete' : 'delivery.later') }));
   return (
     <Form {...entryForm}>
@@ -64,14 +64,14 @@ function DeliveryForm({ job, delivery }: { job: Job; delivery: Delivery | null }
         name="flourGrams"
         label={t('fields.flourHandedOver')}
         hint={!delivery && t('delivery.held', { flour: formatKg(heldGrams) })}
-        quantity={QUANTITIES.handOver}
+        quantity={QUANTITIES.deliveredWeight}
         autoFocus
       />
       {leavesFlour && <ChoiceField name="completes" label={t('delivery.rest')} options={endings} />}
       {!delivery && (
         <>
           <QuantityField name="amountPaise" label={t('delivery.payment')} quantity={QUANTITIES.optionalAmount} />
-          <DueChip customerId={job.customerId} />
+          <DueChip customerId={order.customerId} />
           {!!amount && <MethodField />}
         </>
       )}
@@ -82,7 +82,7 @@ function DeliveryForm({ job, delivery }: { job: Job; delivery: Delivery | null }
 
 export function DeliveryFormScreen({ route: { params } }: ScreenProps<'DeliveryForm'>) {
   const start = useFreshRead(async (books) => ({
-    job: await readRow(books, 'orders', params.orderId),
+    order: await readRow(books, 'orders', params.orderId),
     delivery: params.id ? await readRow(books, 'deliveries', params.id) : null,
   }));
   return <Loaded query={start}>{(found) => <DeliveryForm {...found} />}</Loaded>;

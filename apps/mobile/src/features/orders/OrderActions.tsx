@@ -1,4 +1,4 @@
-import { cancelOrder, orderActions, type Job } from '@mill/core';
+import { cancelOrder, orderActions, type OrderWithState } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -9,16 +9,16 @@ import { useNavigator } from '../../navigation/routes';
 import { useBooks } from '../../session/sessionState';
 import { confirmDelete } from '../entries/confirmDelete';
 
-function useAllowed(job: Job) {
+function useAllowed(order: OrderWithState) {
   const { actor, now } = useActorNow();
-  return orderActions(actor, job, now);
+  return orderActions(actor, order, now);
 }
 
-export function NextStepButton({ job }: { job: Job }) {
+export function NextStepButton({ order }: { order: OrderWithState }) {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const may = useAllowed(job);
-  const orderId = job.id;
+  const may = useAllowed(order);
+  const orderId = order.id;
   if (may.grind)
     return (
       <Button icon="grain" label={t('titles.GrindForm')} onPress={() => navigator.navigate('GrindForm', { orderId })} />
@@ -34,15 +34,15 @@ export function NextStepButton({ job }: { job: Job }) {
   return null;
 }
 
-export function OtherActions({ job }: { job: Job }) {
+export function OtherActions({ order }: { order: OrderWithState }) {
   const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
-  const may = useAllowed(job);
-  const { id, customerId } = job;
+  const may = useAllowed(order);
+  const { id, customerId } = order;
 
   async function cancel() {
-    const body = t(job.status === 'ground' ? 'order.cancelGroundBody' : 'order.cancelBody');
+    const body = t(order.status === 'ground' ? 'order.cancelGroundBody' : 'order.cancelBody');
     if (
       await confirm({ title: t('order.cancelTitle'), body, icon: 'cancel', kind: 'danger', label: t('order.cancel') })
     ) {
@@ -52,7 +52,7 @@ export function OtherActions({ job }: { job: Job }) {
 
   return (
     <View style={layout.wrap}>
-      {!job.deleted && job.status !== 'cancelled' && (
+      {!order.deleted && order.status !== 'cancelled' && (
         <Button
           isPaired
           kind="tinted"

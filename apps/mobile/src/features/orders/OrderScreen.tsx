@@ -7,7 +7,7 @@ import {
   isOwner,
   readOrder,
   weightConflictOf,
-  type Job,
+  type OrderWithState,
   type OrderDetail,
 } from '@mill/core';
 import { useTranslation } from 'react-i18next';
@@ -33,25 +33,25 @@ import { NextStepButton, OtherActions } from './OrderActions';
 import { STATUS_LOOKS } from './OrderRow';
 import { yieldWarning } from './yieldWarning';
 
-function Warnings({ job }: { job: Job }) {
+function Warnings({ order }: { order: OrderWithState }) {
   const { t } = useTranslation();
   const books = useBooks();
   const mill = useMill().data;
-  const conflict = weightConflictOf(job);
-  const unusualYield = mill && yieldWarning(job.flourProducedGrams, job.wheatGrams, mill);
-  if (job.deleted) return <Banner tint="muted" text={t('entry.isDeleted')} />;
+  const conflict = weightConflictOf(order);
+  const unusualYield = mill && yieldWarning(order.flourProducedGrams, order.wheatGrams, mill);
+  if (order.deleted) return <Banner tint="muted" text={t('entry.isDeleted')} />;
   return (
     <>
       {conflict && <Banner tint="danger" text={t(`order.${conflict}`)} />}
       {unusualYield && <Banner text={unusualYield} />}
-      {job.rateFlagged && isOwner(books.actor) && (
+      {order.rateFlagged && isOwner(books.actor) && (
         <>
           <Banner text={t('order.rateFlagged')} />
           <Button
             kind="tinted"
             icon="check"
             label={t('order.acceptRate')}
-            onPress={() => attempt(() => acceptOrderRate(books, job.id))}
+            onPress={() => attempt(() => acceptOrderRate(books, order.id))}
           />
         </>
       )}
@@ -59,32 +59,32 @@ function Warnings({ job }: { job: Job }) {
   );
 }
 
-function Facts({ job }: { job: Job }) {
+function Facts({ order }: { order: OrderWithState }) {
   const { t } = useTranslation();
-  const author = useMembers().data?.find(({ id }) => id === job.createdBy);
-  const received = dotted(formatDateTime(job.receivedAt), author && t('entry.by', { name: author.displayName }));
+  const author = useMembers().data?.find(({ id }) => id === order.createdBy);
+  const received = dotted(formatDateTime(order.receivedAt), author && t('entry.by', { name: author.displayName }));
   return (
     <Card>
-      <FigureLine label={t('fields.wheat')} value={formatKg(job.wheatGrams)} note={received} />
-      <FigureLine label={t('fields.rate')} value={formatRate(job.rateMilliPerKg)} />
-      {job.extraPaise > 0 && <FigureLine label={t('fields.extra')} value={formatMoney(job.extraPaise)} />}
+      <FigureLine label={t('fields.wheat')} value={formatKg(order.wheatGrams)} note={received} />
+      <FigureLine label={t('fields.rate')} value={formatRate(order.rateMilliPerKg)} />
+      {order.extraPaise > 0 && <FigureLine label={t('fields.extra')} value={formatMoney(order.extraPaise)} />}
       <FigureLine
         label={t('fields.charge')}
-        value={formatMoney(job.chargePaise)}
-        note={job.status === 'cancelled' && t('order.notCharged')}
+        value={formatMoney(order.chargePaise)}
+        note={order.status === 'cancelled' && t('order.notCharged')}
       />
-      {job.groundAt !== null && (
+      {order.groundAt !== null && (
         <FigureLine
           label={t('fields.flourProduced')}
-          value={formatKg(job.flourProducedGrams ?? 0)}
-          note={formatDateTime(job.groundAt)}
+          value={formatKg(order.flourProducedGrams ?? 0)}
+          note={formatDateTime(order.groundAt)}
         />
       )}
-      {job.flourDeliveredGrams > 0 && (
-        <FigureLine label={t('fields.flourHandedOver')} value={formatKg(job.flourDeliveredGrams)} />
+      {order.flourDeliveredGrams > 0 && (
+        <FigureLine label={t('fields.flourHandedOver')} value={formatKg(order.flourDeliveredGrams)} />
       )}
-      {job.status === 'ground' && <FigureLine label={t('order.stillHere')} value={formatKg(flourHeldGrams(job))} />}
-      {!!job.note && <FigureLine label={t('entry.note')} value={job.note} />}
+      {order.status === 'ground' && <FigureLine label={t('order.stillHere')} value={formatKg(flourHeldGrams(order))} />}
+      {!!order.note && <FigureLine label={t('entry.note')} value={order.note} />}
     </Card>
   );
 }
@@ -99,8 +99,8 @@ function History({ deliveries, payments }: OrderDetail) {
         {deliveries.map(({ id, deliveredAt, flourGrams }) => (
           <ListRow
             key={id}
-            {...KIND_LOOKS.handOver}
-            title={t('kinds.handOver')}
+            {...KIND_LOOKS.delivery}
+            title={t('kinds.delivery')}
             subtitle={formatDateTime(deliveredAt)}
             figure={formatKg(flourGrams)}
             onPress={() => navigator.push('Entry', { table: 'deliveries', id })}
@@ -127,22 +127,22 @@ export function OrderScreen({ route: { params } }: ScreenProps<'Order'>) {
   return (
     <Loaded query={useRead(['order', params.id], (books) => readOrder(books, params.id))}>
       {(detail) => {
-        const { job } = detail;
-        const { icon, tint } = STATUS_LOOKS[job.status];
+        const { order } = detail;
+        const { icon, tint } = STATUS_LOOKS[order.status];
         return (
           <Page>
             <View style={layout.row}>
               <IconTile name={icon} tint={tint} />
               <Text role="heading" variant="title" fit>
-                {t(`statuses.${job.status}`)}
+                {t(`statuses.${order.status}`)}
               </Text>
             </View>
-            <CustomerCard id={job.customerId} />
-            <Warnings job={job} />
-            <NextStepButton job={job} />
-            <Facts job={job} />
+            <CustomerCard id={order.customerId} />
+            <Warnings order={order} />
+            <NextStepButton order={order} />
+            <Facts order={order} />
             <History {...detail} />
-            <OtherActions job={job} />
+            <OtherActions order={order} />
           </Page>
         );
       }}

@@ -27,10 +27,10 @@ const FIGURES = {
   broughtForward: money('broughtForwardPaise', 'opening'),
   writtenOff: money('writtenOffPaise', 'writeOff'),
   wheat: weight('wheatGrams', 'charge'),
-  flourOut: weight('flourDeliveredGrams', 'handOver'),
+  flourOut: weight('flourDeliveredGrams', 'delivery'),
   flourProduced: weight('flourProducedGrams', 'ground'),
-  jobs: count('jobs', 'charge'),
-  cancelledJobs: count('cancelledJobs', 'cancelled'),
+  orders: count('orders', 'charge'),
+  cancelledOrders: count('cancelledOrders', 'cancelled'),
 };
 
 export type FigureName = keyof typeof FIGURES;

@@ -27,8 +27,8 @@ export function summaryText(millName: string, summary: Summary, lag?: string): s
       ifAny('writtenOff'),
     ],
     [
-      ifAny('jobs'),
-      ifAny('cancelledJobs'),
+      ifAny('orders'),
+      ifAny('cancelledOrders'),
       ifAny('flourProduced'),
       yieldBps !== null && `${t('reports.yield')}: ${formatPercent(yieldBps)}`,
     ],

@@ -16,7 +16,7 @@ function valuesOf({ table, row }: Refusal): (string | false | null)[] {
         row.note,
       ];
     case 'deliveries':
-      return [t('kinds.handOver'), formatKg(row.flourGrams)];
+      return [t('kinds.delivery'), formatKg(row.flourGrams)];
     case 'payments':
       return [t('kinds.payment'), formatMoney(row.amountPaise), t(`methods.${row.method}`), row.note];
     case 'adjustments':

@@ -62,7 +62,7 @@ export const books = {
     charge: 'Wheat in',
     cancelled: 'Cancelled job',
     ground: 'Ground',
-    handOver: 'Flour out',
+    delivery: 'Flour out',
     payment: 'Payment',
     writeOff: 'Written off',
     refund: 'Refund',

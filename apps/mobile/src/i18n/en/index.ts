@@ -1,7 +1,23 @@
 import { account } from './account';
+import { apiFailures } from './apiFailures';
+import { backup } from './backup';
 import { books } from './books';
 import { common } from './common';
 import { failures } from './failures';
+import { problems } from './problems';
 import { reports } from './reports';
+import { settings } from './settings';
+import { sync } from './sync';
 
-export const en = { ...common, ...account, ...books, ...reports, ...failures };
+export const en = {
+  ...account,
+  ...apiFailures,
+  ...backup,
+  ...books,
+  ...common,
+  ...failures,
+  ...problems,
+  ...reports,
+  ...settings,
+  ...sync,
+};

@@ -11,8 +11,8 @@ export const reports = {
     wheat: 'Wheat in',
     flourOut: 'Flour out',
     flourProduced: 'Flour produced',
-    jobs: 'Jobs',
-    cancelledJobs: 'Cancelled jobs',
+    orders: 'Jobs',
+    cancelledOrders: 'Cancelled jobs',
   },
   reports: {
     unit: 'Summary of a',

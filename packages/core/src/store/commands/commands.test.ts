@@ -38,22 +38,22 @@ describe('money and weights', () => {
   });
 
   test('38.4 kg delivered as 10.3 and 28.1 finishes the order', async () => {
-    const job = await staff.intake(ramu, 40);
-    await staff.grind(job, 38.4);
-    await staff.deliver(job, 10.3);
+    const order = await staff.intake(ramu, 40);
+    await staff.grind(order, 38.4);
+    await staff.deliver(order, 10.3);
     expect(await core.readStock(staff.books)).toMatchObject({
       openOrders: 1,
       flourHeldGrams: 28_100,
       wheatWaitingGrams: 0,
     });
-    expect(await refusal(staff, () => staff.deliver(job, 28.101))).toBe('more_than_held at flourGrams');
-    await staff.deliver(job, 28.1);
-    expect((await staff.row('orders', job)).status).toBe('delivered');
+    expect(await refusal(staff, () => staff.deliver(order, 28.101))).toBe('more_than_held at flourGrams');
+    await staff.deliver(order, 28.1);
+    expect((await staff.row('orders', order)).status).toBe('delivered');
   });
 
   test('each limit holds from both sides', async () => {
-    const job = await owner.intake(ramu, 5000);
-    await owner.grind(job, 5000);
+    const order = await owner.intake(ramu, 5000);
+    await owner.grind(order, 5000);
     await owner.pay(ramu, 9_999_999.99, { note: 'न'.repeat(1000) });
     await owner.customer('🌾'.repeat(100));
     expect(await refusal(owner, () => owner.intake(ramu, 5000.001))).toBe('too_large at wheatGrams');
@@ -61,8 +61,8 @@ describe('money and weights', () => {
     expect(await refusal(owner, () => owner.intake(ramu, 5000, { rateMilliPerKg: 2_000_000 }))).toBe(
       'charge_too_large at wheatGrams',
     );
-    expect(await refusal(owner, () => owner.grind(job, 5000.001))).toBe('flour_above_wheat at flourProducedGrams');
-    expect(await refusal(owner, () => core.editOrder(owner.books, job, { wheatGrams: 10 }))).toBe(
+    expect(await refusal(owner, () => owner.grind(order, 5000.001))).toBe('flour_above_wheat at flourProducedGrams');
+    expect(await refusal(owner, () => core.editOrder(owner.books, order, { wheatGrams: 10 }))).toBe(
       'wheat_below_flour at wheatGrams',
     );
     expect(await refusal(owner, () => owner.pay(ramu, 10_000_000))).toBe('too_large at amountPaise');
@@ -76,12 +76,12 @@ describe('money and weights', () => {
   });
 
   test('a hand-over with a bad payment writes neither', async () => {
-    const job = await owner.intake(ramu, 10);
-    await owner.grind(job, 9);
-    expect(await refusal(owner, () => owner.deliver(job, 9, { payment: { amountPaise: -1, method: 'cash' } }))).toBe(
+    const order = await owner.intake(ramu, 10);
+    await owner.grind(order, 9);
+    expect(await refusal(owner, () => owner.deliver(order, 9, { payment: { amountPaise: -1, method: 'cash' } }))).toBe(
       'not_above_zero at amountPaise',
     );
-    expect(await refusal(owner, () => owner.deliver(job, 0))).toBe('nothing_handed_over at flourGrams');
+    expect(await refusal(owner, () => owner.deliver(order, 0))).toBe('nothing_handed_over at flourGrams');
   });
 
   test('the paper book, a write-off and a refund move the balance', async () => {
@@ -104,9 +104,9 @@ test('Save tapped twice makes one entry and one pending', async () => {
 });
 
 test('a hand-over with its payment is one pending', async () => {
-  const job = await staff.intake(ramu, 10);
-  await staff.grind(job, 9);
-  await staff.deliver(job, 9, { payment: { amountPaise: 2500, method: 'cash' } });
+  const order = await staff.intake(ramu, 10);
+  await staff.grind(order, 9);
+  await staff.deliver(order, 9, { payment: { amountPaise: 2500, method: 'cash' } });
   expect(await staff.pending()).toBe(3);
 });
 
@@ -134,10 +134,10 @@ test('a payment on a cancelled or deleted order stays as an advance', async () =
 
 describe('who may do what', () => {
   test("staff cannot do the Owner's work", async () => {
-    const job = await staff.intake(ramu, 10);
+    const order = await staff.intake(ramu, 10);
     const attempts = [
       () => staff.intake(ramu, 10, { rateMilliPerKg: 1000 }),
-      () => core.editOrder(staff.books, job, { rateMilliPerKg: 1000 }),
+      () => core.editOrder(staff.books, order, { rateMilliPerKg: 1000 }),
       () => staff.pay(ramu, 5, { day: '2026-01-29' }),
       () => staff.spend(5),
       () => staff.adjust(ramu, 'opening', 5),
@@ -166,7 +166,7 @@ describe('who may do what', () => {
       await owner.intake(ramu, 10),
       await owner.intake(ramu, 10),
     ];
-    for (const job of [ground, started]) await owner.grind(job, 9);
+    for (const order of [ground, started]) await owner.grind(order, 9);
     await owner.deliver(started, 1);
     await share();
     await core.cancelOrder(staff.books, received);
@@ -179,15 +179,15 @@ describe('who may do what', () => {
   });
 
   test('a finished order is open to the Owner alone, on the day it was finished', async () => {
-    const job = await staff.intake(ramu, 10);
-    await staff.grind(job, 9);
+    const order = await staff.intake(ramu, 10);
+    await staff.grind(order, 9);
     setTime('2026-02-02 09:00');
-    await staff.deliver(job, 9);
+    await staff.deliver(order, 9);
     await share();
-    expect(await refusal(staff, () => staff.grind(job, 9.5))).toBe('order_finished');
-    await core.editOrder(owner.books, job, { extraPaise: 500 });
+    expect(await refusal(staff, () => staff.grind(order, 9.5))).toBe('order_finished');
+    await core.editOrder(owner.books, order, { extraPaise: 500 });
     setTime('2026-02-03 00:00');
-    expect(await refusal(owner, () => core.editOrder(owner.books, job, { extraPaise: 0 }))).toBe('order_finished');
-    expect(await owner.row('orders', job)).toMatchObject({ chargePaise: 3000, receivedAt: at('2026-01-30 10:00') });
+    expect(await refusal(owner, () => core.editOrder(owner.books, order, { extraPaise: 0 }))).toBe('order_finished');
+    expect(await owner.row('orders', order)).toMatchObject({ chargePaise: 3000, receivedAt: at('2026-01-30 10:00') });
   });
 });

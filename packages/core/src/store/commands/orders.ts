@@ -17,9 +17,9 @@ export interface OrderInput extends Pick<Order, 'customerId' | 'wheatGrams' | 'e
 }
 
 async function checkWritten(action: Action, id: string) {
-  const job = await requireRow(action.sql, 'orders', id);
-  await requireRow(action.sql, 'customers', job.customerId, 'customerId');
-  if (chargePaiseOf(job) > MONEY.max) refuse('charge_too_large', 'wheatGrams', { max: formatMoney(MONEY.max) });
+  const order = await requireRow(action.sql, 'orders', id);
+  await requireRow(action.sql, 'customers', order.customerId, 'customerId');
+  if (chargePaiseOf(order) > MONEY.max) refuse('charge_too_large', 'wheatGrams', { max: formatMoney(MONEY.max) });
 }
 
 export function addOrder(books: Books, id: string, { day, ...input }: OrderInput) {
@@ -42,22 +42,22 @@ export function addOrder(books: Books, id: string, { day, ...input }: OrderInput
 }
 
 async function openOrder(action: Action, id: string) {
-  const job = await action.live('orders', id);
-  return isOpenToEdits(action.actor, job, action.now) ? job : refuse('order_finished');
+  const order = await action.live('orders', id);
+  return isOpenToEdits(action.actor, order, action.now) ? order : refuse('order_finished');
 }
 
 export function editOrder(books: Books, id: string, { day, ...changes }: Partial<OrderInput>) {
   return act(books, async (action) => {
-    const job = await openOrder(action, id);
-    const flourGrams = job.flourProducedGrams;
+    const order = await openOrder(action, id);
+    const flourGrams = order.flourProducedGrams;
     if (changes.wheatGrams !== undefined && flourGrams !== null && changes.wheatGrams < flourGrams) {
       refuse('wheat_below_flour', 'wheatGrams', { flour: formatKg(flourGrams) });
     }
-    const isRepriced = changes.rateMilliPerKg !== undefined && changes.rateMilliPerKg !== job.rateMilliPerKg;
-    await action.edit('orders', job, {
+    const isRepriced = changes.rateMilliPerKg !== undefined && changes.rateMilliPerKg !== order.rateMilliPerKg;
+    await action.edit('orders', order, {
       ...changes,
-      receivedAt: action.timeOn(day, job.receivedAt),
-      rateFlagged: job.rateFlagged && !isRepriced,
+      receivedAt: action.timeOn(day, order.receivedAt),
+      rateFlagged: order.rateFlagged && !isRepriced,
     });
     await checkWritten(action, id);
   });
@@ -70,25 +70,25 @@ export const acceptOrderRate = (books: Books, id: string) =>
 /** Marks an order ground, or corrects its flour. A correction keeps the time of the grinding. */
 export function grindOrder(books: Books, id: string, flourProducedGrams: number) {
   return act(books, async (action) => {
-    const job = await openOrder(action, id);
-    if (job.status === 'cancelled') refuse('order_finished');
-    if (flourProducedGrams > job.wheatGrams) {
-      refuse('flour_above_wheat', 'flourProducedGrams', { wheat: formatKg(job.wheatGrams) });
+    const order = await openOrder(action, id);
+    if (order.status === 'cancelled') refuse('order_finished');
+    if (flourProducedGrams > order.wheatGrams) {
+      refuse('flour_above_wheat', 'flourProducedGrams', { wheat: formatKg(order.wheatGrams) });
     }
-    if (flourProducedGrams > 0 && flourProducedGrams < job.flourDeliveredGrams) {
-      refuse('flour_below_delivered', 'flourProducedGrams', { delivered: formatKg(job.flourDeliveredGrams) });
+    if (flourProducedGrams > 0 && flourProducedGrams < order.flourDeliveredGrams) {
+      refuse('flour_below_delivered', 'flourProducedGrams', { delivered: formatKg(order.flourDeliveredGrams) });
     }
-    await action.edit('orders', job, { flourProducedGrams, groundAt: job.groundAt ?? action.now });
+    await action.edit('orders', order, { flourProducedGrams, groundAt: order.groundAt ?? action.now });
   });
 }
 
 export function cancelOrder(books: Books, id: string) {
   return act(books, async (action) => {
-    const job = await action.live('orders', id);
-    if (job.status === 'cancelled') return;
-    if (!orderActions(action.actor, job, action.now).cancel) {
-      refuse(job.status === 'delivered' || job.flourDeliveredGrams ? 'order_has_deliveries' : 'owner_only');
+    const order = await action.live('orders', id);
+    if (order.status === 'cancelled') return;
+    if (!orderActions(action.actor, order, action.now).cancel) {
+      refuse(order.status === 'delivered' || order.flourDeliveredGrams ? 'order_has_deliveries' : 'owner_only');
     }
-    await action.edit('orders', job, { cancelledAt: action.now, flourProducedGrams: null, groundAt: null });
+    await action.edit('orders', order, { cancelledAt: action.now, flourProducedGrams: null, groundAt: null });
   });
 }

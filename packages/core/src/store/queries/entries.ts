@@ -11,7 +11,7 @@ export const ENTRY_KINDS = [
   'charge',
   'cancelled',
   'ground',
-  'handOver',
+  'delivery',
   'payment',
   'writeOff',
   'refund',
@@ -52,7 +52,7 @@ const SOURCES: Record<EntryKind, Source> = {
   charge: { ...intake, where: 'cancelled = 0' },
   cancelled: { ...intake, where: 'cancelled = 1' },
   ground: { table: 'orders', at: 'groundAt', customerId: 'customerId', grams: 'flourProducedGrams' },
-  handOver: {
+  delivery: {
     table: 'deliveries',
     where: 'customerId IS NOT NULL',
     customerId: 'customerId',

@@ -5,7 +5,7 @@ import { balancePaiseOf } from './customers';
 import { selectEntries, type Entry, type EntryKind, type EntryPlace } from './entries';
 
 export const MONEY_KINDS: readonly EntryKind[] = ['opening', 'charge', 'payment', 'writeOff', 'refund'];
-const LEDGER_KINDS: readonly EntryKind[] = [...MONEY_KINDS, 'cancelled', 'handOver'];
+const LEDGER_KINDS: readonly EntryKind[] = [...MONEY_KINDS, 'cancelled', 'delivery'];
 
 /** `balancePaise` is the balance just after the entry. */
 export type LedgerLine = Entry & { balancePaise: number };

@@ -1,12 +1,12 @@
 import { ALL_TIME, type Instant, type TimeRange } from '../../periods';
 import type { Delivery, OrderStatus, Payment } from '../../rows/types';
-import { flourHeldGrams, type Job } from '../../rules/orders';
+import { flourHeldGrams, type OrderWithState } from '../../rules/orders';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
 import { requireRow, rowsById, selectRows } from '../readRows';
 import { allOf, condition, IS_OPEN_ORDER, matching, PAGE_ROWS, pageOf, type Condition, type Page } from './conditions';
 
-export type OrderLine = Job & { customerName: string | null };
+export type OrderLine = OrderWithState & { customerName: string | null };
 
 export interface OrderFilter {
   status?: OrderStatus | 'open' | 'flagged';
@@ -77,7 +77,7 @@ export function listOrders(
     const found = routes.map(
       ({ index, text }) => `rowid IN (SELECT rowid FROM orders INDEXED BY ${index} WHERE ${text} ${newest})`,
     );
-    const jobs = await selectRows(
+    const orders = await selectRows(
       sql,
       'orders',
       `WHERE ${found.join(' OR ')} ${newest}`,
@@ -86,22 +86,22 @@ export function listOrders(
     const customers = await rowsById(
       sql,
       'customers',
-      jobs.map((job) => job.customerId),
+      orders.map((order) => order.customerId),
     );
-    const lines = jobs.map((job) => ({ ...job, customerName: customers.get(job.customerId)?.name ?? null }));
+    const lines = orders.map((order) => ({ ...order, customerName: customers.get(order.customerId)?.name ?? null }));
     return pageOf(lines, ({ receivedAt, id }) => ({ receivedAt, id }));
   });
 }
 
 export interface OrderDetail {
-  job: Job;
+  order: OrderWithState;
   deliveries: Delivery[];
   payments: Payment[];
 }
 
 export function readOrder(books: Books, id: string): Promise<OrderDetail> {
   return books.database.read(async (sql) => ({
-    job: await requireRow(sql, 'orders', id),
+    order: await requireRow(sql, 'orders', id),
     deliveries: await selectRows(sql, 'deliveries', 'WHERE orderId = ? AND NOT deleted ORDER BY deliveredAt, id', [id]),
     payments: await selectRows(sql, 'payments', 'WHERE orderId = ? AND deleted = 0 ORDER BY paidAt, id', [id]),
   }));
@@ -116,7 +116,9 @@ export interface Stock {
 
 export function readStock(books: Books): Promise<Stock> {
   return books.database.read(async (sql) => {
-    const open = await sql.all<Pick<Job, 'status' | 'wheatGrams' | 'flourProducedGrams' | 'flourDeliveredGrams'>>(
+    const open = await sql.all<
+      Pick<OrderWithState, 'status' | 'wheatGrams' | 'flourProducedGrams' | 'flourDeliveredGrams'>
+    >(
       `SELECT status, sum(wheatGrams) AS wheatGrams, sum(flourProducedGrams) AS flourProducedGrams,
          sum(flourDeliveredGrams) AS flourDeliveredGrams
        FROM orders WHERE ${IS_OPEN_ORDER} GROUP BY status`,

@@ -107,7 +107,7 @@ test("a month's statement opens and closes on the right balances", async () => {
   expect(await statement(ramu, '2026-01')).toMatchObject({
     openingPaise: 0,
     closingPaise: 5000,
-    lines: [{ kind: 'charge' }, { kind: 'handOver', grams: 20_000 }, { kind: 'payment' }],
+    lines: [{ kind: 'charge' }, { kind: 'delivery', grams: 20_000 }, { kind: 'payment' }],
   });
   expect(await statement(ramu, '2026-02')).toMatchObject({
     openingPaise: 5000,

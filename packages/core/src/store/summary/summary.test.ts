@@ -6,8 +6,8 @@ import * as core from '../..';
 afterEach(() => vi.unstubAllEnvs());
 
 const columnsOf = (s) => [
-  s.jobs,
-  s.cancelledJobs,
+  s.orders,
+  s.cancelledOrders,
   ...[s.wheatGrams, s.flourDeliveredGrams].map((grams) => grams / 1000),
   ...[
     s.chargesPaise,
@@ -111,8 +111,8 @@ async function recounter(phone) {
     const spent = (wanted) => sum(within(expenses, 'spentAt', wanted), amount);
     const closing = balancesAt(until).map((each) => each.balancePaise);
     return {
-      jobs: within(orders, 'receivedAt').length,
-      cancelledJobs: within(everyOrder.filter(isCancelled), 'receivedAt').length,
+      orders: within(orders, 'receivedAt').length,
+      cancelledOrders: within(everyOrder.filter(isCancelled), 'receivedAt').length,
       wheatGrams: sum(within(orders, 'receivedAt'), (row) => row.wheatGrams),
       chargesPaise: sum(within(orders, 'receivedAt'), charge),
       flourProducedGrams: sum(within(orders, 'groundAt'), (row) => row.flourProducedGrams),
@@ -151,9 +151,9 @@ async function recounter(phone) {
 const BEHIND = [
   ['chargesPaise', ['charge'], (entry) => entry.paise],
   ['wheatGrams', ['charge'], (entry) => entry.grams],
-  ['cancelledJobs', ['cancelled'], () => 1],
+  ['cancelledOrders', ['cancelled'], () => 1],
   ['flourProducedGrams', ['ground'], (entry) => entry.grams],
-  ['flourDeliveredGrams', ['handOver'], (entry) => entry.grams],
+  ['flourDeliveredGrams', ['delivery'], (entry) => entry.grams],
   ['netPaise', ['payment', 'refund', 'expense'], (entry) => (entry.kind === 'payment' ? entry.paise : -entry.paise)],
   ['broughtForwardPaise', ['opening'], (entry) => entry.paise],
   ['writtenOffPaise', ['writeOff'], (entry) => entry.paise],

@@ -7,8 +7,8 @@ const SUMS = [
     from: 'orders',
     at: 'receivedAt',
     figures: {
-      jobs: 'NOT cancelled',
-      cancelledJobs: 'cancelled',
+      orders: 'NOT cancelled',
+      cancelledOrders: 'cancelled',
       wheatGrams: 'iif(cancelled, 0, wheatGrams)',
       chargesPaise: 'changePaise',
     },
@@ -82,7 +82,7 @@ function totalsQuery(sources: readonly Source[]) {
 
 export const selectTotals = totalsQuery(SUMS);
 
-/** Leaves out the orders and hand-overs, which are most of the rows and none of the net. */
+/** Leaves out the orders and deliveries, which are most of the rows and none of the net. */
 export const selectMoneyTotals = totalsQuery(SUMS.filter(({ from }) => from !== 'orders' && from !== 'deliveries'));
 
 export const addTotals = (parts: Totals[]): Totals =>

@@ -7,14 +7,14 @@ import { useFigure } from '../useFigure';
 export function Grain({ summary, mill }: { summary: Summary; mill: Mill }) {
   const { t } = useTranslation();
   const figure = useFigure(summary);
-  const { jobs, cancelledJobs, yieldBps, flourProducedGrams, wheatGroundGrams } = summary;
+  const { orders, cancelledOrders, yieldBps, flourProducedGrams, wheatGroundGrams } = summary;
   const isUnusual = isYieldUnusual(flourProducedGrams, wheatGroundGrams, mill.expectedYieldBps);
-  if (!jobs && !cancelledJobs && yieldBps === null) return null;
+  if (!orders && !cancelledOrders && yieldBps === null) return null;
   return (
     <Section title={t('reports.grain')}>
       <Card>
-        {jobs > 0 && <FigureLine {...figure('jobs')} />}
-        {cancelledJobs > 0 && <FigureLine {...figure('cancelledJobs')} />}
+        {orders > 0 && <FigureLine {...figure('orders')} />}
+        {cancelledOrders > 0 && <FigureLine {...figure('cancelledOrders')} />}
         {yieldBps !== null && (
           <>
             <FigureLine

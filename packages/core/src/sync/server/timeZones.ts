@@ -1,4 +1,4 @@
-import type { Day, Instant } from '../periods';
+import type { Day, Instant } from '../../periods';
 
 // For servers alone: a phone's Intl cannot be trusted with named zones.
 

@@ -1,8 +1,8 @@
-import { groupBy } from '../groupBy';
-import { tableRow, type Delivery, type TableName, type TableRow } from '../rows/types';
-import { toWire } from '../rows/wire';
-import { jobOf } from '../rules/orders';
-import type { SyncRow } from './api';
+import { groupBy } from '../../groupBy';
+import { tableRow, type Delivery, type TableName, type TableRow } from '../../rows/types';
+import { toWire } from '../../rows/wire';
+import { withState } from '../../rules/orders';
+import type { SyncRow } from '../protocol';
 
 export interface RowKey {
   table: TableName;
@@ -25,7 +25,7 @@ export async function toSyncRows(copy: MillCopy, rows: TableRow[]): Promise<Sync
   const deliveries = groupBy(await copy.deliveriesOf(orderIdsIn(rows)), ({ orderId }) => orderId);
   return rows.map((each) => {
     const sent =
-      each.table === 'orders' ? tableRow('orders', jobOf(each.row, deliveries.get(each.row.id) ?? [])) : each;
+      each.table === 'orders' ? tableRow('orders', withState(each.row, deliveries.get(each.row.id) ?? [])) : each;
     return { table: each.table, row: toWire(sent, copy.millId) };
   });
 }

@@ -1,12 +1,12 @@
-import { toIso } from '../periods';
-import { editRow } from '../rows/merge';
-import { tableRow, type Member, type Role, type TableRow } from '../rows/types';
-import { fromWire, toWire } from '../rows/wire';
-import { isOwner, mayRead } from '../rules/permissions';
-import type { Device } from '../store/books';
-import { admitRows } from './admit';
-import { ApiError, MAX_PULL_ROWS, type Api, type ApiFailure } from './api';
-import { toSyncRows, type MillCopy } from './millCopy';
+import { toIso } from '../src/periods';
+import { editRow } from '../src/rows/merge';
+import { tableRow, type Member, type Role, type TableRow } from '../src/rows/types';
+import { fromWire, toWire } from '../src/rows/wire';
+import { isOwner, mayRead } from '../src/rules/permissions';
+import type { Device } from '../src/store/books';
+import { admitRows } from '../src/sync/server/admit';
+import { ApiError, MAX_PULL_ROWS, type Api, type ApiFailure } from '../src/sync/protocol';
+import { toSyncRows, type MillCopy } from '../src/sync/server/millCopy';
 
 const CODE = '000000';
 

@@ -1,10 +1,10 @@
-import type { Instant } from '../periods';
-import { fromWire, toWire } from '../rows/wire';
-import type { Books } from '../store/books';
-import { readDeviceState, writeDeviceState, type DeviceState } from '../store/deviceState';
-import { countPending, entriesAfter, recordAttempt } from '../store/outbox';
-import { countRefusals } from '../store/refusals';
-import { ApiError, isApiFailure, MAX_PULL_ROWS, type Api } from './api';
+import type { Instant } from '../../periods';
+import { fromWire, toWire } from '../../rows/wire';
+import type { Books } from '../../store/books';
+import { readDeviceState, writeDeviceState, type DeviceState } from '../../store/deviceState';
+import { countPending, entriesAfter, recordAttempt } from '../../store/outbox';
+import { countRefusals } from '../../store/refusals';
+import { ApiError, isApiFailure, MAX_PULL_ROWS, type Api } from '../protocol';
 import { applyPulled } from './applyPull';
 import { applyPushResults } from './applyPushResults';
 import { recoverFromRollback } from './recovery';

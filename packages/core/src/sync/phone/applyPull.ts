@@ -1,11 +1,11 @@
-import { groupBy } from '../groupBy';
-import { mergeRows } from '../rows/merge';
-import { TABLE_NAMES } from '../rows/tables';
-import type { Rows, TableName, TableRow } from '../rows/types';
-import type { Transaction } from '../store/database';
-import { enqueue, entriesForRows, startAction } from '../store/outbox';
-import { rowsById } from '../store/readRows';
-import { saveRows } from '../store/saveRows';
+import { groupBy } from '../../groupBy';
+import { mergeRows } from '../../rows/merge';
+import { TABLE_NAMES } from '../../rows/tables';
+import type { Rows, TableName, TableRow } from '../../rows/types';
+import type { Transaction } from '../../store/database';
+import { enqueue, entriesForRows, startAction } from '../../store/outbox';
+import { rowsById } from '../../store/readRows';
+import { saveRows } from '../../store/saveRows';
 
 type Row = Rows[TableName];
 

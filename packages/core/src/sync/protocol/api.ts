@@ -1,4 +1,4 @@
-import type { WireRow } from '../rows/wire';
+import type { WireRow } from '../../rows/wire';
 
 export const PROTOCOL_VERSION = 1;
 export const PROTOCOL_HEADER = 'x-protocol-version';

@@ -1,11 +1,11 @@
-import type { Instant } from '../periods';
-import type { ProblemCode } from '../problem';
-import { mergeRows } from '../rows/merge';
-import { tableRow, type Delivery, type Order, type Rows, type TableName, type TableRow } from '../rows/types';
-import { fromWire, toWire, WireError } from '../rows/wire';
-import { jobOf } from '../rules/orders';
-import { isOwner, mayRead, writeRefusal, type Actor, type IsSameDay } from '../rules/permissions';
-import type { PushResult } from './api';
+import type { Instant } from '../../periods';
+import type { ProblemCode } from '../../problem';
+import { mergeRows } from '../../rows/merge';
+import { tableRow, type Delivery, type Order, type Rows, type TableName, type TableRow } from '../../rows/types';
+import { fromWire, toWire, WireError } from '../../rows/wire';
+import { withState } from '../../rules/orders';
+import { isOwner, mayRead, writeRefusal, type Actor, type IsSameDay } from '../../rules/permissions';
+import type { PushResult } from '../protocol';
 import { orderIdsIn, type MillCopy } from './millCopy';
 import { dayInZone, isTimeZone } from './timeZones';
 
@@ -68,7 +68,7 @@ class WorkingRows {
   getWithState(table: TableName, id: string) {
     const row = this.get(table, id);
     if (!row || table !== 'orders') return row;
-    return jobOf(
+    return withState(
       row as Order,
       [...this.deliveries.values()].filter(({ orderId }) => orderId === id),
     );

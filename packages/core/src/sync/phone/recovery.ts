@@ -1,14 +1,14 @@
-import { TABLE_NAMES } from '../rows/tables';
-import type { TableName } from '../rows/types';
-import { asNameOnly, wasRemoved } from '../rules/members';
-import { isOwner } from '../rules/permissions';
-import { nowIn, type Books } from '../store/books';
-import type { Transaction } from '../store/database';
-import { writeDeviceState } from '../store/deviceState';
-import { countPending, enqueue, enqueueStored, startAction } from '../store/outbox';
-import { forEachBatch, selectRows } from '../store/readRows';
-import { saveRows } from '../store/saveRows';
-import { isApiFailure, type Api } from './api';
+import { TABLE_NAMES } from '../../rows/tables';
+import type { TableName } from '../../rows/types';
+import { asNameOnly, wasRemoved } from '../../rules/members';
+import { isOwner } from '../../rules/permissions';
+import { nowIn, type Books } from '../../store/books';
+import type { Transaction } from '../../store/database';
+import { writeDeviceState } from '../../store/deviceState';
+import { countPending, enqueue, enqueueStored, startAction } from '../../store/outbox';
+import { forEachBatch, selectRows } from '../../store/readRows';
+import { saveRows } from '../../store/saveRows';
+import { isApiFailure, type Api } from '../protocol';
 
 const STAFF_TABLES: TableName[] = ['customers', 'orders', 'deliveries', 'payments'];
 

@@ -1,12 +1,12 @@
-import { mergeRows, separateEdits } from '../rows/merge';
-import { fieldsOf, type Rows, type TableName } from '../rows/types';
-import { fromWire } from '../rows/wire';
-import type { Actor } from '../rules/permissions';
-import type { Transaction } from '../store/database';
-import { enqueue, entriesForRows, recordAttempt, removeEntries, type OutboxEntry } from '../store/outbox';
-import { recordRefusal } from '../store/refusals';
-import { saveRows } from '../store/saveRows';
-import type { PushResult } from './api';
+import { mergeRows, separateEdits } from '../../rows/merge';
+import { fieldsOf, type Rows, type TableName } from '../../rows/types';
+import { fromWire } from '../../rows/wire';
+import type { Actor } from '../../rules/permissions';
+import type { Transaction } from '../../store/database';
+import { enqueue, entriesForRows, recordAttempt, removeEntries, type OutboxEntry } from '../../store/outbox';
+import { recordRefusal } from '../../store/refusals';
+import { saveRows } from '../../store/saveRows';
+import type { PushResult } from '../protocol';
 import { isServerKept } from './applyPull';
 
 /** A resent edit that is refused for these reasons was made on another phone, which will send it too. */

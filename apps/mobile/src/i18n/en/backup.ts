@@ -1,0 +1,35 @@
+import type { BackupFault } from '@mill/core';
+
+export const backup = {
+  backup: {
+    never: 'No backup yet',
+    last: 'Last backup {{when}}',
+    body: 'A backup is one file with all of the books. Keep it off this phone, and private: it has no PIN.',
+    export: 'Export backup',
+    exporting: 'Writing the backup',
+    exported: 'Backup exported',
+    pick: 'Restore from a file',
+    reading: 'Reading the file',
+    restoreTitle: 'Restore this backup?',
+    ownMill: 'It brings back what is missing from “{{name}}”. Newer entries stay as they are.',
+    otherMillTitle: 'This backup is from another mill',
+    otherMill: 'All customers and entries of “{{from}}” will be added to “{{into}}”. This cannot be undone.',
+    madeAt: 'It was made on {{when}}.',
+    restore: 'Restore',
+    restoring: 'Restoring',
+    restored: 'Restored',
+    changed_zero: 'The books already had everything in this backup.',
+    changed_one: '1 record was added or brought back.',
+    changed_other: '{{rows}} records were added or brought back.',
+    unchanged: 'Nothing was changed.',
+  },
+  backupFaults: {
+    too_large: 'The file is larger than the limit of 1 GB.',
+    empty: 'The file is empty.',
+    not_a_backup: 'This file is not a Flour Mill Ledger backup.',
+    not_utf8: 'The file is not UTF-8 text. Save it again as UTF-8.',
+    cut_short: 'The file is cut short: its end is missing. Copy or download it again.',
+    newer_version: 'This backup was made by a newer version of the app. Update the app first.',
+    damaged: 'This backup is damaged.',
+  } satisfies Record<BackupFault, string>,
+} as const;

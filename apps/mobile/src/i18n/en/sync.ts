@@ -1,0 +1,23 @@
+export const sync = {
+  sync: {
+    badge: 'Sync: {{state}}',
+    synced: 'Synced',
+    pending: 'Pending {{count}}',
+    refused: 'Refused {{count}}',
+    offline: 'Offline',
+    failed: 'Not synced',
+    update: 'Update app',
+    never: 'Not synced yet',
+    last: 'Last synced {{when}}',
+    waiting_one: '1 entry pending',
+    waiting_other: '{{count}} entries pending',
+    safeHere_one: '1 entry is saved on this phone, and will be sent when the server can be reached.',
+    safeHere_other: '{{count}} entries are saved on this phone, and will be sent when the server can be reached.',
+    sent: '{{rows}} records sent',
+    received: '{{rows}} records received',
+    now: 'Sync now',
+    refusedTitle: 'Changes that were refused',
+    dismiss: 'Dismiss',
+    firstTitle: 'Fetching the mill’s books',
+  },
+} as const;
