@@ -59,8 +59,8 @@ test('bad requests name their cause', async () => {
     ['POST', '/mills', { token, body: { ...mill, timeZone: 'Mars/Olympus' } }, 400, /timeZone is not a known/],
     ['POST', '/sync', { token, body: { rows: 5 } }, 400, /rows must be a list/],
     ['GET', '/sync?since=yesterday', { token }, 400, /since must be/],
-    ['GET', '/sync', { token, headers: { 'x-protocol-version': '0' } }, 426, /Update the app/],
-    ['GET', '/sync', { token, headers: { 'x-protocol-version': '2' } }, 400, /Update the server/],
+    ['GET', '/sync', { token, headers: { 'x-protocol-version': '1' } }, 426, /Update the app/],
+    ['GET', '/sync', { token, headers: { 'x-protocol-version': '3' } }, 400, /Update the server/],
     ['GET', '/nothing', {}, 404, /no such call/],
   ];
   for (const [method, path, request, status, cause] of cases) {

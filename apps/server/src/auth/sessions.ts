@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { ApiError, isOwner, type Sender } from '@mill/core';
+import { ApiError, isOwner, type Instant, type Sender } from '@mill/core';
+import type { Context } from '../context';
 import type { Db } from '../database/schema';
 
 export interface Session {
@@ -8,17 +9,17 @@ export interface Session {
 }
 
 /** A signed-in member of a mill. */
-export type Caller = Session & Sender & { millId: string };
+export type Caller = Session & Sender & { millId: string; signedInAt: Instant };
 
 const hashOf = (token: string) => createHash('sha256').update(token).digest('hex');
 
 const signedOut = () => new ApiError('signed_out', 'Sign in first.');
 
-export async function startSession(db: Db, userId: string, millId: string | null): Promise<string> {
+export async function startSession({ db, clock }: Context, userId: string, millId: string | null): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await db
     .insertInto('sessions')
-    .values({ token_hash: hashOf(token), user_id: userId, mill_id: millId, removed: 0 })
+    .values({ token_hash: hashOf(token), user_id: userId, mill_id: millId, removed: 0, signed_in_at: clock() })
     .execute();
   return token;
 }
@@ -44,7 +45,7 @@ export async function callerFor(db: Db, session: Session): Promise<Caller> {
     .leftJoin('memberships as m', (join) =>
       join.onRef('m.user_id', '=', 's.user_id').onRef('m.mill_id', '=', 's.mill_id'),
     )
-    .select(['s.removed', 's.last_pulled_at', 'm.mill_id', 'm.member_id', 'm.role'])
+    .select(['s.removed', 's.signed_in_at', 's.last_pulled_at', 'm.mill_id', 'm.member_id', 'm.role'])
     .where('s.token_hash', '=', session.tokenHash)
     .executeTakeFirst();
   if (!found) throw signedOut();
@@ -55,6 +56,7 @@ export async function callerFor(db: Db, session: Session): Promise<Caller> {
     millId: found.mill_id,
     id: found.member_id!,
     role: found.role!,
+    signedInAt: found.signed_in_at,
     lastPulledAt: found.last_pulled_at,
   };
 }

@@ -14,7 +14,7 @@ export async function signIn(context: Context, contact: string, code: string): P
     .select(['mill_id', 'member_id'])
     .where('user_id', '=', userId)
     .executeTakeFirst();
-  const token = await startSession(db, userId, membership?.mill_id ?? null);
+  const token = await startSession(context, userId, membership?.mill_id ?? null);
   if (!membership) return { token, userId, contact, members: [] };
   const members = await readRows(db, membership.mill_id, [{ table: 'members', id: membership.member_id }]);
   return { token, userId, contact, members: members.map((member) => toWire(member, membership.mill_id)) };

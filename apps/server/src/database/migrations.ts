@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { sql, type Migration } from 'kysely';
+import type { Instant } from '@mill/core';
+import { sql, type Kysely, type Migration } from 'kysely';
 
 // Plain SQL that SQLite and PostgreSQL read alike.
 const FIRST_TABLES = `
@@ -22,12 +23,21 @@ const FIRST_TABLES = `
   CREATE INDEX mill_rows_by_cursor ON mill_rows (mill_id, cursor);
   CREATE INDEX mill_rows_by_order ON mill_rows (order_id) WHERE order_id IS NOT NULL`;
 
+/** Sessions that exist count as signed in now. */
+const phonesAndLimits = (now: Instant) => `
+  ALTER TABLE sessions ADD COLUMN signed_in_at bigint NOT NULL DEFAULT ${now}`;
+
+async function runScript(db: Kysely<unknown>, script: string): Promise<void> {
+  for (const statement of script.split(';')) await sql.raw(statement).execute(db);
+}
+
 /** A released migration never changes. Add the next one at the end. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-first-tables': {
     async up(db) {
-      for (const statement of FIRST_TABLES.split(';')) await sql.raw(statement).execute(db);
+      await runScript(db, FIRST_TABLES);
       await sql`INSERT INTO secrets VALUES ('namespace', ${randomUUID()})`.execute(db);
     },
   },
+  '002-phones-and-limits': { up: (db) => runScript(db, phonesAndLimits(Date.now())) },
 };

@@ -20,6 +20,7 @@ export interface Schema {
     mill_id: string | null;
     /** 1 once its member was removed. A new invite does not revive the tokens of a lost phone. */
     removed: number;
+    signed_in_at: Instant;
     last_pulled_at: Instant | null;
   };
   /** Who has access. The synced `members` rows are only names. */

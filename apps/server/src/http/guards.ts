@@ -26,7 +26,7 @@ export const signedIn = ({ db }: Context) =>
 export const perMinute = (max: number) => ({ config: { rateLimit: { max, timeWindow: 60_000 } } });
 
 export async function checkProtocol(request: FastifyRequest): Promise<void> {
-  const version = Number(request.headers[PROTOCOL_HEADER] ?? 1);
+  const version = Number(request.headers[PROTOCOL_HEADER] ?? PROTOCOL_VERSION);
   if (!Number.isInteger(version)) throw new ApiError('bad_request', `${PROTOCOL_HEADER} must be a whole number.`);
   if (version < PROTOCOL_VERSION) throw new ApiError('app_too_old', 'Update the app. Nothing on the phone is lost.');
   if (version > PROTOCOL_VERSION)

@@ -1,6 +1,6 @@
 import type { WireRow } from '../../rows/wire';
 
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
 export const PROTOCOL_HEADER = 'x-protocol-version';
 
 export const MAX_PUSH_ROWS = 1000;
