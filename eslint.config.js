@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import reactHooks from 'eslint-plugin-react-hooks';
@@ -20,6 +21,56 @@ const notOnPhones = {
     { object: 'Map', property: 'groupBy' },
   ],
 };
+
+const APP = 'apps/mobile/src';
+
+/** The app's folders, lowest first. Each imports only from those before it, and no feature imports another. */
+const APP_LAYERS = [
+  'native',
+  'api',
+  'i18n',
+  'design',
+  'components',
+  'data',
+  'session',
+  'navigation',
+  'shared',
+  'features',
+  'shell',
+];
+
+const namesIn = (folder) => readdirSync(new URL(folder, import.meta.url)).filter((name) => !name.startsWith('.'));
+
+// Anything left off the list would escape the rule.
+const unlisted = namesIn(APP).filter((name) => !APP_LAYERS.includes(name));
+if (unlisted.length > 0) throw new Error(`Give ${unlisted.join(', ')} a place in APP_LAYERS, in eslint.config.js.`);
+
+/** The import rules of one folder of the app. `forbidden` names the folders that it must not reach. */
+const appFolder = (folder, forbidden, message) => ({
+  files: [`${APP}/${folder}/**`],
+  ignores: TESTS,
+  rules: forbidImports(
+    coreByName,
+    { group: ['node:*', '**/server/**', '@mill/server'], message: 'Apps share code through core.' },
+    ...forbidden.map((name) => ({ regex: `^(\\.\\./)+(src/)?${name}(/|$)`, caseSensitive: true, message })),
+  ),
+});
+
+const layersAbove = (layer) => APP_LAYERS.slice(APP_LAYERS.indexOf(layer) + 1);
+
+const layerRules = APP_LAYERS.map((layer) =>
+  appFolder(layer, layersAbove(layer), `${layer}/ imports only from the folders before it in APP_LAYERS.`),
+);
+
+const features = namesIn(`${APP}/features`);
+
+const featureRules = features.map((feature) =>
+  appFolder(
+    `features/${feature}`,
+    [...layersAbove('features'), 'features', ...features.filter((other) => other !== feature)],
+    'A feature imports neither another feature nor the shell. Move what they both need to shared/.',
+  ),
+);
 
 export default defineConfig(
   { ignores: ['dist', '**/.expo', 'test-results'] },
@@ -55,16 +106,7 @@ export default defineConfig(
       message: 'Apps share code through core.',
     }),
   },
-  {
-    files: ['apps/mobile/src/**'],
-    ignores: TESTS,
-    extends: [reactHooks.configs.flat.recommended],
-    rules: {
-      ...notOnPhones,
-      ...forbidImports(coreByName, {
-        group: ['node:*', '**/server/**', '@mill/server'],
-        message: 'Apps share code through core.',
-      }),
-    },
-  },
+  { files: [`${APP}/**`], ignores: TESTS, extends: [reactHooks.configs.flat.recommended], rules: notOnPhones },
+  layerRules,
+  featureRules,
 );

@@ -12,9 +12,9 @@ import { AppState, BackHandler, DeviceEventEmitter, Platform, Share, ToastAndroi
 import { MemoryBackend } from '../../../packages/core/test/memoryBackend';
 import { clerk } from '../../../packages/core/test/testMill';
 import appConfig from '../app.json';
-import { App } from '../src/App';
 import { signOut } from '../src/session/session';
 import { useSessionState } from '../src/session/sessionState';
+import { App } from '../src/shell/App';
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -1,23 +1,20 @@
 import {
+  listCustomers,
   listMembers,
   nowIn,
+  readBackupStanding,
   readCustomer,
   readMillSettings,
   readRow,
   type Books,
+  type CustomerFilter,
   type Page,
   type TableName,
 } from '@mill/core';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useId, useMemo, useState } from 'react';
-import { useBooks } from '../session/sessionState';
-
-export interface Loading<Data> {
-  data: Data | undefined;
-  error: unknown;
-  refetch(): unknown;
-}
+import { useBooks } from './books';
 
 /**
  * After a write, a tab asks again only when it is in view. The few screens on the stack ask at once, so the one
@@ -48,7 +45,10 @@ export function useFreshRead<Data>(read: (books: Books) => Promise<Data>) {
 export const useRowToCorrect = <Table extends TableName>(table: Table, id: string | undefined) =>
   useFreshRead(async (books) => (id ? readRow(books, table, id) : null));
 
-export interface Pages<Item> extends Loading<Item[]> {
+export interface Pages<Item> {
+  data: Item[] | undefined;
+  error: unknown;
+  refetch(): unknown;
   loadMore(): void;
 }
 
@@ -79,6 +79,11 @@ export function usePages<Item, Place>(
 export const useMill = () => useRead(['mill'], readMillSettings);
 
 export const useCustomer = (id: string) => useRead(['customer', id], (books) => readCustomer(books, id));
+
+export const useCustomerPages = (search: string, filter: CustomerFilter) =>
+  usePages(['customers', search, filter], (books, offset?: number) => listCustomers(books, { search, filter }, offset));
+
+export const useBackupStanding = () => useRead(['backup'], readBackupStanding);
 
 export const useMembers = () => useRead(['members'], listMembers);
 

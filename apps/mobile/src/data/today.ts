@@ -1,6 +1,6 @@
 import { dayOf, nowIn, startOfDay, type Books, type Day } from '@mill/core';
 import { useEffect, useSyncExternalStore } from 'react';
-import { useBooks } from '../session/sessionState';
+import { useBooks } from './books';
 import { refreshQueries } from './queryClient';
 
 const CHECK_EVERY_MS = 1000;

@@ -1,7 +1,7 @@
 import type { AdjustmentKind, Day, DuesSide, EntryTable, OrderFilter, Period } from '@mill/core';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Figure } from '../features/reports/figures';
+import type { Figure } from '../data/figures';
 
 export type TabRoutes = {
   Home: undefined;

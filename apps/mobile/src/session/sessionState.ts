@@ -1,8 +1,8 @@
 import type { Api, Books } from '@mill/core';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
-import type { SyncRunner } from './syncRunner';
 import type { Account, Seat, ShelvedBooks } from './stored';
+import type { SyncRunner } from './syncRunner';
 
 export interface OpenSession {
   account: Account & Seat;
@@ -30,5 +30,3 @@ export const OpenSessionContext = createContext<OpenSession | null>(null);
 
 /** For screens behind the PIN. */
 export const useSession = () => use(OpenSessionContext)!;
-
-export const useBooks = () => useSession().books;

@@ -1,13 +1,12 @@
-import { readBackupStanding } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Loaded, Notice, Page } from '../../components/Page';
-import { useRead } from '../../data/queries';
+import { Loaded } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { useBooks } from '../../data/books';
+import { useBackupStanding } from '../../data/queries';
 import { formatDateTime } from '../../i18n/dates';
-import { useBooks } from '../../session/sessionState';
-import { exportAndShare, pickAndRestore } from './backupActions';
-
-export const useBackupStanding = () => useRead(['backup'], readBackupStanding);
+import { exportAndShare, pickAndRestore } from '../../shared/backup/backupActions';
 
 export function BackupScreen() {
   const { t } = useTranslation();

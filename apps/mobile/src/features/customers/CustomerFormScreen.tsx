@@ -16,16 +16,16 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { optionalText, typedName, typedNote } from '../../components/form/schemas';
-import { useNewId, useScreenForm } from '../../components/form/useScreenForm';
-import { Loaded } from '../../components/Page';
+import { Loaded } from '../../components/Loaded';
 import { attempt, confirm } from '../../components/questions';
 import { Text } from '../../components/Text';
+import { useBooks } from '../../data/books';
 import { useFreshRead } from '../../data/queries';
 import { layout } from '../../design/layout';
 import { describeBalance } from '../../i18n/describe';
 import { showToast } from '../../native/toast';
 import { useNavigator, type Routes, type ScreenProps } from '../../navigation/routes';
-import { useBooks } from '../../session/sessionState';
+import { useNewId, useScreenForm } from '../../shared/useScreenForm';
 
 const schema = z.object({
   name: typedName,

@@ -13,20 +13,21 @@ import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, Heading, Section } from '../../components/Card';
-import { Loaded, Notice } from '../../components/Page';
-import { PagedList } from '../../components/PagedList';
+import { Loaded } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
 import { ask, attempt } from '../../components/questions';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
+import { useBooks } from '../../data/books';
 import { useCustomer, usePages, useRead } from '../../data/queries';
 import { layout } from '../../design/layout';
 import { dotted } from '../../i18n/describe';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
-import { useBooks } from '../../session/sessionState';
-import { LedgerRow } from '../entries/EntryRow';
-import { KIND_LOOKS } from '../entries/kindLooks';
-import { TakeButtons } from '../home/TakeButtons';
-import { OrderRow } from '../orders/OrderRow';
+import { TakeButtons } from '../../shared/customers/TakeButtons';
+import { LedgerRow } from '../../shared/entries/EntryRow';
+import { KIND_LOOKS } from '../../shared/entries/kindLooks';
+import { OrderRow } from '../../shared/orders/OrderRow';
+import { PagedList } from '../../shared/PagedList';
 import { shareStatement } from './statement';
 
 const Actions = memo(function Actions({ customer }: { customer: CustomerAccount }) {

@@ -1,20 +1,18 @@
-import { formatMoney, listCustomers, readCustomerTotals, type CustomerFilter } from '@mill/core';
+import { formatMoney, readCustomerTotals, type CustomerFilter } from '@mill/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Choices';
 import { SearchBox } from '../../components/Input';
-import { Notice, Page } from '../../components/Page';
-import { PagedList } from '../../components/PagedList';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { usePages, useRead } from '../../data/queries';
+import { useCustomerPages, useRead } from '../../data/queries';
 import { useNavigator } from '../../navigation/routes';
-import { CustomerRow } from './CustomerRow';
+import { CustomerRow } from '../../shared/customers/CustomerRow';
+import { PagedList } from '../../shared/PagedList';
 
 const FILTERS = ['all', 'owing', 'openOrders'] as const;
-
-export const useCustomerPages = (search: string, filter: CustomerFilter) =>
-  usePages(['customers', search, filter], (books, offset?: number) => listCustomers(books, { search, filter }, offset));
 
 export function CustomersScreen() {
   const { t } = useTranslation();

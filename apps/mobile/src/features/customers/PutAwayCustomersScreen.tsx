@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchBox } from '../../components/Input';
-import { Notice } from '../../components/Page';
-import { PagedList } from '../../components/PagedList';
-import { CustomerRow } from './CustomerRow';
-import { useCustomerPages } from './CustomersScreen';
+import { Notice } from '../../components/Notice';
+import { useCustomerPages } from '../../data/queries';
+import { CustomerRow } from '../../shared/customers/CustomerRow';
+import { PagedList } from '../../shared/PagedList';
 
 export function PutAwayCustomersScreen() {
   const { t } = useTranslation();

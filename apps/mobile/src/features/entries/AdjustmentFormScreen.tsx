@@ -1,16 +1,17 @@
 import { addAdjustment, dayOf, editAdjustment, METHODS, QUANTITIES, toTyped, type Adjustment } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ChoiceField, DayField, MethodField, NoteField, QuantityField } from '../../components/form/fields';
+import { ChoiceField, MethodField, NoteField, QuantityField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { typedNote, typedQuantity } from '../../components/form/schemas';
-import { useNewId, useScreenForm } from '../../components/form/useScreenForm';
-import { Loaded } from '../../components/Page';
+import { Loaded } from '../../components/Loaded';
 import { Text } from '../../components/Text';
+import { useBooks } from '../../data/books';
 import { useCustomer, useRowToCorrect } from '../../data/queries';
 import type { Routes, ScreenProps } from '../../navigation/routes';
-import { useBooks } from '../../session/sessionState';
-import { DueChip } from './DueChip';
+import { DueChip } from '../../shared/customers/DueChip';
+import { DayField } from '../../shared/days/dayFields';
+import { useNewId, useScreenForm } from '../../shared/useScreenForm';
 
 // Many number pads have no minus, so an advance can be chosen. A typed minus means the same.
 const schema = z

@@ -14,14 +14,16 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FigureLine } from '../../components/FigureLine';
-import { Loaded, Notice, Page } from '../../components/Page';
+import { Loaded } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { useBooks } from '../../data/books';
 import { useActorNow, useMembers, useRead } from '../../data/queries';
 import { layout } from '../../design/layout';
 import { formatDateTime } from '../../i18n/dates';
 import { useNavigator, type Routes, type ScreenProps } from '../../navigation/routes';
-import { useBooks } from '../../session/sessionState';
-import { confirmDelete } from './confirmDelete';
-import { KIND_LOOKS } from './kindLooks';
+import { confirmDelete } from '../../shared/entries/confirmDelete';
+import { KIND_LOOKS } from '../../shared/entries/kindLooks';
 
 type ShownEntry = TableRow<Routes['Entry']['table']>;
 

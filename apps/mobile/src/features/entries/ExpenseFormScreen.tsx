@@ -11,14 +11,15 @@ import {
 } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ChoiceField, DayField, MethodField, NoteField, QuantityField } from '../../components/form/fields';
+import { ChoiceField, MethodField, NoteField, QuantityField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { typedNote, typedQuantity } from '../../components/form/schemas';
-import { useNewId, useScreenForm } from '../../components/form/useScreenForm';
-import { Loaded } from '../../components/Page';
+import { Loaded } from '../../components/Loaded';
+import { useBooks } from '../../data/books';
 import { useRowToCorrect } from '../../data/queries';
 import type { ScreenProps } from '../../navigation/routes';
-import { useBooks } from '../../session/sessionState';
+import { DayField } from '../../shared/days/dayFields';
+import { useNewId, useScreenForm } from '../../shared/useScreenForm';
 
 const schema = z.object({
   amountPaise: typedQuantity(QUANTITIES.amount),

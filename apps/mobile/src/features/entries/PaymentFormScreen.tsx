@@ -13,17 +13,18 @@ import {
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ChoiceField, DayField, MethodField, NoteField, QuantityField } from '../../components/form/fields';
+import { ChoiceField, MethodField, NoteField, QuantityField } from '../../components/form/fields';
 import { typedNote, typedQuantity } from '../../components/form/schemas';
-import { useNewId, useScreenForm } from '../../components/form/useScreenForm';
-import { Loaded } from '../../components/Page';
+import { Loaded } from '../../components/Loaded';
+import { useBooks } from '../../data/books';
 import { useRead, useRowToCorrect } from '../../data/queries';
 import { formatShortDate } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import type { Routes, ScreenProps } from '../../navigation/routes';
-import { useBooks } from '../../session/sessionState';
-import { CustomerFirstForm } from '../customers/CustomerFirstForm';
-import { DueChip } from './DueChip';
+import { CustomerFirstForm } from '../../shared/customers/CustomerFirstForm';
+import { DueChip } from '../../shared/customers/DueChip';
+import { DayField } from '../../shared/days/dayFields';
+import { useNewId, useScreenForm } from '../../shared/useScreenForm';
 
 const ORDERS_OFFERED = 3;
 

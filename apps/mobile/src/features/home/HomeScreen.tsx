@@ -16,18 +16,19 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, Rule, Section } from '../../components/Card';
 import { FigureLine } from '../../components/FigureLine';
-import { Loaded, Page, usePullToSync } from '../../components/Page';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
-import { useMill, useRead } from '../../data/queries';
+import { useBooks } from '../../data/books';
+import { useBackupStanding, useMill, useRead } from '../../data/queries';
 import { useToday } from '../../data/today';
 import { layout } from '../../design/layout';
 import { formatPeriodFrom } from '../../i18n/dates';
 import { useNavigator } from '../../navigation/routes';
-import { useBooks } from '../../session/sessionState';
-import { useBackupStanding } from '../backup/BackupScreen';
-import { OrderRow } from '../orders/OrderRow';
-import { TakeButtons } from './TakeButtons';
+import { TakeButtons } from '../../shared/customers/TakeButtons';
+import { OrderRow } from '../../shared/orders/OrderRow';
+import { usePullToSync } from '../../shared/sync/usePullToSync';
 
 const ORDERS_SHOWN = 4;
 

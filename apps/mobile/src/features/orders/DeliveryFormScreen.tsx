@@ -14,15 +14,16 @@ import {
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ChoiceField, DayField, MethodField, QuantityField } from '../../components/form/fields';
+import { ChoiceField, MethodField, QuantityField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { soFar, typedQuantity } from '../../components/form/schemas';
-import { useNewId, useScreenForm } from '../../components/form/useScreenForm';
-import { Loaded } from '../../components/Page';
+import { Loaded } from '../../components/Loaded';
+import { useBooks } from '../../data/books';
 import { useFreshRead } from '../../data/queries';
 import type { ScreenProps } from '../../navigation/routes';
-import { useBooks } from '../../session/sessionState';
-import { DueChip } from '../entries/DueChip';
+import { DueChip } from '../../shared/customers/DueChip';
+import { DayField } from '../../shared/days/dayFields';
+import { useNewId, useScreenForm } from '../../shared/useScreenForm';
 
 const schema = z.object({
   flourGrams: typedQuantity(QUANTITIES.deliveredWeight),

@@ -18,12 +18,12 @@ import { Chip } from '../../components/Choices';
 import { QuantityField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { soFar, typedQuantity } from '../../components/form/schemas';
-import { useScreenForm } from '../../components/form/useScreenForm';
-import { Loaded } from '../../components/Page';
+import { Loaded } from '../../components/Loaded';
+import { useBooks } from '../../data/books';
 import { useFreshRead } from '../../data/queries';
 import { layout } from '../../design/layout';
 import type { ScreenProps } from '../../navigation/routes';
-import { useBooks } from '../../session/sessionState';
+import { useScreenForm } from '../../shared/useScreenForm';
 import { yieldWarning } from './yieldWarning';
 
 const schema = z.object({ flourProducedGrams: typedQuantity(QUANTITIES.weight) });

@@ -17,16 +17,17 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { DayField, NoteField, QuantityField } from '../../components/form/fields';
+import { NoteField, QuantityField } from '../../components/form/fields';
 import { soFar, typedNote, typedQuantity } from '../../components/form/schemas';
-import { useNewId, useScreenForm } from '../../components/form/useScreenForm';
-import { Loaded } from '../../components/Page';
+import { Loaded } from '../../components/Loaded';
 import { Text } from '../../components/Text';
+import { useBooks } from '../../data/books';
 import { useFreshRead } from '../../data/queries';
 import { layout } from '../../design/layout';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
-import { useBooks } from '../../session/sessionState';
-import { CustomerFirstForm } from '../customers/CustomerFirstForm';
+import { CustomerFirstForm } from '../../shared/customers/CustomerFirstForm';
+import { DayField } from '../../shared/days/dayFields';
+import { useNewId, useScreenForm } from '../../shared/useScreenForm';
 
 const schema = z.object({
   customerId: z.string(),

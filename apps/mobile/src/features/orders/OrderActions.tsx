@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { attempt, confirm } from '../../components/questions';
+import { useBooks } from '../../data/books';
 import { useActorNow } from '../../data/queries';
 import { layout } from '../../design/layout';
 import { useNavigator } from '../../navigation/routes';
-import { useBooks } from '../../session/sessionState';
-import { confirmDelete } from '../entries/confirmDelete';
+import { confirmDelete } from '../../shared/entries/confirmDelete';
 
 function useAllowed(order: OrderWithState) {
   const { actor, now } = useActorNow();

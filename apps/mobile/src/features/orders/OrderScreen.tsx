@@ -18,19 +18,20 @@ import { Card, Section } from '../../components/Card';
 import { FigureLine } from '../../components/FigureLine';
 import { IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { Loaded, Page } from '../../components/Page';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
 import { attempt } from '../../components/questions';
 import { Text } from '../../components/Text';
+import { useBooks } from '../../data/books';
 import { useMembers, useMill, useRead } from '../../data/queries';
 import { layout } from '../../design/layout';
 import { formatDateTime } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
-import { useBooks } from '../../session/sessionState';
-import { CustomerCard } from '../customers/CustomerRow';
-import { KIND_LOOKS } from '../entries/kindLooks';
+import { CustomerCard } from '../../shared/customers/CustomerRow';
+import { KIND_LOOKS } from '../../shared/entries/kindLooks';
+import { STATUS_LOOKS } from '../../shared/orders/OrderRow';
 import { NextStepButton, OtherActions } from './OrderActions';
-import { STATUS_LOOKS } from './OrderRow';
 import { yieldWarning } from './yieldWarning';
 
 function Warnings({ order }: { order: OrderWithState }) {

@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Choices';
-import { DayButton } from '../../components/form/fields';
 import { SearchBox } from '../../components/Input';
-import { Notice } from '../../components/Page';
-import { PagedList } from '../../components/PagedList';
+import { Notice } from '../../components/Notice';
 import { usePages } from '../../data/queries';
 import { layout } from '../../design/layout';
 import { formatDate } from '../../i18n/dates';
 import { useNavigator, type TabRoutes } from '../../navigation/routes';
-import { OrderRow } from './OrderRow';
+import { DayButton } from '../../shared/days/dayFields';
+import { OrderRow } from '../../shared/orders/OrderRow';
+import { PagedList } from '../../shared/PagedList';
 
 interface Days {
   first?: Day;

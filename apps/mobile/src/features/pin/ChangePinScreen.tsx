@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Form } from '../../components/form/Form';
 import { FormMessage } from '../../components/form/useEntryForm';
-import { useScreenForm } from '../../components/form/useScreenForm';
 import { choosePin } from '../../session/pin';
+import { useScreenForm } from '../../shared/useScreenForm';
 import { checkPin, NewPinFields, newPinSchema, PinField, typedPin } from './pinFields';
 
 export function ChangePinScreen() {

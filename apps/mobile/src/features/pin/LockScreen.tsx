@@ -5,12 +5,12 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Form } from '../../components/form/Form';
 import { useEntryForm } from '../../components/form/useEntryForm';
-import { Notice } from '../../components/Page';
+import { Gateway } from '../../components/Gateway';
+import { Notice } from '../../components/Notice';
 import { formatCountdown } from '../../i18n/dates';
-import { Gateway } from '../../navigation/Gateway';
 import { usePin } from '../../session/pin';
 import { useSession } from '../../session/sessionState';
-import { SignInScreen } from '../signIn/SignInScreen';
+import { SignInScreen } from '../../shared/signIn/SignInScreen';
 import { checkPin, PinField, typedPin } from './pinFields';
 
 export function LockScreen() {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Form } from '../../components/form/Form';
 import { useEntryForm } from '../../components/form/useEntryForm';
+import { Gateway } from '../../components/Gateway';
 import { Text } from '../../components/Text';
-import { Gateway } from '../../navigation/Gateway';
 import { choosePin } from '../../session/pin';
 import { NewPinFields, newPinSchema } from './pinFields';
 

@@ -1,11 +1,11 @@
 import { formatMoney, listDues, rangeOf, readDuesTotal } from '@mill/core';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Page';
-import { PagedList } from '../../components/PagedList';
+import { Notice } from '../../components/Notice';
 import { usePages, useRead } from '../../data/queries';
 import { formatPeriod } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/routes';
-import { CustomerRow } from '../customers/CustomerRow';
+import { CustomerRow } from '../../shared/customers/CustomerRow';
+import { PagedList } from '../../shared/PagedList';
 import { ListTotal } from './ListTotal';
 
 /** The customers behind a dues figure, each with their balance at the period's start or end. */

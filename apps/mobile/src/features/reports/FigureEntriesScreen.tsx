@@ -1,12 +1,12 @@
 import { listEntries, rangeOf, readTakings, type EntryPlace } from '@mill/core';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Page';
-import { PagedList } from '../../components/PagedList';
+import { Notice } from '../../components/Notice';
+import { entriesBehind, textOf } from '../../data/figures';
 import { usePages, useRead } from '../../data/queries';
 import { formatPeriod } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/routes';
-import { EntryRow } from '../entries/EntryRow';
-import { entriesBehind, textOf } from './figures';
+import { EntryRow } from '../../shared/entries/EntryRow';
+import { PagedList } from '../../shared/PagedList';
 import { ListTotal } from './ListTotal';
 
 /** The entries behind one figure, under that figure as it stands now. */

@@ -9,7 +9,7 @@ import { layout } from '../../design/layout';
 import { useTheme } from '../../design/theme';
 import { size, space } from '../../design/tokens';
 import { formatPeriodFrom } from '../../i18n/dates';
-import { DayPicker } from '../../native/DayPicker';
+import { DayPicker } from '../../shared/days/DayPicker';
 
 interface PeriodBarProps {
   period: Period;

@@ -1,7 +1,7 @@
 import { CATEGORIES, formatMoney, formatPercent, type Summary } from '@mill/core';
 import { t } from 'i18next';
+import { amountOf, textOf, type FigureName } from '../../data/figures';
 import { formatPeriod } from '../../i18n/dates';
-import { amountOf, textOf, type FigureName } from './figures';
 
 /** Short "label: value" lines, since a chat app's font would break any columns. */
 export function summaryText(millName: string, summary: Summary, lag?: string): string {

@@ -1,7 +1,7 @@
 import type { Takings } from '@mill/core';
 import { useTranslation } from 'react-i18next';
+import { textOf, type Figure, type FigureName } from '../../data/figures';
 import { useNavigator } from '../../navigation/routes';
-import { textOf, type Figure, type FigureName } from './figures';
 
 /** Gives a figure's label, its value and the tap that opens its entries, so the three cannot disagree. */
 export function useFigure(takings: Takings) {

@@ -1,9 +1,9 @@
 import { listEntries, readMillSettings, readSummary, stepPeriod, type Books, type Day, type Period } from '@mill/core';
 import { useEffect } from 'react';
+import { useBooks } from '../../data/books';
+import { DAY_BOOK_KINDS } from '../../data/figures';
 import { useRead } from '../../data/queries';
 import { queryClient } from '../../data/queryClient';
-import { useBooks } from '../../session/sessionState';
-import { DAY_BOOK_KINDS } from './figures';
 
 /** Long enough for the screen to be drawn, and for a run of quick taps to end. */
 const READ_AHEAD_AFTER_MS = 200;

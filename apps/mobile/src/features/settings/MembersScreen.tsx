@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
-import { Loaded, Page } from '../../components/Page';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
 import { attempt, confirm } from '../../components/questions';
 import { Text } from '../../components/Text';
 import { useFreshRead, useMembers, useRead } from '../../data/queries';
@@ -14,7 +15,7 @@ import { formatDate } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { shareText } from '../../native/shareText';
 import { useSession } from '../../session/sessionState';
-import { describeLastSync } from '../sync/syncWords';
+import { describeLastSync } from '../../shared/sync/syncWords';
 
 function TitledAction({ title, subtitle, children }: { title: string; subtitle: string; children: ReactNode }) {
   return (

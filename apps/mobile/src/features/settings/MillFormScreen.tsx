@@ -4,11 +4,11 @@ import { z } from 'zod';
 import { QuantityField, TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { typedName, typedQuantity } from '../../components/form/schemas';
-import { useScreenForm } from '../../components/form/useScreenForm';
-import { Loaded } from '../../components/Page';
+import { Loaded } from '../../components/Loaded';
+import { useBooks } from '../../data/books';
 import { useFreshRead } from '../../data/queries';
 import { deviceTimeZone } from '../../native/device';
-import { useBooks } from '../../session/sessionState';
+import { useScreenForm } from '../../shared/useScreenForm';
 
 const schema = z.object({
   name: typedName,

@@ -4,12 +4,13 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FigureLine } from '../../components/FigureLine';
 import { ListRow } from '../../components/ListRow';
-import { Loaded, Page } from '../../components/Page';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { useMill } from '../../data/queries';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSession } from '../../session/sessionState';
-import { confirmSignOut } from './confirmSignOut';
+import { confirmSignOut } from '../../shared/signIn/confirmSignOut';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Page';
+import { Notice } from '../../components/Notice';
 import { resumeSession } from '../../session/session';
 
 export function BlockedNotice({ reason }: { reason: 'otherTab' | 'insecure' }) {

@@ -8,9 +8,10 @@ import { QuantityField, TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { typedName, typedQuantity } from '../../components/form/schemas';
 import { useEntryForm } from '../../components/form/useEntryForm';
-import { Notice, Page } from '../../components/Page';
+import { Gateway } from '../../components/Gateway';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
 import { deviceTimeZone } from '../../native/device';
-import { Gateway } from '../../navigation/Gateway';
 import { signOut, takeSeat } from '../../session/session';
 import type { Account } from '../../session/stored';
 

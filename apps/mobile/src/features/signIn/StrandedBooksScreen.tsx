@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Notice, Page } from '../../components/Page';
-import { Gateway } from '../../navigation/Gateway';
+import { Gateway } from '../../components/Gateway';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
 import { openSession } from '../../session/session';
 import type { Account, Seat, ShelvedBooks } from '../../session/stored';
 

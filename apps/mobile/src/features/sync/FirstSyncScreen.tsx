@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Failure, Notice, Page, Spinner } from '../../components/Page';
-import { Gateway } from '../../navigation/Gateway';
+import { Gateway } from '../../components/Gateway';
+import { Failure, Spinner } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
 import { useSession } from '../../session/sessionState';
 import { useSyncStatus } from '../../session/syncRunner';
-import { confirmSignOut } from '../settings/confirmSignOut';
-import { describeProgress } from './syncWords';
+import { confirmSignOut } from '../../shared/signIn/confirmSignOut';
+import { describeProgress } from '../../shared/sync/syncWords';
 
 /** Half of the books would show wrong balances, so nothing opens until all of them are here. */
 export function FirstSyncScreen() {

@@ -9,7 +9,7 @@ import { useTheme } from '../../design/theme';
 import { radius, size, space } from '../../design/tokens';
 import { useNavigator } from '../../navigation/routes';
 import { useSyncStatus } from '../../session/syncRunner';
-import { badgeOf } from './syncWords';
+import { badgeOf } from '../../shared/sync/syncWords';
 
 export function SyncBadge() {
   const { t } = useTranslation();

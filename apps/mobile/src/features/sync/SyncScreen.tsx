@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
-import { Loaded, Notice, Page } from '../../components/Page';
+import { Loaded } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
 import { attempt } from '../../components/questions';
 import { Text } from '../../components/Text';
 import { useRead } from '../../data/queries';
@@ -13,8 +15,8 @@ import { formatDateTime } from '../../i18n/dates';
 import { describeError, describeProblem } from '../../i18n/describe';
 import { useSession } from '../../session/sessionState';
 import { useSyncStatus } from '../../session/syncRunner';
+import { badgeOf, describeLastSync, describeProgress } from '../../shared/sync/syncWords';
 import { describeRefusedRow } from './refusalWords';
-import { badgeOf, describeLastSync, describeProgress } from './syncWords';
 
 function RefusalCard({ refusal }: { refusal: Refusal }) {
   const { t } = useTranslation();

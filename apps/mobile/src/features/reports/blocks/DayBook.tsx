@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card, Section } from '../../../components/Card';
 import { useNavigator } from '../../../navigation/routes';
-import { EntryRow } from '../../entries/EntryRow';
+import { EntryRow } from '../../../shared/entries/EntryRow';
 
 /** A busy day has hundreds of entries, which would bury the buttons under them. */
 const ENTRIES_SHOWN = 12;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Section } from '../../../components/Card';
 import { FigureLine } from '../../../components/FigureLine';
 import { useNavigator, type Routes } from '../../../navigation/routes';
-import { CustomerRow } from '../../customers/CustomerRow';
+import { CustomerRow } from '../../../shared/customers/CustomerRow';
 import { useFigure } from '../useFigure';
 
 export function Dues({ summary }: { summary: Summary }) {

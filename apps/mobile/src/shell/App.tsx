@@ -1,22 +1,22 @@
-import './i18n';
+import '../i18n';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { Failure, Spinner } from './components/Page';
-import { queryClient } from './data/queryClient';
-import { layout } from './design/layout';
-import { ThemeProvider, useTheme } from './design/theme';
-import { BlockedNotice } from './features/signIn/BlockedNotice';
-import { ChooseMillScreen } from './features/signIn/ChooseMillScreen';
-import { SignInScreen } from './features/signIn/SignInScreen';
-import { StrandedBooksScreen } from './features/signIn/StrandedBooksScreen';
-import { Gateway } from './navigation/Gateway';
-import { OpenBooks } from './navigation/OpenBooks';
-import { resumeSession } from './session/session';
-import { useSessionState } from './session/sessionState';
+import { Gateway } from '../components/Gateway';
+import { Failure, Spinner } from '../components/Loaded';
+import { queryClient } from '../data/queryClient';
+import { layout } from '../design/layout';
+import { ThemeProvider, useTheme } from '../design/theme';
+import { BlockedNotice } from '../features/signIn/BlockedNotice';
+import { ChooseMillScreen } from '../features/signIn/ChooseMillScreen';
+import { StrandedBooksScreen } from '../features/signIn/StrandedBooksScreen';
+import { resumeSession } from '../session/session';
+import { useSessionState } from '../session/sessionState';
+import { SignInScreen } from '../shared/signIn/SignInScreen';
+import { OpenBooks } from './OpenBooks';
 
 function Stage() {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { Text } from '../components/Text';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { radius, size, space } from '../design/tokens';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '../navigation/routes';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
   Home: 'home-outline',

@@ -1,14 +1,13 @@
 import { parsePeriod } from '@mill/core';
 import { View } from 'react-native';
-import { size } from '../design/tokens';
-import type { DayPickerProps } from './DayPicker';
+import type { SystemDayPickerProps } from './SystemDayPicker';
 
 const EARLIEST = '1970-01-02';
 
 /** The browser's own date input lies unseen over what the user taps. */
-export function DayPicker({ label, day, latest, onPick, style, children }: DayPickerProps) {
+export function SystemDayPicker({ label, day, latest, onPick, style, children }: SystemDayPickerProps) {
   return (
-    <View style={[{ minHeight: size.target }, style]}>
+    <View style={style}>
       {children}
       <input
         type="date"

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Overlays } from '../components/Overlays';
 import { dismissQuestion } from '../components/questions';
+import { BooksContext } from '../data/books';
 import { useMidnightWatch } from '../data/today';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
@@ -29,13 +30,15 @@ export function OpenBooks({ session }: { session: OpenSession }) {
 
   return (
     <OpenSessionContext value={session}>
-      {wasUnlocked && (
-        <View aria-hidden={isLocked} style={isLocked ? layout.hidden : layout.fill}>
-          <Overlays>{hasSynced ? <Navigator /> : <FirstSyncScreen />}</Overlays>
-        </View>
-      )}
-      {isLocked && (hasPin ? <LockScreen /> : <PinSetupScreen />)}
-      {isAway && <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]} />}
+      <BooksContext value={session.books}>
+        {wasUnlocked && (
+          <View aria-hidden={isLocked} style={isLocked ? layout.hidden : layout.fill}>
+            <Overlays>{hasSynced ? <Navigator /> : <FirstSyncScreen />}</Overlays>
+          </View>
+        )}
+        {isLocked && (hasPin ? <LockScreen /> : <PinSetupScreen />)}
+        {isAway && <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]} />}
+      </BooksContext>
     </OpenSessionContext>
   );
 }

@@ -2,14 +2,14 @@ import { listRecentCustomers, readCustomer } from '@mill/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNewId } from '../../components/form/useScreenForm';
 import { SearchBox } from '../../components/Input';
-import { Notice } from '../../components/Page';
-import { PagedList } from '../../components/PagedList';
+import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { useBooks } from '../../data/books';
 import { usePages } from '../../data/queries';
 import { useNavigator } from '../../navigation/routes';
-import { useBooks } from '../../session/sessionState';
+import { PagedList } from '../PagedList';
+import { useNewId } from '../useScreenForm';
 import { CustomerRow } from './CustomerRow';
 
 export function CustomerPicker({ onPick }: { onPick(customerId: string): void }) {

@@ -7,7 +7,7 @@ import { readServerAddress } from '../../api/serverAddress';
 import { TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { useEntryForm } from '../../components/form/useEntryForm';
-import { Notice } from '../../components/Page';
+import { Notice } from '../../components/Notice';
 import { DEFAULT_SERVER } from '../../native/defaultServer';
 
 export interface Address {

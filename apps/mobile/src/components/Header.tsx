@@ -1,24 +1,24 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../components/Button';
-import { Text } from '../components/Text';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { size, space } from '../design/tokens';
-import { SyncBadge } from '../features/sync/SyncBadge';
+import { IconButton } from './Button';
+import { Text } from './Text';
 
 interface HeaderProps {
   title: string;
   onBack?(): void;
-  /** Given on the tabs, which also show the sync badge. */
-  onSettings?(): void;
+  /** Buttons at the end of the bar. They get half of its width. */
+  children?: ReactNode;
 }
 
-export function Header({ title, onBack, onSettings }: HeaderProps) {
+export function Header({ title, onBack, children }: HeaderProps) {
   const { t } = useTranslation();
   const { colors, pageWidth } = useTheme();
-  const titleWidth = onSettings ? pageWidth / 2 - space.xxl : pageWidth - size.header;
+  const titleWidth = children ? pageWidth / 2 - space.xxl : pageWidth - size.header;
   return (
     <View style={{ backgroundColor: colors.header, paddingTop: useSafeAreaInsets().top }}>
       <View style={[styles.bar, !onBack && styles.withoutBack]}>
@@ -26,10 +26,7 @@ export function Header({ title, onBack, onSettings }: HeaderProps) {
         <Text role="heading" variant="section" tone="onHeader" fit={titleWidth} style={layout.fill}>
           {title}
         </Text>
-        {onSettings && <SyncBadge />}
-        {onSettings && (
-          <IconButton icon="cog-outline" tone="onHeader" label={t('titles.Settings')} onPress={onSettings} />
-        )}
+        {children}
       </View>
     </View>
   );

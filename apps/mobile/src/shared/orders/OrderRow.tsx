@@ -3,12 +3,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { useBooks } from '../../data/books';
 import { useToday } from '../../data/today';
 import type { Tint } from '../../design/tokens';
 import { formatWhen } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { useNavigator } from '../../navigation/routes';
-import { useBooks } from '../../session/sessionState';
 
 export const STATUS_LOOKS: Record<OrderStatus, { icon: IconName; tint: Tint }> = {
   received: { icon: 'barley', tint: 'accent' },

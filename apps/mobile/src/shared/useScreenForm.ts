@@ -2,10 +2,10 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { device } from '../../native/device';
-import { showToast } from '../../native/toast';
-import { confirm } from '../questions';
-import { useEntryForm } from './useEntryForm';
+import { useEntryForm } from '../components/form/useEntryForm';
+import { confirm } from '../components/questions';
+import { device } from '../native/device';
+import { showToast } from '../native/toast';
 
 type Options<Typed extends FieldValues, Values extends FieldValues> = Parameters<
   typeof useEntryForm<Typed, Values>

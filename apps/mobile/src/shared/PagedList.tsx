@@ -2,12 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
+import { Button, type ButtonProps } from '../components/Button';
+import { Rule } from '../components/Card';
+import { Loaded } from '../components/Loaded';
 import type { Pages } from '../data/queries';
 import { layout } from '../design/layout';
 import { size, space } from '../design/tokens';
-import { Button, type ButtonProps } from './Button';
-import { Rule } from './Card';
-import { Loaded, usePullToSync } from './Page';
+import { usePullToSync } from './sync/usePullToSync';
 
 interface PagedListProps<Item> {
   pages: Pages<Item>;

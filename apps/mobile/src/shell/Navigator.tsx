@@ -3,6 +3,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../components/Button';
+import { Header } from '../components/Header';
+import { useBooks } from '../data/books';
 import { useTheme } from '../design/theme';
 import { BackupScreen } from '../features/backup/BackupScreen';
 import { CustomerFormScreen } from '../features/customers/CustomerFormScreen';
@@ -26,10 +29,9 @@ import { ReportsScreen } from '../features/reports/ReportsScreen';
 import { MembersScreen } from '../features/settings/MembersScreen';
 import { MillFormScreen } from '../features/settings/MillFormScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { SyncBadge } from '../features/sync/SyncBadge';
 import { SyncScreen } from '../features/sync/SyncScreen';
-import { useBooks } from '../session/sessionState';
-import { Header } from './Header';
-import type { Routes, ScreenProps, TabRoutes } from './routes';
+import type { Routes, ScreenProps, TabRoutes } from '../navigation/routes';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -42,7 +44,17 @@ function Tabs({ navigation }: ScreenProps<'Tabs'>) {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={({ route }) => ({
-        header: () => <Header title={t(`titles.${route.name}`)} onSettings={() => navigation.navigate('Settings')} />,
+        header: () => (
+          <Header title={t(`titles.${route.name}`)}>
+            <SyncBadge />
+            <IconButton
+              icon="cog-outline"
+              tone="onHeader"
+              label={t('titles.Settings')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </Header>
+        ),
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

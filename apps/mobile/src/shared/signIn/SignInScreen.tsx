@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Gateway } from '../../navigation/Gateway';
+import { Gateway } from '../../components/Gateway';
 import type { SignOutNotice } from '../../session/sessionState';
 import { readShelf } from '../../session/shelf';
 import { CodeForm } from './CodeForm';
