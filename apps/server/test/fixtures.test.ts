@@ -1,61 +1,137 @@
-import { cpSync, existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { sql } from 'kysely';
+import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { version } from '../../../package.json';
-import { clerk, exported, millOn, phoneFor, playMonthEnd, signIn } from '../../../packages/core/test/testMill';
+import { clerk, exported, phoneFor, signIn } from '../../../packages/core/test/testMill';
 import { loadBackup } from '../src/report/loadBackup';
-import { folderForTest, serverOn } from './support/forTest';
+import { figuresOf, refusalsOf } from './fixtures/figures';
+import { writeFixtures } from './fixtures/writeFixtures';
+import { DATABASES, databaseUrlFor, folderForTest } from './support/forTest';
+import { failureOf } from './support/rows';
 import { startServer } from './support/testServer';
 import { withApi } from './support/withApi';
 
 const FIXTURES = 'fixtures';
-const NOW = '2026-02-01T09:00:00+05:30';
+/** Days after the entries were made, as an update would come. */
+const NOW = '2026-02-06T09:00:00+05:30';
+const ENTRY_TABLES = ['customers', 'orders', 'deliveries', 'payments', 'adjustments', 'expenses'];
 
-// The month end, with one last payment of ₹7 that only the phone and the backup have.
-test.runIf(process.env.WRITE_FIXTURES)(`writes the fixtures of ${version}`, async () => {
-  const folder = join(FIXTURES, version);
-  expect(existsSync(folder)).toBe(false);
-  mkdirSync(folder, { recursive: true });
-  const server = await serverOn('SQLite');
-  const { owner } = await millOn(server, server.now);
-  const { sita } = await playMonthEnd({ owner, setTime: (time) => server.setTime(`${time.replace(' ', 'T')}+05:30`) });
-  await owner.sync();
-  await owner.pay(sita, 7);
-  writeFileSync(join(folder, 'backup.json'), await exported(owner.books));
-  await owner.books.database.read((phone) => phone.run('VACUUM INTO ?', [join(folder, 'phone.sqlite')]));
-  await sql`VACUUM INTO ${join(folder, 'server.sqlite')}`.execute(server.db);
-});
+const folderOf = (release, database) => join(FIXTURES, release, database.toLowerCase());
 
-describe.each(existsSync(FIXTURES) ? readdirSync(FIXTURES) : [])('what release %s stored', (release) => {
-  const entriesOf = (phone) =>
-    Promise.all(['customers', 'orders', 'deliveries', 'payments', 'adjustments', 'expenses'].map(phone.rows));
+function copyOf(fixtures) {
+  const folder = folderForTest();
+  cpSync(fixtures, folder, { recursive: true });
+  return folder;
+}
 
-  test('opens whole, and its phone still syncs with its server', async () => {
+async function serverFrom(folder, database) {
+  const databaseUrl = await databaseUrlFor(database);
+  if (databaseUrl) {
+    const client = new pg.Client(databaseUrl);
+    await client.connect();
+    await client.query(readFileSync(join(folder, 'server.sql'), 'utf8'));
+    await client.end();
+  }
+  const server = withApi(await startServer({ dataDir: folder, databaseUrl }));
+  onTestFinished(server.dispose);
+  server.setTime(NOW);
+  return server;
+}
+
+const byId = (rows) => rows.toSorted((a, b) => a.id.localeCompare(b.id));
+
+/** Every field that the file has is the same on the phone. A later release may have more. */
+async function expectSameRows(phone, file, tables) {
+  const [held, stored] = [await exported(phone.books), readFileSync(file, 'utf8')].map(
+    (text) => JSON.parse(text).tables,
+  );
+  for (const table of tables) expect(byId(held[table]), table).toMatchObject(byId(stored[table]));
+}
+
+async function expectFigures(phone, recorded) {
+  const { periods, ledgers } = await figuresOf(phone);
+  expect(periods).toMatchObject(recorded.periods);
+  expect(ledgers).toEqual(recorded.ledgers);
+}
+
+async function expectToOpenWhole(folder, database) {
+  const recorded = JSON.parse(readFileSync(join(folder, 'recorded.json'), 'utf8'));
+  const [beforeSync, afterSync] = ['before', 'after'].map((when) => join(folder, `backup-${when}-sync.json`));
+  const server = await serverFrom(folder, database);
+  const phoneOf = (stored, file) => phoneFor(server.api(stored.token), stored, { clock: server.now }, file);
+  const phones = [];
+  for (const [name, stored] of Object.entries(recorded.phones))
+    phones.push({ stored, ...(await phoneOf(stored, join(folder, `${name}.sqlite`))) });
+  const [owner, staff] = phones;
+
+  for (const phone of phones) {
+    expect(phone.stored.pending).toBeGreaterThan(0);
+    expect(phone.stored.refusals).not.toEqual([]);
+    expect(await phone.pending()).toBe(phone.stored.pending);
+    expect(await refusalsOf(phone)).toMatchObject(phone.stored.refusals);
+    await expectFigures(phone, phone.stored.beforeSync);
+  }
+  await expectSameRows(owner, beforeSync, ['mills', 'members', 'invites', ...ENTRY_TABLES]);
+  const restored = clerk(await loadBackup(beforeSync));
+  await expectFigures(restored, owner.stored.beforeSync);
+  await expectSameRows(restored, beforeSync, ['mills', ...ENTRY_TABLES]);
+
+  const { token, members } = await signIn(server, owner.stored.contact);
+  const newPhone = await phoneOf({ token, member: members[0] });
+  await newPhone.sync();
+  await expectFigures(newPhone, recorded.onServer);
+
+  for (const phone of [owner, staff, owner, newPhone]) await phone.sync();
+  for (const phone of phones) {
+    expect(await phone.pending()).toBe(0);
+    expect(await refusalsOf(phone)).toMatchObject(phone.stored.refusals);
+    await expectFigures(phone, phone.stored.afterSync);
+  }
+  for (const phone of [owner, newPhone]) await expectSameRows(phone, afterSync, ['mills', 'members', ...ENTRY_TABLES]);
+
+  expect(await failureOf(server.api(recorded.removedToken).pull({}))).toBe('member_removed');
+  const joiner = await signIn(server, 'kiran@example.com');
+  expect((await joiner.api.redeemInvite(recorded.inviteCode, 'Kiran')).mill.id).toBe(owner.books.millId);
+}
+
+describe.each(DATABASES)('on %s', (database) => {
+  test.runIf(process.env.WRITE_FIXTURES)(`writes the fixtures of ${version}`, async () => {
+    expect(existsSync(folderOf(version, database))).toBe(false);
+    await writeFixtures(folderOf(version, database), await databaseUrlFor(database));
+  });
+
+  // This version is named too, so that a release without its fixtures fails.
+  test.each([...new Set([...readdirSync(FIXTURES), version])])(
+    'what %s stored opens with the same figures and refusals, and syncs with its stored tokens',
+    (release) => expectToOpenWhole(copyOf(folderOf(release, database)), database),
+  );
+
+  test('the fixtures that this code would write open too', async () => {
     const folder = folderForTest();
-    cpSync(join(FIXTURES, release), folder, { recursive: true });
-    const backup = clerk(await loadBackup(join(folder, 'backup.json')));
-    const server = withApi(await startServer({ dataDir: folder }));
-    onTestFinished(server.dispose);
-    server.setTime(NOW);
-    const { api, members } = await signIn(server, 'hari@example.com');
-    const phone = await phoneFor(api, { member: members[0] }, { clock: server.now }, join(folder, 'phone.sqlite'));
-    const newPhone = await phoneFor(api, { member: members[0] }, { clock: server.now });
-    await newPhone.sync();
-    expect([await phone.pending(), (await newPhone.summary('2026-02')).paymentsPaise]).toEqual([1, 2500]);
-
-    for (const each of [phone, newPhone]) await each.sync();
-    for (const books of [backup, phone, newPhone]) {
-      expect(await books.summary('2026-01')).toMatchObject({
-        netPaise: -29_000,
-        dues: { owedPaise: 5000, advancePaise: 17_500 },
-      });
-      expect((await books.summary('2026-02')).paymentsPaise).toBe(3200);
-      expect(await entriesOf(books)).toEqual(await entriesOf(phone));
-    }
+    await writeFixtures(folder, await databaseUrlFor(database));
+    await expectToOpenWhole(folder, database);
   });
 });
 
-test('this version has its fixtures', () => {
-  expect(readdirSync(join(FIXTURES, version)).sort()).toEqual(['backup.json', 'phone.sqlite', 'server.sqlite']);
+// The month end in docs/reports.md, with one last payment of ₹7 that only the phone and the backup have.
+test("0.1.0's month end opens whole, and its phone syncs after a new sign-in", async () => {
+  const folder = copyOf(join(FIXTURES, '0.1.0'));
+  const backup = clerk(await loadBackup(join(folder, 'backup.json')));
+  const server = await serverFrom(folder, 'SQLite');
+  const { api, members } = await signIn(server, 'hari@example.com');
+  const phone = await phoneFor(api, { member: members[0] }, { clock: server.now }, join(folder, 'phone.sqlite'));
+  const newPhone = await phoneFor(api, { member: members[0] }, { clock: server.now });
+  await newPhone.sync();
+  expect([await phone.pending(), (await newPhone.summary('2026-02')).paymentsPaise]).toEqual([1, 2500]);
+
+  for (const each of [phone, newPhone]) await each.sync();
+  for (const books of [backup, phone, newPhone]) {
+    expect(await books.summary('2026-01')).toMatchObject({
+      netPaise: -29_000,
+      dues: { owedPaise: 5000, advancePaise: 17_500 },
+    });
+    expect((await books.summary('2026-02')).paymentsPaise).toBe(3200);
+    await expectSameRows(books, join(folder, 'backup.json'), ENTRY_TABLES);
+  }
 });
