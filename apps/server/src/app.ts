@@ -5,15 +5,17 @@ import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import { ApiError, PROTOCOL_HEADER, PROTOCOL_VERSION } from '@mill/core';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import type { Context } from './context';
 import { authRoutes } from './http/authRoutes';
 import { sendError } from './http/errors';
 import { allowEmptyBody, checkProtocol, perMinute } from './http/guards';
 import { millRoutes } from './http/millRoutes';
+import { OPEN_API } from './http/openApi';
+import { phoneRoutes } from './http/phoneRoutes';
 import { syncRoutes } from './http/syncRoutes';
-import { LIMITS } from './limits';
+import { LIMITS, tooMany } from './limits';
 
 // The browser build runs SQLite as WebAssembly, and saves backups as blobs.
 const PAGE_POLICY = {
@@ -36,15 +38,12 @@ export async function buildApp(
     contentSecurityPolicy: { directives: PAGE_POLICY },
     strictTransportSecurity: { includeSubDomains: false },
   });
-  await app.register(rateLimit, perMinute(LIMITS.requestsAMinute).config.rateLimit);
-  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
-  await app.register(swagger, {
-    openapi: {
-      info: { title: 'Flour Mill Ledger', version: String(PROTOCOL_VERSION) },
-      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
+  await app.register(rateLimit, {
+    ...perMinute(LIMITS.requestsAMinute).config.rateLimit,
+    errorResponseBuilder: (_, { ttl }) => tooMany('Too many requests came from this address.', ttl),
   });
+  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
+  await app.register(swagger, OPEN_API);
   if (options.webRoot) await app.register(staticFiles, { root: options.webRoot });
 
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
@@ -59,7 +58,7 @@ export async function buildApp(
       'onSend',
       async (_, reply) => void reply.headers({ 'cache-control': 'no-store', [PROTOCOL_HEADER]: PROTOCOL_VERSION }),
     );
-    for (const addRoutes of [authRoutes, millRoutes, syncRoutes]) addRoutes(api, context);
+    for (const addRoutes of [authRoutes, millRoutes, phoneRoutes, syncRoutes]) addRoutes(api, context);
   });
   return app;
 }

@@ -1,3 +1,5 @@
+import { ApiError, minutesToWait } from '@mill/core';
+
 /** Every limit of size or rate that the server has, besides the rows in a push or a pull. */
 export const LIMITS = {
   bodyBytes: 16 * 1024,
@@ -10,3 +12,8 @@ export const LIMITS = {
   signInRequestsAMinute: 60,
   redeemsAMinute: 20,
 };
+
+export function tooMany(cause: string, waitMs: number): ApiError {
+  const seconds = Math.ceil(waitMs / 1000);
+  return new ApiError('too_many_requests', `${cause} Try again in ${minutesToWait(seconds)} min.`, seconds);
+}

@@ -11,7 +11,7 @@ export async function serve(environment: NodeJS.ProcessEnv): Promise<void> {
   const settings = readSettings(environment);
   const db = await openDatabase(settings);
   const app = await buildApp(
-    { db, clock: Date.now, sendCode: codeSenderFor(settings) },
+    { settings, db, clock: Date.now, sendCode: codeSenderFor(settings) },
     { webRoot: WEB_ROOT, trustProxy: settings.TRUST_PROXY },
   );
   app.addHook('onClose', () => db.destroy());

@@ -16,6 +16,7 @@ const environmentSchema = z.object({
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.string().optional(),
   SMS_URL: url(/^https?$/, 'https://gateway.example.com/send'),
+  PUBLIC_URL: url(/^https?$/, 'https://mill.example.com'),
   TRUST_PROXY: z.string().optional(),
 });
 

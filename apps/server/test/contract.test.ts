@@ -53,10 +53,10 @@ describe.each(['memory', ...DATABASES])('the Api contract, on %s', (kind) => {
   test('the Owner sees when each member last synced', async () => {
     const { owner, staff } = await mill();
     const { serverTime } = await staff.api.pull({});
-    expect(await owner.api.lastSyncTimes()).toEqual(
+    expect(await owner.api.listMembers()).toEqual(
       expect.arrayContaining([
-        { id: owner.member.id, lastSyncedAt: null },
-        { id: staff.member.id, lastSyncedAt: serverTime },
+        { id: owner.member.id, contact: 'hari@example.com', lastSyncedAt: null },
+        { id: staff.member.id, contact: 'geeta@example.com', lastSyncedAt: serverTime },
       ]),
     );
   });

@@ -1,7 +1,8 @@
 import { createServer } from 'node:http';
-import { expect, onTestFinished, test } from 'vitest';
+import { TABLE_NAMES } from '@mill/core';
+import { expect, test } from 'vitest';
 import { httpApi } from '../../mobile/src/api/httpApi';
-import { DATABASES, serverOn } from './support/forTest';
+import { DATABASES, listening, serverOn } from './support/forTest';
 import { failureOf, ownerOn } from './support/rows';
 
 async function call(server, method, path, { token = undefined, body = undefined, headers = {} } = {}) {
@@ -25,7 +26,8 @@ test('the OpenAPI document is current, and its calls need a token exactly where 
   const calls = Object.entries(document.paths).flatMap(([path, methods]) =>
     Object.entries(methods).map(([method, { security }]) => ({ path, method, security })),
   );
-  expect([status, calls.length]).toEqual([200, 11]);
+  expect([status, calls.length]).toEqual([200, 16]);
+  expect(Object.keys(document.components.schemas)).toEqual([...TABLE_NAMES, 'row', 'syncRow']);
   for (const { path, method, security } of calls) {
     const reply = await call(server, method.toUpperCase(), path, { body: method === 'post' ? {} : undefined });
     expect([path, reply.code]).toEqual([
@@ -84,6 +86,7 @@ test.each([
     );
   }
   expect(statuses.indexOf(429)).toBe(limit);
+  expect((await call(server, 'POST', path, { body: {} })).retryAfterSeconds).toBeGreaterThan(30);
 });
 
 test.each([
@@ -93,8 +96,17 @@ test.each([
   [200, '{"welcome":true}', 'not_our_server'],
   [503, '', 'server_error'],
 ])("the app takes someone else's %i %s for %s", async (status, body, failure) => {
-  const stranger = createServer((_, reply) => reply.writeHead(status).end(body));
-  await new Promise((resolve) => stranger.listen(0, '127.0.0.1', resolve));
-  onTestFinished(() => stranger.close());
-  expect(await failureOf(httpApi(`http://127.0.0.1:${stranger.address().port}`, 'token').pull({}))).toBe(failure);
+  const stranger = await listening(createServer((_, reply) => reply.writeHead(status).end(body)));
+  expect(await failureOf(httpApi(`http://${stranger}`, 'token').pull({}))).toBe(failure);
+});
+
+test('the app refuses a reply that breaks the protocol, and names the field', async () => {
+  const body = JSON.stringify({ rows: [], cursor: null, more: false, serverTime: '', commit: '' });
+  const broken = await listening(
+    createServer((_, reply) => reply.writeHead(200, { 'x-protocol-version': 2 }).end(body)),
+  );
+  await expect(httpApi(`http://${broken}`).pull({})).rejects.toMatchObject({
+    code: 'server_error',
+    message: expect.stringContaining('cursor'),
+  });
 });

@@ -1,17 +1,9 @@
 import { createServer } from 'node:http';
 import { json, text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
-import { processForTest } from './support/forTest';
+import { expect, test } from 'vitest';
+import { listening, processForTest } from './support/forTest';
 import { failureOf } from './support/rows';
-
-async function listening(server) {
-  const socket = await new Promise((resolve) => {
-    const started = server.listen(0, '127.0.0.1', () => resolve(started));
-  });
-  onTestFinished(() => server.close());
-  return `127.0.0.1:${socket.address().port}`;
-}
 
 test('with no sender, the code goes to the console', async () => {
   const server = await processForTest({});

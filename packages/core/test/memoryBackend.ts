@@ -1,14 +1,18 @@
+import { createHash } from 'node:crypto';
 import { toIso } from '../src/periods';
 import { editRow } from '../src/rows/merge';
-import { tableRow, type Member, type Role, type TableRow } from '../src/rows/types';
+import { tableRow, type Invite, type Member, type Role, type TableRow } from '../src/rows/types';
 import { fromWire, toWire } from '../src/rows/wire';
 import { isOwner, mayRead } from '../src/rules/permissions';
 import type { Device } from '../src/store/books';
 import { admitRows } from '../src/sync/server/admit';
-import { ApiError, MAX_PULL_ROWS, type Api, type ApiFailure } from '../src/sync/protocol';
+import { addressProofText, ApiError, MAX_PULL_ROWS, phoneIdOf, type Api, type ApiFailure } from '../src/sync/protocol';
 import { toSyncRows, type MillCopy } from '../src/sync/server/millCopy';
 
 const CODE = '000000';
+
+const sha256 = (text: string) => createHash('sha256').update(text).digest('hex');
+const phoneOf = (token: string) => phoneIdOf(sha256(token));
 
 /** One mill's backend in memory, for tests. Pushes go through the same rules as on the real server. */
 export class MemoryBackend {
@@ -22,6 +26,9 @@ export class MemoryBackend {
   private readonly codes = new Map<string, string>();
   private readonly userIds = new Map<string, string>();
   private readonly lastPulls = new Map<string, number>();
+  private readonly phonePulls = new Map<string, string>();
+  /** The token that made each invite. */
+  private readonly inviters = new Map<string, string>();
   private millId = '';
 
   constructor(private readonly device: Device) {}
@@ -44,6 +51,7 @@ export class MemoryBackend {
           userId: contact,
           contact,
           members: member?.active ? [this.wire(tableRow('members', member))] : [],
+          otherPhones: this.phones(token).filter(({ memberId, isThis }) => memberId === member?.id && !isThis),
         };
       },
       signOut: async () => void this.userIds.delete(token),
@@ -66,25 +74,56 @@ export class MemoryBackend {
           usedBy: null,
         });
         this.store([invite]);
+        this.inviters.set(invite.row.id, token);
         return this.wire(invite);
       },
+      cancelInvite: async (inviteId) => {
+        this.callerOf(token, 'owner');
+        const invite = this.invites().find(({ id }) => id === inviteId);
+        if (!invite || invite.usedBy) throw new ApiError(invite ? 'invite_spent' : 'not_found');
+        this.expire(invite);
+      },
       redeemInvite: async (code, displayName) => {
-        const invite = this.rows.find(({ table, row }) => table === 'invites' && row.code === code && !row.usedBy);
-        if (invite?.table !== 'invites') throw new ApiError('bad_invite');
-        this.store([tableRow('invites', editRow('invites', invite.row, { usedBy: this.userIdOf(token) }, clock()))]);
+        const invite = this.invites().find((each) => each.code === code && each.expiresAt > clock());
+        const isRetry = invite?.usedBy === this.userIdOf(token) && this.memberOf(token)?.active;
+        if (!invite || (invite.usedBy && !isRetry)) throw new ApiError('bad_invite');
+        this.store([tableRow('invites', editRow('invites', invite, { usedBy: this.userIdOf(token) }, clock()))]);
         return this.admit(token, 'staff', displayName);
       },
-      lastSyncTimes: async () => {
+      listMembers: async () => {
         this.callerOf(token, 'owner');
         return this.members()
           .filter(({ active }) => active)
-          .map(({ id }) => ({ id, lastSyncedAt: this.lastPulls.has(id) ? toIso(this.lastPulls.get(id)!) : null }));
+          .map(({ id, userId }) => ({
+            id,
+            contact: userId,
+            lastSyncedAt: this.lastPulls.has(id) ? toIso(this.lastPulls.get(id)!) : null,
+          }));
       },
       removeMember: async (memberId) => {
         this.callerOf(token, 'owner');
         const member = this.members().find(({ id }) => id === memberId);
         if (!member || isOwner(member)) throw new ApiError(member ? 'owner_stays' : 'not_found');
         this.store([tableRow('members', editRow('members', member, { active: false }, clock()))]);
+      },
+      listPhones: async () => {
+        const caller = this.callerOf(token);
+        return this.phones(token).filter(({ memberId }) => isOwner(caller) || memberId === caller.id);
+      },
+      signOutPhone: async (phoneId) => {
+        const other = this.tokenOf(phoneId);
+        if (!other) throw new ApiError('not_found');
+        this.callerOf(token, this.userIdOf(other) === this.userIdOf(token) ? undefined : 'owner');
+        this.userIds.delete(other);
+        for (const invite of this.invites())
+          if (!invite.usedBy && this.inviters.get(invite.id) === other) this.expire(invite);
+      },
+      // This backend is never put back to a copy, so it gives out no revocations and has none to learn.
+      repeatRevocations: async () => undefined,
+      proveAddress: async (asked) => {
+        const known = this.tokenOf(asked.phoneId);
+        if (!known) throw new ApiError('other_server');
+        return sha256(addressProofText(asked, sha256(known)));
       },
       pull: async ({ since, commit, limit = MAX_PULL_ROWS }) => {
         const caller = this.callerOf(token);
@@ -94,6 +133,7 @@ export class MemoryBackend {
         );
         const more = found.length > limit;
         this.lastPulls.set(caller.id, clock());
+        this.phonePulls.set(token, toIso(clock()));
         const rows = await toSyncRows(this.copy(), found.slice(0, limit));
         return { rows, more, cursor: toIso(more ? found[limit - 1]!.cursor : this.head()), ...this.stamp() };
       },
@@ -125,6 +165,25 @@ export class MemoryBackend {
   private stamp = () => ({ serverTime: toIso(this.device.clock()), commit: this.commits[this.commits.length - 1]! });
   private members = () => this.rows.flatMap(({ table, row }) => (table === 'members' ? row : []));
   private memberOf = (token: string) => this.members().find(({ userId }) => userId === this.userIdOf(token));
+
+  private invites = () => this.rows.flatMap(({ table, row }) => (table === 'invites' ? row : []));
+  private tokenOf = (phoneId: string) => [...this.userIds.keys()].find((token) => phoneOf(token) === phoneId);
+
+  private phones(asking: string) {
+    return [...this.userIds.keys()]
+      .filter((token) => this.memberOf(token)?.active)
+      .map((token) => ({
+        id: phoneOf(token),
+        memberId: this.memberOf(token)!.id,
+        isThis: token === asking,
+        lastSyncedAt: this.phonePulls.get(token) ?? null,
+      }));
+  }
+
+  private expire(invite: Invite): void {
+    const now = this.device.clock();
+    this.store([tableRow('invites', editRow('invites', invite, { expiresAt: now }, now))]);
+  }
 
   private userIdOf(token: string): string {
     const userId = this.userIds.get(token);

@@ -2,12 +2,14 @@ import {
   API_FAILURES,
   ApiError,
   CODE_DELIVERY_HEADER,
+  MAX_REPEATED_REVOCATIONS,
   PROTOCOL_HEADER,
   PROTOCOL_VERSION,
+  REPLIES,
   type Api,
-  type ApiFailure,
 } from '@mill/core';
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import type { z } from 'zod';
 
 const TIMEOUT_MS = 15_000;
 
@@ -16,11 +18,19 @@ function failureOf(error: unknown): ApiError {
   if (!isAxiosError(error)) return new ApiError('server_error', String(error));
   const { response, code, message } = error;
   if (!response) return new ApiError(code === 'ETIMEDOUT' ? 'timed_out' : 'unreachable', message);
-  const told = response.data?.code as ApiFailure;
-  if (API_FAILURES[told] === response.status) return new ApiError(told, response.data.error);
+  const told = REPLIES.failure.safeParse(response.data).data;
+  if (told && API_FAILURES[told.code] === response.status)
+    return new ApiError(told.code, told.error, told.retryAfterSeconds);
   if (response.status === API_FAILURES.signed_out) return new ApiError('signed_out', message);
   if (response.status === API_FAILURES.too_large) return new ApiError('too_large', message);
   return new ApiError(response.status >= 500 ? 'server_error' : 'not_our_server', message);
+}
+
+function readReply<Reply>(schema: z.ZodType<Reply>, data: unknown): Reply {
+  const parsed = schema.safeParse(data);
+  if (parsed.success) return parsed.data;
+  const { path, message } = parsed.error.issues[0]!;
+  throw new ApiError('server_error', `The reply cannot be read. ${path.join('.')}: ${message}`);
 }
 
 export function httpApi(server: string, token?: string): Api {
@@ -37,20 +47,36 @@ export function httpApi(server: string, token?: string): Api {
     if (!response.headers[PROTOCOL_HEADER]) throw new ApiError('not_our_server');
     return response;
   }
-  const get = async (url: string, params?: object) => (await request({ url, params })).data;
-  const post = async (url: string, data: object = {}) => (await request({ method: 'POST', url, data })).data;
+  const get = (url: string, params?: object) => ({ url, params });
+  const post = (url: string, data: object = {}) => ({ method: 'POST', url, data });
+  const remove = async (url: string) => void (await request({ method: 'DELETE', url }));
+  const ask = async <Reply>(schema: z.ZodType<Reply>, config: AxiosRequestConfig) =>
+    readReply(schema, (await request(config)).data);
 
   return {
-    startAuth: async (contact) =>
-      (await request({ method: 'POST', url: '/auth/start', data: { contact } })).headers[CODE_DELIVERY_HEADER],
-    verify: (contact, code) => post('/auth/verify', { contact, code }),
-    signOut: () => post('/auth/sign-out'),
-    createMill: (mill) => post('/mills', mill),
-    createInvite: () => post('/invites'),
-    redeemInvite: (code, displayName) => post('/invites/redeem', { code, displayName }),
-    lastSyncTimes: () => get('/members'),
-    removeMember: async (memberId) => void (await request({ method: 'DELETE', url: `/members/${memberId}` })),
-    pull: (from) => get('/sync', from),
-    push: (rows, commit) => post('/sync', { rows, commit }),
+    async startAuth(contact) {
+      const { headers } = await request(post('/auth/start', { contact }));
+      return readReply(REPLIES.codeDelivery, headers[CODE_DELIVERY_HEADER]);
+    },
+    verify: (contact, code) => ask(REPLIES.signIn, post('/auth/verify', { contact, code })),
+    signOut: async () => void (await request(post('/auth/sign-out'))),
+    createMill: (mill) => ask(REPLIES.membership, post('/mills', mill)),
+    createInvite: () => ask(REPLIES.invite, post('/invites')),
+    cancelInvite: (inviteId) => remove(`/invites/${inviteId}`),
+    redeemInvite: (code, displayName) => ask(REPLIES.membership, post('/invites/redeem', { code, displayName })),
+    listMembers: () => ask(REPLIES.members, get('/members')),
+    removeMember: (memberId) => remove(`/members/${memberId}`),
+    listPhones: () => ask(REPLIES.phones, get('/phones')),
+    signOutPhone: (phoneId) => remove(`/phones/${phoneId}`),
+    async repeatRevocations(all) {
+      for (let from = 0; from < all.length; from += MAX_REPEATED_REVOCATIONS)
+        await request(post('/revocations', { revocations: all.slice(from, from + MAX_REPEATED_REVOCATIONS) }));
+    },
+    async proveAddress(challenge) {
+      const withoutToken = { ...post('/auth/prove-address', challenge), headers: { authorization: null } };
+      return (await ask(REPLIES.addressProof, withoutToken)).proof;
+    },
+    pull: (from) => ask(REPLIES.pull, get('/sync', from)),
+    push: (rows, commit) => ask(REPLIES.push, post('/sync', { rows, commit })),
   };
 }

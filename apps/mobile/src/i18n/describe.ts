@@ -1,4 +1,12 @@
-import { ApiError, BackupError, formatMoney, NewerDatabaseError, RuleError, type Problem } from '@mill/core';
+import {
+  ApiError,
+  BackupError,
+  formatMoney,
+  minutesToWait,
+  NewerDatabaseError,
+  RuleError,
+  type Problem,
+} from '@mill/core';
 import { t } from 'i18next';
 
 export const describeProblem = ({ code, values }: Problem): string => t(`problems.${code}`, { replace: values });
@@ -8,7 +16,11 @@ const isDiskFull = (error: unknown) => /disk is full|SQLITE_FULL|ENOSPC|no space
 /** A sentence for the user that names the cause. */
 export function describeError(error: unknown): string {
   if (error instanceof RuleError) return describeProblem(error.problem);
-  if (error instanceof ApiError) return t(`apiFailures.${error.code}`, { detail: error.message });
+  if (error instanceof ApiError)
+    return t(`apiFailures.${error.code}`, {
+      detail: error.message,
+      minutes: minutesToWait(error.retryAfterSeconds ?? 0),
+    });
   if (error instanceof BackupError)
     return [t(`backupFaults.${error.fault}`), error.detail, t('backup.unchanged')].filter(Boolean).join(' ');
   if (error instanceof NewerDatabaseError) return t('errors.newerBooks');

@@ -3,7 +3,7 @@ import { ApiError, plainCharacters, type CodeDelivery } from '@mill/core';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
-import { LIMITS } from '../limits';
+import { LIMITS, tooMany } from '../limits';
 import { readNamespace } from './accounts';
 
 const CODE_LIFE_MS = 10 * 60_000;
@@ -41,7 +41,14 @@ export async function sendNewCode({ db, clock, sendCode }: Context, contact: str
     )
     .returning('contact')
     .executeTakeFirst();
-  if (!stored) throw new ApiError('too_many_requests', 'Too many codes were asked for. Try again in an hour.');
+  if (!stored) {
+    const held = await db
+      .selectFrom('sign_in_codes')
+      .select('window_start')
+      .where('contact', '=', contact)
+      .executeTakeFirst();
+    throw tooMany('Too many codes were asked for.', (held?.window_start ?? now) + HOUR_MS - now);
+  }
   return sendCode(contact, code);
 }
 

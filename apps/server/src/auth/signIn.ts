@@ -1,4 +1,5 @@
 import { toWire, type SignIn } from '@mill/core';
+import { listPhones } from '../access/phones';
 import type { Context } from '../context';
 import { readRows } from '../mills/rows';
 import { userIdFor } from './accounts';
@@ -14,8 +15,16 @@ export async function signIn(context: Context, contact: string, code: string): P
     .select(['mill_id', 'member_id'])
     .where('user_id', '=', userId)
     .executeTakeFirst();
-  const token = await startSession(context, userId, membership?.mill_id ?? null);
-  if (!membership) return { token, userId, contact, members: [] };
-  const members = await readRows(db, membership.mill_id, [{ table: 'members', id: membership.member_id }]);
-  return { token, userId, contact, members: members.map((member) => toWire(member, membership.mill_id)) };
+  const { token, session } = await startSession(context, userId, membership?.mill_id ?? null);
+  if (!membership) return { token, userId, contact, members: [], otherPhones: [] };
+  const { mill_id: millId, member_id: memberId } = membership;
+  const members = await readRows(db, millId, [{ table: 'members', id: memberId }]);
+  const phones = await listPhones(db, session);
+  return {
+    token,
+    userId,
+    contact,
+    members: members.map((member) => toWire(member, millId)),
+    otherPhones: phones.filter((phone) => phone.memberId === memberId && !phone.isThis),
+  };
 }

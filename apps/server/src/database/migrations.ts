@@ -23,9 +23,20 @@ const FIRST_TABLES = `
   CREATE INDEX mill_rows_by_cursor ON mill_rows (mill_id, cursor);
   CREATE INDEX mill_rows_by_order ON mill_rows (order_id) WHERE order_id IS NOT NULL`;
 
-/** Sessions that exist count as signed in now. */
+/** Sessions that exist count as signed in now. A phone's id follows from its token, so every copy gives the same. */
 const phonesAndLimits = (now: Instant) => `
-  ALTER TABLE sessions ADD COLUMN signed_in_at bigint NOT NULL DEFAULT ${now}`;
+  ALTER TABLE sessions ADD COLUMN signed_in_at bigint NOT NULL DEFAULT ${now};
+  ALTER TABLE sessions ADD COLUMN phone_id text NOT NULL DEFAULT '';
+  UPDATE sessions SET phone_id = substr(token_hash, 1, 32);
+  CREATE UNIQUE INDEX sessions_by_phone ON sessions (phone_id);
+  ALTER TABLE memberships ADD COLUMN joined_at bigint NOT NULL DEFAULT 0;
+  ALTER TABLE invite_codes ADD COLUMN phone_id text;
+  ALTER TABLE invite_codes ADD COLUMN used_by text;
+  ALTER TABLE invite_codes ADD COLUMN used_at bigint;
+  CREATE INDEX invite_codes_by_mill ON invite_codes (mill_id, invite_id);
+  CREATE TABLE revocations (mill_id text NOT NULL REFERENCES mills, kind text NOT NULL, subject_id text NOT NULL,
+    revoked_at bigint NOT NULL, cursor bigint NOT NULL, PRIMARY KEY (mill_id, kind, subject_id, revoked_at));
+  CREATE INDEX revocations_by_cursor ON revocations (mill_id, cursor)`;
 
 async function runScript(db: Kysely<unknown>, script: string): Promise<void> {
   for (const statement of script.split(';')) await sql.raw(statement).execute(db);

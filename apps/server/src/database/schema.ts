@@ -1,6 +1,9 @@
 import type { Instant, Role, TableName } from '@mill/core';
 import type { Kysely } from 'kysely';
 
+/** `token`: a phone signed itself out. `phone`: it was signed out, and its invites with it. */
+export type RevocationKind = 'token' | 'phone' | 'invite' | 'member';
+
 export interface Schema {
   secrets: { name: string; value: string };
   users: { id: string; contact: string };
@@ -15,6 +18,7 @@ export interface Schema {
   };
   sessions: {
     token_hash: string;
+    phone_id: string;
     user_id: string;
     /** Once set, the token never opens another mill by itself. */
     mill_id: string | null;
@@ -24,9 +28,26 @@ export interface Schema {
     last_pulled_at: Instant | null;
   };
   /** Who has access. The synced `members` rows are only names. */
-  memberships: { user_id: string; mill_id: string; member_id: string; role: Role; last_synced_at: Instant | null };
-  /** The invites that are not spent yet. */
-  invite_codes: { code: string; mill_id: string; invite_id: string; expires_at: Instant };
+  memberships: {
+    user_id: string;
+    mill_id: string;
+    member_id: string;
+    role: Role;
+    joined_at: Instant;
+    last_synced_at: Instant | null;
+  };
+  /** A cancelled invite is deleted. A spent one stays, so that whoever spent it can ask again. */
+  invite_codes: {
+    code: string;
+    mill_id: string;
+    invite_id: string;
+    expires_at: Instant;
+    /** The phone that made it, if that is known. */
+    phone_id: string | null;
+    used_by: string | null;
+    used_at: Instant | null;
+  };
+  revocations: { mill_id: string; kind: RevocationKind; subject_id: string; revoked_at: Instant; cursor: Instant };
   mills: { id: string; cursor: Instant; commit_token: string };
   commits: { mill_id: string; token: string };
   default_rates: { mill_id: string; milli_per_kg: number };

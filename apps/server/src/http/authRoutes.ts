@@ -1,22 +1,22 @@
-import { CODE_DELIVERY_HEADER } from '@mill/core';
+import { CODE_DELIVERY_HEADER, REPLIES, REQUESTS } from '@mill/core';
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
+import { revokePhone } from '../access/revoke';
+import { proveAddress } from '../auth/addressProof';
 import { sendNewCode } from '../auth/codes';
 import { readContact } from '../auth/contact';
-import { endSession } from '../auth/sessions';
 import { signIn } from '../auth/signIn';
 import type { Context } from '../context';
 import { LIMITS } from '../limits';
-import { perMinute, SECURED, signedIn, typed } from './guards';
-import { failure, noContent, typedText, wireRow } from './schemas';
+import { perMinute, signedIn, typed } from './guards';
+import { NO_CONTENT, repliesWith, SECURED } from './openApi';
 
 export function authRoutes(app: FastifyInstance, context: Context): void {
   typed(app).post('/auth/start', {
     ...perMinute(LIMITS.signInRequestsAMinute),
     schema: {
       summary: 'Send a sign-in code to a phone number or e-mail, known or not',
-      body: z.object({ contact: typedText }),
-      response: { 204: noContent, ...failure },
+      body: REQUESTS.startAuth,
+      response: NO_CONTENT,
     },
     handler: async ({ body }, reply) => {
       const delivery = await sendNewCode(context, readContact(body.contact));
@@ -26,23 +26,26 @@ export function authRoutes(app: FastifyInstance, context: Context): void {
 
   typed(app).post('/auth/verify', {
     ...perMinute(LIMITS.signInRequestsAMinute),
-    schema: {
-      summary: 'Exchange the code for a token',
-      body: z.object({ contact: typedText, code: typedText }),
-      response: {
-        200: z.object({ token: z.string(), userId: z.string(), contact: z.string(), members: z.array(wireRow) }),
-        ...failure,
-      },
-    },
+    schema: { summary: 'Exchange the code for a token', body: REQUESTS.verify, response: repliesWith(REPLIES.signIn) },
     handler: ({ body }) => signIn(context, readContact(body.contact), body.code),
   });
 
   typed(app).post('/auth/sign-out', {
     ...signedIn(context),
-    schema: { ...SECURED, summary: 'Revoke this token', response: { 204: noContent, ...failure } },
+    schema: { ...SECURED, summary: 'Revoke this token', response: NO_CONTENT },
     handler: async ({ session }, reply) => {
-      await endSession(context.db, session);
+      await revokePhone(context, 'token', session.phoneId, context.clock());
       return reply.code(204).send();
     },
+  });
+
+  typed(app).post('/auth/prove-address', {
+    ...perMinute(LIMITS.signInRequestsAMinute),
+    schema: {
+      summary: "Prove that an address is this phone's own server, before the token is sent there",
+      body: REQUESTS.proveAddress,
+      response: repliesWith(REPLIES.addressProof),
+    },
+    handler: async ({ body, socket }) => ({ proof: await proveAddress(context, socket, body) }),
   });
 }

@@ -10,7 +10,6 @@ function asApiError(error: FastifyError | ApiError): ApiError | undefined {
   }
   const { statusCode = 500, message } = error as FastifyError;
   if (statusCode === 413) return new ApiError('too_large', message);
-  if (statusCode === 429) return new ApiError('too_many_requests', message);
   if (statusCode < 500) return new ApiError('bad_request', message);
 }
 
@@ -18,6 +17,8 @@ function asApiError(error: FastifyError | ApiError): ApiError | undefined {
 export function sendError(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply) {
   const known = asApiError(error);
   if (!known) console.error(`${request.method} ${request.routeOptions.url} failed: ${error.stack}`);
-  const { code, message } = known ?? new ApiError('server_error', 'The server could not do this. Try again.');
-  return reply.code(API_FAILURES[code]).send({ code, error: message });
+  const { code, message, retryAfterSeconds } =
+    known ?? new ApiError('server_error', 'The server could not do this. Try again.');
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  return reply.code(API_FAILURES[code]).send({ code, error: message, retryAfterSeconds });
 }

@@ -13,8 +13,6 @@ declare module 'fastify' {
 
 export const typed = (app: FastifyInstance) => app.withTypeProvider<ZodTypeProvider>();
 
-export const SECURED = { security: [{ token: [] }] };
-
 /** Runs before the body is read, so a stranger cannot make the server parse megabytes. */
 export const signedIn = ({ db }: Context) =>
   ({

@@ -1,29 +1,22 @@
-import { FIELDS } from '@mill/core';
+import { REPLIES, REQUESTS } from '@mill/core';
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
 import { ownerFor } from '../auth/sessions';
 import type { Context } from '../context';
 import { LIMITS } from '../limits';
-import { createInvite, redeemInvite } from '../mills/invites';
-import { createMill, lastSyncTimes, removeMember } from '../mills/members';
-import { perMinute, SECURED, signedIn, typed } from './guards';
-import { failure, membership, name, noContent, timeZone, typedText, wireRow } from './schemas';
+import { cancelInvite, createInvite } from '../mills/invites';
+import { redeemInvite } from '../mills/join';
+import { createMill, listMembers, removeMember } from '../mills/members';
+import { perMinute, signedIn, typed } from './guards';
+import { NO_CONTENT, repliesWith, SECURED } from './openApi';
 
 export function millRoutes(app: FastifyInstance, context: Context): void {
-  const { db } = context;
-
   typed(app).post('/mills', {
     ...signedIn(context),
     schema: {
       ...SECURED,
       summary: 'Create a mill, as its Owner',
-      body: z.object({
-        name,
-        defaultRatePerKg: FIELDS.mills.defaultRateMilliPerKg.schema,
-        displayName: name,
-        timeZone,
-      }),
-      response: { 200: membership, ...failure },
+      body: REQUESTS.createMill,
+      response: repliesWith(REPLIES.membership),
     },
     handler: ({ session, body: { defaultRatePerKg, displayName, ...settings } }) =>
       createMill(context, session, { ...settings, defaultRateMilliPerKg: defaultRatePerKg }, displayName),
@@ -31,8 +24,17 @@ export function millRoutes(app: FastifyInstance, context: Context): void {
 
   typed(app).post('/invites', {
     ...signedIn(context),
-    schema: { ...SECURED, summary: 'Make an invite code (Owner)', response: { 200: wireRow, ...failure } },
-    handler: async ({ session }) => createInvite(context, await ownerFor(db, session)),
+    schema: { ...SECURED, summary: 'Make an invite code (Owner)', response: repliesWith(REPLIES.invite) },
+    handler: ({ session }) => createInvite(context, session),
+  });
+
+  typed(app).delete('/invites/:id', {
+    ...signedIn(context),
+    schema: { ...SECURED, summary: 'Cancel an invite (Owner)', params: REQUESTS.rowId, response: NO_CONTENT },
+    handler: async ({ session, params }, reply) => {
+      await cancelInvite(context, session, params.id);
+      return reply.code(204).send();
+    },
   });
 
   typed(app).post('/invites/redeem', {
@@ -40,9 +42,9 @@ export function millRoutes(app: FastifyInstance, context: Context): void {
     ...perMinute(LIMITS.redeemsAMinute),
     schema: {
       ...SECURED,
-      summary: 'Join a mill as staff',
-      body: z.object({ code: typedText, displayName: name }),
-      response: { 200: membership, ...failure },
+      summary: "Join a mill as staff, in place of one's own if that has no entries and no staff",
+      body: REQUESTS.redeemInvite,
+      response: repliesWith(REPLIES.membership),
     },
     handler: ({ session, body }) => redeemInvite(context, session, body.code, body.displayName),
   });
@@ -51,22 +53,17 @@ export function millRoutes(app: FastifyInstance, context: Context): void {
     ...signedIn(context),
     schema: {
       ...SECURED,
-      summary: 'When each member last synced (Owner)',
-      response: { 200: z.array(z.object({ id: z.string(), lastSyncedAt: z.string().nullable() })), ...failure },
+      summary: "Each member's contact, and when they last synced (Owner)",
+      response: repliesWith(REPLIES.members),
     },
-    handler: async ({ session }) => lastSyncTimes(context, await ownerFor(db, session)),
+    handler: async ({ session }) => listMembers(context, await ownerFor(context.db, session)),
   });
 
   typed(app).delete('/members/:id', {
     ...signedIn(context),
-    schema: {
-      ...SECURED,
-      summary: 'Remove a member (Owner)',
-      params: z.object({ id: z.guid('must be a UUID') }),
-      response: { 204: noContent, ...failure },
-    },
+    schema: { ...SECURED, summary: 'Remove a member (Owner)', params: REQUESTS.rowId, response: NO_CONTENT },
     handler: async ({ session, params }, reply) => {
-      await removeMember(context, await ownerFor(db, session), params.id);
+      await removeMember(context, session, params.id);
       return reply.code(204).send();
     },
   });

@@ -1,20 +1,12 @@
-import { ApiError, FIELDS, MAX_PULL_ROWS, MAX_PUSH_ROWS } from '@mill/core';
+import { ApiError, MAX_PUSH_ROWS, REPLIES, REQUESTS } from '@mill/core';
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
+import { revocationsBetween } from '../access/revocations';
 import { callerFor } from '../auth/sessions';
 import type { Context } from '../context';
 import { LIMITS } from '../limits';
 import { pullRows, pushRows } from '../mills/sync';
-import { SECURED, signedIn, typed } from './guards';
-import { commit, failure, wireRow } from './schemas';
-
-const syncReply = { serverTime: z.string(), commit: z.string() };
-const pushResult = z.object({
-  status: z.number(),
-  code: z.string().optional(),
-  error: z.string().optional(),
-  row: wireRow.optional(),
-});
+import { signedIn, typed } from './guards';
+import { repliesWith, SECURED } from './openApi';
 
 export function syncRoutes(app: FastifyInstance, context: Context): void {
   typed(app).get('/sync', {
@@ -22,28 +14,20 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
     schema: {
       ...SECURED,
       summary: 'Fetch a page of the rows that changed after a cursor',
-      querystring: z.object({
-        since: z
-          .union(
-            [z.literal('').transform(() => undefined), FIELDS.mills.createdAt.schema],
-            'must be the cursor of an earlier reply',
-          )
-          .optional(),
-        commit,
-        limit: z.coerce.number().int().min(1).max(MAX_PULL_ROWS).default(MAX_PULL_ROWS),
-      }),
-      response: {
-        200: z.object({
-          rows: z.array(z.object({ table: z.string(), row: wireRow })),
-          cursor: z.string(),
-          more: z.boolean(),
-          ...syncReply,
-        }),
-        ...failure,
-      },
+      querystring: REQUESTS.pull,
+      response: repliesWith(REPLIES.pull),
     },
-    handler: async ({ session, query }) =>
-      pullRows(context, await callerFor(context.db, session), { ...query, commit: query.commit ?? undefined }),
+    handler: async ({ session, query }) => {
+      const caller = await callerFor(context.db, session);
+      const page = await pullRows(context, caller, { ...query, commit: query.commit ?? undefined });
+      const revocations = await revocationsBetween(
+        context.db,
+        caller.millId,
+        query.since ?? -1,
+        Date.parse(page.cursor),
+      );
+      return { ...page, revocations };
+    },
   });
 
   typed(app).post('/sync', {
@@ -52,11 +36,8 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
     schema: {
       ...SECURED,
       summary: 'Send changed rows. Each is taken or refused on its own',
-      body: z.object({
-        rows: z.array(z.unknown().describe('{table, row}'), 'must be a list').describe(`At most ${MAX_PUSH_ROWS}`),
-        commit,
-      }),
-      response: { 200: z.object({ results: z.array(pushResult), ...syncReply }), ...failure },
+      body: REQUESTS.push,
+      response: repliesWith(REPLIES.push),
     },
     handler: async ({ session, body }) => {
       if (body.rows.length > MAX_PUSH_ROWS)

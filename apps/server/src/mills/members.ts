@@ -5,18 +5,28 @@ import {
   DEFAULT_YIELD_BPS,
   editRow,
   isOwner,
+  isTimeZone,
   tableRow,
   toIso,
   toWire,
   type Member,
+  type MemberContact,
   type Membership,
   type Mill,
   type Role,
 } from '@mill/core';
 import { v5 as uuidFromName } from 'uuid';
-import type { Caller, Session } from '../auth/sessions';
+import { revoke } from '../access/revoke';
+import { ownerFor, refuseIfRemoved, type Caller, type Session } from '../auth/sessions';
 import type { Context } from '../context';
-import { MillWriter, readRow, writeToMill } from './rows';
+import { MillWriter, readRow } from './rows';
+import { writeAs } from './writeAs';
+
+export async function readMembership({ db, millId }: MillWriter, memberId: string): Promise<Membership> {
+  const mill = (await readRow(db, millId, 'mills', millId))!;
+  const member = (await readRow(db, millId, 'members', memberId))!;
+  return { mill: toWire(tableRow('mills', mill), millId), member: toWire(tableRow('members', member), millId) };
+}
 
 /** A user's member id in a mill is always the same, so their unsent entries are still theirs after a new invite. */
 export async function admitMember(
@@ -30,7 +40,7 @@ export async function admitMember(
   const id = uuidFromName(userId, millId);
   const admitted = await db
     .insertInto('memberships')
-    .values({ user_id: userId, mill_id: millId, member_id: id, role })
+    .values({ user_id: userId, mill_id: millId, member_id: id, role, joined_at: now })
     .onConflict((conflict) => conflict.doNothing())
     .returning('user_id')
     .executeTakeFirst();
@@ -48,16 +58,17 @@ export async function admitMember(
     ? editRow('members', former, values, now)
     : { ...values, id, updatedAt: now, stamps: null };
   await writer.store([tableRow('members', member)]);
-  const mill = (await readRow(db, millId, 'mills', millId))!;
-  return { mill: toWire(tableRow('mills', mill), millId), member: toWire(tableRow('members', member), millId) };
+  return readMembership(writer, id);
 }
 
-export function createMill(
+export async function createMill(
   { db, clock }: Context,
   session: Session,
   settings: Pick<Mill, 'name' | 'defaultRateMilliPerKg' | 'timeZone'>,
   displayName: string,
 ): Promise<Membership> {
+  if (!isTimeZone(settings.timeZone)) throw new ApiError('bad_request', 'timeZone is not a known time zone');
+  await refuseIfRemoved(db, session);
   const [id, now] = [randomUUID(), clock()];
   const mill: Mill = {
     ...settings,
@@ -78,32 +89,28 @@ export function createMill(
 }
 
 /** Removing someone who is already removed does nothing, so a phone can safely repeat it. */
-export function removeMember(context: Context, { millId }: Caller, memberId: string): Promise<void> {
-  return writeToMill(context, millId, async (writer) => {
-    const { db, now } = writer;
+export function removeMember(context: Context, session: Session, memberId: string): Promise<void> {
+  return writeAs(context, session, ownerFor, async (writer) => {
+    const { db, millId, now } = writer;
     const member = await readRow(db, millId, 'members', memberId);
     if (!member) throw new ApiError('not_found', 'This mill has no such member.');
     if (!member.active) return;
     if (isOwner(member)) throw new ApiError('owner_stays', 'The Owner cannot be removed.');
-    await db.deleteFrom('memberships').where('user_id', '=', member.userId).execute();
-    await db
-      .updateTable('sessions')
-      .set({ removed: 1 })
-      .where('user_id', '=', member.userId)
-      .where('mill_id', '=', millId)
-      .execute();
-    await writer.store([tableRow('members', editRow('members', member, { active: false }, now))]);
+    // A removal ends a membership that began before it, also when the server's clock has been set back.
+    await revoke(writer, 'member', member.userId, Math.max(now, member.updatedAt));
   });
 }
 
-export async function lastSyncTimes({ db }: Context, { millId }: Caller) {
+export async function listMembers({ db }: Context, { millId }: Caller): Promise<MemberContact[]> {
   const found = await db
     .selectFrom('memberships')
-    .select(['member_id', 'last_synced_at'])
+    .innerJoin('users', 'users.id', 'user_id')
+    .select(['member_id', 'contact', 'last_synced_at'])
     .where('mill_id', '=', millId)
     .execute();
-  return found.map(({ member_id, last_synced_at }) => ({
+  return found.map(({ member_id, contact, last_synced_at }) => ({
     id: member_id,
+    contact,
     lastSyncedAt: last_synced_at === null ? null : toIso(last_synced_at),
   }));
 }

@@ -13,11 +13,23 @@ export const DATABASES = ['SQLite', 'PostgreSQL'];
 export const databaseUrlFor = async (database) =>
   database === 'PostgreSQL' ? newPostgresDatabase(inject('postgresFolder')) : undefined;
 
-export async function serverOn(database, time = '2026-01-30T10:00:00+05:30') {
-  const server = await startServer({ databaseUrl: await databaseUrlFor(database) });
+export async function serverOn(database, time = '2026-01-30T10:00:00+05:30', environment = {}) {
+  const server = await startServer({ databaseUrl: await databaseUrlFor(database), environment });
   server.setTime(time);
   onTestFinished(server.dispose);
   return withApi(server);
+}
+
+/** Starts a stand-in for someone else's server, and returns its host and port. */
+export async function listening(server) {
+  const socket = await new Promise((resolve) => {
+    const started = server.listen(0, '127.0.0.1', () => resolve(started));
+  });
+  onTestFinished(() => {
+    server.close();
+    server.closeAllConnections?.();
+  });
+  return `127.0.0.1:${socket.address().port}`;
 }
 
 export function folderForTest() {

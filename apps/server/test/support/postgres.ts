@@ -33,14 +33,28 @@ export function startPostgres() {
   };
 }
 
-export async function newPostgresDatabase(folder) {
-  const urlOf = (name) => `postgres://mill@localhost/${name}?host=${folder}`;
-  const name = `mill_${randomUUID().replaceAll('-', '')}`;
-  const client = new pg.Client(urlOf('postgres'));
+const newName = () => `mill_${randomUUID().replaceAll('-', '')}`;
+const urlOf = (folder, name) => `postgres://mill@localhost/${name}?host=${folder}`;
+
+async function administer(folder, ...statements) {
+  const client = new pg.Client(urlOf(folder, 'postgres'));
   await client.connect();
-  await client.query(`CREATE DATABASE ${name}`);
+  for (const statement of statements) await client.query(statement);
   await client.end();
-  return urlOf(name);
+}
+
+export async function newPostgresDatabase(folder) {
+  const name = newName();
+  await administer(folder, `CREATE DATABASE ${name}`);
+  return urlOf(folder, name);
+}
+
+/** Copies a database that nobody is connected to, and returns a function that puts the copy in its place. */
+export async function copyPostgresDatabase(databaseUrl) {
+  const { pathname, searchParams } = new URL(databaseUrl);
+  const [folder, name, copy] = [searchParams.get('host'), pathname.slice(1), newName()];
+  await administer(folder, `CREATE DATABASE ${copy} TEMPLATE ${name}`);
+  return () => administer(folder, `DROP DATABASE ${name}`, `CREATE DATABASE ${name} TEMPLATE ${copy}`);
 }
 
 /** Vitest's global set-up. */

@@ -78,6 +78,10 @@ export async function staffOn(server, owner, contact = 'geeta@example.com') {
   return memberOf(server, signedIn, await signedIn.api.redeemInvite((await owner.api.createInvite()).code, 'Geeta'));
 }
 
+/** The same member, signed in on one more phone. */
+export const secondPhoneOf = async (server, { contact, mill, member }) =>
+  memberOf(server, await signIn(server, contact), { mill, member });
+
 export const failureOf = (call) =>
   call.then(
     () => 'succeeded',

@@ -4,6 +4,7 @@ import { buildApp } from '../../src/app';
 import { readContact } from '../../src/auth/contact';
 import { openDatabase } from '../../src/database/open';
 import { readSettings } from '../../src/settings';
+import { copyPostgresDatabase } from './postgres';
 import { scratchFolder } from './scratch';
 
 /** The real server on a loopback port, with a clock that a test can set and the codes that it would have sent. */
@@ -12,12 +13,32 @@ export async function startServer({
   webRoot = undefined,
   clock = undefined,
   dataDir = scratchFolder(),
+  environment = {},
 } = {}) {
-  const settings = readSettings({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl });
+  const settings = readSettings({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...environment });
   const codes = new Map();
   const copies = [];
   let aheadMs = 0;
   let app;
+
+  function fillDataDir(folder) {
+    rmSync(dataDir, { recursive: true });
+    if (folder) cpSync(folder, dataDir, { recursive: true });
+  }
+
+  function copyDataDir() {
+    const copy = scratchFolder();
+    copies.push(copy);
+    cpSync(dataDir, copy, { recursive: true });
+    return () => fillDataDir(copy);
+  }
+
+  async function whileStopped(work) {
+    await server.stop();
+    const result = await work();
+    await server.start();
+    return result;
+  }
 
   const server = {
     url: '',
@@ -31,7 +52,7 @@ export async function startServer({
     async start() {
       server.db = await openDatabase(settings);
       const sendCode = async (contact, code) => (codes.set(contact, code), 'console' as const);
-      app = await buildApp({ db: server.db, clock: server.now, sendCode }, { webRoot });
+      app = await buildApp({ settings, db: server.db, clock: server.now, sendCode }, { webRoot });
       server.url = await app.listen({ host: '127.0.0.1', port: server.url ? Number(new URL(server.url).port) : 0 });
     },
 
@@ -44,22 +65,13 @@ export async function startServer({
       await server.db.destroy();
     },
 
-    /** Copies the SQLite database, and returns a function that puts the server back to that copy. */
+    /** Copies the database, and returns a function that puts the server back to that copy. */
     async snapshot() {
-      const copy = scratchFolder();
-      copies.push(copy);
-      await server.stop();
-      cpSync(dataDir, copy, { recursive: true });
-      await server.start();
-      return () => server.replaceData(copy);
+      const putBack = await whileStopped(() => (databaseUrl ? copyPostgresDatabase(databaseUrl) : copyDataDir()));
+      return () => whileStopped(putBack);
     },
 
-    async replaceData(folder = undefined) {
-      await server.stop();
-      rmSync(dataDir, { recursive: true });
-      if (folder) cpSync(folder, dataDir, { recursive: true });
-      await server.start();
-    },
+    replaceData: (folder = undefined) => whileStopped(() => fillDataDir(folder)),
 
     async dispose() {
       await server.stop();

@@ -38,7 +38,7 @@ export function MembersScreen() {
   const { api, sync, account } = useSession();
   const today = useToday();
   const invites = useRead(['invites'], listOpenInvites);
-  const syncTimes = useFreshRead(() => api.lastSyncTimes());
+  const syncTimes = useFreshRead(() => api.listMembers());
   const [isBusy, setIsBusy] = useState(false);
 
   /** The server makes these changes itself, and the sync brings them here. */

@@ -1,1 +1,4 @@
 export * from './api';
+export * from './failures';
+export * from './messages';
+export * from './sameServer';
