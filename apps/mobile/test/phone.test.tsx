@@ -1,78 +1,19 @@
-import { randomUUID } from 'node:crypto';
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import * as core from '@mill/core';
 import AndroidDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import NetInfo from '@react-native-community/netinfo';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import DocumentPicker from 'expo-document-picker/build/ExpoDocumentPicker';
 import { File } from 'expo-file-system';
 import SecureStore from 'expo-secure-store/build/ExpoSecureStore';
 import Sharing from 'expo-sharing/build/SharingNativeModule';
-import { AppState, BackHandler, DeviceEventEmitter, Platform, Share, ToastAndroid } from 'react-native';
-import { MemoryBackend } from '../../../packages/core/test/memoryBackend';
+import { BackHandler, DeviceEventEmitter, Platform, Share, ToastAndroid } from 'react-native';
 import { clerk } from '../../../packages/core/test/testMill';
 import appConfig from '../app.json';
 import { signOut } from '../src/session/session';
-import { useSessionState } from '../src/session/sessionState';
-import { App } from '../src/shell/App';
-
-configure({ asyncUtilTimeout: 20_000 });
+import { books, press, setAppState, type } from './ownersPhone';
 
 const isAndroid = Platform.OS === 'android';
-/** Also lets the saves and queries that it starts finish. */
-const settled = (work) =>
-  act(async () => {
-    work();
-    await new Promise((resolve) => setTimeout(resolve, 20));
-  });
-
-async function press(name, role = 'button') {
-  const found = await screen.findAllByRole(role, { name });
-  await settled(() => fireEvent.press(found.at(-1)));
-}
-
-async function type(label, text) {
-  const field = await screen.findByLabelText(label);
-  await settled(() => fireEvent.changeText(field, text));
-}
-
-const books = () => useSessionState.getState().books;
-
-let appStateListeners;
-const setAppState = (state) => act(async () => appStateListeners.forEach((listener) => listener(state)));
-
-beforeEach(async () => {
-  globalThis.backend = new MemoryBackend({ clock: () => Date.now(), newId: randomUUID });
-  appStateListeners = new Set();
-  AppState.addEventListener.mockImplementation(
-    (_, listener) => (appStateListeners.add(listener), { remove: () => appStateListeners.delete(listener) }),
-  );
-  SecureStore.items.clear();
-  Sharing.shareAsync.mockClear();
-  jest.spyOn(ToastAndroid, 'show').mockImplementation(() => undefined);
-
-  // The app's own timers and lists update between a test's steps, which React would warn of.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  render(<App />);
-  await type('Phone number or e-mail', 'hari@example.com');
-  await type('Server address', 'mill.example.com');
-  await press('Send code');
-  await type('Six-digit code', globalThis.backend.codeFor('hari@example.com'));
-  await press('Sign in');
-  await press('I own a mill');
-  for (const [label, text] of [
-    ['Mill name', 'Kheda Flour Mill'],
-    ['Rate per kg', '2.50'],
-    ['Your name', 'Hari'],
-  ])
-    await type(label, text);
-  await press('Create mill');
-  for (const label of ['New PIN', 'New PIN again']) await type(label, '739152');
-  await press('Save');
-  await screen.findByText('At the mill');
-});
-
-afterEach(() => act(signOut));
 
 async function openBackupScreen() {
   await press('Settings');
@@ -92,7 +33,7 @@ test('the token and a salted hash of the PIN live in the secure store, on this d
   );
   expect(appConfig.expo.android.allowBackup).toBe(false);
   await act(signOut);
-  expect([...SecureStore.items.keys()]).toEqual(['shelf']);
+  expect([...SecureStore.items.keys()]).toEqual(['shelf', 'shelfCopy']);
 });
 
 test('the connection is watched without probing anyone else’s server', () => {

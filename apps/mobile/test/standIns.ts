@@ -48,7 +48,8 @@ jest.mock(
 
 // Real SQLite, through the driver that the report command uses.
 jest.mock('../src/native/sqlite', () => ({
-  openSql: async () => jest.requireActual('../../server/src/report/nodeSql').openNodeSql(':memory:'),
+  openSql: async (fileName) =>
+    jest.requireActual('../../server/src/report/nodeSql').openNodeSql(`${globalThis.booksFolder}/${fileName}`),
 }));
 
 jest.mock('../src/api/httpApi', () => ({ httpApi: (_, token) => globalThis.backend.api(token) }));

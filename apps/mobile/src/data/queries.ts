@@ -15,6 +15,8 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useId, useMemo, useState } from 'react';
 import { useBooks } from './books';
+import { queryKeys, type NamedKey } from './queryKeys';
+import { useIsNotSaving } from './savingScreen';
 
 /**
  * After a write, a tab asks again only when it is in view. The few screens on the stack ask at once, so the one
@@ -25,12 +27,13 @@ function useIsWatching(): boolean {
   return useIsFocused() || !isTab;
 }
 
-export function useRead<Data>(queryKey: unknown[], read: (books: Books) => Promise<Data>, { keepsLast = false } = {}) {
+export function useRead<Data>(queryKey: NamedKey, read: (books: Books) => Promise<Data>, { keepsLast = false } = {}) {
   const books = useBooks();
   return useQuery({
     queryKey,
     queryFn: () => read(books),
     subscribed: useIsWatching(),
+    enabled: useIsNotSaving(),
     placeholderData: keepsLast ? keepPreviousData : undefined,
   });
 }
@@ -38,7 +41,12 @@ export function useRead<Data>(queryKey: unknown[], read: (books: Books) => Promi
 /** For a form's starting values, which must never come from an earlier visit's cache. */
 export function useFreshRead<Data>(read: (books: Books) => Promise<Data>) {
   const books = useBooks();
-  return useQuery({ queryKey: ['fresh', useId()], queryFn: () => read(books), gcTime: 0 });
+  return useQuery({
+    queryKey: queryKeys.fresh(useId()),
+    queryFn: () => read(books),
+    enabled: useIsNotSaving(),
+    gcTime: 0,
+  });
 }
 
 /** The row that a form corrects, or null when the form makes a new one. */
@@ -53,7 +61,7 @@ export interface Pages<Item> {
 }
 
 export function usePages<Item, Place>(
-  queryKey: unknown[],
+  queryKey: NamedKey,
   readPage: (books: Books, after?: Place) => Promise<Page<Item, Place>>,
 ): Pages<Item> {
   const books = useBooks();
@@ -63,6 +71,7 @@ export function usePages<Item, Place>(
     initialPageParam: undefined as Place | undefined,
     getNextPageParam: (page) => page.next,
     subscribed: useIsWatching(),
+    enabled: useIsNotSaving(),
     placeholderData: keepPreviousData,
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
@@ -76,16 +85,18 @@ export function usePages<Item, Place>(
   return { data: items, error, refetch, loadMore: () => setWantedAfter(items) };
 }
 
-export const useMill = () => useRead(['mill'], readMillSettings);
+export const useMill = () => useRead(queryKeys.mill(), readMillSettings);
 
-export const useCustomer = (id: string) => useRead(['customer', id], (books) => readCustomer(books, id));
+export const useCustomer = (id: string) => useRead(queryKeys.customer(id), (books) => readCustomer(books, id));
 
 export const useCustomerPages = (search: string, filter: CustomerFilter) =>
-  usePages(['customers', search, filter], (books, offset?: number) => listCustomers(books, { search, filter }, offset));
+  usePages(queryKeys.customers(search, filter), (books, offset?: number) =>
+    listCustomers(books, { search, filter }, offset),
+  );
 
-export const useBackupStanding = () => useRead(['backup'], readBackupStanding);
+export const useBackupStanding = () => useRead(queryKeys.backupStanding(), readBackupStanding);
 
-export const useMembers = () => useRead(['members'], listMembers);
+export const useMembers = () => useRead(queryKeys.members(), listMembers);
 
 /** What permissions are judged by. */
 export function useActorNow() {

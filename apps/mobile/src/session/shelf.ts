@@ -4,7 +4,19 @@ import { readStored, writeStored, type Account, type Seat, type ShelvedBooks } f
 
 // Books belong to one server, one user and one mill. Each set has its own file, and no other sign-in opens it.
 
-export const readShelf = async () => (await readStored('shelf')) ?? [];
+// The shelf is stored twice. Books that were carried into a new mill keep their old file, which only the shelf can find.
+
+export async function readShelf(): Promise<ShelvedBooks[]> {
+  const shelf = (await readStored('shelf')) ?? [];
+  const copy = (await readStored('shelfCopy')) ?? [];
+  const isMissing = ({ fileName }: ShelvedBooks) => !shelf.some((books) => books.fileName === fileName);
+  return [...shelf, ...copy.filter(isMissing)];
+}
+
+async function writeShelf(shelf: ShelvedBooks[]): Promise<void> {
+  await writeStored('shelf', shelf);
+  await writeStored('shelfCopy', shelf);
+}
 
 const belongsTo = (books: ShelvedBooks, who: Account & Seat) =>
   books.server === who.server && books.userId === who.userId && books.millId === who.millId;
@@ -26,7 +38,7 @@ export async function shelve(who: Account & Seat, carried?: ShelvedBooks): Promi
     const usual = `books-${(await sha256([server, userId, millId].join(' '))).slice(0, 32)}.db`;
     fileName = shelf.some((books) => books.fileName === usual) ? `books-${device.newId()}.db` : usual;
   }
-  await writeStored('shelf', [
+  await writeShelf([
     { server, contact, userId, millId, actor, fileName },
     ...shelf.filter((books) => books.fileName !== fileName),
   ]);

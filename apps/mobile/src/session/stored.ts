@@ -1,33 +1,53 @@
-import type { Actor, PinTries } from '@mill/core';
+import { ROLES } from '@mill/core';
+import { z } from 'zod';
 import { deleteSecret, readSecret, writeSecret } from '../native/secureStore';
 
+// Values written by earlier releases must still parse, so a new field needs a default.
+
+const text = z.string().min(1);
+
 /** Who is signed in, and where. */
-export interface Account {
-  server: string;
-  contact: string;
-  userId: string;
-  token: string;
-}
+const account = z.object({ server: text, contact: text, userId: text, token: text });
 
 /** Someone's place in a mill. */
-export interface Seat {
-  millId: string;
-  actor: Actor;
-}
+const seat = z.object({ millId: text, actor: z.object({ id: text, role: z.enum(ROLES) }) });
 
 /** One set of books on this phone, and whose it is. */
-export type ShelvedBooks = Omit<Account, 'token'> & Seat & { fileName: string };
+const shelvedBooks = account.omit({ token: true }).extend({ ...seat.shape, fileName: text });
 
-export type DeviceSecurity = PinTries & { pinHash: string; salt: string };
+/** One damaged entry must not take the other books off the shelf. */
+const shelf = z
+  .array(shelvedBooks.nullable().catch(null))
+  .transform((entries) => entries.filter((books) => books !== null));
 
-interface Stored {
-  account: Account & Seat;
-  security: DeviceSecurity;
-  shelf: ShelvedBooks[];
-}
+const security = z.object({
+  pinHash: z.hash('sha256'),
+  salt: text,
+  failedAttempts: z.int().nonnegative(),
+  lockoutLeftMs: z.number().nonnegative(),
+});
 
+export type Account = z.infer<typeof account>;
+export type Seat = z.infer<typeof seat>;
+export type ShelvedBooks = z.infer<typeof shelvedBooks>;
+export type DeviceSecurity = z.infer<typeof security>;
+
+const SCHEMAS = { account: account.extend(seat.shape), security, shelf, shelfCopy: shelf };
+
+type Stored = { [Key in keyof typeof SCHEMAS]: z.infer<(typeof SCHEMAS)[Key]> };
+
+/**
+ * A damaged value reads as a missing one, so the user signs in again. A store that cannot be read at all throws,
+ * because what it holds may be whole and must not be written over.
+ */
 export async function readStored<Key extends keyof Stored>(key: Key): Promise<Stored[Key] | null> {
-  return JSON.parse((await readSecret(key)) ?? 'null');
+  const json = await readSecret(key);
+  if (json === null) return null;
+  try {
+    return SCHEMAS[key].parse(JSON.parse(json)) as Stored[Key];
+  } catch {
+    return null;
+  }
 }
 
 export const writeStored = <Key extends keyof Stored>(key: Key, value: Stored[Key]) =>

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Button, type ButtonProps } from '../components/Button';
@@ -12,7 +12,7 @@ import { usePullToSync } from './sync/usePullToSync';
 
 interface PagedListProps<Item> {
   pages: Pages<Item>;
-  /** Only the first one given is used, so it must depend on nothing that changes. */
+  /** A new function draws every row again, so declare it outside the screen or with `useCallback`. */
   row(item: Item): ReactElement;
   header?: ReactNode;
   empty: ReactNode;
@@ -24,10 +24,10 @@ interface PagedListProps<Item> {
 /** An order is in a list twice when both its intake and its grinding are. */
 const keyOf = (item: { id: string; kind?: string }) => item.id + item.kind;
 
-/** A row draws again only when its item's values change, so a save or a keystroke costs a few rows and not all. */
+/** Items are compared by value, so a save or a keystroke draws a few rows again and not all. */
 const Row = memo(
   ({ item, draw }: { item: object; draw(item: never): ReactElement }) => draw(item as never),
-  (before, after) => shallow(before.item, after.item),
+  (before, after) => before.draw === after.draw && shallow(before.item, after.item),
 );
 
 export function PagedList<Item extends { id: string }>({
@@ -39,7 +39,7 @@ export function PagedList<Item extends { id: string }>({
   add,
 }: PagedListProps<Item>) {
   const items = pages.error ? [] : pages.data;
-  const [renderItem] = useState(() => ({ item }: { item: Item }) => <Row item={item} draw={row} />);
+  const renderItem = useCallback(({ item }: { item: Item }) => <Row item={item} draw={row} />, [row]);
   return (
     <View style={styles.frame}>
       <FlashList

@@ -1,9 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEntryForm } from '../components/form/useEntryForm';
 import { confirm } from '../components/questions';
+import { saveAndStopReading } from '../data/savingScreen';
 import { device } from '../native/device';
 import { showToast } from '../native/toast';
 
@@ -24,12 +25,13 @@ export function useScreenForm<Typed extends FieldValues, Values extends FieldVal
 }: Options<Typed, Values>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const [isSaved, setIsSaved] = useState(false);
   const entryForm = useEntryForm<Typed, Values>({
     ...options,
     async save(values, changes) {
       if (isSaved) return;
-      await save(values, changes);
+      await saveAndStopReading(route.key, () => save(values, changes));
       showToast(savedMessage?.(values) || t('common.saved'));
       setIsSaved(true);
     },

@@ -16,6 +16,7 @@ import { StrandedBooksScreen } from '../features/signIn/StrandedBooksScreen';
 import { resumeSession } from '../session/session';
 import { useSessionState } from '../session/sessionState';
 import { SignInScreen } from '../shared/signIn/SignInScreen';
+import { CrashGuard } from './CrashGuard';
 import { OpenBooks } from './OpenBooks';
 
 function Stage() {
@@ -48,7 +49,9 @@ function Frame() {
     <SafeAreaView edges={['bottom', 'left', 'right']} style={[layout.fill, { backgroundColor: colors.background }]}>
       <StatusBar style="light" />
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <Stage />
+        <CrashGuard>
+          <Stage />
+        </CrashGuard>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

@@ -32,6 +32,7 @@ import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SyncBadge } from '../features/sync/SyncBadge';
 import { SyncScreen } from '../features/sync/SyncScreen';
 import type { Routes, ScreenProps, TabRoutes } from '../navigation/routes';
+import { guardScreen } from './CrashGuard';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -43,6 +44,7 @@ function Tabs({ navigation }: ScreenProps<'Tabs'>) {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={guardScreen}
       screenOptions={({ route }) => ({
         header: () => (
           <Header title={t(`titles.${route.name}`)}>
@@ -86,6 +88,7 @@ export function Navigator() {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
+        screenLayout={guardScreen}
         screenOptions={({ route: { name, params }, navigation }) => ({
           headerShown: name !== 'Tabs',
           header: () =>

@@ -6,6 +6,7 @@ import {
   listLedger,
   listOrders,
   type CustomerAccount,
+  type LedgerLine,
 } from '@mill/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,7 @@ import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
 import { useCustomer, usePages, useRead } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
 import { layout } from '../../design/layout';
 import { dotted } from '../../i18n/describe';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
@@ -93,8 +95,8 @@ const Actions = memo(function Actions({ customer }: { customer: CustomerAccount 
 function Account({ customer }: { customer: CustomerAccount }) {
   const { t } = useTranslation();
   const { id, name, village, phone, notes, balancePaise } = customer;
-  const orders = useRead(['openOrders', id], (books) => listOrders(books, { customerId: id, status: 'open' })).data
-    ?.items;
+  const orders = useRead(queryKeys.openOrders(id), (books) => listOrders(books, { customerId: id, status: 'open' }))
+    .data?.items;
   const side = balancePaise > 0 ? 'owed' : balancePaise < 0 ? 'advance' : 'settled';
   return (
     <>
@@ -131,9 +133,11 @@ function Account({ customer }: { customer: CustomerAccount }) {
   );
 }
 
+const ledgerRow = (line: LedgerLine) => <LedgerRow line={line} />;
+
 export function CustomerScreen({ route: { params } }: ScreenProps<'Customer'>) {
   const { t } = useTranslation();
-  const ledger = usePages(['ledger', params.id], (books, after: Parameters<typeof listLedger>[2]) =>
+  const ledger = usePages(queryKeys.ledger(params.id), (books, after: Parameters<typeof listLedger>[2]) =>
     listLedger(books, params.id, after),
   );
   return (
@@ -141,7 +145,7 @@ export function CustomerScreen({ route: { params } }: ScreenProps<'Customer'>) {
       {(customer) => (
         <PagedList
           pages={ledger}
-          row={(line) => <LedgerRow line={line} />}
+          row={ledgerRow}
           header={<Account customer={customer} />}
           empty={
             <Notice icon="book-open-variant" title={t('customers.emptyLedger')} body={t('customers.emptyLedgerBody')} />

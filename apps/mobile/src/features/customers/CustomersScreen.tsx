@@ -8,8 +8,9 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { useCustomerPages, useRead } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
 import { useNavigator } from '../../navigation/routes';
-import { CustomerRow } from '../../shared/customers/CustomerRow';
+import { customerRow } from '../../shared/customers/CustomerRow';
 import { PagedList } from '../../shared/PagedList';
 
 const FILTERS = ['all', 'owing', 'openOrders'] as const;
@@ -20,7 +21,7 @@ export function CustomersScreen() {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<CustomerFilter>('all');
   const pages = useCustomerPages(search, filter);
-  const totals = useRead(['customerTotals'], readCustomerTotals).data;
+  const totals = useRead(queryKeys.customerTotals(), readCustomerTotals).data;
   const add = () => navigator.navigate('CustomerForm', {});
 
   if (totals && !totals.hasAny) {
@@ -35,7 +36,7 @@ export function CustomersScreen() {
   return (
     <PagedList
       pages={pages}
-      row={(customer) => <CustomerRow customer={customer} />}
+      row={customerRow}
       header={
         <>
           <SearchBox label={t('customers.search')} value={search} onChangeText={setSearch} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SearchBox } from '../../components/Input';
 import { Notice } from '../../components/Notice';
 import { useCustomerPages } from '../../data/queries';
-import { CustomerRow } from '../../shared/customers/CustomerRow';
+import { customerRow } from '../../shared/customers/CustomerRow';
 import { PagedList } from '../../shared/PagedList';
 
 export function PutAwayCustomersScreen() {
@@ -12,7 +12,7 @@ export function PutAwayCustomersScreen() {
   return (
     <PagedList
       pages={useCustomerPages(search, 'putAway')}
-      row={(customer) => <CustomerRow customer={customer} />}
+      row={customerRow}
       header={<SearchBox label={t('customers.search')} value={search} onChangeText={setSearch} />}
       empty={<Notice icon="archive-outline" title={t('customers.noMatch')} />}
     />

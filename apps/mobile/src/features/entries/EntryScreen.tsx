@@ -19,6 +19,7 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useBooks } from '../../data/books';
 import { useActorNow, useMembers, useRead } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
 import { layout } from '../../design/layout';
 import { formatDateTime } from '../../i18n/dates';
 import { useNavigator, type Routes, type ScreenProps } from '../../navigation/routes';
@@ -75,7 +76,7 @@ export function EntryScreen({ route: { params }, navigation }: ScreenProps<'Entr
   const { t } = useTranslation();
   const members = useMembers().data;
   return (
-    <Loaded query={useRead(['entry', params.table, params.id], (books) => readEntry(books, params))}>
+    <Loaded query={useRead(queryKeys.entry(params.table, params.id), (books) => readEntry(books, params))}>
       {({ entry, customer }) => {
         const { table, row } = entry;
         const author = members?.find(({ id }) => id === row.createdBy);

@@ -18,6 +18,7 @@ import { typedNote, typedQuantity } from '../../components/form/schemas';
 import { Loaded } from '../../components/Loaded';
 import { useBooks } from '../../data/books';
 import { useRead, useRowToCorrect } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
 import { formatShortDate } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import type { Routes, ScreenProps } from '../../navigation/routes';
@@ -40,7 +41,7 @@ const schema = z.object({
 /** The customer's latest orders, and the linked one however old it is. */
 function OrderField({ customerId, linkedId }: { customerId: string; linkedId: string | null }) {
   const { t } = useTranslation();
-  const { data: orders } = useRead(['linkableOrders', customerId, linkedId], async (books) => {
+  const { data: orders } = useRead(queryKeys.linkableOrders(customerId, linkedId), async (books) => {
     const latest = (await listOrders(books, { customerId })).items.slice(0, ORDERS_OFFERED);
     const isMissing = linkedId && !latest.some(({ id }) => id === linkedId);
     return isMissing

@@ -22,6 +22,7 @@ import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
 import { useBackupStanding, useMill, useRead } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
 import { useToday } from '../../data/today';
 import { layout } from '../../design/layout';
 import { formatPeriodFrom } from '../../i18n/dates';
@@ -57,7 +58,7 @@ export function HomeScreen() {
   const navigator = useNavigator();
   const owns = isOwner(useBooks().actor);
   const today = useToday();
-  const home = useRead(['home', today], (books) => readHome(books, today));
+  const home = useRead(queryKeys.home(today), (books) => readHome(books, today));
   const openOrders = (status: OrderFilter['status']) =>
     navigator.navigate('Tabs', { screen: 'Orders', params: { status } });
 

@@ -24,6 +24,7 @@ import { attempt } from '../../components/questions';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
 import { useMembers, useMill, useRead } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
 import { layout } from '../../design/layout';
 import { formatDateTime } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
@@ -126,7 +127,7 @@ function History({ deliveries, payments }: OrderDetail) {
 export function OrderScreen({ route: { params } }: ScreenProps<'Order'>) {
   const { t } = useTranslation();
   return (
-    <Loaded query={useRead(['order', params.id], (books) => readOrder(books, params.id))}>
+    <Loaded query={useRead(queryKeys.order(params.id), (books) => readOrder(books, params.id))}>
       {(detail) => {
         const { order } = detail;
         const { icon, tint } = STATUS_LOOKS[order.status];

@@ -1,4 +1,12 @@
-import { ALL_TIME, listOrders, ORDER_STATUSES, rangeOfDays, type Day, type OrderFilter } from '@mill/core';
+import {
+  ALL_TIME,
+  listOrders,
+  ORDER_STATUSES,
+  rangeOfDays,
+  type Day,
+  type OrderFilter,
+  type OrderLine,
+} from '@mill/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +16,7 @@ import { Chips } from '../../components/Choices';
 import { SearchBox } from '../../components/Input';
 import { Notice } from '../../components/Notice';
 import { usePages } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
 import { layout } from '../../design/layout';
 import { formatDate } from '../../i18n/dates';
 import { useNavigator, type TabRoutes } from '../../navigation/routes';
@@ -44,13 +53,15 @@ function DaysFilter({ days: { first, last }, onChange }: { days: Days; onChange(
   );
 }
 
+const orderRow = (order: OrderLine) => <OrderRow order={order} />;
+
 export function OrdersScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Orders'>) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const status = route.params?.status;
   const [search, setSearch] = useState('');
   const [days, setDays] = useState<Days>({});
-  const pages = usePages(['orders', status, search, days], (books, after: Parameters<typeof listOrders>[2]) => {
+  const pages = usePages(queryKeys.orders(status, search, days), (books, after: Parameters<typeof listOrders>[2]) => {
     const from = days.first ? rangeOfDays(days.first, days.first).from : ALL_TIME.from;
     const until = days.last ? rangeOfDays(days.last, days.last).until : ALL_TIME.until;
     return listOrders(books, { status, search, range: { from, until } }, after);
@@ -65,7 +76,7 @@ export function OrdersScreen({ route, navigation }: BottomTabScreenProps<TabRout
   return (
     <PagedList
       pages={pages}
-      row={(order) => <OrderRow order={order} />}
+      row={orderRow}
       header={
         <View style={layout.stack}>
           <SearchBox label={t('orders.search')} value={search} onChangeText={setSearch} />

@@ -2,9 +2,10 @@ import { formatMoney, listDues, rangeOf, readDuesTotal } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { usePages, useRead } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
 import { formatPeriod } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/routes';
-import { CustomerRow } from '../../shared/customers/CustomerRow';
+import { customerRow } from '../../shared/customers/CustomerRow';
 import { PagedList } from '../../shared/PagedList';
 import { ListTotal } from './ListTotal';
 
@@ -13,12 +14,14 @@ export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>) {
   const { t } = useTranslation();
   const { period, edge, side } = params;
   const instant = rangeOf(period)[edge === 'opening' ? 'from' : 'until'];
-  const pages = usePages(['dues', instant, side], (books, offset?: number) => listDues(books, instant, side, offset));
-  const totalPaise = useRead(['duesTotal', instant, side], (books) => readDuesTotal(books, instant, side)).data;
+  const pages = usePages(queryKeys.dues(instant, side), (books, offset?: number) =>
+    listDues(books, instant, side, offset),
+  );
+  const totalPaise = useRead(queryKeys.duesTotal(instant, side), (books) => readDuesTotal(books, instant, side)).data;
   return (
     <PagedList
       pages={pages}
-      row={(customer) => <CustomerRow customer={customer} />}
+      row={customerRow}
       header={
         <ListTotal
           label={t(`reports.dues.at.${edge}`, { period: formatPeriod(period) })}

@@ -1,8 +1,10 @@
-import { listEntries, rangeOf, readTakings, type EntryPlace } from '@mill/core';
+import { listEntries, rangeOf, readTakings, type Entry, type EntryPlace } from '@mill/core';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { entriesBehind, textOf } from '../../data/figures';
 import { usePages, useRead } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
 import { formatPeriod } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/routes';
 import { EntryRow } from '../../shared/entries/EntryRow';
@@ -14,14 +16,16 @@ export function FigureEntriesScreen({ route: { params } }: ScreenProps<'FigureEn
   const { t } = useTranslation();
   const { period, figure } = params;
   const { name } = figure;
-  const takings = useRead(['takings', period], (books) => readTakings(books, period)).data;
-  const pages = usePages(['entries', period, figure], (books, after?: EntryPlace) =>
+  const takings = useRead(queryKeys.takings(period), (books) => readTakings(books, period)).data;
+  const pages = usePages(queryKeys.entries(period, figure), (books, after?: EntryPlace) =>
     listEntries(books, { ...entriesBehind(figure), range: rangeOf(period) }, after),
   );
+  const showsDate = period.unit === 'month';
+  const row = useCallback((entry: Entry) => <EntryRow entry={entry} showsDate={showsDate} />, [showsDate]);
   return (
     <PagedList
       pages={pages}
-      row={(entry) => <EntryRow entry={entry} showsDate={period.unit === 'month'} />}
+      row={row}
       header={
         <ListTotal
           label={formatPeriod(period)}

@@ -4,6 +4,7 @@ import { useBooks } from '../../data/books';
 import { DAY_BOOK_KINDS } from '../../data/figures';
 import { useRead } from '../../data/queries';
 import { queryClient } from '../../data/queryClient';
+import { queryKeys } from '../../data/queryKeys';
 
 /** Long enough for the screen to be drawn, and for a run of quick taps to end. */
 const READ_AHEAD_AFTER_MS = 200;
@@ -17,13 +18,10 @@ async function readReport(books: Books, period: Period, today: Day) {
 
 export type ReportData = Awaited<ReturnType<typeof readReport>>;
 
-/** Each period has its own key, so a slow answer for one never lands on another. */
-const keyOf = (period: Period, today: Day) => ['report', period, today];
-
 /** A period's report. The ones a tap away are read ahead, so that the tap has only to draw. */
 export function useReport({ unit, day }: Period, today: Day) {
   const books = useBooks();
-  const report = useRead(keyOf({ unit, day }, today), () => readReport(books, { unit, day }, today), {
+  const report = useRead(queryKeys.report({ unit, day }, today), () => readReport(books, { unit, day }, today), {
     keepsLast: true,
   });
   useEffect(() => {
@@ -31,7 +29,7 @@ export function useReport({ unit, day }: Period, today: Day) {
       const toggled: Period = { unit: unit === 'day' ? 'month' : 'day', day };
       for (const period of [toggled, ...[-1, 1].map((count) => stepPeriod({ unit, day }, count, today))]) {
         void queryClient.prefetchQuery({
-          queryKey: keyOf(period, today),
+          queryKey: queryKeys.report(period, today),
           queryFn: () => readReport(books, period, today),
         });
       }

@@ -9,6 +9,7 @@ import { Page } from '../../components/Page';
 import { attempt, confirm } from '../../components/questions';
 import { Text } from '../../components/Text';
 import { useFreshRead, useMembers, useRead } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
 import { useToday } from '../../data/today';
 import { layout } from '../../design/layout';
 import { formatDate } from '../../i18n/dates';
@@ -37,7 +38,7 @@ export function MembersScreen() {
   const { t } = useTranslation();
   const { api, sync, account } = useSession();
   const today = useToday();
-  const invites = useRead(['invites'], listOpenInvites);
+  const invites = useRead(queryKeys.invites(), listOpenInvites);
   const syncTimes = useFreshRead(() => api.listMembers());
   const [isBusy, setIsBusy] = useState(false);
 

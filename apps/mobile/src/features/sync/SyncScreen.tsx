@@ -9,6 +9,7 @@ import { Page } from '../../components/Page';
 import { attempt } from '../../components/questions';
 import { Text } from '../../components/Text';
 import { useRead } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
 import { useToday } from '../../data/today';
 import { layout } from '../../design/layout';
 import { formatDateTime } from '../../i18n/dates';
@@ -44,7 +45,7 @@ export function SyncScreen() {
   const status = useSyncStatus();
   const today = useToday();
   const { icon, label } = badgeOf(status);
-  const refusals = useRead(['refusals'], listRefusals);
+  const refusals = useRead(queryKeys.refusals(), listRefusals);
   return (
     <Page>
       <Notice

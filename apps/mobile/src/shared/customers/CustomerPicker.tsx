@@ -1,4 +1,4 @@
-import { listRecentCustomers, readCustomer } from '@mill/core';
+import { listRecentCustomers, readCustomer, type CustomerLine } from '@mill/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
 import { usePages } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
 import { useNavigator } from '../../navigation/routes';
 import { PagedList } from '../PagedList';
 import { useNewId } from '../useScreenForm';
@@ -17,7 +18,7 @@ export function CustomerPicker({ onPick }: { onPick(customerId: string): void })
   const books = useBooks();
   const navigator = useNavigator();
   const [search, setSearch] = useState('');
-  const pages = usePages(['recentCustomers', search], (books, offset?: number) =>
+  const pages = usePages(queryKeys.recentCustomers(search), (books, offset?: number) =>
     listRecentCustomers(books, search, offset),
   );
 
@@ -32,10 +33,15 @@ export function CustomerPicker({ onPick }: { onPick(customerId: string): void })
     }, [books, newId, onPick]),
   );
 
+  const row = useCallback(
+    (customer: CustomerLine) => <CustomerRow customer={customer} onPress={() => onPick(customer.id)} />,
+    [onPick],
+  );
+
   return (
     <PagedList
       pages={pages}
-      row={(customer) => <CustomerRow customer={customer} onPress={() => onPick(customer.id)} />}
+      row={row}
       header={
         <>
           <Text role="heading" variant="section">

@@ -33,6 +33,8 @@ export const CustomerRow = memo(function CustomerRow({
   );
 });
 
+export const customerRow = (customer: CustomerLine) => <CustomerRow customer={customer} />;
+
 /** One customer's row by itself, with their balance as it stands. */
 export function CustomerCard({ id, onPress }: { id: string; onPress?(): void }) {
   const { data, isPending } = useCustomer(id);

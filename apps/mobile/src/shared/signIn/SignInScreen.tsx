@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Gateway } from '../../components/Gateway';
+import { queryKeys } from '../../data/queryKeys';
 import type { SignOutNotice } from '../../session/sessionState';
 import { readShelf } from '../../session/shelf';
 import { CodeForm } from './CodeForm';
@@ -20,7 +21,7 @@ export function SignInScreen({ notice, onlyAs, onBack }: SignInScreenProps) {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<Address>();
   const [delivery, setDelivery] = useState<CodeDelivery>();
-  const shelf = useQuery({ queryKey: ['shelf'], queryFn: readShelf, gcTime: 0 });
+  const shelf = useQuery({ queryKey: queryKeys.shelf(), queryFn: readShelf, gcTime: 0 });
 
   if (asked && delivery) {
     return (

@@ -1,0 +1,39 @@
+import type { CustomerFilter, Day, DuesSide, EntryTable, Instant, OrderFilter, Period } from '@mill/core';
+import type { Figure } from './figures';
+
+declare const isNamed: unique symbol;
+
+/** Only this file makes one, so the compiler refuses a key that is written in place. */
+export type NamedKey = unknown[] & { [isNamed]: true };
+
+const named =
+  <Parts extends unknown[] = []>(name: string) =>
+  (...parts: Parts) =>
+    [name, ...parts] as unknown[] as NamedKey;
+
+/** Every query's key. Two queries under one name would be given each other's answers. */
+export const queryKeys = {
+  backupStanding: named('backupStanding'),
+  customer: named<[id: string]>('customer'),
+  customers: named<[search: string, filter: CustomerFilter]>('customers'),
+  customerTotals: named('customerTotals'),
+  dues: named<[at: Instant, side: DuesSide]>('dues'),
+  duesTotal: named<[at: Instant, side: DuesSide]>('duesTotal'),
+  entries: named<[period: Period, figure: Figure]>('entries'),
+  entry: named<[table: EntryTable, id: string]>('entry'),
+  fresh: named<[readerId: string]>('fresh'),
+  home: named<[today: Day]>('home'),
+  invites: named('invites'),
+  ledger: named<[customerId: string]>('ledger'),
+  linkableOrders: named<[customerId: string, linkedId: string | null]>('linkableOrders'),
+  members: named('members'),
+  mill: named('mill'),
+  openOrders: named<[customerId: string]>('openOrders'),
+  order: named<[id: string]>('order'),
+  orders: named<[status: OrderFilter['status'], search: string, days: { first?: Day; last?: Day }]>('orders'),
+  recentCustomers: named<[search: string]>('recentCustomers'),
+  refusals: named('refusals'),
+  report: named<[period: Period, today: Day]>('report'),
+  shelf: named('shelf'),
+  takings: named<[period: Period]>('takings'),
+};

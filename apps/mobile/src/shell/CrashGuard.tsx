@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button';
+import { Gateway } from '../components/Gateway';
+import { Notice } from '../components/Notice';
+import { Page } from '../components/Page';
+import { queryClient } from '../data/queryClient';
+import { useNavigator } from '../navigation/routes';
+import { lock } from '../session/pin';
+
+/** A cached answer may be what crashed the screen, and would do so again before it was refreshed. */
+const forgetUnusedAnswers = () => queryClient.removeQueries({ type: 'inactive' });
+
+function CrashNotice({ onBack }: { onBack?(): void }) {
+  const { t } = useTranslation();
+  const { resetBoundary } = useErrorBoundary();
+  return (
+    <Page>
+      <Notice icon="alert-circle-outline" tint="danger" title={t('errors.crashed')} body={t('errors.crashedBody')} />
+      <Button icon="refresh" label={t('common.retry')} onPress={resetBoundary} />
+      {onBack && <Button icon="arrow-left" kind="tinted" label={t('common.goBack')} onPress={onBack} />}
+    </Page>
+  );
+}
+
+function CrashedScreen() {
+  const navigator = useNavigator();
+  return <CrashNotice onBack={navigator.canGoBack() ? navigator.goBack : undefined} />;
+}
+
+/** A navigator's `screenLayout`. A crash takes only its own screen, and leaves the header and the tabs. */
+export const guardScreen = ({ children }: { children: ReactNode }) => (
+  <ErrorBoundary FallbackComponent={CrashedScreen} onReset={forgetUnusedAnswers}>
+    {children}
+  </ErrorBoundary>
+);
+
+/** For a crash outside the screens. It locks the books, because nothing is left to notice time spent away. */
+export function CrashGuard({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const notice = (
+    <Gateway title={t('appName')}>
+      <CrashNotice />
+    </Gateway>
+  );
+  return (
+    <ErrorBoundary fallback={notice} onError={lock} onReset={forgetUnusedAnswers}>
+      {children}
+    </ErrorBoundary>
+  );
+}
