@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { findChromium, findPostgres } from './programs.js';
+import { findCaddy, findChromium, findPostgres } from './programs.js';
 
 function run(command, env) {
   const { status } = spawnSync(command, { shell: true, stdio: ['ignore', 2, 2], env: { ...process.env, ...env } });
@@ -45,7 +45,9 @@ const web = () =>
   );
 
 function programs() {
-  const missing = [!findChromium() && 'chromium', !findPostgres() && 'postgresql'].filter(Boolean).join(' ');
+  const missing = [!findChromium() && 'chromium', !findPostgres() && 'postgresql', !findCaddy() && 'caddy']
+    .filter(Boolean)
+    .join(' ');
   if (!missing) return;
   if (!existsSync('/usr/bin/apt-get')) {
     console.error(`The tests need these programs on the PATH: ${missing}. CHROMIUM_PATH can name the browser instead.`);

@@ -12,6 +12,8 @@ export const findProgram = (...names) => names.map(onPath).find(Boolean);
 export const findChromium = () =>
   process.env.CHROMIUM_PATH ?? findProgram('chromium', 'chromium-browser', 'google-chrome');
 
+export const findCaddy = () => findProgram('caddy');
+
 /** The folder with PostgreSQL's server programs, which Debian keeps off the PATH. */
 export function findPostgres() {
   const debian = '/usr/lib/postgresql';

@@ -11,6 +11,7 @@ import type { Context } from './context';
 import { authRoutes } from './http/authRoutes';
 import { sendError } from './http/errors';
 import { allowEmptyBody, checkProtocol, perMinute } from './http/guards';
+import { limitJsonBodies } from './http/jsonBody';
 import { millRoutes } from './http/millRoutes';
 import { OPEN_API } from './http/openApi';
 import { phoneRoutes } from './http/phoneRoutes';
@@ -24,11 +25,16 @@ const PAGE_POLICY = {
   upgradeInsecureRequests: null,
 };
 
-export async function buildApp(
-  context: Context,
-  options: { webRoot?: string; trustProxy?: string } = {},
-): Promise<FastifyInstance> {
-  const app = Fastify({ bodyLimit: LIMITS.bodyBytes, trustProxy: options.trustProxy, requestTimeout: 60_000 });
+/** The build names a file after its content, so such a file never changes. */
+const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+
+export async function buildApp(context: Context, webRoot?: string): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: LIMITS.bodyBytes,
+    trustProxy: context.settings.TRUST_PROXY,
+    requestTimeout: 60_000,
+  });
+  limitJsonBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
@@ -44,7 +50,14 @@ export async function buildApp(
   });
   await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
   await app.register(swagger, OPEN_API);
-  if (options.webRoot) await app.register(staticFiles, { root: options.webRoot });
+  if (webRoot) {
+    await app.register(staticFiles, {
+      root: webRoot,
+      cacheControl: false,
+      setHeaders: (reply, file) =>
+        reply.setHeader('cache-control', HASHED_FILE.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+    });
+  }
 
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
   app.get('/health', { schema: { summary: 'Whether the server and its database answer' } }, async () => {

@@ -4,7 +4,12 @@ import { Command } from 'commander';
 // Each command loads its own code, so a report does not wait for the web server's.
 const program = new Command('flour-mill-ledger')
   .description('Serves the Flour Mill Ledger app and its backend.')
-  .addHelpText('after', '\nSettings: PORT, HOST, DATA_DIR, DATABASE_URL, SMTP_URL, MAIL_FROM, SMS_URL, TRUST_PROXY')
+  .addHelpText(
+    'after',
+    `
+Settings: PORT, HOST, DATA_DIR, DATABASE_URL, SMTP_URL, MAIL_FROM, SMS_URL,
+  SMS_COUNTRIES, SIGN_UP, MAX_MILL_MB, PUBLIC_URL, TRUST_PROXY`,
+  )
   .action(async () => (await import('./serve')).serve(process.env));
 
 program
@@ -19,6 +24,12 @@ program
     const { reportLedger, reportPeriods } = await import('./report/report');
     await (ledger ? reportLedger(file, ledger) : reportPeriods(file, periods));
   });
+
+program
+  .command('sign-in-code')
+  .description('print a sign-in code for someone who cannot get one')
+  .argument('<contact>', 'their phone number or e-mail')
+  .action(async (contact: string) => (await import('./operator')).signInCodeCommand(process.env, contact));
 
 program
   .command('move-account')

@@ -1,17 +1,24 @@
 import { existsSync, writeFileSync } from 'node:fs';
 import { sql } from 'kysely';
 import { moveAccount } from './auth/accounts';
+import { makeOperatorCode } from './auth/codes';
 import { readContact } from './auth/contact';
 import { openDatabase } from './database/open';
 import type { Db } from './database/schema';
 import { readSettings, sqliteFileOf, type Settings } from './settings';
 
-async function withDatabase(settings: Settings, work: (db: Db) => Promise<unknown>): Promise<void> {
+async function withDatabase<Result>(settings: Settings, work: (db: Db) => Promise<Result>): Promise<Result> {
   if (!settings.DATABASE_URL && !existsSync(sqliteFileOf(settings))) {
     throw new Error(`There is no database at ${sqliteFileOf(settings)}. Set DATA_DIR as the server has it.`);
   }
   const db = await openDatabase(settings);
-  await work(db).finally(() => db.destroy());
+  return work(db).finally(() => db.destroy());
+}
+
+export async function signInCodeCommand(environment: NodeJS.ProcessEnv, typedContact: string): Promise<void> {
+  const contact = readContact(typedContact);
+  const code = await withDatabase(readSettings(environment), (db) => makeOperatorCode(db, contact, Date.now()));
+  console.log(`Sign-in code for ${contact}: ${code}`);
 }
 
 export async function moveAccountCommand(environment: NodeJS.ProcessEnv, from: string, to: string): Promise<void> {

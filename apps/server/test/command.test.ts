@@ -76,6 +76,9 @@ test('a bad file, period or setting is named on standard error, with exit code 1
     [['report', file, '--ledger', 'nobody'], {}, /no customer with the id nobody/],
     [['reprot'], {}, /too many arguments/],
     [[], { PORT: 'eighty' }, /PORT must be a number/],
+    [[], { TRUST_PROXY: '1' }, /TRUST_PROXY must be loopback, or the proxy's addresses/],
+    [[], { SMS_COUNTRIES: 'India' }, /SMS_COUNTRIES must be country codes/],
+    [[], { SIGN_UP: 'closed' }, /SIGN_UP must be open or invited/],
     [['move-account', 'a@example.com', 'b@example.com'], { DATA_DIR: folder }, /no database at/],
   ];
   for (const [options, settings, cause] of cases) {
@@ -93,4 +96,12 @@ test('the operator moves an account and copies the database while the server run
   expect(run(['copy-database', join(copy, 'server.sqlite')], { DATA_DIR }).stderr).toContain('already exists');
   for (const folder of [DATA_DIR, copy]) expect(statSync(join(folder, 'server.sqlite')).mode & 0o777).toBe(0o600);
   expect((await signIn(await processForTest({ DATA_DIR: copy }), '9876543210')).members).toEqual([owner.member]);
+});
+
+test('the operator prints a code that signs someone in', async () => {
+  const DATA_DIR = folderForTest();
+  const server = await processForTest({ DATA_DIR });
+  const { stdout } = run(['sign-in-code', '98765 43210'], { DATA_DIR });
+  const [, code] = /^Sign-in code for \+919876543210: (\d{8})\n$/.exec(stdout);
+  expect((await server.api().verify('9876543210', code)).contact).toBe('+919876543210');
 });

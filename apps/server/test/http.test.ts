@@ -2,22 +2,9 @@ import { createServer } from 'node:http';
 import { TABLE_NAMES } from '@mill/core';
 import { expect, test } from 'vitest';
 import { httpApi } from '../../mobile/src/api/httpApi';
+import { call } from './support/call';
 import { DATABASES, listening, serverOn } from './support/forTest';
 import { failureOf, ownerOn } from './support/rows';
-
-async function call(server, method, path, { token = undefined, body = undefined, headers = {} } = {}) {
-  const reply = await fetch(server.url + path, {
-    method,
-    body: typeof body === 'string' ? body : JSON.stringify(body),
-    headers: {
-      ...(body && { 'content-type': 'application/json' }),
-      ...(token && { authorization: `Bearer ${token}` }),
-      ...headers,
-    },
-  });
-  const text = await reply.text();
-  return { status: reply.status, ...(text && JSON.parse(text)) };
-}
 
 test('the OpenAPI document is current, and its calls need a token exactly where it says', async () => {
   const server = await serverOn('SQLite');

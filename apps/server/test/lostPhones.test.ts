@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { NEW_MILL, signIn } from '../../../packages/core/test/testMill';
+import { moveAccount } from '../src/auth/accounts';
 import { DATABASES, serverOn } from './support/forTest';
 import { failureOf, ownerOn, secondPhoneOf, staffOn } from './support/rows';
 
@@ -107,6 +108,18 @@ describe.each(DATABASES)('lost phones on %s', (database) => {
     await owner.api.repeatRevocations(Array(70).fill(revocations).flat());
     expect(await accessOf(staff, back)).toEqual(['member_removed', 'succeeded']);
     expect((await owner.api.pull({})).commit).toBe(commit);
+  });
+
+  test("a moved account's phones and their invites end, also after a rollback", async () => {
+    const { server, lost, staff } = await mill();
+    const invite = await lost.api.createInvite();
+    const putBack = await server.snapshot();
+    await moveAccount(server.db, lost.contact, '+919876543210');
+    expect((await joinWith(server, invite)).outcome).toBe('bad_invite');
+    const revocations = await revocationsOn(staff);
+    await putBack();
+    await staff.api.repeatRevocations(revocations);
+    expect([await accessOf(lost), (await joinWith(server, invite)).outcome]).toEqual([['signed_out'], 'bad_invite']);
   });
 
   test('a copy from before the mill was made does not let the lost phone into the next one', async () => {

@@ -45,3 +45,58 @@ test("a code goes to the operator's SMS gateway, and a failure there is reported
   await expect.poll(server.log).toContain('the gateway answered 500');
   expect(server.log()).not.toMatch(/secret|\d{6}/);
 });
+
+async function serverWithGateway(answer, settings = {}, login = '') {
+  const requests = [];
+  const gateway = createServer((request, reply) => (requests.push(request), answer(reply)));
+  const server = await processForTest({ SMS_URL: `http://${login}${await listening(gateway)}/send`, ...settings });
+  return { server, requests, start: (contact = '9876543210') => failureOf(server.api().startAuth(contact)) };
+}
+
+test("a gateway's redirect is a failure, and is not followed", async () => {
+  const { server, requests, start } = await serverWithGateway((reply) =>
+    reply.writeHead(requests.length === 1 ? 301 : 200, { location: '/moved' }).end(),
+  );
+  expect([await start(), requests.length]).toEqual(['code_not_sent', 1]);
+  await expect.poll(server.log).toContain('the gateway answered 301');
+});
+
+test('a login in SMS_URL goes to the gateway', async () => {
+  const { requests, start } = await serverWithGateway((reply) => reply.end(), {}, 'mill:p%40ss%@');
+  expect([await start(), requests[0].headers.authorization]).toEqual(['succeeded', `Basic ${btoa('mill:p@ss%')}`]);
+});
+
+test("the log says why a gateway's connection failed", async () => {
+  const { server, start } = await serverWithGateway((reply) => reply.destroy(), {}, 'mill:secret@');
+  expect(await start()).toBe('code_not_sent');
+  await expect.poll(server.log).toMatch(/other side closed|ECONNRESET/);
+  expect(server.log()).not.toContain('secret');
+});
+
+test.each([
+  [undefined, ['succeeded', 'other_country', 'other_country']],
+  ['in, np', ['succeeded', 'succeeded', 'other_country']],
+])('with SMS_COUNTRIES=%s, only those countries are texted', async (SMS_COUNTRIES, outcomes) => {
+  const { requests, start } = await serverWithGateway((reply) => reply.end(), { SMS_COUNTRIES });
+  expect(await Promise.all(['9876543210', '+977 984-1234567', '+44 7400 123456'].map(start))).toEqual(outcomes);
+  expect(requests).toHaveLength(outcomes.filter((outcome) => outcome === 'succeeded').length);
+});
+
+test('a mail server that is slow at every step is reported before the app gives up, and its code still works', async () => {
+  const mails = [];
+  const slowly = (...values) => void setTimeout(values.at(-1), 5500);
+  const onData = (stream, _, done) => text(stream).then((body) => (mails.push(body), setTimeout(done, 5000)));
+  const address = await listening(
+    new SMTPServer({
+      disabledCommands: ['STARTTLS', 'AUTH'],
+      disableReverseLookup: true,
+      onMailFrom: slowly,
+      onRcptTo: slowly,
+      onData,
+    }),
+  );
+  const server = await processForTest({ SMTP_URL: `smtp://${address}` });
+  expect(await failureOf(server.api().startAuth('hari@example.com'))).toBe('code_not_sent');
+  const verify = () => failureOf(server.api().verify('hari@example.com', /\d{6}(?= is your)/.exec(mails[0])[0]));
+  await expect.poll(verify, { timeout: 30_000, interval: 1000 }).toBe('succeeded');
+});

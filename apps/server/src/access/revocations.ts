@@ -1,6 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Instant } from '@mill/core';
-import { readNamespace } from '../auth/accounts';
+import { readNamespace } from '../database/namespace';
 import type { Db, RevocationKind } from '../database/schema';
 import { readRows, type MillWriter } from '../mills/rows';
 

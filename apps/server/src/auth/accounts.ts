@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { v5 as uuidFromName } from 'uuid';
+import { revoke } from '../access/revoke';
+import { readNamespace } from '../database/namespace';
 import type { Db } from '../database/schema';
-
-/** A random value that only this server knows. */
-export async function readNamespace(db: Db): Promise<string> {
-  return (await db.selectFrom('secrets').select('value').where('name', '=', 'namespace').executeTakeFirstOrThrow())
-    .value;
-}
+import { MillWriter } from '../mills/rows';
 
 const findUser = (db: Db, contact: string) =>
   db.selectFrom('users').select('id').where('contact', '=', contact).executeTakeFirst();
@@ -27,6 +24,18 @@ export async function userIdFor(db: Db, contact: string): Promise<string> {
     if (user) return user.id;
   }
   throw new Error('No user could be stored.');
+}
+
+async function signOutEverywhere(transaction: Db, userId: string): Promise<void> {
+  const phones = await transaction
+    .selectFrom('sessions')
+    .select(['phone_id', 'mill_id'])
+    .where('user_id', '=', userId)
+    .execute();
+  for (const { phone_id, mill_id } of phones) {
+    if (mill_id) await revoke(await MillWriter.lock(transaction, mill_id, Date.now()), 'phone', phone_id);
+  }
+  await transaction.deleteFrom('sessions').where('user_id', '=', userId).execute();
 }
 
 /** Signs the account's phones out, since a lost phone is the usual reason to move. */
@@ -51,6 +60,6 @@ export async function moveAccount(db: Db, oldContact: string, newContact: string
       await transaction.deleteFrom('users').where('id', '=', other.id).execute();
     }
     await transaction.updateTable('users').set({ contact: newContact }).where('id', '=', user.id).execute();
-    await transaction.deleteFrom('sessions').where('user_id', '=', user.id).execute();
+    await signOutEverywhere(transaction, user.id);
   });
 }

@@ -1,13 +1,18 @@
-import { createHmac, randomInt } from 'node:crypto';
-import { ApiError, plainCharacters, type CodeDelivery } from '@mill/core';
+import { createHmac, randomInt, randomUUID } from 'node:crypto';
+import { setTimeout as wait } from 'node:timers/promises';
+import { ApiError, plainCharacters, type CodeDelivery, type Instant } from '@mill/core';
 import { sql } from 'kysely';
 import type { Context } from '../context';
+import { readNamespace } from '../database/namespace';
 import type { Db } from '../database/schema';
-import { LIMITS, tooMany } from '../limits';
-import { readNamespace } from './accounts';
+import { LIMITS } from '../limits';
+import { allowCode, LONG_CODE_DIGITS, type CodeRequest } from './codeLimits';
 
 const CODE_LIFE_MS = 10 * 60_000;
-const HOUR_MS = 60 * 60_000;
+/** Under the app's own 15 seconds, so that the user hears why. */
+const ANSWER_WITHIN_MS = 10_000;
+
+const randomCode = (digits: number) => String(randomInt(10 ** digits)).padStart(digits, '0');
 
 async function hashOf(db: Db, contact: string, code: string): Promise<string> {
   return createHmac('sha256', await readNamespace(db))
@@ -15,61 +20,102 @@ async function hashOf(db: Db, contact: string, code: string): Promise<string> {
     .digest('hex');
 }
 
-/** The counts live in the database, so several server processes share them. */
-export async function sendNewCode({ db, clock, sendCode }: Context, contact: string): Promise<CodeDelivery> {
-  const now = clock();
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const fresh = { code_hash: await hashOf(db, contact, code), expires_at: now + CODE_LIFE_MS, tries: 0 };
+const newCodeRow = (request: CodeRequest, now: Instant) => ({
+  ...request,
+  id: randomUUID(),
+  sent_at: now,
+  expires_at: now + CODE_LIFE_MS,
+});
+
+/** Counts a code against the limits. It has no hash yet, or sends that fail would give away guesses uncounted. */
+function reserveCode({ db, clock }: Context, request: CodeRequest) {
+  return db.transaction().execute(async (transaction) => {
+    const row = newCodeRow(request, clock());
+    const { id, address, sent_at } = row;
+    const { digits, isNewcomer } = await allowCode(transaction, request, sent_at);
+    await transaction
+      .insertInto('sign_in_codes')
+      .values({ ...row, digits, tries_left: LIMITS.triesACode, others_tries_left: LIMITS.triesACodeFromOtherAddresses })
+      .execute();
+    if (isNewcomer) await transaction.insertInto('newcomer_codes').values({ id, address, sent_at }).execute();
+    return { id, code: randomCode(digits) };
+  });
+}
+
+/** A code replaces only those that the same address asked for, so a stranger cannot spoil the one being typed. */
+async function activateCode({ db }: Context, { contact, address }: CodeRequest, id: string, code: string) {
   await db
-    .deleteFrom('sign_in_codes')
-    .where('window_start', '<=', now - HOUR_MS)
-    .where('expires_at', '<=', now)
+    .updateTable('sign_in_codes')
+    .set({ expires_at: 0 })
+    .where('contact', '=', contact)
+    .where('address', '=', address)
+    .where('code_hash', 'is not', null)
     .execute();
-  const isNewHour = sql`sign_in_codes.window_start <= ${now - HOUR_MS}`;
-  const stored = await db
+  await db
+    .updateTable('sign_in_codes')
+    .set({ code_hash: await hashOf(db, contact, code) })
+    .where('id', '=', id)
+    .execute();
+}
+
+async function deliverCode(context: Context, request: CodeRequest): Promise<CodeDelivery> {
+  const { db, sendCode } = context;
+  const { id, code } = await reserveCode(context, request);
+  const delivery = await sendCode(request.contact, code).catch(async (error) => {
+    for (const table of ['sign_in_codes', 'newcomer_codes'] as const)
+      await db.deleteFrom(table).where('id', '=', id).execute();
+    throw error;
+  });
+  await activateCode(context, request, id, code);
+  return delivery;
+}
+
+/** A send that outlasts the answer goes on, and its code works if it does arrive. */
+export async function sendNewCode(context: Context, request: CodeRequest): Promise<CodeDelivery> {
+  const delivery = await Promise.race([deliverCode(context, request), wait(ANSWER_WITHIN_MS, null, { ref: false })]);
+  if (delivery) return delivery;
+  console.error(`A sign-in code was still not sent after ${ANSWER_WITHIN_MS / 1000} seconds.`);
+  throw new ApiError('code_not_sent', 'The code is slow to go out. If it does not come, try again in a minute.');
+}
+
+/** For the operator to pass on, whatever the limits and the senders say. */
+export async function makeOperatorCode(db: Db, contact: string, now: Instant): Promise<string> {
+  const code = randomCode(LONG_CODE_DIGITS);
+  const tries = LIMITS.triesAnOperatorsCode;
+  await db
     .insertInto('sign_in_codes')
-    .values({ ...fresh, contact, sent: 1, window_start: now })
-    .onConflict((conflict) =>
-      conflict
-        .column('contact')
-        .doUpdateSet({
-          ...fresh,
-          sent: sql`CASE WHEN ${isNewHour} THEN 1 ELSE sign_in_codes.sent + 1 END`,
-          window_start: sql`CASE WHEN ${isNewHour} THEN excluded.window_start ELSE sign_in_codes.window_start END`,
-        })
-        .where(sql<boolean>`${isNewHour} OR sign_in_codes.sent < ${LIMITS.unusedCodesAnHour}`),
-    )
-    .returning('contact')
-    .executeTakeFirst();
-  if (!stored) {
-    const held = await db
-      .selectFrom('sign_in_codes')
-      .select('window_start')
-      .where('contact', '=', contact)
-      .executeTakeFirst();
-    throw tooMany('Too many codes were asked for.', (held?.window_start ?? now) + HOUR_MS - now);
-  }
-  return sendCode(contact, code);
+    .values({
+      ...newCodeRow({ contact, address: 'operator' }, now),
+      code_hash: await hashOf(db, contact, code),
+      digits: LONG_CODE_DIGITS,
+      tries_left: tries,
+      others_tries_left: tries,
+    })
+    .execute();
+  return code;
 }
 
 /** The try is counted before the code is compared, so guesses sent at once get no more tries than guesses in turn. */
-export async function spendCode({ db, clock }: Context, contact: string, typedCode: string): Promise<void> {
+export async function spendCode({ db, clock }: Context, { contact, address }: CodeRequest, typedCode: string) {
   const codeHash = await hashOf(db, contact, plainCharacters(typedCode).replace(/[\s-]/g, ''));
-  const hasTry = await db
+  const tried = await db
     .updateTable('sign_in_codes')
-    .set({ tries: sql`tries + 1` })
+    .set({
+      tries_left: sql`tries_left - 1`,
+      others_tries_left: sql`others_tries_left - CASE WHEN address = ${address} THEN 0 ELSE 1 END`,
+    })
     .where('contact', '=', contact)
-    .where('tries', '<', LIMITS.triesACode)
+    .where('code_hash', 'is not', null)
     .where('expires_at', '>', clock())
-    .returning('contact')
-    .executeTakeFirst();
-  const spent =
-    hasTry &&
-    (await db
-      .deleteFrom('sign_in_codes')
-      .where('contact', '=', contact)
-      .where('code_hash', '=', codeHash)
-      .returning('contact')
-      .executeTakeFirst());
-  if (!spent) throw new ApiError('bad_code', 'The code is wrong, used or too old.');
+    .where('tries_left', '>', 0)
+    .where((code) => code('address', '=', address).or('others_tries_left', '>', 0))
+    .returning('code_hash')
+    .execute();
+  const isRight = tried.some((code) => code.code_hash === codeHash);
+  // Of two requests with the right code, only the first finds it still there.
+  const spent = isRight
+    ? await db.deleteFrom('sign_in_codes').where('contact', '=', contact).returning('code_hash').execute()
+    : [];
+  if (!spent.some((code) => code.code_hash === codeHash))
+    throw new ApiError('bad_code', 'The code is wrong, used or too old.');
 }

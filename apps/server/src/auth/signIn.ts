@@ -3,12 +3,14 @@ import { listPhones } from '../access/phones';
 import type { Context } from '../context';
 import { readRows } from '../mills/rows';
 import { userIdFor } from './accounts';
+import type { CodeRequest } from './codeLimits';
 import { spendCode } from './codes';
 import { startSession } from './sessions';
 
-export async function signIn(context: Context, contact: string, code: string): Promise<SignIn> {
+export async function signIn(context: Context, request: CodeRequest, code: string): Promise<SignIn> {
   const { db } = context;
-  await spendCode(context, contact, code);
+  const { contact } = request;
+  await spendCode(context, request, code);
   const userId = await userIdFor(db, contact);
   const membership = await db
     .selectFrom('memberships')

@@ -36,7 +36,17 @@ const phonesAndLimits = (now: Instant) => `
   CREATE INDEX invite_codes_by_mill ON invite_codes (mill_id, invite_id);
   CREATE TABLE revocations (mill_id text NOT NULL REFERENCES mills, kind text NOT NULL, subject_id text NOT NULL,
     revoked_at bigint NOT NULL, cursor bigint NOT NULL, PRIMARY KEY (mill_id, kind, subject_id, revoked_at));
-  CREATE INDEX revocations_by_cursor ON revocations (mill_id, cursor)`;
+  CREATE INDEX revocations_by_cursor ON revocations (mill_id, cursor);
+
+  CREATE TABLE codes_by_address (id text PRIMARY KEY, contact text NOT NULL, address text NOT NULL, code_hash text,
+    digits integer NOT NULL, sent_at bigint NOT NULL, expires_at bigint NOT NULL, tries_left integer NOT NULL,
+    others_tries_left integer NOT NULL);
+  INSERT INTO codes_by_address
+    SELECT contact, contact, '', code_hash, 6, expires_at - 600000, expires_at, 5 - tries, 5 - tries FROM sign_in_codes;
+  DROP TABLE sign_in_codes;
+  ALTER TABLE codes_by_address RENAME TO sign_in_codes;
+  CREATE INDEX sign_in_codes_by_contact ON sign_in_codes (contact);
+  CREATE TABLE newcomer_codes (id text PRIMARY KEY, address text NOT NULL, sent_at bigint NOT NULL)`;
 
 async function runScript(db: Kysely<unknown>, script: string): Promise<void> {
   for (const statement of script.split(';')) await sql.raw(statement).execute(db);

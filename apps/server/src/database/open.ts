@@ -6,6 +6,9 @@ import { sqliteFileOf, type Settings } from '../settings';
 import { MIGRATIONS } from './migrations';
 import type { Db, Schema } from './schema';
 
+/** pg would wait for ever on a server that takes the connection and says nothing. */
+const CONNECT_TIMEOUT_MS = 10_000;
+
 /** SQLite can roll a schema change back. Kysely assumes not, and a kill would leave a migration half done. */
 class AtomicSqliteDialect extends SqliteDialect {
   override createAdapter() {
@@ -27,7 +30,7 @@ function sqliteDialect(settings: Settings): Dialect {
 function postgresDialect(connectionString: string): Dialect {
   // Every bigint here is a time in milliseconds, which a number holds exactly.
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString });
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true });
   // A lost connection must not end the process: its query fails, and the pool opens another.
   pool.on('error', (error) => console.error(`PostgreSQL: ${error.message}`));
   pool.on('connect', (client) => client.on('error', () => undefined));

@@ -7,15 +7,23 @@ export type RevocationKind = 'token' | 'phone' | 'invite' | 'member';
 export interface Schema {
   secrets: { name: string; value: string };
   users: { id: string; contact: string };
+  /** The last hour's unused codes. */
   sign_in_codes: {
+    id: string;
     contact: string;
-    code_hash: string;
+    /** Of the client that asked for it. */
+    address: string;
+    /** Null while it is being sent. */
+    code_hash: string | null;
+    digits: number;
+    sent_at: Instant;
     expires_at: Instant;
-    tries: number;
-    /** Codes sent since `window_start`. */
-    sent: number;
-    window_start: Instant;
+    tries_left: number;
+    /** How many of `tries_left` other addresses may use. */
+    others_tries_left: number;
   };
+  /** The last day's codes, used or not, to contacts that belonged to no mill. */
+  newcomer_codes: { id: string; address: string; sent_at: Instant };
   sessions: {
     token_hash: string;
     phone_id: string;

@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { CODE_DELIVERY_HEADER, REPLIES, REQUESTS } from '@mill/core';
 import type { FastifyInstance } from 'fastify';
 import { revokePhone } from '../access/revoke';
@@ -10,6 +11,9 @@ import { LIMITS } from '../limits';
 import { perMinute, signedIn, typed } from './guards';
 import { NO_CONTENT, repliesWith, SECURED } from './openApi';
 
+/** An IPv6 client has a whole block of addresses, which counts as one. */
+const codeRequest = (contact: string, ip: string) => ({ contact: readContact(contact), address: normalizeIP(ip) });
+
 export function authRoutes(app: FastifyInstance, context: Context): void {
   typed(app).post('/auth/start', {
     ...perMinute(LIMITS.signInRequestsAMinute),
@@ -18,8 +22,8 @@ export function authRoutes(app: FastifyInstance, context: Context): void {
       body: REQUESTS.startAuth,
       response: NO_CONTENT,
     },
-    handler: async ({ body }, reply) => {
-      const delivery = await sendNewCode(context, readContact(body.contact));
+    handler: async ({ body, ip }, reply) => {
+      const delivery = await sendNewCode(context, codeRequest(body.contact, ip));
       return reply.code(204).header(CODE_DELIVERY_HEADER, delivery).send(undefined);
     },
   });
@@ -27,7 +31,7 @@ export function authRoutes(app: FastifyInstance, context: Context): void {
   typed(app).post('/auth/verify', {
     ...perMinute(LIMITS.signInRequestsAMinute),
     schema: { summary: 'Exchange the code for a token', body: REQUESTS.verify, response: repliesWith(REPLIES.signIn) },
-    handler: ({ body }) => signIn(context, readContact(body.contact), body.code),
+    handler: ({ body, ip }) => signIn(context, codeRequest(body.contact, ip), body.code),
   });
 
   typed(app).post('/auth/sign-out', {

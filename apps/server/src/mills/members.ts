@@ -62,16 +62,18 @@ export async function admitMember(
 }
 
 export async function createMill(
-  { db, clock }: Context,
+  { db, clock, settings }: Context,
   session: Session,
-  settings: Pick<Mill, 'name' | 'defaultRateMilliPerKg' | 'timeZone'>,
+  details: Pick<Mill, 'name' | 'defaultRateMilliPerKg' | 'timeZone'>,
   displayName: string,
 ): Promise<Membership> {
-  if (!isTimeZone(settings.timeZone)) throw new ApiError('bad_request', 'timeZone is not a known time zone');
+  if (!isTimeZone(details.timeZone)) throw new ApiError('bad_request', 'timeZone is not a known time zone');
   await refuseIfRemoved(db, session);
+  if (settings.SIGN_UP === 'invited')
+    throw new ApiError('sign_up_closed', 'This server takes no new mills. Join one with an invite code.');
   const [id, now] = [randomUUID(), clock()];
   const mill: Mill = {
-    ...settings,
+    ...details,
     id,
     expectedYieldBps: DEFAULT_YIELD_BPS,
     currency: CURRENCY,

@@ -33,8 +33,10 @@ export async function startServerProcess(settings, command = CLI) {
       while (!codeLine(contact)) await once(child.stdout, 'data');
       const line = codeLine(contact);
       log = log.replace(line, '');
-      return line.slice(-6);
+      return line.split(': ').at(-1);
     },
+    /** Resolves with the exit code. */
+    terminate: async () => (child.kill('SIGTERM'), (await exited)[0]),
     kill: async () => void (child.kill('SIGKILL'), await exited),
   };
 }

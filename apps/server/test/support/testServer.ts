@@ -44,6 +44,8 @@ export async function startServer({
     url: '',
     dataDir,
     db: undefined,
+    /** Set this to make a send fail or wait. */
+    afterSend: undefined,
     now: clock ?? (() => Date.now() + aheadMs),
     setTime: (iso) => void (aheadMs = Date.parse(iso) - Date.now()),
     advance: (ms) => void (aheadMs += ms),
@@ -51,8 +53,12 @@ export async function startServer({
 
     async start() {
       server.db = await openDatabase(settings);
-      const sendCode = async (contact, code) => (codes.set(contact, code), 'console' as const);
-      app = await buildApp({ settings, db: server.db, clock: server.now, sendCode }, { webRoot });
+      const sendCode = async (contact, code) => {
+        codes.set(contact, code);
+        await server.afterSend?.();
+        return 'console' as const;
+      };
+      app = await buildApp({ settings, db: server.db, clock: server.now, sendCode }, webRoot);
       server.url = await app.listen({ host: '127.0.0.1', port: server.url ? Number(new URL(server.url).port) : 0 });
     },
 

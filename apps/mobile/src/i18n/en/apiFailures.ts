@@ -30,7 +30,7 @@ export const apiFailures = {
     app_too_old: 'Update the app to sync again. Your entries are safe on this phone.',
     too_many_requests: 'Too many tries. Try again in {{minutes}} min.',
     server_error: 'The server has a problem. Try again in a minute.',
-    code_not_sent: 'The code could not be sent. Try again in a minute.',
+    code_not_sent: 'The code could not be sent. If it does not come, try again in a minute.',
     mill_full: 'The server has no more room for this mill. Ask whoever runs it. Your entries are safe on this phone.',
   } satisfies Record<ApiFailure, string>,
 } as const;
