@@ -1,8 +1,11 @@
-import { describe, expect, test } from 'vitest';
+import { cpSync, readFileSync } from 'node:fs';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { NEW_MILL, signIn } from '../../../packages/core/test/testMill';
 import { moveAccount } from '../src/auth/accounts';
-import { DATABASES, serverOn } from './support/forTest';
+import { DATABASES, folderForTest, serverOn } from './support/forTest';
 import { failureOf, ownerOn, secondPhoneOf, staffOn } from './support/rows';
+import { startServer } from './support/testServer';
+import { withApi } from './support/withApi';
 
 const idOf = async ({ api }) => (await api.listPhones()).find(({ isThis }) => isThis).id;
 const accessOf = (...phones) => Promise.all(phones.map(({ api }) => failureOf(api.pull({}))));
@@ -94,7 +97,7 @@ describe.each(DATABASES)('lost phones on %s', (database) => {
     expect((await joinWith(server, open)).outcome).toBe('succeeded');
   });
 
-  test('a repeated removal ends the old phone, and spares a member who was invited again', async () => {
+  test('a removal holds after a rollback, and repeating it again changes nothing', async () => {
     const { server, staff, owner } = await mill();
     const putBack = await server.snapshot();
     await owner.api.removeMember(staff.member.id);
@@ -108,6 +111,19 @@ describe.each(DATABASES)('lost phones on %s', (database) => {
     await owner.api.repeatRevocations(Array(70).fill(revocations).flat());
     expect(await accessOf(staff, back)).toEqual(['member_removed', 'succeeded']);
     expect((await owner.api.pull({})).commit).toBe(commit);
+  });
+
+  test('a removal that is repeated late ends the old phone, and spares the new invite', async () => {
+    const { server, owner } = await mill();
+    const oldPhone = await signIn(server, 'imran@example.com');
+    const putBack = await server.snapshot();
+    const { member } = await oldPhone.api.redeemInvite((await owner.api.createInvite()).code, 'Imran');
+    await owner.api.removeMember(member.id);
+    const revocations = await revocationsOn(owner);
+    await putBack();
+    const newPhone = await staffOn(server, owner, 'imran@example.com');
+    await owner.api.repeatRevocations(revocations);
+    expect(await accessOf(oldPhone, newPhone)).toEqual(['member_removed', 'succeeded']);
   });
 
   test("a moved account's phones and their invites end, also after a rollback", async () => {
@@ -146,4 +162,23 @@ describe.each(DATABASES)('lost phones on %s', (database) => {
     await owner.api.repeatRevocations([paged[1].replace(lostId, await idOf(owner)), '', 'a.b.c.d.e']);
     expect(await accessOf(owner)).toEqual(['succeeded']);
   });
+});
+
+test('a phone from 0.1.0 is signed out with its invite, also after a rollback to a copy that 0.1.0 made', async () => {
+  const [fixtures, dataDir] = ['fixtures/0.1.0/sqlite', folderForTest()];
+  const { phones, inviteCode } = JSON.parse(readFileSync(`${fixtures}/recorded.json`, 'utf8'));
+  cpSync(fixtures, dataDir, { recursive: true });
+  const server = withApi(await startServer({ dataDir }));
+  onTestFinished(server.dispose);
+  server.setTime('2026-02-06T09:00:00+05:30');
+  const lost = { api: server.api(phones.owner.token) };
+  const wayIn = async () => [...(await accessOf(lost)), (await joinWith(server, { code: inviteCode })).outcome];
+
+  const owner = await signIn(server, phones.owner.contact);
+  await owner.api.signOutPhone(await idOf(lost));
+  expect(await wayIn()).toEqual(['signed_out', 'bad_invite']);
+  const revocations = await revocationsOn(owner);
+  await server.replaceData(fixtures);
+  await owner.api.repeatRevocations(revocations);
+  expect(await wayIn()).toEqual(['signed_out', 'bad_invite']);
 });
