@@ -14,10 +14,12 @@ import type { z } from 'zod';
 const TIMEOUT_MS = 15_000;
 
 /** Only our server's own codes are believed, so a proxy's or a hotspot's 403 clears nobody's books. */
-function failureOf(error: unknown): ApiError {
+function failureOf(error: unknown, waitedMs: number): ApiError {
   if (!isAxiosError(error)) return new ApiError('server_error', String(error));
   const { response, code, message } = error;
-  if (!response) return new ApiError(code === 'ETIMEDOUT' ? 'timed_out' : 'unreachable', message);
+  // Android reports its timeout as any other network error. Taken for one, it would never make sync send less at once.
+  const hasTimedOut = code === 'ETIMEDOUT' || waitedMs >= TIMEOUT_MS;
+  if (!response) return new ApiError(hasTimedOut ? 'timed_out' : 'unreachable', message);
   const told = REPLIES.failure.safeParse(response.data).data;
   if (told && API_FAILURES[told.code] === response.status)
     return new ApiError(told.code, told.error, told.retryAfterSeconds);
@@ -42,7 +44,10 @@ export function httpApi(server: string, token?: string): Api {
   });
 
   async function request(config: AxiosRequestConfig) {
-    const response = await client.request(config).catch((error) => Promise.reject(failureOf(error)));
+    const startMs = performance.now();
+    const response = await client
+      .request(config)
+      .catch((error) => Promise.reject(failureOf(error, performance.now() - startMs)));
     // A hotspot's sign-in page answers every address with 200, but without our header.
     if (!response.headers[PROTOCOL_HEADER]) throw new ApiError('not_our_server');
     return response;
