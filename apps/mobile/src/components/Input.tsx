@@ -1,9 +1,10 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { radius, size, space, TYPE } from '../design/tokens';
+import { selectOnFocus } from '../native/selectOnFocus';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,9 +18,22 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function Input({ label, isInvalid, before, after, variant = 'headline', onBlur, style, ...props }: InputProps) {
+export function Input({
+  label,
+  isInvalid,
+  before,
+  after,
+  variant = 'headline',
+  ref,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}: InputProps) {
   const { colors, textScale } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current!, []);
   const borderColor = isInvalid
     ? colors.danger
     : isFocused
@@ -36,11 +50,16 @@ export function Input({ label, isInvalid, before, after, variant = 'headline', o
     <View style={[inputStyles.frame, frame, (isFocused || isInvalid) && inputStyles.emphasised]}>
       {before}
       <TextInput
+        ref={input}
         aria-label={label}
         aria-invalid={isInvalid}
         allowFontScaling={false}
         placeholderTextColor={colors.muted}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          if (props.selectTextOnFocus) selectOnFocus(input.current, props.value);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);
