@@ -42,7 +42,7 @@ test('Forgot PIN takes only the same user, and backing out leaves the app locked
   await owner.page.reload();
   await owner.tap('Forgot PIN');
   await expect(owner.field('Phone number or e-mail')).not.toBeEditable();
-  await expect(owner.field('Server address')).not.toBeEditable();
+  await expect(owner.button('Change server')).toHaveCount(0);
   await owner.tap('Send code');
   await owner.fill({ 'Six-digit code': 'wrong' });
   await owner.tap('Sign in');

@@ -7,9 +7,9 @@ import { afterEach, beforeEach, jest } from '@jest/globals';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import SecureStore from 'expo-secure-store/build/ExpoSecureStore';
 import Sharing from 'expo-sharing/build/SharingNativeModule';
-import { AppState, ToastAndroid } from 'react-native';
+import { DeviceEventEmitter, ToastAndroid } from 'react-native';
 import { MemoryBackend } from '../../../packages/core/test/memoryBackend';
-import { signOut } from '../src/session/session';
+import { resumeSession, signOut } from '../src/session/session';
 import { useSessionState } from '../src/session/sessionState';
 import { App } from '../src/shell/App';
 
@@ -36,7 +36,6 @@ export const books = () => useSessionState.getState().books;
 
 export async function signIn() {
   await type('Phone number or e-mail', 'hari@example.com');
-  await type('Server address', 'mill.example.com');
   await press('Send code');
   await type('Six-digit code', globalThis.backend.codeFor('hari@example.com'));
   await press('Sign in');
@@ -48,15 +47,25 @@ export async function choosePin() {
   await screen.findByText('At the mill');
 }
 
-let appStateListeners;
-export const setAppState = (state) => act(async () => appStateListeners.forEach((listener) => listener(state)));
+/** The event that both platforms send. */
+export const setAppState = (state) =>
+  act(async () => DeviceEventEmitter.emit('appStateDidChange', { app_state: state }));
+
+export async function leaveFor(ms, whileAway = () => undefined) {
+  await setAppState('background');
+  await whileAway();
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + ms);
+  await setAppState('active');
+  clock.mockRestore();
+}
+
+export async function unlock() {
+  await type('PIN', '739152');
+  await press('Unlock');
+}
 
 beforeEach(async () => {
   globalThis.backend = new MemoryBackend({ clock: () => Date.now(), newId: randomUUID });
-  appStateListeners = new Set();
-  AppState.addEventListener.mockImplementation(
-    (_, listener) => (appStateListeners.add(listener), { remove: () => appStateListeners.delete(listener) }),
-  );
   SecureStore.items.clear();
   globalThis.booksFolder = mkdtempSync(join(tmpdir(), 'books-'));
   Sharing.shareAsync.mockClear();
@@ -65,6 +74,9 @@ beforeEach(async () => {
   // The app's own timers and lists update between a test's steps, which React would warn of.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(<App />);
+  // The process, and so its session, outlives each test.
+  await act(resumeSession);
+  await type('Server address', 'mill.example.com');
   await signIn();
   await press('I own a mill');
   for (const [label, text] of [

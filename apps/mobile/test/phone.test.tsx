@@ -11,7 +11,7 @@ import { BackHandler, DeviceEventEmitter, Platform, Share, ToastAndroid } from '
 import { clerk } from '../../../packages/core/test/testMill';
 import appConfig from '../app.json';
 import { signOut } from '../src/session/session';
-import { books, press, setAppState, type } from './ownersPhone';
+import { books, leaveFor, press, type } from './ownersPhone';
 
 const isAndroid = Platform.OS === 'android';
 
@@ -108,13 +108,6 @@ test('a save is confirmed by a toast', async () => {
   if (isAndroid) await waitFor(() => expect(ToastAndroid.show.mock.calls.at(-1)[0]).toBe('Saved'));
   else expect(await screen.findByText('Saved')).toBeOnTheScreen();
 });
-
-async function leaveFor(ms) {
-  await setAppState('background');
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + ms);
-  await setAppState('active');
-  clock.mockRestore();
-}
 
 test('returning after two minutes asks for the PIN, and sooner does not', async () => {
   await leaveFor(100_000);

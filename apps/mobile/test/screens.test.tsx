@@ -10,7 +10,7 @@ import { resumeSession } from '../src/session/session';
 import { useSessionState } from '../src/session/sessionState';
 import { useSyncStatus } from '../src/session/syncRunner';
 import * as CustomerRows from '../src/shared/customers/CustomerRow';
-import { books, choosePin, press, settled, signIn, type } from './ownersPhone';
+import { books, choosePin, leaveFor, press, settled, signIn, type, unlock } from './ownersPhone';
 
 const spies = [];
 const spyOn = (...target) => spies[spies.push(jest.spyOn(...target)) - 1];
@@ -21,12 +21,6 @@ async function openRamu() {
   await press('Customers', 'tab');
   await press(/^Ramu/);
   return ramu;
-}
-
-async function unlock() {
-  await type('PIN', '739152');
-  await press('Unlock');
-  await screen.findByText('At the mill');
 }
 
 test('a save reads again for the screen under the form, and not for the form', async () => {
@@ -94,14 +88,16 @@ describe('a crash', () => {
     expect(await screen.findByText('Add your first customer')).toBeOnTheScreen();
   });
 
-  test('outside the screens comes back through the PIN', async () => {
+  test('outside the screens does not stop the app from locking', async () => {
     useSessionState.getState().sync.stop();
     const status = useSyncStatus.getState();
     await crashBy(() => useSyncStatus.setState(null, true));
     useSyncStatus.setState(status, true);
+    await leaveFor(120_000);
     await press('Try again');
     expect(screen.queryByText('At the mill')).toBeNull();
     await unlock();
+    await screen.findByText('At the mill');
   });
 });
 

@@ -35,6 +35,14 @@ jest.mock('react-native/Libraries/Components/ToastAndroid/NativeToastAndroid', (
   getConstants: () => ({ LONG: 1 }),
 }));
 
+jest.unmock('react-native/Libraries/AppState/AppState');
+jest.mock('react-native/Libraries/AppState/NativeAppState', () => ({
+  getConstants: () => ({ initialAppState: 'active' }),
+  getCurrentAppState: () => undefined,
+  addListener: () => undefined,
+  removeListeners: () => undefined,
+}));
+
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Asia/Kolkata' }] }));
 
 jest.mock('@react-native-community/netinfo', () =>

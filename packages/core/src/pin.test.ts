@@ -1,13 +1,33 @@
 import { expect, test } from 'vitest';
-import { afterWrongPin, isValidPin, needsPinAfter, NO_FAILED_TRIES } from './pin';
+import { afterServerTime, afterWaiting, afterWrongPin, isValidPin, needsPinAfter, NO_FAILED_TRIES } from './pin';
 
 test('a PIN has four to six digits', () => {
   expect(['123', '1234', '123456', '1234567', '12a4'].map(isValidPin)).toEqual([false, true, true, false, false]);
 });
 
+const afterWrongPins = (count) =>
+  Array.from({ length: count }).reduce((tries) => afterWrongPin(tries, 0), NO_FAILED_TRIES);
+
 test('the fifth wrong PIN starts five minutes of lockout', () => {
-  const after = (count) => Array.from({ length: count }).reduce(afterWrongPin, NO_FAILED_TRIES).lockoutLeftMs;
-  expect([after(4), after(5)]).toEqual([0, 300_000]);
+  expect([4, 5].map((count) => afterWrongPins(count).lockoutLeftMs)).toEqual([0, 300_000]);
+});
+
+test.each([
+  ['the first, closed for four minutes', 1, 240_000, 0, 60_000],
+  ['the first, open for four minutes', 1, 240_000, 240_000, 60_000],
+  ['the first, with the clock set back', 1, -86_400_000, 1000, 299_000],
+  ['the second, closed for a day', 2, 86_400_000, 0, 0],
+  ['the third, closed for a day', 3, 86_400_000, 0, 300_000],
+  ['the third, open for four minutes', 3, 240_000, 240_000, 60_000],
+])('what is left of a lockout: %s', (_, inARow, wallMs, seenMs, leftMs) => {
+  expect(afterWaiting(afterWrongPins(5 * inARow), wallMs, seenMs).lockoutLeftMs).toBe(leftMs);
+});
+
+test('time that both the app and the server saw counts once, and not for the next lockout', () => {
+  const waited = afterWaiting(afterServerTime(afterWrongPins(15), 1_000_000), 0, 60_000);
+  const leftAt = (tries, serverAt) => afterServerTime(tries, serverAt).lockoutLeftMs;
+  expect([0, 1_060_000, 1_240_000, 1_300_000].map((at) => leftAt(waited, at))).toEqual([240_000, 240_000, 60_000, 0]);
+  expect(leftAt(afterWrongPin({ ...waited, failedAttempts: 4 }, 0), 1_300_000)).toBe(300_000);
 });
 
 test.each([

@@ -8,21 +8,47 @@ const CLOCK_DRIFT_MS = 5000;
 
 export const isValidPin = (pin: string) => /^\d{4,6}$/.test(pin);
 
-/**
- * The lockout is kept as time still to wait, and runs down only by a clock that the user cannot set.
- * So neither a restart nor a changed date shortens it.
- */
+/** Setting the phone's date forward ends only this many lockouts in a row. */
+const LOCKOUTS_BY_PHONE_CLOCK = 2;
+
 export interface PinTries {
   failedAttempts: number;
+  /** Since the last right PIN. */
+  lockoutsInARow: number;
   lockoutLeftMs: number;
+  /** What the phone's clock read when that much was left. */
+  countedAt: Instant | null;
+  /** When the lockout ends by the server's clock, once that has been heard. */
+  endsOnServerAt: Instant | null;
 }
 
-export const NO_FAILED_TRIES: PinTries = { failedAttempts: 0, lockoutLeftMs: 0 };
+export const NO_FAILED_TRIES: PinTries = {
+  failedAttempts: 0,
+  lockoutsInARow: 0,
+  lockoutLeftMs: 0,
+  countedAt: null,
+  endsOnServerAt: null,
+};
 
-export function afterWrongPin({ failedAttempts }: PinTries): PinTries {
+export function afterWrongPin({ failedAttempts, lockoutsInARow }: PinTries, wallMs: Instant): PinTries {
   return failedAttempts + 1 < MAX_PIN_TRIES
-    ? { failedAttempts: failedAttempts + 1, lockoutLeftMs: 0 }
-    : { failedAttempts: 0, lockoutLeftMs: PIN_LOCKOUT_MS };
+    ? { ...NO_FAILED_TRIES, lockoutsInARow, failedAttempts: failedAttempts + 1 }
+    : { ...NO_FAILED_TRIES, lockoutsInARow: lockoutsInARow + 1, lockoutLeftMs: PIN_LOCKOUT_MS, countedAt: wallMs };
+}
+
+/** Whether the lockout runs down only by the time that the app or the server has seen pass. */
+export const countsOnlySeenTime = ({ lockoutsInARow }: PinTries) => lockoutsInARow > LOCKOUTS_BY_PHONE_CLOCK;
+
+/** `seenMs` is how long the app has run since the last count, by a clock that the user cannot set. */
+export function afterWaiting(tries: PinTries, wallMs: Instant, seenMs: number): PinTries {
+  const byPhoneClockMs = countsOnlySeenTime(tries) ? 0 : wallMs - (tries.countedAt ?? wallMs);
+  const lockoutLeftMs = Math.max(0, tries.lockoutLeftMs - Math.max(seenMs, byPhoneClockMs));
+  return { ...tries, lockoutLeftMs, countedAt: wallMs };
+}
+
+export function afterServerTime(tries: PinTries, serverAt: Instant): PinTries {
+  const endsOnServerAt = Math.min(tries.endsOnServerAt ?? Infinity, serverAt + tries.lockoutLeftMs);
+  return { ...tries, endsOnServerAt, lockoutLeftMs: Math.max(0, endsOnServerAt - serverAt) };
 }
 
 /** The wall clock can be set, and the steady one stops while a phone sleeps, so both are read. */

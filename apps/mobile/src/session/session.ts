@@ -4,11 +4,12 @@ import { queryClient, refreshQueries } from '../data/queryClient';
 import { device } from '../native/device';
 import { openSql } from '../native/sqlite';
 import { claimStorage } from '../native/storageClaim';
-import { forgetPin, loadPin } from './pin';
+import { appPin, lock } from './pin';
 import { setSessionState, useSessionState, type SignOutNotice } from './sessionState';
 import { findStrandedBooks, shelve } from './shelf';
 import { deleteStored, readStored, writeStored, type Account, type Seat, type ShelvedBooks } from './stored';
 import { SyncRunner } from './syncRunner';
+import { watchTimeAway } from './timeAway';
 
 /** Opens a member's books, and keeps them in step with the server, also while the app is locked. */
 async function open(account: Account & Seat, carried?: ShelvedBooks): Promise<void> {
@@ -34,7 +35,7 @@ async function closeSession(): Promise<void> {
   setSessionState({ stage: 'starting' });
   if (state.stage === 'open') state.sync.stop();
   await deleteStored('account');
-  await forgetPin();
+  await appPin.forget();
   queryClient.clear();
   if (state.stage === 'open') await state.books.database.close();
 }
@@ -85,9 +86,27 @@ export async function resumeSession(): Promise<void> {
     if (claim !== 'claimed') return setSessionState({ stage: 'blocked', reason: claim });
     const account = await readStored('account');
     // Without a PIN, whoever picked up the phone could choose one. So they sign in again.
-    if (account && (await loadPin())) await openSession(account);
+    if (account && (await appPin.load())) await openSession(account);
     else setSessionState({ stage: 'signedOut' });
   } catch (error) {
     fail(error);
   }
+}
+
+function shutOut(): void {
+  const isChoosingPin = useSessionState.getState().stage === 'open' && !appPin.security;
+  if (!isChoosingPin) return lock();
+  // Whoever has picked the phone up could choose one.
+  revokeToken();
+  void endSession({ reason: 'noPin' });
+}
+
+let hasStarted = false;
+
+/** Android may mount the app again in a process that still has the books open, and they must not be opened twice. */
+export function startOnce(): void {
+  if (hasStarted) return;
+  hasStarted = true;
+  watchTimeAway(shutOut);
+  void resumeSession();
 }

@@ -11,7 +11,7 @@ export interface OpenSession {
   sync: SyncRunner;
 }
 
-export type SignOutNotice = { reason: 'expired' } | { reason: 'removed'; unsent: number };
+export type SignOutNotice = { reason: 'expired' | 'noPin' } | { reason: 'removed'; unsent: number };
 
 export type SessionState =
   | { stage: 'starting' }

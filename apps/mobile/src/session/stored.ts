@@ -24,13 +24,17 @@ const security = z.object({
   pinHash: z.hash('sha256'),
   salt: text,
   failedAttempts: z.int().nonnegative(),
+  lockoutsInARow: z.int().nonnegative().default(0),
   lockoutLeftMs: z.number().nonnegative(),
+  countedAt: z.number().nullable().default(null),
+  endsOnServerAt: z.number().nullable().default(null),
 });
 
 export type Account = z.infer<typeof account>;
 export type Seat = z.infer<typeof seat>;
 export type ShelvedBooks = z.infer<typeof shelvedBooks>;
 export type DeviceSecurity = z.infer<typeof security>;
+export type PinKey = 'security';
 
 const SCHEMAS = { account: account.extend(seat.shape), security, shelf, shelfCopy: shelf };
 

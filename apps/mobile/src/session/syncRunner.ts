@@ -10,6 +10,7 @@ import {
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { watchConnection } from '../native/network';
+import { hearServerTime } from './pin';
 
 const FLUSH_EVERY_MS = 30_000;
 const FIRST_RETRY_MS = 4000;
@@ -53,7 +54,12 @@ export class SyncRunner {
     api: Api,
     private readonly onLostAccess: (cause: LostAccess) => Promise<void>,
   ) {
-    this.engine = new SyncEngine(books, api, (progress) => {
+    const pull: Api['pull'] = async (from) => {
+      const reply = await api.pull(from);
+      hearServerTime(Date.parse(reply.serverTime));
+      return reply;
+    };
+    this.engine = new SyncEngine(books, { ...api, pull }, (progress) => {
       this.publish({ progress });
       void this.publishStanding();
     });
@@ -61,16 +67,19 @@ export class SyncRunner {
 
   async start(): Promise<void> {
     this.publish({ ...AT_REST, ...(await readSyncStanding(this.books)) });
-    const foreground = AppState.addEventListener('change', (state) => state === 'active' && this.syncIn(AFTER_SAVE_MS));
+    const appState = AppState.addEventListener(
+      'change',
+      (state) => state !== 'inactive' && this.syncSoon(AFTER_SAVE_MS),
+    );
     this.unsubscribers = [
-      () => foreground.remove(),
+      () => appState.remove(),
       watchConnection((isConnected) => {
         this.publish({ isConnected });
-        if (isConnected) this.syncIn(0);
+        if (isConnected) this.syncSoon(0);
       }),
       this.books.database.onCommit(({ queued, rowsChanged }) => {
         if (queued || rowsChanged) void this.publishStanding();
-        if (queued) this.syncIn(AFTER_SAVE_MS);
+        if (queued) this.syncSoon(AFTER_SAVE_MS);
       }),
     ];
     this.syncIn(0);
@@ -99,6 +108,12 @@ export class SyncRunner {
     this.syncIn(failure ? this.retryMs : FLUSH_EVERY_MS);
     this.retryMs = failure ? Math.min(this.retryMs * 2, FLUSH_EVERY_MS) : FIRST_RETRY_MS;
     await this.publishStanding({ failure, progress: null });
+  }
+
+  /** Android stops timers in the background, so what was saved just before leaving would wait for the return. */
+  private syncSoon(delayMs: number): void {
+    if (AppState.currentState === 'background') void this.syncNow();
+    else this.syncIn(delayMs);
   }
 
   private syncIn(delayMs: number): void {

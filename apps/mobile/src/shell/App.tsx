@@ -13,7 +13,8 @@ import { ThemeProvider, useTheme } from '../design/theme';
 import { BlockedNotice } from '../features/signIn/BlockedNotice';
 import { ChooseMillScreen } from '../features/signIn/ChooseMillScreen';
 import { StrandedBooksScreen } from '../features/signIn/StrandedBooksScreen';
-import { resumeSession } from '../session/session';
+import { lock } from '../session/pin';
+import { resumeSession, startOnce } from '../session/session';
 import { useSessionState } from '../session/sessionState';
 import { SignInScreen } from '../shared/signIn/SignInScreen';
 import { CrashGuard } from './CrashGuard';
@@ -58,7 +59,11 @@ function Frame() {
 }
 
 export function App() {
-  useEffect(() => void resumeSession(), []);
+  useEffect(() => {
+    startOnce();
+    // To the user, the next mount is the app opening.
+    return lock;
+  }, []);
   return (
     <SafeAreaProvider>
       <ThemeProvider>

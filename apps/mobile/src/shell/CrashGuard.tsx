@@ -7,7 +7,6 @@ import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { queryClient } from '../data/queryClient';
 import { useNavigator } from '../navigation/routes';
-import { lock } from '../session/pin';
 
 /** A cached answer may be what crashed the screen, and would do so again before it was refreshed. */
 const forgetUnusedAnswers = () => queryClient.removeQueries({ type: 'inactive' });
@@ -36,7 +35,7 @@ export const guardScreen = ({ children }: { children: ReactNode }) => (
   </ErrorBoundary>
 );
 
-/** For a crash outside the screens. It locks the books, because nothing is left to notice time spent away. */
+/** For a crash outside the screens. */
 export function CrashGuard({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const notice = (
@@ -45,7 +44,7 @@ export function CrashGuard({ children }: { children: ReactNode }) {
     </Gateway>
   );
   return (
-    <ErrorBoundary fallback={notice} onError={lock} onReset={forgetUnusedAnswers}>
+    <ErrorBoundary fallback={notice} onReset={forgetUnusedAnswers}>
       {children}
     </ErrorBoundary>
   );

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Overlays } from '../components/Overlays';
 import { dismissQuestion } from '../components/questions';
 import { BooksContext } from '../data/books';
@@ -9,19 +10,20 @@ import { useTheme } from '../design/theme';
 import { LockScreen } from '../features/pin/LockScreen';
 import { PinSetupScreen } from '../features/pin/PinSetupScreen';
 import { FirstSyncScreen } from '../features/sync/FirstSyncScreen';
-import { usePin } from '../session/pin';
+import { CONCEALED } from '../native/concealed';
+import { appPin, usePin } from '../session/pin';
 import { OpenSessionContext, type OpenSession } from '../session/sessionState';
 import { useSyncStatus } from '../session/syncRunner';
-import { useRelock } from '../session/useRelock';
+import { useIsAway } from '../session/timeAway';
 import { Navigator } from './Navigator';
 
 /** The books behind their PIN. Once open they stay mounted under the lock screen, so a half-typed form survives it. */
 export function OpenBooks({ session }: { session: OpenSession }) {
   const { colors } = useTheme();
-  const hasPin = usePin((pin) => pin.security !== null);
+  const hasPin = useStore(appPin.store, (security) => security !== null);
   const isLocked = usePin((pin) => pin.isLocked);
   const hasSynced = useSyncStatus((status) => status.lastSyncedAt !== null);
-  const isAway = useRelock();
+  const isAway = useIsAway();
   const [wasUnlocked, setWasUnlocked] = useState(false);
   if (!isLocked && !wasUnlocked) setWasUnlocked(true);
 
@@ -32,12 +34,12 @@ export function OpenBooks({ session }: { session: OpenSession }) {
     <OpenSessionContext value={session}>
       <BooksContext value={session.books}>
         {wasUnlocked && (
-          <View aria-hidden={isLocked} style={isLocked ? layout.hidden : layout.fill}>
+          <View aria-hidden={isLocked} collapsable={false} style={isLocked ? CONCEALED : layout.fill}>
             <Overlays>{hasSynced ? <Navigator /> : <FirstSyncScreen />}</Overlays>
           </View>
         )}
         {isLocked && (hasPin ? <LockScreen /> : <PinSetupScreen />)}
-        {isAway && <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]} />}
+        {isAway && <View testID="cover" style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]} />}
       </BooksContext>
     </OpenSessionContext>
   );

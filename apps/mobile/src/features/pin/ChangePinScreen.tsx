@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Form } from '../../components/form/Form';
 import { FormMessage } from '../../components/form/useEntryForm';
-import { choosePin } from '../../session/pin';
+import { appPin } from '../../session/pin';
 import { useScreenForm } from '../../shared/useScreenForm';
 import { checkPin, NewPinFields, newPinSchema, PinField, typedPin } from './pinFields';
 
@@ -12,9 +12,9 @@ export function ChangePinScreen() {
     schema: z.object({ current: typedPin }).and(newPinSchema),
     initial: { current: '', pin: '', again: '' },
     async save({ current, pin }) {
-      const message = await checkPin(current);
+      const message = await checkPin(appPin, current);
       if (message) throw new FormMessage('current', message);
-      await choosePin(pin);
+      await appPin.choose(pin);
     },
   });
   return (

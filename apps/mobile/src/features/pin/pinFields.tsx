@@ -2,7 +2,7 @@ import { isValidPin, MAX_PIN_TRIES, plainCharacters } from '@mill/core';
 import { t } from 'i18next';
 import { z } from 'zod';
 import { TextField } from '../../components/form/fields';
-import { tryPin, usePin } from '../../session/pin';
+import type { PinGuard } from '../../session/pinGuard';
 
 export const typedPin = z
   .string()
@@ -27,8 +27,8 @@ export function NewPinFields({ autoFocus, onDone }: { autoFocus?: boolean; onDon
 }
 
 /** Returns what to tell the user if the PIN is wrong. */
-export async function checkPin(pin: string): Promise<string | undefined> {
-  if (await tryPin(pin)) return undefined;
-  const { failedAttempts = 0, lockoutLeftMs } = usePin.getState().security ?? {};
+export async function checkPin(guard: PinGuard, pin: string): Promise<string | undefined> {
+  if (await guard.accepts(pin)) return undefined;
+  const { failedAttempts = 0, lockoutLeftMs } = guard.security ?? {};
   return lockoutLeftMs ? t('pin.wrongLast') : t('pin.wrong', { count: MAX_PIN_TRIES - failedAttempts });
 }

@@ -1,4 +1,4 @@
-import { isApiFailure, type CodeDelivery } from '@mill/core';
+import { isApiFailure } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { httpApi } from '../../api/httpApi';
@@ -7,9 +7,9 @@ import { Form } from '../../components/form/Form';
 import { useEntryForm } from '../../components/form/useEntryForm';
 import { Text } from '../../components/Text';
 import { finishSignIn } from '../../session/session';
-import type { Address } from './ContactForm';
+import type { Address, CodeSource } from './ContactForm';
 
-export function CodeForm({ server, contact, delivery }: Address & { delivery: CodeDelivery }) {
+export function CodeForm({ server, contact, source }: Address & { source: CodeSource }) {
   const { t } = useTranslation();
   const entryForm = useEntryForm({
     schema: z.object({ code: z.string().trim().min(1, t('signIn.enterCode')) }),
@@ -19,10 +19,10 @@ export function CodeForm({ server, contact, delivery }: Address & { delivery: Co
   });
   return (
     <Form {...entryForm} submitLabel={t('signIn.title')}>
-      <Text>{t(`signIn.sentBy.${delivery}`, { contact })}</Text>
+      <Text>{t(`signIn.sentBy.${source}`, { contact })}</Text>
       <TextField
         name="code"
-        label={t('signIn.code')}
+        label={t(source === 'given' ? 'signIn.givenCode' : 'signIn.code')}
         hint={t('signIn.codeHint')}
         variant="title"
         inputMode="numeric"

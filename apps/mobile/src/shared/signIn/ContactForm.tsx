@@ -1,62 +1,84 @@
 import { isApiFailure, type CodeDelivery } from '@mill/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { httpApi } from '../../api/httpApi';
-import { readServerAddress } from '../../api/serverAddress';
+import { Button } from '../../components/Button';
 import { TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { useEntryForm } from '../../components/form/useEntryForm';
 import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import { DEFAULT_SERVER } from '../../native/defaultServer';
+import { ServerField, typedServer } from './serverField';
 
 export interface Address {
   server: string;
   contact: string;
 }
 
+/** 'given' is a code that the app did not send: the operator printed it, or it came late. */
+export type CodeSource = CodeDelivery | 'given';
+
 interface ContactFormProps {
   known: Partial<Address>;
   isFixed: boolean;
-  onSent(address: Address, delivery: CodeDelivery): void;
+  onCodeComing(address: Address, source: CodeSource): void;
   children: ReactNode;
 }
 
-export function ContactForm({ known, isFixed, onSent, children }: ContactFormProps) {
+export function ContactForm({ known, isFixed, onCodeComing, children }: ContactFormProps) {
   const { t } = useTranslation();
+  const server = known.server ?? DEFAULT_SERVER;
+  const [isServerShown, setIsServerShown] = useState(!typedServer.safeParse(server).success);
+  const [unsentTo, setUnsentTo] = useState<Address>();
   const entryForm = useEntryForm({
-    schema: z.object({
-      contact: z.string().trim().min(1, t('signIn.enterContact')),
-      server: z.string().transform((input, { issues }) => {
-        const read = readServerAddress(input);
-        if ('address' in read) return read.address;
-        issues.push({ code: 'custom', input, message: t(`signIn.${read.problem}`) });
-        return z.NEVER;
-      }),
-    }),
-    initial: { contact: known.contact ?? '', server: known.server ?? DEFAULT_SERVER },
-    save: async (address) => onSent(address, await httpApi(address.server).startAuth(address.contact)),
-    fieldFor: (error) => (isApiFailure(error, 'bad_contact', 'email_only', 'phone_only') ? 'contact' : undefined),
+    schema: z.object({ contact: z.string().trim().min(1, t('signIn.enterContact')), server: typedServer }),
+    initial: { contact: known.contact ?? '', server },
+    async save(address) {
+      try {
+        onCodeComing(address, await httpApi(address.server).startAuth(address.contact));
+      } catch (error) {
+        const mayGetCode = isApiFailure(error, 'too_many_requests', 'code_not_sent', 'timed_out', 'other_country');
+        setUnsentTo(mayGetCode ? address : undefined);
+        throw error;
+      }
+    },
+    fieldFor: (error) =>
+      isApiFailure(error, 'bad_contact', 'email_only', 'phone_only', 'other_country') ? 'contact' : undefined,
   });
-  const plain = {
-    autoCapitalize: 'none',
-    autoCorrect: false,
-    readOnly: isFixed,
-    onSubmitEditing: entryForm.submit,
-  } as const;
+  const haveCode = unsentTo && (
+    <Button kind="tinted" icon="numeric" label={t('signIn.haveCode')} onPress={() => onCodeComing(unsentTo, 'given')} />
+  );
   return (
-    <Form {...entryForm} submitIcon="send" submitLabel={t('signIn.sendCode')}>
+    <Form {...entryForm} submitIcon="send" submitLabel={t('signIn.sendCode')} pinned={haveCode}>
       {children}
       <Notice icon="barley" title={t('signIn.title')} body={isFixed ? t('pin.forgotBody') : t('signIn.body')} />
-      <TextField {...plain} name="contact" label={t('signIn.contact')} inputMode="email" autoFocus={!isFixed} />
       <TextField
-        {...plain}
-        name="server"
-        label={t('signIn.server')}
-        hint={!isFixed && t('signIn.serverHint')}
-        inputMode="url"
-        variant="body"
+        name="contact"
+        label={t('signIn.contact')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        readOnly={isFixed}
+        autoFocus={!isFixed}
+        onSubmitEditing={entryForm.submit}
       />
+      {isServerShown ? (
+        <ServerField label={t('signIn.server')} hint={t('signIn.serverHint')} onSubmitEditing={entryForm.submit} />
+      ) : (
+        <Text variant="caption" tone="muted" isCentered>
+          {t('signIn.atServer', { server })}
+        </Text>
+      )}
+      {!isServerShown && !isFixed && (
+        <Button
+          kind="plain"
+          icon="pencil-outline"
+          label={t('signIn.changeServer')}
+          onPress={() => setIsServerShown(true)}
+        />
+      )}
     </Form>
   );
 }

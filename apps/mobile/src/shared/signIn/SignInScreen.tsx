@@ -1,4 +1,3 @@
-import type { CodeDelivery } from '@mill/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,7 @@ import { queryKeys } from '../../data/queryKeys';
 import type { SignOutNotice } from '../../session/sessionState';
 import { readShelf } from '../../session/shelf';
 import { CodeForm } from './CodeForm';
-import { ContactForm, type Address } from './ContactForm';
+import { ContactForm, type Address, type CodeSource } from './ContactForm';
 
 interface SignInScreenProps {
   notice?: SignOutNotice;
@@ -20,13 +19,13 @@ interface SignInScreenProps {
 export function SignInScreen({ notice, onlyAs, onBack }: SignInScreenProps) {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<Address>();
-  const [delivery, setDelivery] = useState<CodeDelivery>();
+  const [source, setSource] = useState<CodeSource>();
   const shelf = useQuery({ queryKey: queryKeys.shelf(), queryFn: readShelf, gcTime: 0 });
 
-  if (asked && delivery) {
+  if (asked && source) {
     return (
-      <Gateway title={t('signIn.codeTitle')} onBack={() => setDelivery(undefined)}>
-        <CodeForm {...asked} delivery={delivery} />
+      <Gateway title={t('signIn.codeTitle')} onBack={() => setSource(undefined)}>
+        <CodeForm {...asked} source={source} />
       </Gateway>
     );
   }
@@ -36,12 +35,13 @@ export function SignInScreen({ notice, onlyAs, onBack }: SignInScreenProps) {
         <ContactForm
           known={onlyAs ?? asked ?? { server: shelf.data?.[0]?.server }}
           isFixed={!!onlyAs}
-          onSent={(address, how) => {
+          onCodeComing={(address, how) => {
             setAsked(address);
-            setDelivery(how);
+            setSource(how);
           }}
         >
           {notice?.reason === 'expired' && <Banner text={t('signIn.expired')} />}
+          {notice?.reason === 'noPin' && <Banner text={t('signIn.noPin')} />}
           {notice?.reason === 'removed' && <Banner text={t('signIn.removed', { count: notice.unsent })} />}
         </ContactForm>
       )}
