@@ -28,7 +28,7 @@ test("another mill's file needs a confirmation that names both, and a bad file c
 
   const faults = [
     [text.slice(0, -30), true, 'The file is cut short'],
-    [text.replace('"version":1', '"version":2'), false, 'made by a newer version'],
+    [text.replace('"version":2', '"version":3'), false, 'made by a newer version'],
     ['name,amount\nRamu,60\n', false, 'not a Flour Mill Ledger backup'],
   ];
   for (const [content, reachesConfirmation, cause] of faults) {
@@ -63,7 +63,7 @@ test('the reminder comes after seven days, and a failed export does not count', 
   await expect(owner.role('heading', 'No backup yet')).toBeVisible();
 
   expect(JSON.parse(readFileSync(await owner.exportBackup(), 'utf8'))).toMatchObject({
-    version: 1,
+    version: 2,
     tables: { mills: [{ name: 'Kheda Flour Mill' }] },
   });
   await expect(owner.role('heading', /^Last backup 26 Mar 2026/)).toBeVisible();

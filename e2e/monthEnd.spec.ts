@@ -8,7 +8,9 @@ test('an Owner and their staff work through a month end, with the network coming
   const owner = await (await newPhone()).signUpAsOwner();
   const staff = await (await newPhone()).joinAsStaff(owner);
   const meetAt = async (time) => {
-    server.setTime(`${time}:00+05:30`);
+    const passedMs = Date.parse(`${time}:00+05:30`) - server.now();
+    server.advance(passedMs);
+    for (const phone of [staff, owner]) await phone.moveClockBy(passedMs);
     for (const phone of [staff, owner, staff]) {
       await phone.context.setOffline(false);
       await phone.syncNow();
@@ -40,10 +42,7 @@ test('an Owner and their staff work through a month end, with the network coming
   await owner.row('Mohan, Received').click();
   await owner.tap('Cancel order');
   await owner.tap('Cancel order');
-  await owner.openCustomer('Mohan');
-  await owner.tap('Adjust balance');
-  await owner.tap('Record refund');
-  await owner.save({ Amount: 25 });
+  await owner.tap('Refund in cash');
 
   await meetAt('2026-02-01T09:00');
   await staff.shows('Cash collected: ₹25.00, −₹25.00 in cash', 'Flour out: 18.8 kg');

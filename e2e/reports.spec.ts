@@ -238,13 +238,11 @@ test('the Owner brings a balance from the paper book, writes off, refunds and ba
     await owner.save();
   };
   await owner.openCustomer('Ramu');
-  await adjust('Balance from paper book', async () => {
-    await owner.fill({ Amount: '1,250' });
-    await owner.pickDate('Date', '2026-01-01');
-  });
-  await owner.shows('Balance: ₹1,250.00', 'From the paper book, 1 Jan 2026');
+  await adjust('Balance from paper book', () => owner.fill({ Amount: '1,250' }));
+  await owner.shows('Balance: ₹1,250.00', 'From the paper book, Before the app');
   await adjust('Write off dues', () => owner.tap('All due: ₹1,250.00'));
   await owner.shows('Balance: ₹0.00, Nothing owed');
+  await owner.openCustomer('Mohan');
   await adjust('Balance from paper book', async () => {
     await owner.fill({ Amount: 50 });
     await owner.choose('They paid ahead');
@@ -255,7 +253,7 @@ test('the Owner brings a balance from the paper book, writes off, refunds and ba
   await owner.pickDate('Date', '2026-01-15');
   await owner.save({ Wheat: 4 });
   await owner.report('Month', '2026-01-15');
-  await owner.shows('+ From the paper book: ₹1,250.00', 'Charges billed: ₹170.00');
+  await owner.shows('Dues at the start: ₹1,200.00', 'Charges billed: ₹170.00');
   await owner.tap('Today');
   await owner.shows('− Written off: ₹1,250.00', '− Cash refunds: ₹75.00');
 });

@@ -84,6 +84,7 @@ test('staff correct only their own entries from today, and a refused change stay
   await owner.row('Ramu, Received').click();
   await owner.tap('Cancel order');
   await owner.tap('Cancel order');
+  await owner.tap('Keep it as an advance');
   await owner.syncNow();
   await staff.row('Ramu, Received').click();
   await staff.tap('Correct');
@@ -98,7 +99,10 @@ test('staff correct only their own entries from today, and a refused change stay
   await staff.shows('Balance: ₹30.00');
 });
 
-test('two phones that hand over the same flour both count, and the order points it out', async ({ owner, staff }) => {
+test('two phones that hand over the same flour both count, and the Owner settles it in a tap', async ({
+  owner,
+  staff,
+}) => {
   await owner.addCustomer('Ramu');
   await owner.intake('Ramu', 10);
   await owner.grind(9.7);
@@ -115,9 +119,11 @@ test('two phones that hand over the same flour both count, and the order points 
     await phone.syncNow();
   }
   await owner.shows('Flour held for customers: 0 kg', 'Flour out: 19.4 kg');
-  await owner.tab('Orders');
-  await owner.row('Ramu, Check this').click();
-  await expect(owner.page.getByRole('alert')).toContainText('More flour was handed over than was ground');
+  await owner.tap(/1 thing to check/);
+  await expect(owner.text(/Ramu’s hand-overs add up to 19.4\skg, but only 9.7\skg was ground/)).toBeVisible();
+  await owner.tap(/Delete the last 9.7/);
+  await owner.home();
+  await owner.shows('Flour out: 9.7 kg');
 });
 
 test('the Owner sees a staff order at a rate that was never the mill’s', async ({ owner, staff }) => {
@@ -128,11 +134,9 @@ test('the Owner sees a staff order at a rate that was never the mill’s', async
   await staff.intake('Ramu', 10);
   await staff.syncNow();
   await owner.syncNow();
-  await owner.tap(/1 order came in at an unusual rate/);
-  await owner.row('Ramu, Check this').click();
-  await owner.tap('The rate is right');
-  await owner.home();
-  await expect(owner.button(/unusual rate\./)).toHaveCount(0);
+  await owner.tap(/1 thing to check/);
+  await owner.tap('Keep ₹1.00');
+  await expect(owner.role('heading', 'Nothing to check')).toBeVisible();
 });
 
 test('a removed member is signed out, hears what was unsent, and it arrives after a new invite', async ({

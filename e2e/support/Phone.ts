@@ -41,6 +41,11 @@ export class Phone {
 
   moveTo = (timezoneId) => this.devTools.send('Emulation.setTimezoneOverride', { timezoneId });
 
+  /** Sets the phone's own clock forward or back. */
+  async moveClockBy(ms) {
+    await this.page.clock.setSystemTime((await this.page.evaluate(() => Date.now())) + ms);
+  }
+
   /** Kills the page's process, with no chance to finish a write. */
   async killAndRelaunch() {
     const crashed = this.page.waitForEvent('crash');
@@ -154,12 +159,18 @@ export class Phone {
     if (row) await this.row(row).click();
   }
 
+  /** A test that moves only the server's clock by days gets asked which date is right, and picks the server's. */
   async syncNow() {
     await this.home();
     await this.row('Sync:').click();
-    const pulled = this.page.waitForResponse((reply) => reply.url().includes('/sync?') && reply.ok());
+    const answered = this.page.waitForResponse((reply) => reply.url().includes('/sync') && reply.ok());
     await this.button(/^(Sync now|Try again)$/).click();
-    await pulled;
+    await answered;
+    const dates = this.page.getByRole('alert').getByRole('button');
+    await expect(
+      this.role('button', 'Sync now').and(this.page.locator(':not([disabled])')).or(dates.last()),
+    ).toBeVisible();
+    if (await dates.count()) await dates.last().click();
     await expect(this.button('Sync now')).toBeEnabled();
     await this.back();
   }

@@ -191,16 +191,19 @@ describe.each(['memory', ...DATABASES])('the Api contract, on %s', (kind) => {
     expect(await staff.outcomes(secondEdit, late)).toEqual(['not_today', 200]);
   });
 
-  test('a staff order at a rate that was never the default is kept and flagged', async () => {
+  test("a staff order at a rate that was not the mill's at the time is kept and flagged", async () => {
     const { server, owner, staff } = await mill();
+    const before = staff.order();
     await owner.api.push([owner.edit({ table: 'mills', row: owner.mill }, { defaultRatePerKg: '3.000' })]);
-    const orders = ['2.500', '3.000', '1.000'].map((ratePerKg) => staff.order({ ratePerKg }));
+    server.advance(2000);
+    const orders = [before, ...['2.500', '3.000', '1.000'].map((ratePerKg) => staff.order({ ratePerKg }))];
     await staff.api.push(orders);
     server.advance(1000);
-    await staff.api.push([staff.edit(orders[2], { rateFlagged: false, note: 'fine' })]);
+    await staff.api.push([staff.edit(orders[3], { rateFlagged: false, note: 'fine' })]);
     const kept = await Promise.all(orders.map((order) => find(owner, order)));
     expect(kept.map(({ charge, rateFlagged }) => [charge, rateFlagged])).toEqual([
       ['100.00', undefined],
+      ['100.00', true],
       ['120.00', undefined],
       ['40.00', true],
     ]);

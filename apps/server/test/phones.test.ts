@@ -44,7 +44,8 @@ describe.each(DATABASES)('phones syncing through %s', (database) => {
     const { owner, staff, ramu, syncAll } = await millWithRamu(database);
     const payment = await staff.pay(ramu, 60);
     await syncAll();
-    owner.books.clockOffsetMs += 24 * HOUR_MS;
+    const { clock } = owner.books;
+    owner.books.clock = () => clock() + 24 * HOUR_MS;
     await core.editPayment(owner.books, payment, { amountPaise: 1 });
     await syncAll();
     await core.editPayment(staff.books, payment, { amountPaise: 6500 });
@@ -100,8 +101,8 @@ describe.each(DATABASES)('phones syncing through %s', (database) => {
     const { server, owner, staff, ramu, syncAll } = await millWithRamu(database);
     const order = await staff.intake(ramu, 10);
     await syncAll();
-    await owner.grind(order, 9.5);
-    await owner.deliver(order, 9.5, { completes: true });
+    await core.cancelOrder(owner.books, order);
+    await owner.sync();
     server.advance(HOUR_MS);
     await core.editOrder(staff.books, order, { extraPaise: 900 });
     await staff.grind(order, 9.7);

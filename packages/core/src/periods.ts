@@ -8,6 +8,11 @@ export type Instant = number;
 /** A calendar date, YYYY-MM-DD. Days sort as text. */
 export type Day = string;
 
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+/** For spans of time. A day of the calendar can be longer or shorter. */
+export const DAY_MS = 24 * HOUR_MS;
+
 /** From `from` up to, but without, `until`. */
 export interface TimeRange {
   from: Instant;
@@ -76,14 +81,6 @@ export function parsePeriod(text: string): Period | undefined {
   if (!/^[12]\d{3}-\d\d(-\d\d)?$/.test(text)) return undefined;
   const period: Period = text.length === 7 ? { unit: 'month', day: `${text}-01` } : { unit: 'day', day: text };
   return shifted(period.day, 0, 'day') === period.day ? period : undefined;
-}
-
-/** `instant` moved to another day, at the same time of day, but never past `now`. */
-export function movedToDay(instant: Instant, day: Day, now: Instant): Instant {
-  if (dayOf(instant) === day) return instant;
-  const { from, until } = rangeOfDays(day, day);
-  const sameTime = dayjs(`${day}T${dayjs(instant).format('HH:mm:ss.SSS')}`).valueOf();
-  return Math.max(from, Math.min(sameTime, until - 1, now));
 }
 
 export const toIso = (instant: Instant) => new Date(instant).toISOString();

@@ -17,6 +17,18 @@ export type ProblemCode =
   | 'more_than_held'
   | 'nothing_handed_over'
   | 'more_than_owed'
+  | 'not_owed_then'
+  | 'more_than_advance'
+  | 'has_opening'
+  | 'follows_payment'
+  | 'payment_not_yours'
+  | 'before_intake'
+  | 'before_grinding'
+  | 'after_grinding'
+  | 'after_delivery'
+  | 'too_many_deliveries'
+  | 'too_many_changes'
+  | 'order_deleted'
   | 'future_date'
   | 'too_early'
   | 'balance_not_zero'
@@ -34,7 +46,7 @@ export type ProblemCode =
 
 export interface Problem {
   code: ProblemCode;
-  /** Ready-formatted figures for the message. */
+  /** Ready-formatted figures for the message. A `day` is YYYY-MM-DD, for the app to put in words. */
   values?: Record<string, string>;
 }
 

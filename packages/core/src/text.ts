@@ -10,6 +10,8 @@ export const TEXT_LIMITS = {
   village: { maxCharacters: 100 },
   phone: { maxCharacters: 100 },
   note: { maxCharacters: 1000 },
+  /** Room for every field of a row, with its note escaped as JSON. */
+  refusedChange: { maxCharacters: 8000 },
 } satisfies Record<string, TextLimit>;
 
 // Databases cut text at NUL and mangle half a surrogate pair.

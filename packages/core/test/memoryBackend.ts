@@ -3,7 +3,8 @@ import { toIso } from '../src/periods';
 import { editRow } from '../src/rows/merge';
 import { tableRow, type Invite, type Member, type Role, type TableRow } from '../src/rows/types';
 import { fromWire, toWire } from '../src/rows/wire';
-import { isOwner, mayRead } from '../src/rules/permissions';
+import { isOwner } from '../src/rules/members';
+import { mayRead } from '../src/rules/permissions';
 import type { Device } from '../src/store/books';
 import { admitRows } from '../src/sync/server/admit';
 import { addressProofText, ApiError, MAX_PULL_ROWS, phoneIdOf, type Api, type ApiFailure } from '../src/sync/protocol';
@@ -22,7 +23,6 @@ export class MemoryBackend {
 
   private rows: (TableRow & { cursor: number })[] = [];
   private readonly commits: string[] = [];
-  private readonly defaultRates: number[] = [];
   private readonly codes = new Map<string, string>();
   private readonly userIds = new Map<string, string>();
   private readonly lastPulls = new Map<string, number>();
@@ -59,7 +59,6 @@ export class MemoryBackend {
         const now = toIso(clock());
         const mill = fromWire('mills', { ...settings, id: newId(), createdAt: now, updatedAt: now });
         this.millId = mill.row.id;
-        this.defaultRates.push(mill.row.defaultRateMilliPerKg);
         this.store([mill]);
         return this.admit(token, 'owner', displayName);
       },
@@ -140,9 +139,8 @@ export class MemoryBackend {
       push: async (rows, commit) => {
         const caller = this.callerOf(token);
         this.checkCommit(commit);
-        const sender = { ...caller, lastPulledAt: this.lastPulls.get(caller.id) ?? null };
-        const { results, writes, defaultRates } = await admitRows(this.copy(), sender, rows, clock());
-        this.defaultRates.push(...defaultRates);
+        const sender = { ...caller, signedInAt: 0, lastPulledAt: this.lastPulls.get(caller.id) ?? null };
+        const { results, writes } = await admitRows(this.copy(), sender, rows, clock());
         if (writes.length) this.store(writes);
         return { results, ...this.stamp() };
       },
@@ -233,7 +231,9 @@ export class MemoryBackend {
         this.rows.filter(({ table, row }) => keys.some((key) => key.table === table && key.id === row.id)),
       deliveriesOf: async (orderIds) =>
         this.rows.flatMap(({ table, row }) => (table === 'deliveries' && orderIds.includes(row.orderId) ? row : [])),
-      defaultRates: async () => this.defaultRates,
+      ordersWrittenSince: async (at) =>
+        this.rows.flatMap(({ table, row, cursor }) => (table === 'orders' && cursor >= at ? row : [])),
+      newId: this.device.newId,
     };
   }
 }

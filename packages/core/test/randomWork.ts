@@ -31,17 +31,29 @@ export async function doSomething(phone, random) {
     phone.intake(await any('customers'), (1 + below(60_000)) / 1000, { extraPaise: below(3) * 505, ...day() });
   const grind = async () => {
     const order = await phone.row('orders', await any('orders'));
-    await core.grindOrder(books, order.id, order.wheatGrams - below(order.wheatGrams / 10));
+    const flourProducedGrams = order.wheatGrams - below(order.wheatGrams / 10);
+    await core.grindOrder(books, order.id, { flourProducedGrams, ...day() });
   };
   const deliver = async () => {
     const order = await phone.row('orders', await any('orders'));
     const flour = (core.flourHeldGrams(order) >> below(2)) / 1000;
     await phone.deliver(order.id, flour, {
       completes: chance(0.2),
+      ...day(),
       payment: chance(0.5) ? { amountPaise: 1 + below(9000), method: method() } : undefined,
     });
   };
   const pay = async () => phone.pay(await any('customers'), amount(), { method: method(), ...day() });
+  const writeOff = async () => {
+    const customerId = await any('customers');
+    await phone.adjust(customerId, 'writeOff', (await phone.balance(customerId)) / pick([1, 1, 2]), day());
+  };
+  const check = async () => {
+    const item = pick(await core.listToCheck(books));
+    if (!item || !core.isOwner(books.actor)) return;
+    if (core.isMendable(item)) await core.putRight(books, item);
+    else if (item.kind.endsWith('Outranked')) await core.letStand(books, item);
+  };
   const entryTable = pick(['orders', 'deliveries', 'payments', 'adjustments', 'expenses']);
 
   const work = pick([
@@ -82,13 +94,23 @@ export async function doSomething(phone, random) {
     async () =>
       phone.adjust(await any('customers'), pick(core.ADJUSTMENT_KINDS), pick([amount(), amount() / 10, -50]), {
         method: method(),
+        isExcessConfirmed: true,
         ...day(),
       }),
+    writeOff,
+    writeOff,
     async () => core.editAdjustment(books, await any('adjustments'), { amountPaise: 1 + below(900), ...day() }),
     () => phone.spend(amount(), { category: pick(core.CATEGORIES), method: method(), ...day() }),
     async () => core.editExpense(books, await any('expenses'), { method: method(), ...day() }),
     async () => core.deleteEntry(books, entryTable, await any(entryTable)),
-    () => core.editMill(books, { defaultRateMilliPerKg: 2000 + 125 * below(9) }),
+    async () => core.bringBackEntry(books, entryTable, await any(entryTable)),
+    async () => core.enterOrderAgain(books, books.newId(), await any('orders'), { customerId: await any('customers') }),
+    check,
+    () =>
+      core.editMill(
+        books,
+        pick([{ defaultRateMilliPerKg: 2000 + 125 * below(9) }, { expectedYieldBps: 9000 + below(900) }]),
+      ),
   ]);
   await work().catch((error) => {
     if (!(error instanceof core.RuleError)) throw error;

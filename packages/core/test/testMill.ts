@@ -22,7 +22,7 @@ export function clerk(books) {
     customer: (name, more = {}) => making(core.addCustomer)({ name, phone: null, village: null, notes: '', ...more }),
     intake: (customerId, wheat, more = {}) =>
       making(core.addOrder)({ customerId, wheatGrams: kg(wheat), extraPaise: 0, note: '', ...more }),
-    grind: (orderId, flour) => core.grindOrder(books, orderId, kg(flour)),
+    grind: (orderId, flour, more = {}) => core.grindOrder(books, orderId, { flourProducedGrams: kg(flour), ...more }),
     deliver: (orderId, flour, more = {}) =>
       making(core.deliverOrder)({ orderId, flourGrams: kg(flour), completes: false, ...more }),
     pay: (customerId, amount, more = {}) =>
@@ -34,14 +34,18 @@ export function clerk(books) {
         note: '',
         ...more,
       }),
-    adjust: (customerId, kind, amount, more = {}) =>
-      making(core.addAdjustment)({ customerId, kind, amountPaise: rupees(amount), method: null, note: '', ...more }),
+    async adjust(customerId, kind, amount, more = {}) {
+      const input = { customerId, kind, amountPaise: rupees(amount), method: null, note: '', ...more };
+      const id = await making(core.addAdjustment)(input);
+      return kind === 'opening' ? customerId : id;
+    },
     spend: (amount, more = {}) =>
       making(core.addExpense)({ amountPaise: rupees(amount), category: 'other', method: 'cash', note: '', ...more }),
     row: (table, id) => core.readRow(books, table, id),
     rows: (table) => books.database.read((sql) => selectRows(sql, table, 'ORDER BY id')),
     balance: async (customerId) => (await core.readCustomer(books, customerId)).balancePaise / 100,
     summary: (period) => core.readSummary(books, core.parsePeriod(period), core.dayOf(core.nowIn(books))),
+    toCheck: async () => (await core.listToCheck(books)).map(({ kind }) => kind),
     pending: async () => (await core.readSyncStanding(books)).pending,
   };
 }

@@ -25,7 +25,7 @@ const FIGURES = {
   expenses: money('expensesPaise', 'expense'),
   charges: money('chargesPaise', 'charge'),
   broughtForward: money('broughtForwardPaise', 'opening'),
-  writtenOff: money('writtenOffPaise', 'writeOff'),
+  writtenOff: money('writtenOffPaise', 'writeOff', 'writeBack'),
   wheat: weight('wheatGrams', 'charge'),
   flourOut: weight('flourDeliveredGrams', 'delivery'),
   flourProduced: weight('flourProducedGrams', 'ground'),
@@ -36,7 +36,10 @@ const FIGURES = {
 export type FigureName = keyof typeof FIGURES;
 
 /** A total, or the part of it with one method, category or taker. */
-export type Figure = { name: FigureName | 'everything' } & Pick<EntryFilter, 'method' | 'category' | 'createdBy'>;
+export type Figure = { name: FigureName | 'everything' } & Pick<
+  EntryFilter,
+  'method' | 'category' | 'createdBy' | 'deleted'
+>;
 
 export const DAY_BOOK_KINDS = ENTRY_KINDS.filter((kind) => kind !== 'ground');
 

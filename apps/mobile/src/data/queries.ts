@@ -1,14 +1,17 @@
 import {
   listCustomers,
   listMembers,
-  nowIn,
+  occasionIn,
   readBackupStanding,
   readCustomer,
   readMillSettings,
   readRow,
+  whyNot,
   type Books,
   type CustomerFilter,
+  type Deed,
   type Page,
+  type Subject,
   type TableName,
 } from '@mill/core';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
@@ -17,6 +20,7 @@ import { useEffect, useId, useMemo, useState } from 'react';
 import { useBooks } from './books';
 import { queryKeys, type NamedKey } from './queryKeys';
 import { useIsNotSaving } from './savingScreen';
+import { useToday } from './today';
 
 /**
  * After a write, a tab asks again only when it is in view. The few screens on the stack ask at once, so the one
@@ -98,8 +102,10 @@ export const useBackupStanding = () => useRead(queryKeys.backupStanding(), readB
 
 export const useMembers = () => useRead(queryKeys.members(), listMembers);
 
-/** What permissions are judged by. */
-export function useActorNow() {
+/** Why a deed cannot be done to this row now, if there is a reason. The command asks the same rule. */
+export function useWhyNot(subject: Subject) {
   const books = useBooks();
-  return { actor: books.actor, now: nowIn(books) };
+  // Midnight closes what was open today.
+  useToday();
+  return (deed: Deed) => whyNot(occasionIn(books), deed, subject);
 }

@@ -22,6 +22,7 @@ export const queryKeys = {
   entries: named<[period: Period, figure: Figure]>('entries'),
   entry: named<[table: EntryTable, id: string]>('entry'),
   fresh: named<[readerId: string]>('fresh'),
+  history: named<[table: EntryTable, id: string]>('history'),
   home: named<[today: Day]>('home'),
   invites: named('invites'),
   ledger: named<[customerId: string]>('ledger'),
@@ -36,4 +37,6 @@ export const queryKeys = {
   report: named<[period: Period, today: Day]>('report'),
   shelf: named('shelf'),
   takings: named<[period: Period]>('takings'),
+  toCheck: named('toCheck'),
+  toCheckCount: named('toCheckCount'),
 };

@@ -1,4 +1,4 @@
-import { containsDay, dayOf, type Day, type Instant, type Period } from '@mill/core';
+import { BEFORE_ALL_ENTRIES, containsDay, dayOf, type Day, type Instant, type Period } from '@mill/core';
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 import type { en } from './en';
@@ -12,6 +12,12 @@ export const formatWeekday = as('weekday');
 export const formatTime = as('time');
 export const formatShortDateTime = as('shortDateTime');
 export const formatDateTime = as('dateTime');
+
+/** A balance from the paper book has no day of its own. */
+export const formatEntryDate = (at: Instant) => (at === BEFORE_ALL_ENTRIES ? t('common.beforeTheApp') : formatDate(at));
+
+/** An entry that was dated by hand has no real time of day, so none is shown. */
+export const formatEntryTime = (at: Instant, dayOnly: boolean) => (dayOnly ? formatEntryDate(at) : formatDateTime(at));
 
 export const formatPeriod = ({ unit, day }: Period) => as(unit)(day);
 

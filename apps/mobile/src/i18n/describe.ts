@@ -1,6 +1,7 @@
 import {
   ApiError,
   BackupError,
+  DateDisputeError,
   formatMoney,
   minutesToWait,
   NewerDatabaseError,
@@ -8,8 +9,10 @@ import {
   type Problem,
 } from '@mill/core';
 import { t } from 'i18next';
+import { formatDate } from './dates';
 
-export const describeProblem = ({ code, values }: Problem): string => t(`problems.${code}`, { replace: values });
+export const describeProblem = ({ code, values }: Problem): string =>
+  t(`problems.${code}`, { replace: { ...values, day: values?.day && formatDate(values.day) } });
 
 const isDiskFull = (error: unknown) => /disk is full|SQLITE_FULL|ENOSPC|no space|quota|disk I\/O/i.test(String(error));
 
@@ -23,6 +26,7 @@ export function describeError(error: unknown): string {
     });
   if (error instanceof BackupError)
     return [t(`backupFaults.${error.fault}`), error.detail, t('backup.unchanged')].filter(Boolean).join(' ');
+  if (error instanceof DateDisputeError) return t('dateQuestion.waiting');
   if (error instanceof NewerDatabaseError) return t('errors.newerBooks');
   if (isDiskFull(error)) return t('errors.diskFull');
   return t('errors.unexpected', { detail: error instanceof Error ? error.message : String(error) });

@@ -1,4 +1,4 @@
-import type { AdjustmentKind, Day, DuesSide, EntryTable, OrderFilter, Period } from '@mill/core';
+import type { AdjustmentKind, DuesSide, EntryTable, OrderFilter, Period } from '@mill/core';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Figure } from '../data/figures';
@@ -17,12 +17,12 @@ export type Routes = {
   CustomerForm: { id?: string; newId?: string; name?: string };
   PutAwayCustomers: undefined;
   Order: { id: string };
-  IntakeForm: { id?: string; customerId?: string };
+  IntakeForm: { id?: string; customerId?: string; isEnteredAgain?: boolean };
   GrindForm: { orderId: string };
   DeliveryForm: { id?: string; orderId: string };
   PaymentForm: { id?: string; customerId?: string; orderId?: string };
   AdjustmentForm: { id?: string; customerId: string; kind: AdjustmentKind };
-  ExpenseForm: { id?: string; day?: Day };
+  ExpenseForm: { id?: string; period?: Period };
   Entry: { table: Exclude<EntryTable, 'orders'>; id: string };
   FigureEntries: { period: Period; figure: Figure; title: string };
   Dues: { period: Period; edge: 'opening' | 'closing'; side: DuesSide; title: string };
@@ -32,6 +32,7 @@ export type Routes = {
   ChangePin: undefined;
   Backup: undefined;
   Sync: undefined;
+  ToCheck: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -31,6 +31,7 @@ import { MillFormScreen } from '../features/settings/MillFormScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SyncBadge } from '../features/sync/SyncBadge';
 import { SyncScreen } from '../features/sync/SyncScreen';
+import { ToCheckScreen } from '../features/toCheck/ToCheckScreen';
 import type { Routes, ScreenProps, TabRoutes } from '../navigation/routes';
 import { guardScreen } from './CrashGuard';
 import { TabBar } from './TabBar';
@@ -114,6 +115,7 @@ export function Navigator() {
             <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
             <Stack.Screen name="FigureEntries" component={FigureEntriesScreen} />
             <Stack.Screen name="Dues" component={DuesScreen} />
+            <Stack.Screen name="ToCheck" component={ToCheckScreen} />
             <Stack.Screen name="MillForm" component={MillFormScreen} />
             <Stack.Screen name="Members" component={MembersScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { ApiError, isOwner, phoneIdOf, type Instant, type Sender } from '@mill/core';
+import { ApiError, isOwner, phoneIdOf, type Sender } from '@mill/core';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 
@@ -10,7 +10,7 @@ export interface Session {
 }
 
 /** A signed-in member of a mill. */
-export type Caller = Session & Sender & { millId: string; signedInAt: Instant };
+export type Caller = Session & Sender & { millId: string };
 
 export const sha256 = (text: string) => createHash('sha256').update(text).digest('hex');
 

@@ -85,7 +85,6 @@ export async function createMill(
     await transaction.insertInto('mills').values({ id, cursor: 0, commit_token: '' }).execute();
     const writer = await MillWriter.lock(transaction, id, now);
     await writer.store([tableRow('mills', mill)]);
-    await writer.noteDefaultRates([mill.defaultRateMilliPerKg]);
     return admitMember(writer, session, 'owner', displayName);
   });
 }

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
   ApiError,
-  tableRow,
+  readStoredRow,
   type Delivery,
   type Instant,
   type MillCopy,
+  type Order,
   type RowKey,
   type Rows,
   type TableName,
@@ -16,7 +17,7 @@ import { isInList, listTable } from '../database/lists';
 import type { Db } from '../database/schema';
 
 export const fromStored = ({ table_name, body }: { table_name: TableName; body: string }) =>
-  tableRow(table_name, JSON.parse(body));
+  readStoredRow(table_name, body);
 
 /**
  * Joining '' keeps a planner from walking the mill's whole cursor index, which looks short before it has statistics.
@@ -58,12 +59,19 @@ export function millCopy(db: Db, millId: string): MillCopy {
         .where(isInList(db, 'order_id', orderIds))
         .where(ofMill(millId))
         .execute();
-      return found.map(({ body }): Delivery => JSON.parse(body));
+      return found.map(({ body }) => readStoredRow('deliveries', body).row as Delivery);
     },
-    async defaultRates() {
-      const found = await db.selectFrom('default_rates').select('milli_per_kg').where('mill_id', '=', millId).execute();
-      return found.map((rate) => rate.milli_per_kg);
+    async ordersWrittenSince(at) {
+      const found = await db
+        .selectFrom('mill_rows')
+        .select('body')
+        .where('mill_id', '=', millId)
+        .where('cursor', '>=', at)
+        .where('table_name', '=', 'orders')
+        .execute();
+      return found.map(({ body }) => readStoredRow('orders', body).row as Order);
     },
+    newId: randomUUID,
   };
 }
 
@@ -129,16 +137,6 @@ export class MillWriter {
       .updateTable('mills')
       .set({ cursor: this.cursor, commit_token: this.commit })
       .where('id', '=', millId)
-      .execute();
-  }
-
-  async noteDefaultRates(rates: number[]): Promise<void> {
-    if (!rates.length) return;
-    const values = rates.map((rate) => ({ mill_id: this.millId, milli_per_kg: rate }));
-    await this.db
-      .insertInto('default_rates')
-      .values(values)
-      .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
 }

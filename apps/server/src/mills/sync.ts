@@ -18,9 +18,8 @@ export function pushRows(context: Context, caller: Caller, rows: unknown[], comm
     // Asked again under the mill's lock, so that no row slips in behind a removal.
     const sender = await callerFor(db, caller);
     await checkCommit(db, millId, commit);
-    const { results, writes, defaultRates } = await admitRows(millCopy(db, millId), sender, rows, now);
+    const { results, writes } = await admitRows(millCopy(db, millId), sender, rows, now);
     await writer.store(writes);
-    await writer.noteDefaultRates(defaultRates);
     return { results, serverTime: toIso(context.clock()), commit: writer.commit };
   });
 }

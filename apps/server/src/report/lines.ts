@@ -35,7 +35,7 @@ export function summaryLine(period: string, summary: Summary) {
 
 export const ledgerLine = (line: LedgerLine) => ({
   at: toIso(line.at),
-  type: line.kind,
+  type: line.kind === 'writeBack' ? 'writeOff' : line.kind,
   amount: money(line.changePaise),
   balance: money(line.balancePaise),
 });

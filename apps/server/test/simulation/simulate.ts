@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import * as core from '@mill/core';
-import { FIELD_GROUPS } from '../../../../packages/core/src/rows/tables';
-import { stampOf } from '../../../../packages/core/src/rows/merge';
+import { FIELD_GROUPS } from '../../../../packages/core/src/rows/tableLists';
+import { stampOf } from '../../../../packages/core/src/rows/stamps';
 import { doSomething, seeded } from '../../../../packages/core/test/randomWork';
 import { NEW_MILL, phoneFor, signIn } from '../../../../packages/core/test/testMill';
 import { scratchFolder } from '../support/scratch';
@@ -116,7 +116,7 @@ async function checkOutcome({ seats, owner, written }) {
       const edited = FIELD_GROUPS[table].filter((group) => stampOf(row, group) === row.updatedAt);
       if (edited.every((group) => stampOf(kept, group) >= row.updatedAt)) continue;
       // A cancellation yields to a grinding, so nothing follows from it.
-      if (String(edited) === 'cancelledAt' && kept.status !== 'received') continue;
+      if (edited.every(([{ name }]) => name === 'cancelledAt') && kept.status !== 'received') continue;
       const isRefused = (await core.listRefusals(seat.phone.books)).some((refusal) => refusal.row.id === row.id);
       assert.ok(
         isRefused && seat !== owner,
@@ -125,11 +125,11 @@ async function checkOutcome({ seats, owner, written }) {
     }
     // Each field that stands was set to that value, at that stamp, by somebody.
     for (const kept of table === 'mills' ? [] : final) {
-      for (const group of FIELD_GROUPS[table].filter(([field]) => field !== 'rateFlagged')) {
+      for (const group of FIELD_GROUPS[table].filter(([{ name }]) => name !== 'rateFlagged')) {
         const isSource = ({ row }) =>
           row.id === kept.id &&
           stampOf(row, group) === stampOf(kept, group) &&
-          group.every((field) => row[field] === kept[field]);
+          group.every(({ name }) => row[name] === kept[name]);
         assert.ok(written.some(isSource), `${table} ${group} has a stamp that nobody gave it`);
       }
     }

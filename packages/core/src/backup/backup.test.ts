@@ -35,7 +35,7 @@ const reversed = (value) =>
 
 test('a backup has every table, decimal strings, and only spent invites', () => {
   const { version, exportedAt, tables } = JSON.parse(text);
-  expect([version, exportedAt, Object.keys(tables)]).toEqual([1, '2026-01-31T18:40:00.000Z', core.TABLE_NAMES]);
+  expect([version, exportedAt, Object.keys(tables)]).toEqual([2, '2026-01-31T18:40:00.000Z', core.TABLE_NAMES]);
   expect(tables.orders[0]).toMatchObject({
     wheatKg: '40.000',
     ratePerKg: '2.500',
@@ -91,12 +91,12 @@ describe('a faulty file names its cause and changes nothing', () => {
     ['a list', () => '[1]', /not a Flour Mill Ledger backup/],
     ["another app's", () => '{"version":1,"bills":[]}', /not a Flour Mill Ledger backup/],
     ['followed by more', () => text + text, /not valid JSON/],
-    ['newer', () => edited((_, file) => (file.version = 2)), /newer version/],
+    ['newer', () => edited((_, file) => (file.version = 3)), /newer version/],
     [
       'newer, saying so last',
       () =>
         JSON.stringify(
-          reversed(JSON.parse(edited(({ expenses }, file) => ((file.version = 2), (expenses[0].amount = {}))))),
+          reversed(JSON.parse(edited(({ expenses }, file) => ((file.version = 3), (expenses[0].amount = {}))))),
         ),
       /newer version/,
     ],

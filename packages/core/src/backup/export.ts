@@ -1,13 +1,14 @@
 import { toIso, type Instant } from '../periods';
 import { refuse } from '../problem';
-import { TABLE_NAMES } from '../rows/tables';
+import { TABLE_NAMES } from '../rows/tableLists';
 import { tableRow, type Customer, type Rows, type TableName, type TableRow } from '../rows/types';
 import { toWire } from '../rows/wire';
-import { isOwner } from '../rules/permissions';
+import { isOwner } from '../rules/members';
 import { nowIn, type Books } from '../store/books';
 import type { Sql } from '../store/database';
 import { readDeviceState, writeDeviceState } from '../store/deviceState';
 import { forEachBatch, lastRowids, readMill } from '../store/readRows';
+import { recountTotals } from '../store/runningTotals';
 import { BACKUP_VERSION } from './format';
 
 const REMINDER_AFTER_MS = 7 * 24 * 60 * 60 * 1000;
@@ -20,7 +21,7 @@ async function missingCustomers(sql: Sql): Promise<Customer[]> {
   const missing = await sql.all<{ id: string }>(
     'SELECT customerId AS id FROM accounts WHERE customerId NOT IN (SELECT id FROM customers)',
   );
-  const blank = { name: '?', phone: null, village: null, notes: '', archived: false, deleted: true };
+  const blank = { name: '?', phone: null, village: null, notes: '', archived: false, deleted: true, ordersSeen: null };
   return missing.map(({ id }) => ({ ...blank, id, createdAt: 0, updatedAt: 0, stamps: null }));
 }
 
@@ -38,11 +39,14 @@ export async function exportBackup(
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
   if (!isOwner(books.actor)) refuse('owner_only');
+  await books.database.write(recountTotals);
   await books.database.read(async (sql) => {
     const totalRows = Object.values(await lastRowids(sql)).reduce((sum, size) => sum + size);
     const strays = await strayDeliveryIds(sql);
     // An unspent invite is a way in, and a backup gets passed around.
-    const isExported = ({ table, row }: TableRow) => (table === 'invites' ? row.usedBy !== null : !strays.has(row.id));
+    const isOpenInvite = ({ table, row }: TableRow) => table === 'invites' && row.usedBy === null;
+    const isStray = ({ table, row }: TableRow) => table === 'deliveries' && strays.has(row.id);
+    const isExported = (each: TableRow) => !isOpenInvite(each) && !isStray(each);
     let doneRows = 0;
 
     await write(`{"version":${BACKUP_VERSION},"exportedAt":"${toIso(nowIn(books))}","tables":{`);

@@ -1,4 +1,6 @@
-export const BACKUP_VERSION = 1;
+import { FORMAT_VERSION } from '../rows/tables';
+
+export const BACKUP_VERSION = FORMAT_VERSION;
 export const MAX_BACKUP_BYTES = 1024 ** 3;
 
 /** The size of piece that a source should hand over: some hundreds of rows, which are saved as one batch. */

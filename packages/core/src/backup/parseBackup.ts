@@ -1,5 +1,6 @@
 import { JSONParser, TokenType } from '@streamparser/json';
-import { isTableName, TABLE_NAMES } from '../rows/tables';
+import { isTableName, TABLE_NAMES } from '../rows/tableLists';
+import { TABLES } from '../rows/tables';
 import type { TableName } from '../rows/types';
 import { BACKUP_VERSION, BackupError, MAX_BACKUP_BYTES, type BackupSource } from './format';
 
@@ -34,15 +35,17 @@ class Outline {
   }
 }
 
-function checkVersion(version: unknown): void {
+function checkVersion(version: unknown): asserts version is number {
   if (typeof version === 'number' && version > BACKUP_VERSION)
     throw new BackupError('newer_version', `(version ${version})`);
-  if (version !== BACKUP_VERSION) throw new BackupError('not_a_backup', `Its version must be ${BACKUP_VERSION}.`);
+  if (!Number.isInteger(version) || (version as number) < 1)
+    throw new BackupError('not_a_backup', `Its version must be from 1 to ${BACKUP_VERSION}.`);
 }
 
-function checkTables(tables: Set<string>): void {
-  const missing = TABLE_NAMES.filter((table) => !tables.has(table));
-  if (missing.length === TABLE_NAMES.length) throw new BackupError('not_a_backup', 'It has no tables.');
+function checkTables(tables: Set<string>, version: number): void {
+  const expected = TABLE_NAMES.filter((table) => TABLES[table].since <= version);
+  const missing = expected.filter((table) => !tables.has(table));
+  if (missing.length === expected.length) throw new BackupError('not_a_backup', 'It has no tables.');
   if (missing.length) throw new BackupError('damaged', `These tables are missing: ${missing.join(', ')}.`);
   const unknown = [...tables].filter((table) => !isTableName(table));
   if (unknown.length) throw new BackupError('damaged', `These tables are unknown: ${unknown.join(', ')}.`);
@@ -94,5 +97,5 @@ export async function* parseBackup(source: BackupSource): AsyncGenerator<Parsed>
   if (!outline.hasStarted) throw new BackupError(readBytes ? 'not_a_backup' : 'empty');
   if (!parser.isEnded) throw new BackupError('cut_short');
   checkVersion(header.version);
-  checkTables(outline.tables);
+  checkTables(outline.tables, header.version);
 }

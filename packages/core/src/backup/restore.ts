@@ -1,14 +1,15 @@
 import { groupBy } from '../groupBy';
 import { refuse } from '../problem';
 import { editRow, mergeRows } from '../rows/merge';
-import { perTable } from '../rows/tables';
+import { perTable, TABLE_NAMES } from '../rows/tableLists';
+import { TABLES } from '../rows/tables';
 import { fieldsOf, type Customer, type Rows, type TableName, type TableRow } from '../rows/types';
-import { asNameOnly } from '../rules/members';
-import { isOwner } from '../rules/permissions';
+import { asNameOnly, isOwner } from '../rules/members';
 import { nowIn, type Books } from '../store/books';
 import type { Sql, Transaction } from '../store/database';
 import { enqueueStored, startAction } from '../store/outbox';
 import { lastRowids, rowsById } from '../store/readRows';
+import { recountTotals } from '../store/runningTotals';
 import { saveRows } from '../store/saveRows';
 import { withoutIndexes } from '../store/withoutIndexes';
 import { BackupError, type BackupSource } from './format';
@@ -52,15 +53,11 @@ async function restoreTable(
   return changed;
 }
 
-const PARENTS = [
-  ['orders', 'customerId', 'customers'],
-  ['payments', 'customerId', 'customers'],
-  ['adjustments', 'customerId', 'customers'],
-  ['deliveries', 'orderId', 'orders'],
-] as const;
-
 async function checkParents(sql: Sql, lastOldRowids: Record<TableName, number>): Promise<void> {
-  for (const [table, column, parents] of PARENTS) {
+  for (const table of TABLE_NAMES) {
+    const { parent } = TABLES[table];
+    if (!parent) continue;
+    const { field: column, table: parents } = parent;
     // A delivery that has a customer has its order, which saves looking up nearly all of them.
     const [orphan] = await sql.all<{ id: string; parentId: string }>(
       `SELECT id, ${column} AS parentId FROM ${table} t WHERE rowid > ? ${table === 'deliveries' ? 'AND customerId IS NULL' : ''}
@@ -114,6 +111,7 @@ export async function restoreBackup(
       source.sizeBytes / TYPICAL_ROW_BYTES > 2 * Object.values(sizes).reduce((sum, size) => sum + size);
     await (isMostlyNew ? withoutIndexes(transaction, restoreAll) : restoreAll());
     await checkParents(transaction, sizes);
+    await recountTotals(transaction);
     return changedRows;
   });
 }

@@ -15,6 +15,11 @@ export interface Field<Value> {
   toWire?(value: Value): unknown;
   check?(value: Value): Problem | undefined;
   isFlag?: boolean;
+  isTime?: boolean;
+  /** Only on a field that is newer than its table. Rows from before it hold `unset`. */
+  added?: { version: number; unset: Value };
+  /** Its changes go into the row's history. With 'onceSet', filling it in for the first time is no change. */
+  traced?: 'always' | 'onceSet';
 }
 
 /** Fields are read by programs and operators, so these sentences stay out of the app's catalogue. */
@@ -46,7 +51,10 @@ export const instant: Field<Instant> = {
     .transform(Date.parse)
     .refine((at) => at >= 0 && at <= LAST_INSTANT, 'must be between 1970 and 9999'),
   toWire: toIso,
+  isTime: true,
 };
+
+export const count: Field<number> = { schema: z.int32(expecting('a whole number')).min(0, 'must be 0 or more') };
 
 export const flag: Field<boolean> = { schema: z.boolean(expecting('true or false')).default(false), isFlag: true };
 
@@ -75,7 +83,7 @@ export const quantity = (wireName: string, rule: Quantity): Field<number> => ({
 });
 
 export const nullable = <Value>(field: Field<Value>): Field<Value | null> => ({
-  wireName: field.wireName,
+  ...field,
   schema: field.schema.nullable().default(null),
   toWire: (value) => (value === null || !field.toWire ? value : field.toWire(value)),
   check: (value) => (value === null ? undefined : field.check?.(value)),
@@ -84,4 +92,15 @@ export const nullable = <Value>(field: Field<Value>): Field<Value | null> => ({
 export const withDefault = <Value extends string | number>(field: Field<Value>, value: Value): Field<Value> => ({
   ...field,
   schema: field.schema.default(value as z.util.NoUndefined<Value>),
+});
+
+/** For a field that came after its table. It must have a value for rows that lack it: null, false or a default. */
+export const addedIn = <Value>(version: number, field: Field<Value>): Field<Value> => ({
+  ...field,
+  added: { version, unset: field.schema.parse(undefined) },
+});
+
+export const traced = <Value>(field: Field<Value>, when: Field<Value>['traced'] = 'always'): Field<Value> => ({
+  ...field,
+  traced: when,
 });

@@ -21,6 +21,11 @@ const order = {
   note: '',
   createdBy: randomUUID(),
   deleted: false,
+  dayOnly: false,
+  groundDayOnly: false,
+  expectedYieldBps: null,
+  cancelsGrinding: false,
+  workSeen: null,
 };
 const edit = (row, changes, now) => editRow('orders', row, changes, now);
 const merge = (a, b) => mergeRows('orders', a, b);
@@ -30,7 +35,8 @@ const change = fc.oneof(
   fc.record({ wheatGrams: small }),
   fc.record({ rateMilliPerKg: small, note: fc.constantFrom('a', 'b') }),
   fc.record({ flourProducedGrams: small, groundAt: small }),
-  fc.record({ deleted: fc.boolean() }),
+  fc.record({ deleted: fc.boolean(), workSeen: fc.constantFrom(null, 1) }),
+  fc.record({ dayOnly: fc.boolean() }),
 );
 // Few distinct times, so that ties are common.
 const version = fc

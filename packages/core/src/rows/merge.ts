@@ -1,76 +1,36 @@
 import type { Instant } from '../periods';
-import { FIELD_GROUPS } from './tables';
-import { fieldsOf, type Stamped, type Stamps, type TableName, type Values } from './types';
+import { withRecords, withTrace } from './history';
+import { differ, NEVER_SET, stampOf, withStamps } from './stamps';
+import { FIELD_GROUPS, type FieldGroup } from './tableLists';
+import { fieldsOf, type Stamped, type TableName, type Values } from './types';
 
-/** When a group of fields was last set. */
-export function stampOf({ stamps, updatedAt }: Stamped, group: string[]): Instant {
-  return stamps ? Math.max(...group.map((field) => stamps[field] ?? stamps.base)) : updatedAt;
-}
-
-/** The one way to write a stamp for each of a table's groups, so that equal rows look equal everywhere. */
-export function stampsFrom(table: TableName, groupStamps: Instant[], updatedAt: Instant): Stamps | null {
-  const base = Math.min(...groupStamps);
-  if (base === updatedAt) return null;
-  const stamps: Stamps = { base };
-  FIELD_GROUPS[table].forEach((group, index) => {
-    if (groupStamps[index] !== base) for (const field of group) stamps[field] = groupStamps[index];
-  });
-  return stamps;
-}
-
-const differ = (a: Stamped, b: Stamped, group: string[]) =>
-  group.some((field) => fieldsOf(a)[field] !== fieldsOf(b)[field]);
-
-const asText = (row: Stamped, group: string[]) => JSON.stringify(group.map((field) => fieldsOf(row)[field]));
+const asText = (row: Stamped, group: FieldGroup) => JSON.stringify(group.map(({ name }) => fieldsOf(row)[name]));
 
 /** The later stamp wins. At the same stamp the greater text does, which every phone agrees on. */
-function beats(challenger: Stamped, holder: Stamped, group: string[]): boolean {
+function beats(challenger: Stamped, holder: Stamped, group: FieldGroup): boolean {
   const leadMs = stampOf(challenger, group) - stampOf(holder, group);
   if (leadMs) return leadMs > 0;
   return differ(challenger, holder, group) && asText(challenger, group) > asText(holder, group);
 }
 
-function taking<Row extends Stamped>(table: TableName, held: Row, other: Row, groups: string[][]): Row {
-  const row = { ...held };
-  for (const field of groups.flat()) fieldsOf(row)[field] = fieldsOf(other)[field];
-  const stamps = FIELD_GROUPS[table].map((group) => stampOf(groups.includes(group) ? other : held, group));
-  row.updatedAt = Math.max(...stamps);
-  row.stamps = stampsFrom(table, stamps, row.updatedAt);
-  return row;
-}
-
-const groupsWon = (table: TableName, held: Stamped, incoming: Stamped) =>
+/** The groups that a merge would take from `incoming`, whether or not their values differ. */
+export const groupsWon = (table: TableName, held: Stamped, incoming: Stamped) =>
   FIELD_GROUPS[table].filter((group) => beats(incoming, held, group));
 
-/** Field by field, the latest edit wins. Returns `held` itself when `incoming` brings nothing new. */
-export function mergeRows<Row extends Stamped>(table: TableName, held: Row, incoming: Row): Row {
-  const won = groupsWon(table, held, incoming);
-  return won.length ? taking(table, held, incoming, won) : held;
+/** `held`, with these groups' values and stamps taken from `other`. */
+export function taking<Row extends Stamped>(table: TableName, held: Row, other: Row, groups: FieldGroup[]): Row {
+  if (!groups.length) return held;
+  const row = { ...held };
+  for (const { name } of groups.flat()) fieldsOf(row)[name] = fieldsOf(other)[name];
+  return withStamps(table, row, (group) => stampOf(groups.includes(group) ? other : held, group));
 }
 
-/** The fields whose values a merge would change, each with the stamp of its edit. */
-export function changesIn(table: TableName, held: Stamped, incoming: Stamped): { field: string; stamp: Instant }[] {
-  return groupsWon(table, held, incoming)
-    .filter((group) => differ(held, incoming, group))
-    .flatMap((group) => group.map((field) => ({ field, stamp: stampOf(incoming, group) })));
-}
-
-/** `incoming` taken apart into its separate edits, oldest first, each applied alone to `held`. */
-export function separateEdits<Row extends Stamped>(table: TableName, held: Row, incoming: Row): Row[] {
-  const won = groupsWon(table, held, incoming);
-  const stamps = [...new Set(won.map((group) => stampOf(incoming, group)))].sort((a, b) => a - b);
-  return stamps.map((stamp) =>
-    taking(
-      table,
-      held,
-      incoming,
-      won.filter((group) => stampOf(incoming, group) === stamp),
-    ),
-  );
-}
+/** Field by field, the latest edit wins, and both histories are kept. Returns `held` itself when nothing is new. */
+export const mergeRows = <Row extends Stamped>(table: TableName, held: Row, incoming: Row): Row =>
+  withRecords(taking(table, held, incoming, groupsWon(table, held, incoming)), incoming.history);
 
 /**
- * Applies an edit, stamping only the fields that it changes. The stamp is later than any that the row
+ * Applies an edit by a member, stamping only the fields that it changes. The stamp is later than any that the row
  * has, so a correction stands even over an edit from a phone whose clock runs fast.
  */
 export function editRow<Row extends Stamped>(
@@ -78,9 +38,22 @@ export function editRow<Row extends Stamped>(
   row: Row,
   changes: Partial<Values<Row>>,
   now: Instant,
+  by: string | null = null,
 ): Row {
   const given = Object.entries(changes).filter(([, value]) => value !== undefined);
-  const edited = { ...row, ...Object.fromEntries(given), updatedAt: Math.max(now, row.updatedAt + 1), stamps: null };
-  const changed = FIELD_GROUPS[table].filter((group) => differ(row, edited, group));
-  return changed.length ? taking(table, row, edited, changed) : row;
+  const edited = { ...row, ...Object.fromEntries(given) };
+  if (!FIELD_GROUPS[table].some((group) => differ(row, edited, group))) return row;
+  const stamp = Math.max(now, row.updatedAt + 1);
+  const stampFor = (group: FieldGroup) => (differ(row, edited, group) ? stamp : stampOf(row, group));
+  return withTrace(table, row, withStamps(table, edited, stampFor), by);
+}
+
+/** The row with its edits moved to other times, in its stamps and its history alike. */
+export function restamped<Row extends Stamped>(table: TableName, row: Row, move: (stamp: Instant) => Instant): Row {
+  const moved = withStamps(table, row, (group) => {
+    const stamp = stampOf(row, group);
+    return stamp === NEVER_SET ? stamp : move(stamp);
+  });
+  const records = row.history?.map((record) => ({ ...record, at: move(record.at) }));
+  return records ? withRecords({ ...moved, history: null }, records) : moved;
 }

@@ -1,114 +1,217 @@
 import { QUANTITIES } from '../quantities/limits';
 import { TEXT_LIMITS } from '../text';
-import { choice, flag, id, instant, nullable, quantity, text, withDefault, type Field } from './fields';
-import { ADJUSTMENT_KINDS, CATEGORIES, METHODS, ROLES, type Rows, type TableName, type Values } from './types';
+import {
+  addedIn,
+  choice,
+  count,
+  flag,
+  id,
+  instant,
+  nullable,
+  quantity,
+  text,
+  traced,
+  withDefault,
+  type Field,
+} from './fields';
+import {
+  ADJUSTMENT_KINDS,
+  CATEGORIES,
+  DOUBT_KINDS,
+  METHODS,
+  ROLES,
+  type Booked,
+  type Rows,
+  type TableName,
+  type Values,
+} from './types';
+
+/** The version of the tables and fields below. Backups, the sync protocol and the phone's database all carry it. */
+export const FORMAT_VERSION = 2;
 
 export const DEFAULT_YIELD_BPS = 9700;
 export const CURRENCY = 'INR';
 
-const name = text(TEXT_LIMITS.name);
-const note = withDefault(text(TEXT_LIMITS.note), '');
-const amountPaise = quantity('amount', QUANTITIES.amount);
-const booked = { createdBy: id, deleted: flag };
+type Parent<Row> = Row extends { customerId: string }
+  ? { field: 'customerId'; table: 'customers' }
+  : Row extends { orderId: string }
+    ? { field: 'orderId'; table: 'orders' }
+    : null;
 
-type Fields<Row> = { [Name in keyof Values<Row>]: Field<Row[Name]> };
-
-/** Parents come before the rows that point to them. */
-export const FIELDS: { [Table in TableName]: Fields<Rows[Table]> } = {
-  mills: {
-    name,
-    defaultRateMilliPerKg: quantity('defaultRatePerKg', QUANTITIES.rate),
-    expectedYieldBps: withDefault(quantity('expectedYieldPct', QUANTITIES.yield), DEFAULT_YIELD_BPS),
-    currency: withDefault(name, CURRENCY),
-    timeZone: name,
-    createdAt: instant,
-  },
-  members: { userId: name, role: choice(ROLES), displayName: name, active: flag },
-  invites: { code: name, role: choice(ROLES), expiresAt: instant, usedBy: nullable(name) },
-  customers: {
-    name,
-    phone: nullable(text(TEXT_LIMITS.phone)),
-    village: nullable(text(TEXT_LIMITS.village)),
-    notes: note,
-    archived: flag,
-    createdAt: instant,
-    deleted: flag,
-  },
-  orders: {
-    customerId: id,
-    receivedAt: instant,
-    wheatGrams: quantity('wheatKg', QUANTITIES.weight),
-    rateMilliPerKg: quantity('ratePerKg', QUANTITIES.rate),
-    extraPaise: quantity('extraCharge', QUANTITIES.optionalAmount),
-    flourProducedGrams: nullable(quantity('flourProducedKg', QUANTITIES.weight)),
-    groundAt: nullable(instant),
-    cancelledAt: nullable(instant),
-    rateFlagged: { ...flag, toWire: (flagged) => flagged || undefined },
-    note,
-    ...booked,
-  },
-  deliveries: {
-    orderId: id,
-    flourGrams: quantity('kg', QUANTITIES.deliveredWeight),
-    deliveredAt: instant,
-    completes: flag,
-    ...booked,
-  },
-  payments: {
-    customerId: id,
-    orderId: nullable(id),
-    amountPaise,
-    method: choice(METHODS),
-    paidAt: instant,
-    note,
-    ...booked,
-  },
-  adjustments: {
-    customerId: id,
-    kind: choice(ADJUSTMENT_KINDS),
-    amountPaise: quantity('amount', QUANTITIES.signedAmount),
-    method: nullable(choice(METHODS)),
-    madeAt: instant,
-    note,
-    ...booked,
-  },
-  expenses: {
-    category: choice(CATEGORIES),
-    amountPaise,
-    method: withDefault(choice(METHODS), 'cash'),
-    spentAt: instant,
-    note,
-    ...booked,
-  },
-};
-
-export const TABLE_NAMES = Object.keys(FIELDS) as TableName[];
-
-export const isTableName = (table: unknown): table is TableName => TABLE_NAMES.includes(table as TableName);
-
-export function perTable<Value>(make: (table: TableName) => Value): Record<TableName, Value> {
-  return Object.fromEntries(TABLE_NAMES.map((table) => [table, make(table)])) as Record<TableName, Value>;
+/** All that the rest of the program may assume of a table. No other file keeps a list of tables. */
+export interface Description<Row> {
+  /** The format version that brought it. */
+  since: number;
+  readBy: 'everyone' | 'owner';
+  /** 'server' tables change only through the server's own calls, so its copy replaces a phone's. */
+  writtenBy: 'everyone' | 'owner' | 'server';
+  /** When an entry happened. Summaries go by this, never by `updatedAt`. */
+  eventTime: Row extends Booked ? keyof Row : null;
+  /** The row that it cannot be without. */
+  parent: Parent<Row>;
+  /** Fields that only make sense together, so a merge takes all of them from one side. Never an added field. */
+  mergedAsOne?: (keyof Row)[];
+  fields: { [Name in keyof Values<Row>]: Field<Row[Name]> };
 }
 
-export type NamedField = Field<unknown> & { name: string; wireName: string };
+const name = text(TEXT_LIMITS.name);
+const note = withDefault(text(TEXT_LIMITS.note), '');
+const amountPaise = traced(quantity('amount', QUANTITIES.amount));
+const yieldBps = quantity('expectedYieldPct', QUANTITIES.yield);
+const booked = { createdBy: id, deleted: traced(flag), dayOnly: addedIn(2, flag) };
+const ofCustomer = { field: 'customerId', table: 'customers' } as const;
 
-export const FIELD_LISTS = perTable((table): NamedField[] =>
-  Object.entries(FIELDS[table] as Record<string, Field<unknown>>).map(([name, field]) => ({
-    ...field,
-    name,
-    wireName: field.wireName ?? name,
-  })),
-);
-
-/** Fields that only make sense together, so a merge takes all of them from one side. */
-const MERGED_AS_ONE: Partial<Record<TableName, string[]>> = {
-  orders: ['flourProducedGrams', 'groundAt'],
-  adjustments: ['kind', 'amountPaise', 'method'],
+/** Parents come before the rows that point to them. */
+export const TABLES: { [Table in TableName]: Description<Rows[Table]> } = {
+  mills: {
+    since: 1,
+    readBy: 'everyone',
+    writtenBy: 'owner',
+    eventTime: null,
+    parent: null,
+    fields: {
+      name,
+      defaultRateMilliPerKg: traced(quantity('defaultRatePerKg', QUANTITIES.rate)),
+      expectedYieldBps: traced(withDefault(yieldBps, DEFAULT_YIELD_BPS)),
+      currency: withDefault(name, CURRENCY),
+      timeZone: name,
+      createdAt: instant,
+    },
+  },
+  members: {
+    since: 1,
+    readBy: 'everyone',
+    writtenBy: 'server',
+    eventTime: null,
+    parent: null,
+    fields: { userId: name, role: choice(ROLES), displayName: name, active: flag },
+  },
+  invites: {
+    since: 1,
+    readBy: 'owner',
+    writtenBy: 'server',
+    eventTime: null,
+    parent: null,
+    fields: { code: name, role: choice(ROLES), expiresAt: instant, usedBy: nullable(name) },
+  },
+  customers: {
+    since: 1,
+    readBy: 'everyone',
+    writtenBy: 'everyone',
+    eventTime: null,
+    parent: null,
+    fields: {
+      name,
+      phone: nullable(text(TEXT_LIMITS.phone)),
+      village: nullable(text(TEXT_LIMITS.village)),
+      notes: note,
+      archived: flag,
+      createdAt: instant,
+      deleted: flag,
+      ordersSeen: addedIn(2, nullable(count)),
+    },
+  },
+  orders: {
+    since: 1,
+    readBy: 'everyone',
+    writtenBy: 'everyone',
+    eventTime: 'receivedAt',
+    parent: ofCustomer,
+    mergedAsOne: ['flourProducedGrams', 'groundAt'],
+    fields: {
+      customerId: traced(id),
+      receivedAt: traced(instant),
+      wheatGrams: traced(quantity('wheatKg', QUANTITIES.weight)),
+      rateMilliPerKg: traced(quantity('ratePerKg', QUANTITIES.rate)),
+      extraPaise: traced(quantity('extraCharge', QUANTITIES.optionalAmount)),
+      flourProducedGrams: traced(nullable(quantity('flourProducedKg', QUANTITIES.weight)), 'onceSet'),
+      groundAt: traced(nullable(instant), 'onceSet'),
+      cancelledAt: traced(nullable(instant)),
+      rateFlagged: { ...flag, toWire: (flagged) => flagged || undefined },
+      note,
+      ...booked,
+      groundDayOnly: addedIn(2, flag),
+      expectedYieldBps: addedIn(2, nullable(yieldBps)),
+      cancelsGrinding: addedIn(2, flag),
+      workSeen: addedIn(2, nullable(count)),
+    },
+  },
+  deliveries: {
+    since: 1,
+    readBy: 'everyone',
+    writtenBy: 'everyone',
+    eventTime: 'deliveredAt',
+    parent: { field: 'orderId', table: 'orders' },
+    fields: {
+      orderId: traced(id),
+      flourGrams: traced(quantity('kg', QUANTITIES.deliveredWeight)),
+      deliveredAt: traced(instant),
+      completes: flag,
+      ...booked,
+    },
+  },
+  payments: {
+    since: 1,
+    readBy: 'everyone',
+    writtenBy: 'everyone',
+    eventTime: 'paidAt',
+    parent: ofCustomer,
+    fields: {
+      customerId: traced(id),
+      orderId: nullable(id),
+      amountPaise,
+      method: traced(choice(METHODS)),
+      paidAt: traced(instant),
+      note,
+      ...booked,
+    },
+  },
+  adjustments: {
+    since: 1,
+    readBy: 'everyone',
+    writtenBy: 'owner',
+    eventTime: 'madeAt',
+    parent: ofCustomer,
+    mergedAsOne: ['kind', 'amountPaise', 'method'],
+    fields: {
+      customerId: traced(id),
+      kind: traced(choice(ADJUSTMENT_KINDS)),
+      amountPaise: traced(quantity('amount', QUANTITIES.signedAmount)),
+      method: traced(nullable(choice(METHODS))),
+      madeAt: traced(instant),
+      note,
+      ...booked,
+    },
+  },
+  expenses: {
+    since: 1,
+    readBy: 'owner',
+    writtenBy: 'owner',
+    eventTime: 'spentAt',
+    parent: null,
+    fields: {
+      category: choice(CATEGORIES),
+      amountPaise,
+      method: traced(withDefault(choice(METHODS), 'cash')),
+      spentAt: traced(instant),
+      note,
+      ...booked,
+    },
+  },
+  doubts: {
+    since: 2,
+    readBy: 'owner',
+    writtenBy: 'everyone',
+    eventTime: null,
+    parent: null,
+    fields: {
+      kind: choice(DOUBT_KINDS),
+      subjectTable: choice(['customers', 'orders', 'deliveries', 'payments', 'adjustments', 'expenses']),
+      subjectId: id,
+      at: instant,
+      wanted: withDefault(text(TEXT_LIMITS.refusedChange), ''),
+      createdBy: id,
+      settled: flag,
+    },
+  },
 };
-
-/** Each table's fields, in the groups that are stamped and merged together. */
-export const FIELD_GROUPS = perTable((table): string[][] => {
-  const together = MERGED_AS_ONE[table] ?? [];
-  const alone = FIELD_LISTS[table].filter(({ name }) => !together.includes(name)).map(({ name }) => [name]);
-  return together.length ? [together, ...alone] : alone;
-});

@@ -5,15 +5,27 @@ export const METHODS = ['cash', 'upi', 'other'] as const;
 export const CATEGORIES = ['electricity', 'wages', 'repair', 'other'] as const;
 export const ADJUSTMENT_KINDS = ['opening', 'writeOff', 'refund'] as const;
 export const ORDER_STATUSES = ['received', 'ground', 'delivered', 'cancelled'] as const;
+export const DOUBT_KINDS = ['date', 'refused', 'writeOff', 'strayPayment', 'sameFlour', 'stepsOutOfOrder'] as const;
 
 export type Role = (typeof ROLES)[number];
 export type Method = (typeof METHODS)[number];
 export type Category = (typeof CATEGORIES)[number];
 export type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number];
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
+export type DoubtKind = (typeof DOUBT_KINDS)[number];
 
 /** When each field was last set: at `base`, unless it is listed. */
 export type Stamps = { base: Instant } & Partial<Record<string, Instant>>;
+
+/** A value that a field has had. */
+export interface HistoryRecord {
+  field: string;
+  value: unknown;
+  /** The stamp of the edit that set it. */
+  at: Instant;
+  /** Who set it. Null for the value that the first change replaced, and for the server's own changes. */
+  by: string | null;
+}
 
 /** Rows carry no mill id here: a store holds one mill. It is added when a row leaves. */
 export interface Stamped {
@@ -21,6 +33,8 @@ export interface Stamped {
   updatedAt: Instant;
   /** Null while every field is at `updatedAt`. */
   stamps: Stamps | null;
+  /** Oldest first. It travels inside the row, so no sync, backup or rollback can part the two. */
+  history?: HistoryRecord[] | null;
 }
 
 export interface Mill extends Stamped {
@@ -54,12 +68,16 @@ export interface Customer extends Stamped {
   archived: boolean;
   createdAt: Instant;
   deleted: boolean;
+  /** How many orders they had when they were archived or deleted. One more makes them active again. */
+  ordersSeen: number | null;
 }
 
 /** What every line of the books has. `createdBy` is a member's id. */
 export interface Booked extends Stamped {
   createdBy: string;
   deleted: boolean;
+  /** It was dated by hand. Its time of day only puts it in order, and is never shown. */
+  dayOnly: boolean;
 }
 
 export interface Order extends Booked {
@@ -73,6 +91,13 @@ export interface Order extends Booked {
   cancelledAt: Instant | null;
   rateFlagged: boolean;
   note: string;
+  groundDayOnly: boolean;
+  /** The mill's expected yield when it was ground. */
+  expectedYieldBps: number | null;
+  /** The cancellation knew of the grinding, and so is not outranked by it. */
+  cancelsGrinding: boolean;
+  /** How many grindings and deliveries its deletion knew of. One more brings it back. */
+  workSeen: number | null;
 }
 
 export interface Delivery extends Booked {
@@ -94,6 +119,7 @@ export interface Payment extends Booked {
 export interface Adjustment extends Booked {
   customerId: string;
   kind: AdjustmentKind;
+  /** Below 0 for an advance in the paper book, and for a write-off that a payment took back. */
   amountPaise: number;
   method: Method | null;
   madeAt: Instant;
@@ -108,6 +134,19 @@ export interface Expense extends Booked {
   note: string;
 }
 
+/** Something for the Owner to check, about one row: its subject. */
+export interface Doubt extends Stamped {
+  kind: DoubtKind;
+  subjectTable: EntryTable | 'customers';
+  subjectId: string;
+  /** The doubtful date, or the time of the change or entry that raised the doubt. */
+  at: Instant;
+  /** For a refused correction: the fields that it set, as JSON in the wire format. */
+  wanted: string;
+  createdBy: string;
+  settled: boolean;
+}
+
 export interface Rows {
   mills: Mill;
   members: Member;
@@ -118,6 +157,7 @@ export interface Rows {
   payments: Payment;
   adjustments: Adjustment;
   expenses: Expense;
+  doubts: Doubt;
 }
 
 export type TableName = keyof Rows;

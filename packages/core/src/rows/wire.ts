@@ -1,14 +1,16 @@
 import { z } from 'zod';
-import { toIso } from '../periods';
+import { toIso, type Instant } from '../periods';
 import { toDecimal } from '../quantities/decimal';
 import { KG, MONEY } from '../quantities/limits';
 import type { OrderState } from '../rules/orders';
 import { expecting, id, instant } from './fields';
-import { stampOf, stampsFrom } from './merge';
-import { FIELD_GROUPS, FIELD_LISTS, isTableName, perTable, TABLE_NAMES } from './tables';
+import { MAX_HISTORY_RECORDS, withRecords } from './history';
+import { NEVER_SET, withStamps } from './stamps';
+import { FIELD_LISTS, isTableName, perTable, TABLE_NAMES, type NamedField } from './tableLists';
 import {
   fieldsOf,
   tableRow,
+  type HistoryRecord,
   type Order,
   type Rows,
   type Stamped,
@@ -23,6 +25,33 @@ export type WireRow = Record<string, unknown>;
 /** A row that breaks the format. The message names the field and the cause. */
 export class WireError extends Error {}
 
+/** Only the table's own fields are read, so a million other keys cost nothing. */
+const stampsSchema = (fields: NamedField[]) =>
+  z.object(
+    {
+      base: instant.schema,
+      ...Object.fromEntries(fields.map(({ wireName }) => [wireName, instant.schema.optional()])),
+    },
+    expecting('an object'),
+  );
+
+const recordSchema = ({ wireName, schema }: NamedField) =>
+  z.object({ field: z.literal(wireName), value: schema, at: instant.schema, by: id.schema.nullable().default(null) });
+
+function historySchema(fields: NamedField[]) {
+  const [first, ...others] = fields.filter(({ traced }) => traced).map(recordSchema);
+  if (!first) return {};
+  const records = z.array(z.discriminatedUnion('field', [first, ...others], 'must be a field that is traced'));
+  // The length is checked first, so that a long list is refused without reading it.
+  const checkLength = (input: unknown, { issues }: z.RefinementCtx) => {
+    if (Array.isArray(input) && input.length > MAX_HISTORY_RECORDS) {
+      issues.push({ code: 'custom', input, message: `has more than ${MAX_HISTORY_RECORDS} records` });
+    }
+    return input;
+  };
+  return { history: z.preprocess(checkLength, records).nullish() };
+}
+
 export const WIRE_SCHEMAS = perTable((table) =>
   z.object(
     {
@@ -30,21 +59,30 @@ export const WIRE_SCHEMAS = perTable((table) =>
       ...(table !== 'mills' && { millId: id.schema }),
       ...Object.fromEntries(FIELD_LISTS[table].map((field) => [field.wireName, field.schema])),
       updatedAt: instant.schema,
-      stamps: z.object({ base: instant.schema }, expecting('an object')).catchall(instant.schema).nullish(),
+      stamps: stampsSchema(FIELD_LISTS[table]).nullish(),
+      ...historySchema(FIELD_LISTS[table]),
     },
     { error: 'is not an object' },
   ),
 );
 
-function readStamps(table: TableName, wire: Stamps, updatedAt: number): Stamps | null {
-  if (Object.values(wire).some((stamp) => stamp! > updatedAt))
+function readStamps(table: TableName, row: Stamped, input: WireRow, stamps: Stamps): Stamped {
+  if (Object.values(stamps).some((stamp) => stamp! > row.updatedAt)) {
     throw new WireError('stamps must not be after updatedAt');
-  const named = FIELD_LISTS[table].map((field) => [field.name, wire[field.wireName] ?? wire.base]);
-  const row = { id: '', updatedAt, stamps: { ...Object.fromEntries(named), base: wire.base } };
-  return stampsFrom(
-    table,
-    FIELD_GROUPS[table].map((group) => stampOf(row, group)),
-    updatedAt,
+  }
+  // A writer that has never heard of an added field leaves it out, and may still echo its stamp.
+  const stampOfField = ({ wireName, added }: NamedField): Instant =>
+    added && input[wireName] === undefined ? NEVER_SET : (stamps[wireName] ?? stamps.base);
+  return withStamps(table, row, (group) => Math.max(...group.map(stampOfField)));
+}
+
+function readHistory(table: TableName, row: Stamped, records: HistoryRecord[]): Stamped {
+  const nameOf = (wireName: string) => FIELD_LISTS[table].find((field) => field.wireName === wireName)!.name;
+  // A record that is later than the row would say that it holds a value that it never had.
+  const past = records.filter(({ at }) => at <= row.updatedAt);
+  return withRecords(
+    row,
+    past.map((record) => ({ ...record, field: nameOf(record.field) })),
   );
 }
 
@@ -52,8 +90,10 @@ function contradiction({ table, row }: TableRow): string | undefined {
   if (table === 'orders' && (row.flourProducedGrams === null) !== (row.groundAt === null)) {
     return 'flourProducedKg and groundAt must be set together';
   }
-  if (table === 'adjustments' && row.kind !== 'opening' && row.amountPaise <= 0) return 'amount must be above 0';
-  if (table === 'adjustments' && row.kind === 'refund' && !row.method) return 'method is missing';
+  if (table !== 'adjustments') return undefined;
+  if (row.kind === 'writeOff' && row.amountPaise === 0) return 'amount must not be 0';
+  if (row.kind === 'refund' && row.amountPaise <= 0) return 'amount must be above 0';
+  if (row.kind === 'refund' && !row.method) return 'method is missing';
 }
 
 /** An order's charge, status and flour delivered are not read: they are worked out, whatever the row says. */
@@ -68,22 +108,39 @@ export function fromWire(table: unknown, input: unknown): TableRow & { millId: s
   }
   const { id, updatedAt, stamps } = parsed.data;
   const wire = fieldsOf(parsed.data);
-  const row: Stamped = { id, updatedAt, stamps: stamps ? readStamps(table, stamps, updatedAt) : null };
-  for (const field of FIELD_LISTS[table]) fieldsOf(row)[field.name] = wire[field.wireName];
+  let row: Stamped = { id, updatedAt, stamps: null };
+  let needsStamps = !!stamps;
+  for (const { name, wireName, added } of FIELD_LISTS[table]) {
+    fieldsOf(row)[name] = wire[wireName];
+    // An added field that is cleared on purpose must not look as if it was never set.
+    needsStamps ||= !!added && (input as WireRow)[wireName] === added.unset;
+  }
+  if (needsStamps) row = readStamps(table, row, input as WireRow, stamps ?? { base: updatedAt });
+  if (wire.history) row = readHistory(table, row, wire.history as HistoryRecord[]);
   const read = tableRow(table, row as Rows[TableName]);
   const fault = contradiction(read);
   if (fault) throw new WireError(fault);
   return Object.assign(read, { millId: (wire.millId ?? id) as string });
 }
 
-/** An order goes out with its state, where the caller has it. */
+export const valueToWire = (field: NamedField, value: unknown) => (field.toWire ? field.toWire(value) : value);
+
+function historyToWire(table: TableName, history: HistoryRecord[]) {
+  return history.map(({ field: name, value, at, by }) => {
+    const field = FIELD_LISTS[table].find((each) => each.name === name)!;
+    return { field: field.wireName, value: valueToWire(field, value), at: toIso(at), by };
+  });
+}
+
+/** An order goes out with its state, where the caller has it. An added field that was never set is left out. */
 export function toWire({ table, row }: TableRow, millId: string): WireRow {
   const wire: WireRow = table === 'mills' ? { id: row.id } : { id: row.id, millId };
   const stamps: Record<string, string> | null = row.stamps && { base: toIso(row.stamps.base) };
   for (const field of FIELD_LISTS[table]) {
     const value = fieldsOf(row)[field.name];
-    wire[field.wireName] = field.toWire ? field.toWire(value) : value;
     const stamp = row.stamps?.[field.name];
+    if (field.added && value === field.added.unset && stamp === undefined) continue;
+    wire[field.wireName] = valueToWire(field, value);
     if (stamps && stamp !== undefined) stamps[field.wireName] = toIso(stamp);
   }
   if ('status' in row) {
@@ -94,5 +151,6 @@ export function toWire({ table, row }: TableRow, millId: string): WireRow {
   }
   wire.updatedAt = toIso(row.updatedAt);
   if (stamps) wire.stamps = stamps;
+  if (row.history) wire.history = historyToWire(table, row.history);
   return wire;
 }

@@ -1,3 +1,4 @@
+import type { Instant } from '../periods';
 import type { Adjustment, AdjustmentKind, Payment } from '../rows/types';
 import type { OrderWithState } from './orders';
 
@@ -9,3 +10,10 @@ export const BALANCE_CHANGE_PAISE = {
   payments: (payment: Payment) => (payment.deleted ? 0 : -payment.amountPaise),
   adjustments: (row: Adjustment) => (row.deleted ? 0 : ADJUSTMENT_SIGNS[row.kind] * row.amountPaise),
 };
+
+/** A write-off that a payment took back. It has that payment's id and time, and is never changed by hand. */
+export const isWriteBack = (row: Pick<Adjustment, 'kind' | 'amountPaise'>) =>
+  row.kind === 'writeOff' && row.amountPaise < 0;
+
+/** A paper-book balance is older than anything in the app, so it stands first whatever is entered or back-dated later. */
+export const BEFORE_ALL_ENTRIES: Instant = 0;

@@ -1,5 +1,9 @@
 import type { Member } from '../rows/types';
 
+export type Actor = Pick<Member, 'id' | 'role'>;
+
+export const isOwner = (actor: Pick<Actor, 'role'>) => actor.role === 'owner';
+
 /** A member who is known by name, for the entries that they made, and has no access. */
 export const asNameOnly = (member: Member): Member => ({ ...member, active: false, stamps: null });
 

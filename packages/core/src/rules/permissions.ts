@@ -1,134 +1,109 @@
+// Who may do what. Buttons, commands and the server all ask `refusalOf`, and nothing else decides.
 import { dayOf, type Instant } from '../periods';
 import type { ProblemCode } from '../problem';
-import { changesIn } from '../rows/merge';
-import {
-  fieldsOf,
-  type Booked,
-  type EntryTable,
-  type Member,
-  type Order,
-  type Rows,
-  type TableName,
-  type TableRow,
-} from '../rows/types';
-import type { OrderWithState } from './orders';
+import { eventTimeOf, isEntry, type FieldGroup } from '../rows/tableLists';
+import { TABLES } from '../rows/tables';
+import type { Order, Stamped, TableName } from '../rows/types';
+import { deedOf, obstacleTo, type Deed, type Subject } from './deeds';
+import { isOwner, type Actor } from './members';
 
-export type Actor = Pick<Member, 'id' | 'role'>;
-
-/** Whether an edit with this stamp was made on the day of `entryAt`. Phone and server each know that their own way. */
-export type IsSameDay = (entryAt: Instant, stamp: Instant) => boolean;
-
-/** When an entry happened. Summaries go by this, never by `updatedAt`. */
-export const EVENT_TIME_FIELDS = {
-  orders: 'receivedAt',
-  deliveries: 'deliveredAt',
-  payments: 'paidAt',
-  adjustments: 'madeAt',
-  expenses: 'spentAt',
-} as const satisfies Record<EntryTable, string>;
-
-export const eventTimeOf = (table: EntryTable, row: Booked) => fieldsOf(row)[EVENT_TIME_FIELDS[table]] as Instant;
-
-export const isOwner = (actor: Pick<Actor, 'role'>) => actor.role === 'owner';
-
-export const OWNER_ONLY_TABLES: readonly TableName[] = ['expenses', 'invites'];
-
-export const mayRead = (actor: Actor, table: TableName) => isOwner(actor) || !OWNER_ONLY_TABLES.includes(table);
-
-function ownEntryRefusal(actor: Actor, row: Booked, isOnItsDay: boolean): ProblemCode | undefined {
-  if (row.createdBy !== actor.id) return 'not_yours';
-  if (!isOnItsDay) return 'not_today';
+/** Who does a deed, and when. A phone knows when from its clock, and the server from a stamp that it cannot fully trust. */
+export interface Occasion {
+  actor: Actor;
+  /** Whether the instant is on the day of the deed. */
+  isToday(at: Instant): boolean;
+  /** Whether the instant had come when the deed was done. */
+  isPast(at: Instant): boolean;
 }
 
-function staffOrderRefusal(
-  actor: Actor,
-  held: OrderWithState,
-  sent: Order,
-  field: string,
-  stamp: Instant,
-  isSameDay: IsSameDay,
-) {
-  const wasFinished = held.finishedAt !== null && held.finishedAt <= stamp;
-  const notOwnFromToday = () => ownEntryRefusal(actor, held, isSameDay(held.receivedAt, stamp));
-  switch (field) {
-    case 'rateFlagged':
-      return sent.rateFlagged ? undefined : 'owner_only';
-    case 'rateMilliPerKg':
-    case 'receivedAt':
-      return 'owner_only';
-    case 'cancelledAt':
-      // Judged by the order as the sender saw it: a grinding that they had not seen outranks the cancellation anyway.
-      return sent.cancelledAt === null || sent.flourProducedGrams !== null ? 'owner_only' : undefined;
-    case 'flourProducedGrams':
-    case 'groundAt':
-      if (sent.groundAt === null) return 'owner_only';
-      return wasFinished && held.groundAt !== null && !isSameDay(held.groundAt, stamp) ? 'order_finished' : undefined;
-    case 'deleted':
-      return notOwnFromToday();
-    default:
-      return notOwnFromToday() ?? (wasFinished ? 'order_finished' : undefined);
-  }
+export const onThisPhone = (actor: Actor, now: Instant): Occasion => ({
+  actor,
+  isToday: (at) => dayOf(at) === dayOf(now),
+  // What this phone holds has happened, whatever the clock that dated it said.
+  isPast: () => true,
+});
+
+export const mayRead = (actor: Pick<Actor, 'role'>, table: TableName) =>
+  isOwner(actor) || TABLES[table].readBy === 'everyone';
+
+export function mayWrite(actor: Pick<Actor, 'role'>, table: TableName): boolean {
+  const { writtenBy } = TABLES[table];
+  return writtenBy === 'everyone' || (writtenBy === 'owner' && isOwner(actor));
 }
 
-function staffRefusal(actor: Actor, { table, row }: TableRow, held: Rows[TableName] | undefined, isSameDay: IsSameDay) {
-  if (table === 'customers') {
-    if (!held) return row.deleted ? 'owner_only' : undefined;
-    const isOwners = (field: string) => field === 'deleted' || (field === 'archived' && !row.archived);
-    return changesIn(table, held, row).some(({ field }) => isOwners(field)) ? 'owner_only' : undefined;
-  }
-  if (table !== 'orders' && table !== 'deliveries' && table !== 'payments') return 'owner_only';
-  if (!held) return row.createdBy === actor.id ? undefined : 'not_yours';
+/** What staff may do in the tables that they write: to any row, only to their own entry from today, or never. */
+const STAFF_MAY: Record<Deed, 'always' | 'ownToday' | 'never'> = {
+  add: 'always',
+  grind: 'always',
+  regrind: 'always',
+  deliver: 'always',
+  cancel: 'always',
+  archive: 'always',
+  change: 'ownToday',
+  delete: 'ownToday',
+  redate: 'never',
+  reprice: 'never',
+  cancelGround: 'never',
+  bringBack: 'never',
+  settle: 'never',
+  changeAuthor: 'never',
+};
 
-  const entry = held as Booked;
-  return changesIn(table, held, row)
-    .map(({ field, stamp }) => {
-      if (table === 'orders') return staffOrderRefusal(actor, held as OrderWithState, row, field, stamp, isSameDay);
-      if (field === EVENT_TIME_FIELDS[table]) return 'owner_only';
-      return ownEntryRefusal(actor, entry, isSameDay(eventTimeOf(table, entry), stamp));
-    })
-    .find(Boolean);
+/** The part of the rule that needs no row, for a form that has yet to make one. */
+export function roleRefusal(actor: Pick<Actor, 'role'>, deed: Deed): ProblemCode | undefined {
+  return !isOwner(actor) && STAFF_MAY[deed] === 'never' ? 'owner_only' : undefined;
 }
 
-/**
- * Why `actor` may not merge `sent` into the row that is `held`, if there is a reason.
- * Commands ask before they write, and the server asks again.
- */
-export function writeRefusal(
-  actor: Actor,
-  sent: TableRow,
-  held: Rows[TableName] | undefined,
-  isSameDay: IsSameDay,
-): ProblemCode | undefined {
-  if (held && fieldsOf(held).createdBy !== fieldsOf(sent.row).createdBy) return 'fixed_field';
-  if (!isOwner(actor)) return staffRefusal(actor, sent, held, isSameDay);
+function staffRefusal({ actor, isToday }: Occasion, deed: Deed, subject: Subject): ProblemCode | undefined {
+  const isSomeoneElses = 'createdBy' in subject.row && subject.row.createdBy !== actor.id;
+  if (deed === 'add' && isSomeoneElses) return 'not_yours';
+  if (STAFF_MAY[deed] === 'always') return undefined;
+  // A customer has no author and no day. Anyone edits one, and only the Owner deletes one.
+  if (!isEntry(subject)) return deed === 'delete' ? 'owner_only' : undefined;
+  if (isSomeoneElses) return 'not_yours';
+  if (!isToday(eventTimeOf(subject.table, subject.row))) return 'not_today';
+}
+
+const CORRECTIONS: Deed[] = ['change', 'redate', 'reprice', 'regrind'];
+
+/** A delivered or cancelled order is closed, except to the Owner on the day it was finished or while it waits to be checked. */
+function isClosed({ actor, isToday, isPast }: Occasion, { table, row }: Subject): boolean {
+  if (table !== 'orders' || row.finishedAt === null) return false;
+  if (!isPast(row.finishedAt)) return false;
+  if (!isOwner(actor)) return true;
+  return !row.isToCheck && !isToday(row.finishedAt);
+}
+
+/** Why this person may not do this deed, if there is a reason. For 'add', the subject is the new row. */
+export function refusalOf(occasion: Occasion, deed: Deed, subject: Subject): ProblemCode | undefined {
+  const { actor } = occasion;
+  if (deed === 'changeAuthor') return 'fixed_field';
   // Access is given by the server's own calls. A restore may add a name, and no more.
-  const isNewName = sent.table === 'members' && !held && !sent.row.active;
-  if ((sent.table === 'members' && !isNewName) || sent.table === 'invites') return 'fixed_field';
+  const isNewName = deed === 'add' && subject.table === 'members' && !subject.row.active;
+  if (isNewName && isOwner(actor)) return undefined;
+  if (!mayWrite(actor, subject.table)) return isOwner(actor) ? 'fixed_field' : 'owner_only';
+  const refusal = isOwner(actor) ? undefined : (roleRefusal(actor, deed) ?? staffRefusal(occasion, deed, subject));
+  if (refusal) return refusal;
+  if (CORRECTIONS.includes(deed) && isClosed(occasion, subject)) return 'order_finished';
 }
 
-export const isSameDayOnDevice = (a: Instant, b: Instant) => dayOf(a) === dayOf(b);
-
-/** Whether the actor may correct or delete an entry now. */
-export function mayChangeEntry(actor: Actor, table: EntryTable, row: Booked, now: Instant): boolean {
-  return isOwner(actor) || !ownEntryRefusal(actor, row, isSameDayOnDevice(eventTimeOf(table, row), now));
+/** Why a new row may not be added. */
+export function additionRefusal(occasion: Occasion, subject: Subject): ProblemCode | undefined {
+  const isDeletedCustomer = subject.table === 'customers' && subject.row.deleted;
+  return refusalOf(occasion, isDeletedCustomer ? 'delete' : 'add', subject);
 }
 
-/** A delivered or cancelled order is closed, except to the Owner on the day it was finished. */
-export function isOpenToEdits(actor: Actor, order: OrderWithState, now: Instant): boolean {
-  return order.finishedAt === null || (isOwner(actor) && isSameDayOnDevice(order.finishedAt, now));
+/** Why one group of a row's fields may not be set to `sent`'s values. */
+export function editRefusal(occasion: Occasion, held: Subject, sent: Stamped, group: FieldGroup) {
+  const deed = deedOf(held.table, group, held.row, sent);
+  // A corrected grinding keeps its time, or is a second phone's grinding from today. Any other time is a new date.
+  const { groundAt } = sent as Order;
+  const movesGrinding =
+    deed === 'regrind' && group[0].name === 'flourProducedGrams' && groundAt !== (held.row as Order).groundAt;
+  const isRedated = movesGrinding && !occasion.isToday(groundAt!);
+  return refusalOf(occasion, isRedated ? 'redate' : deed, held);
 }
 
-export function orderActions(actor: Actor, order: OrderWithState, now: Instant) {
-  const isLive = !order.deleted;
-  const mayDelete = isLive && mayChangeEntry(actor, 'orders', order, now);
-  const isOpen = isLive && isOpenToEdits(actor, order, now);
-  const hasNoDelivery = order.status === 'ground' && order.flourDeliveredGrams === 0;
-  return {
-    grind: isLive && order.status === 'received',
-    correctFlour: isOpen && (order.status === 'ground' || order.status === 'delivered'),
-    deliver: isLive && order.status === 'ground',
-    cancel: isLive && (order.status === 'received' || (hasNoDelivery && isOwner(actor))),
-    edit: mayDelete && isOpen,
-    delete: mayDelete,
-  };
-}
+/** What a button or a command asks: why this cannot be done now, on this phone. */
+export const whyNot = (occasion: Occasion, deed: Deed, subject: Subject) =>
+  obstacleTo(deed, subject) ?? refusalOf(occasion, deed, subject);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { chargePaiseOf } from './charge';
-import { flourHeldGrams, withState, weightConflictOf } from './orders';
+import { flourHeldGrams, withState, conflictsOf } from './orders';
 import { isYieldUnusual } from './yield';
 
 test.each([
@@ -23,14 +23,22 @@ test.each([
   expect(isYieldUnusual(flourGrams, 40_000, expectedBps)).toBe(isUnusual);
 });
 
-const intake = { wheatGrams: 40_000, rateMilliPerKg: 2500, extraPaise: 0, flourProducedGrams: null, cancelledAt: null };
+const intake = {
+  wheatGrams: 40_000,
+  rateMilliPerKg: 2500,
+  extraPaise: 0,
+  flourProducedGrams: null,
+  cancelledAt: null,
+  workSeen: null,
+};
 const ground = { flourProducedGrams: 38_400 };
 const handed = (flourGrams, more = {}) => ({ flourGrams, deliveredAt: 7, ...more });
 
 test.each([
   ['nothing done', {}, [], 'received', 0, undefined],
   ['cancelled', { cancelledAt: 5 }, [], 'cancelled', 0, undefined],
-  ['cancelled, but ground elsewhere', { cancelledAt: 5, ...ground }, [], 'ground', 38_400, undefined],
+  ['cancelled, but ground elsewhere', { cancelledAt: 5, ...ground }, [], 'ground', 38_400, 'cancellationOutranked'],
+  ['cancelled once ground', { cancelledAt: 5, cancelsGrinding: true, ...ground }, [], 'cancelled', 0, undefined],
   ['cancelled, but delivered elsewhere', { cancelledAt: 5 }, [handed(1000)], 'delivered', 0, 'deliveredAboveFlour'],
   ['part delivered', ground, [handed(10_300)], 'ground', 28_100, undefined],
   ['all delivered', ground, [handed(10_300), handed(28_100)], 'delivered', 0, undefined],
@@ -40,5 +48,5 @@ test.each([
   ['wheat lowered while ground elsewhere', { ...ground, wheatGrams: 4000 }, [], 'ground', 38_400, 'flourAboveWheat'],
 ])('an order with %s', (_, fields, deliveries, status, heldGrams, conflict) => {
   const order = withState({ ...intake, ...fields }, deliveries);
-  expect([order.status, flourHeldGrams(order), weightConflictOf(order)]).toEqual([status, heldGrams, conflict]);
+  expect([order.status, flourHeldGrams(order), conflictsOf(order).pop()]).toEqual([status, heldGrams, conflict]);
 });

@@ -1,4 +1,6 @@
 import { scaleHalfUp, WHOLE_BPS } from '../quantities/decimal';
+import { valueAt } from '../rows/history';
+import type { Mill, Order } from '../rows/types';
 
 const TOLERANCE_BPS = 500;
 
@@ -8,4 +10,10 @@ export const expectedFlourGrams = (wheatGrams: number, expectedYieldBps: number)
 /** More than five points from the expected yield. Compared without dividing, so the edge is exact. */
 export function isYieldUnusual(flourGrams: number, wheatGrams: number, expectedYieldBps: number): boolean {
   return Math.abs(flourGrams * WHOLE_BPS - wheatGrams * expectedYieldBps) > wheatGrams * TOLERANCE_BPS;
+}
+
+/** The yield that was expected of an order's grinding, or that is expected of it now. */
+export function expectedYieldBpsOf(order: Pick<Order, 'groundAt' | 'expectedYieldBps'>, mill: Mill): number {
+  if (order.groundAt === null) return mill.expectedYieldBps;
+  return order.expectedYieldBps ?? valueAt(mill, 'expectedYieldBps', order.groundAt);
 }

@@ -1,12 +1,14 @@
+import { timeAt, type ClockMemory, type Reading } from '../clock/clock';
 import type { Instant } from '../periods';
-import type { Actor } from '../rules/permissions';
-import { Database, type Sql } from './database';
-import { readDeviceState } from './deviceState';
+import type { Actor } from '../rules/members';
+import { onThisPhone } from '../rules/permissions';
+import { Database, type Sql, type Transaction } from './database';
+import { readDeviceState, writeDeviceState } from './deviceState';
 import { migrate } from './migrations';
 
 export interface Device {
   /** The phone's own clock, which may be wrong. */
-  clock(): Instant;
+  clock(): Reading;
   newId(): string;
 }
 
@@ -15,13 +17,20 @@ export interface Books extends Device {
   database: Database;
   millId: string;
   actor: Actor;
-  clockOffsetMs: number;
-  /** The server's time at the last sync. */
-  earliestNow: Instant;
+  /** A copy of what is stored, so that the time can be told without a read. */
+  clockMemory: ClockMemory;
 }
 
-/** The time by the server's clock, as last heard. A phone whose clock jumps back, as after a flat battery, waits at that. */
-export const nowIn = (books: Books): Instant => Math.max(books.clock() + books.clockOffsetMs, books.earliestNow);
+export const nowIn = (books: Books): Instant => timeAt(books.clockMemory, books.clock());
+
+/** What permissions are judged by, at this moment. */
+export const occasionIn = (books: Books) => onThisPhone(books.actor, nowIn(books));
+
+export async function rememberClock(transaction: Transaction, books: Books, clock: ClockMemory): Promise<void> {
+  await writeDeviceState(transaction, { clock });
+  // Only once it is stored. A copy that ran ahead of a failed write would date unsent entries against the wrong sync.
+  transaction.afterCommit.push(() => (books.clockMemory = clock));
+}
 
 const SETTINGS = `
   PRAGMA journal_mode = WAL;
@@ -34,6 +43,5 @@ export async function openBooks(sql: Sql, holder: Device & Pick<Books, 'millId' 
   await sql.script(SETTINGS);
   const database = new Database(sql);
   await migrate(database);
-  const { clockOffsetMs, lastSyncedAt } = await database.read(readDeviceState);
-  return { ...holder, database, clockOffsetMs, earliestNow: lastSyncedAt ?? 0 };
+  return { ...holder, database, clockMemory: (await database.read(readDeviceState)).clock };
 }

@@ -16,7 +16,7 @@ export interface Effects {
   queued: boolean;
 }
 
-export type Transaction = Sql & { effects: Effects };
+export type Transaction = Sql & { effects: Effects; afterCommit: (() => unknown)[] };
 
 /** One connection with one queue. Reads wait in it too, so they never see half a transaction. */
 export class Database {
@@ -34,8 +34,10 @@ export class Database {
     const result = await this.queue.runExclusive(async () => {
       await this.sql.script('BEGIN IMMEDIATE');
       try {
-        const value = await work({ ...this.sql, effects });
+        const transaction: Transaction = { ...this.sql, effects, afterCommit: [] };
+        const value = await work(transaction);
         await this.sql.script('COMMIT');
+        for (const finish of transaction.afterCommit) finish();
         return value;
       } catch (error) {
         // On a full disk SQLite has rolled back already, and refuses to do so twice.

@@ -1,3 +1,4 @@
+import { NEW_CLOCK, type ClockMemory } from '../clock/clock';
 import type { Instant } from '../periods';
 import type { Sql } from './database';
 
@@ -5,8 +6,7 @@ import type { Sql } from './database';
 export interface DeviceState {
   cursor: string | null;
   commit: string | null;
-  /** The server's clock minus this phone's. */
-  clockOffsetMs: number;
+  clock: ClockMemory;
   /** Null until the first sync has fetched everything. */
   lastSyncedAt: Instant | null;
   lastBackupAt: Instant | null;
@@ -15,7 +15,7 @@ export interface DeviceState {
 const NEW_DEVICE: DeviceState = {
   cursor: null,
   commit: null,
-  clockOffsetMs: 0,
+  clock: NEW_CLOCK,
   lastSyncedAt: null,
   lastBackupAt: null,
 };

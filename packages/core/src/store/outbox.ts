@@ -1,18 +1,21 @@
+import type { Guess } from '../clock/trueTimes';
 import { groupBy } from '../groupBy';
+import { readStoredRow } from '../rows/stored';
 import { tableRow, type Rows, type TableName, type TableRow } from '../rows/types';
 import { only, type Sql, type SqlValue, type Transaction } from './database';
 import { idsOf, IN_LIST, rowsById } from './readRows';
 
-/** A row as it stood after one change, waiting to be sent. */
-export type OutboxEntry = TableRow & {
-  id: number;
-  /** Entries that one tap made share an action, and count as one pending. */
+/** The entries that one tap made. They count as one pending. */
+export interface Batch {
   action: number;
   /** Sent again because the server lost it, so it may hold other people's work. */
   resent: boolean;
-};
+  /** Kept until a sync confirms or corrects the time of the tap. Nothing is sent before that. */
+  guess?: Guess;
+}
 
-export type Batch = Pick<OutboxEntry, 'action' | 'resent'>;
+/** A row as it stood after one change, waiting to be sent. */
+export type OutboxEntry = TableRow & Batch & { id: number };
 
 export async function startAction(sql: Sql, resent = false): Promise<Batch> {
   const { action } = await only<Batch>(sql, 'SELECT ifnull(max(action), 0) + 1 AS action FROM outbox');
@@ -22,9 +25,11 @@ export async function startAction(sql: Sql, resent = false): Promise<Batch> {
 export async function enqueue(transaction: Transaction, batch: Batch, table: TableName, rows: Rows[TableName][]) {
   if (!rows.length) return;
   transaction.effects.queued = true;
+  const { action, resent, guess } = batch;
   await transaction.run(
-    `INSERT INTO outbox (action, resent, tableName, rowId, payload) SELECT ?, ?, ?, value ->> 'id', value FROM json_each(?)`,
-    [batch.action, Number(batch.resent), table, JSON.stringify(rows)],
+    `INSERT INTO outbox (action, resent, reading, guessedAt, tableName, rowId, payload)
+       SELECT ?, ?, ?, ?, ?, value ->> 'id', value FROM json_each(?)`,
+    [action, Number(resent), guess?.reading ?? null, guess?.guessedAt ?? null, table, JSON.stringify(rows)],
   );
 }
 
@@ -42,43 +47,47 @@ interface StoredEntry {
   id: number;
   action: number;
   resent: number;
+  reading: number | null;
+  guessedAt: number | null;
   tableName: TableName;
   rowId: string;
   payload: string | null;
 }
 
-async function selectEntries(sql: Sql, clauses: string, parameters: SqlValue[]): Promise<OutboxEntry[]> {
+async function selectEntries(sql: Sql, clauses: string, parameters: SqlValue[] = []): Promise<OutboxEntry[]> {
   const found = await sql.all<StoredEntry>(
-    `SELECT id, action, resent, tableName, rowId, payload FROM outbox ${clauses}`,
+    `SELECT id, action, resent, reading, guessedAt, tableName, rowId, payload FROM outbox ${clauses}`,
     parameters,
   );
   const stored = new Map<TableName, Map<string, Rows[TableName]>>();
-  for (const [table, entries] of groupBy(
-    found.filter(({ payload }) => !payload),
-    ({ tableName }) => tableName,
-  )) {
-    stored.set(
-      table,
-      await rowsById(
-        sql,
-        table,
-        entries.map(({ rowId }) => rowId),
-      ),
-    );
+  const withoutCopies = found.filter(({ payload }) => !payload);
+  for (const [table, entries] of groupBy(withoutCopies, ({ tableName }) => tableName)) {
+    const ids = entries.map(({ rowId }) => rowId);
+    stored.set(table, await rowsById(sql, table, ids));
   }
-  return found.map(({ id, action, resent, tableName, rowId, payload }) => ({
-    ...tableRow(tableName, payload ? JSON.parse(payload) : stored.get(tableName)!.get(rowId)),
+  return found.map(({ id, action, resent, reading, guessedAt, tableName, rowId, payload }) => ({
+    ...(payload ? readStoredRow(tableName, payload) : tableRow(tableName, stored.get(tableName)!.get(rowId)!)),
     id,
     action,
     resent: resent === 1,
+    guess: reading === null ? undefined : { reading, guessedAt: guessedAt! },
   }));
 }
 
 export const entriesAfter = (sql: Sql, afterId: number, limit: number) =>
   selectEntries(sql, 'WHERE id > ? ORDER BY id LIMIT ?', [afterId, limit]);
 
-export const entriesForRows = (sql: Sql, rowIds: string[]) =>
-  selectEntries(sql, `WHERE rowId ${IN_LIST} ORDER BY id`, [JSON.stringify(rowIds)]);
+/** An id is unique only within its table. */
+export const entriesForRows = (sql: Sql, table: TableName, rowIds: string[]) =>
+  selectEntries(sql, `WHERE tableName = ? AND rowId ${IN_LIST} ORDER BY id`, [table, JSON.stringify(rowIds)]);
+
+export const undatedEntries = (sql: Sql) => selectEntries(sql, 'WHERE reading IS NOT NULL ORDER BY id');
+
+export const replacePayload = (sql: Sql, { id, row }: OutboxEntry) =>
+  sql.run('UPDATE outbox SET payload = ? WHERE id = ?', [JSON.stringify(row), id]);
+
+export const markAllDated = (sql: Sql) =>
+  sql.run('UPDATE outbox SET reading = NULL, guessedAt = NULL WHERE reading IS NOT NULL');
 
 export const removeEntries = (sql: Sql, entries: OutboxEntry[]) =>
   sql.run(`DELETE FROM outbox WHERE id ${IN_LIST}`, [idsOf(entries)]);

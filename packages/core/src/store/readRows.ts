@@ -1,5 +1,5 @@
 import { refuse } from '../problem';
-import { FIELD_LISTS, perTable, TABLE_NAMES } from '../rows/tables';
+import { FIELD_LISTS, perTable, TABLE_NAMES } from '../rows/tableLists';
 import type { Mill, Rows, TableName } from '../rows/types';
 import type { OrderWithState } from '../rules/orders';
 import { only, type Sql, type SqlValue } from './database';
@@ -13,12 +13,17 @@ export const ROW_COLUMNS = perTable((table) => [
   'id',
   'updatedAt',
   'stamps',
+  'history',
   ...FIELD_LISTS[table].map(({ name }) => name),
   ...(table === 'orders' ? STATE_COLUMNS : []),
 ]);
 
+const JSON_COLUMNS = ['stamps', 'history'];
+
 const ROW_OBJECTS = perTable((table) => {
-  const pairs = ROW_COLUMNS[table].map((column) => `'${column}', ${column === 'stamps' ? 'json(stamps)' : column}`);
+  const pairs = ROW_COLUMNS[table].map(
+    (column) => `'${column}', ${JSON_COLUMNS.includes(column) ? `json(${column})` : column}`,
+  );
   return `json_object(${pairs.join(', ')})`;
 });
 
@@ -83,3 +88,13 @@ export async function forEachBatch<Table extends TableName>(
     await take(await selectRows(sql, table, 'WHERE rowid > ? AND rowid <= ?', [after, after + BATCH_ROWS]));
   }
 }
+
+/** Deleted ones too. */
+export const deliveriesOf = (sql: Sql, orderId: string) =>
+  selectRows(sql, 'deliveries', 'WHERE orderId = ? ORDER BY deliveredAt, id', [orderId]);
+
+export const liveDeliveriesOf = async (sql: Sql, orderId: string) =>
+  (await deliveriesOf(sql, orderId)).filter(({ deleted }) => !deleted);
+
+export const livePaymentsFor = (sql: Sql, orderId: string) =>
+  selectRows(sql, 'payments', 'WHERE orderId = ? AND deleted = 0 ORDER BY paidAt, id', [orderId]);

@@ -1,5 +1,6 @@
 import type { ProblemCode } from '../problem';
-import { tableRow, type TableName, type TableRow } from '../rows/types';
+import { readStoredRow } from '../rows/stored';
+import { type TableName, type TableRow } from '../rows/types';
 import type { Books } from './books';
 import { only, type Sql } from './database';
 
@@ -27,7 +28,7 @@ export function listRefusals(books: Books): Promise<Refusal[]> {
          (SELECT customerId FROM orders WHERE id = payload ->> 'orderId'))) AS customerName
        FROM refusals ORDER BY id DESC`,
     );
-    return found.map(({ tableName, payload, ...rest }) => ({ ...rest, ...tableRow(tableName, JSON.parse(payload)) }));
+    return found.map(({ tableName, payload, ...rest }) => ({ ...rest, ...readStoredRow(tableName, payload) }));
   });
 }
 

@@ -1,11 +1,14 @@
 import { groupBy } from '../groupBy';
-import { perTable } from '../rows/tables';
+import { perTable } from '../rows/tableLists';
 import { fieldsOf, type Customer, type Delivery, type Order, type Rows, type TableName } from '../rows/types';
 import { BALANCE_CHANGE_PAISE } from '../rules/balance';
-import { isSameState, withState, type OrderWithState } from '../rules/orders';
+import { conflictsOf, isSameState, withState, type OrderWithState } from '../rules/orders';
 import { customerSearchKey, fold } from '../search';
 import type { Sql, Transaction } from './database';
 import { idsOf, IN_LIST, ROW_COLUMNS, rowsById, selectRows, STATE_COLUMNS } from './readRows';
+
+/** A row as it was just saved, and as it was before. */
+export type RowChange = { [Table in TableName]: { table: Table; row: Rows[Table]; held?: Rows[Table] } }[TableName];
 
 /** Columns that exist for queries alone, each worked out from its row. */
 const QUERY_COLUMNS: Partial<Record<TableName, Record<string, (row: never) => unknown>>> = {
@@ -13,6 +16,7 @@ const QUERY_COLUMNS: Partial<Record<TableName, Record<string, (row: never) => un
   orders: {
     changePaise: BALANCE_CHANGE_PAISE.orders,
     cancelled: (order: OrderWithState) => order.status === 'cancelled',
+    conflicts: (order: OrderWithState) => conflictsOf(order).length,
     searchKey: (order: OrderWithState) => order.note && fold(order.note),
   },
   deliveries: { customerId: (delivery: { customerId: string | null }) => delivery.customerId },
@@ -40,7 +44,7 @@ const UPSERTS = perTable((table) => {
   return (sql: Sql, rows: object[]) => sql.run(statement, [asJson(table, columns, rows)]);
 });
 
-const RESTATED = ['id', ...STATE_COLUMNS, 'changePaise', 'cancelled'];
+const RESTATED = ['id', ...STATE_COLUMNS, 'changePaise', 'cancelled', 'conflicts'];
 const RESTATE = `UPDATE orders SET ${RESTATED.map((column, index) => `${column} = value ->> ${index}`)
   .slice(1)
   .join(', ')}

@@ -4,7 +4,6 @@ import {
   deleteCustomer,
   editCustomer,
   formatMoney,
-  isOwner,
   readCustomer,
   TEXT_LIMITS,
   type CustomerAccount,
@@ -20,7 +19,7 @@ import { Loaded } from '../../components/Loaded';
 import { attempt, confirm } from '../../components/questions';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
-import { useFreshRead } from '../../data/queries';
+import { useFreshRead, useWhyNot } from '../../data/queries';
 import { layout } from '../../design/layout';
 import { describeBalance } from '../../i18n/describe';
 import { showToast } from '../../native/toast';
@@ -38,6 +37,7 @@ function PutAwayButtons({ customer }: { customer: CustomerAccount }) {
   const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
+  const whyNot = useWhyNot({ table: 'customers', row: customer });
   const { id, name, balancePaise } = customer;
 
   const putAway = (command: typeof archiveCustomer, message: string) =>
@@ -65,7 +65,7 @@ function PutAwayButtons({ customer }: { customer: CustomerAccount }) {
   return (
     <View style={layout.stack}>
       <View style={layout.wrap}>
-        {!customer.archived && (
+        {customer.standing === 'active' && !whyNot('archive') && (
           <Button
             isPaired
             kind="tinted"
@@ -75,7 +75,7 @@ function PutAwayButtons({ customer }: { customer: CustomerAccount }) {
             onPress={() => putAway(archiveCustomer, t('standings.archived'))}
           />
         )}
-        {isOwner(books.actor) && (
+        {!whyNot('delete') && (
           <Button isPaired kind="danger" icon="delete-outline" label={t('common.delete')} onPress={confirmDelete} />
         )}
       </View>

@@ -2,12 +2,15 @@ import {
   ADJUSTMENT_KINDS,
   bringBackCustomer,
   formatMoney,
-  isOwner,
   listLedger,
   listOrders,
+  mayWrite,
+  readOpening,
+  type Adjustment,
   type CustomerAccount,
   type LedgerLine,
 } from '@mill/core';
+import { t as translate } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,14 +19,14 @@ import { Button } from '../../components/Button';
 import { Card, Heading, Section } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
-import { ask, attempt } from '../../components/questions';
+import { ask, attempt, confirm } from '../../components/questions';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
-import { useCustomer, usePages, useRead } from '../../data/queries';
+import { useCustomer, usePages, useRead, useWhyNot } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
 import { layout } from '../../design/layout';
-import { dotted } from '../../i18n/describe';
+import { describeBalance, dotted } from '../../i18n/describe';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
 import { TakeButtons } from '../../shared/customers/TakeButtons';
 import { LedgerRow } from '../../shared/entries/EntryRow';
@@ -32,12 +35,22 @@ import { OrderRow } from '../../shared/orders/OrderRow';
 import { PagedList } from '../../shared/PagedList';
 import { shareStatement } from './statement';
 
+/** A second balance from the paper book would double the first. */
+const confirmChange = (name: string, opening: Adjustment) =>
+  confirm({
+    title: translate('adjustments.openingExists'),
+    body: translate('adjustments.openingExistsBody', { name, balance: describeBalance(opening.amountPaise) }),
+    icon: 'pencil-outline',
+    label: translate('adjustments.changeOpening'),
+  });
+
 const Actions = memo(function Actions({ customer }: { customer: CustomerAccount }) {
   const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
-  const { id, deleted, archived } = customer;
-  const owns = isOwner(books.actor);
+  const { id, name, standing } = customer;
+  const whyNot = useWhyNot({ table: 'customers', row: customer });
+  const deleted = standing === 'deleted';
 
   async function adjust() {
     const answers = ADJUSTMENT_KINDS.map((value) => ({
@@ -47,19 +60,22 @@ const Actions = memo(function Actions({ customer }: { customer: CustomerAccount 
       label: t(`adjustments.${value}.action`),
     }));
     const kind = await ask({ title: t('customers.adjust'), answers });
-    if (kind) navigator.navigate('AdjustmentForm', { customerId: id, kind });
+    if (!kind) return;
+    const opening = kind === 'opening' ? await readOpening(books, id) : undefined;
+    if (opening && !(await confirmChange(name, opening))) return;
+    navigator.navigate('AdjustmentForm', { id: opening?.id, customerId: id, kind });
   }
 
   return (
     <View style={layout.stack}>
-      {(deleted || archived) && (
+      {standing !== 'active' && (
         <Banner
           tint="muted"
           icon="archive-outline"
           text={t(deleted ? 'customers.isDeleted' : 'customers.isArchived')}
         />
       )}
-      {(deleted || archived) && owns && (
+      {standing !== 'active' && !whyNot('bringBack') && (
         <Button
           icon="restore"
           label={t('customers.bringBack')}
@@ -84,8 +100,14 @@ const Actions = memo(function Actions({ customer }: { customer: CustomerAccount 
             onPress={() => navigator.navigate('CustomerForm', { id })}
           />
         )}
-        {owns && (
-          <Button isPaired kind="outlined" icon="scale-balance" label={t('customers.adjust')} onPress={adjust} />
+        {mayWrite(books.actor, 'adjustments') && (
+          <Button
+            isPaired
+            kind="outlined"
+            icon="scale-balance"
+            label={t('customers.adjust')}
+            onPress={() => attempt(adjust)}
+          />
         )}
       </View>
     </View>

@@ -16,13 +16,13 @@ import {
 } from '@mill/core';
 import { t } from 'i18next';
 import { ask, attempt } from '../../components/questions';
-import { formatDate, formatPeriod } from '../../i18n/dates';
+import { formatDate, formatEntryDate, formatPeriod } from '../../i18n/dates';
 import { describeBalance, dotted } from '../../i18n/describe';
 import { shareText } from '../../native/shareText';
 
 function lineText({ at, kind, grams, method, changePaise, balancePaise }: LedgerLine): string {
   const what = dotted(
-    formatDate(at),
+    formatEntryDate(at),
     t(`kinds.${kind}`),
     grams !== null && formatKg(grams),
     method && t(`methods.${method}`),

@@ -1,13 +1,26 @@
-import { addAdjustment, dayOf, editAdjustment, METHODS, QUANTITIES, toTyped, type Adjustment } from '@mill/core';
+import {
+  addAdjustment,
+  dayOf,
+  editAdjustment,
+  formatMoney,
+  METHODS,
+  QUANTITIES,
+  RuleError,
+  toTyped,
+  type Adjustment,
+} from '@mill/core';
+import { t as translate } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ChoiceField, MethodField, NoteField, QuantityField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { typedNote, typedQuantity } from '../../components/form/schemas';
 import { Loaded } from '../../components/Loaded';
+import { confirm } from '../../components/questions';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
 import { useCustomer, useRowToCorrect } from '../../data/queries';
+import { describeProblem } from '../../i18n/describe';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { DueChip } from '../../shared/customers/DueChip';
 import { DayField } from '../../shared/days/dayFields';
@@ -27,6 +40,22 @@ const schema = z
     amountPaise: isAdvance ? -Math.abs(amountPaise) : amountPaise,
   }));
 
+/** A refund above the advance is saved only once the Owner has said that it is meant. */
+async function askingAboutExcess(amountPaise: number, save: (isExcessConfirmed: boolean) => Promise<void>) {
+  await save(false).catch(async (error: unknown) => {
+    if (!(error instanceof RuleError) || error.problem.code !== 'more_than_advance') throw error;
+    const isMeant = await confirm({
+      title: translate('adjustments.refundTitle', { amount: formatMoney(amountPaise) }),
+      body: describeProblem(error.problem),
+      icon: 'cash-refund',
+      kind: 'danger',
+      label: translate('adjustments.refund.action'),
+    });
+    if (!isMeant) throw error;
+    await save(true);
+  });
+}
+
 function AdjustmentForm({
   adjustment,
   customerId,
@@ -45,9 +74,11 @@ function AdjustmentForm({
       note: adjustment?.note ?? '',
     },
     save: (values, changes) =>
-      adjustment
-        ? editAdjustment(books, adjustment.id, changes)
-        : addAdjustment(books, newId, { ...values, customerId, kind }),
+      askingAboutExcess(values.amountPaise, (isExcessConfirmed) =>
+        adjustment
+          ? editAdjustment(books, adjustment.id, { ...changes, isExcessConfirmed })
+          : addAdjustment(books, newId, { ...values, customerId, kind, isExcessConfirmed }),
+      ),
   });
   const sides = [false, true].map((value) => ({
     value,
@@ -62,7 +93,7 @@ function AdjustmentForm({
         <DueChip customerId={customerId} side={kind === 'refund' ? 'advance' : 'owed'} />
       )}
       {kind === 'refund' && <MethodField />}
-      <DayField />
+      {kind !== 'opening' && <DayField />}
       <NoteField />
     </Form>
   );

@@ -1,13 +1,4 @@
-import {
-  eventTimeOf,
-  formatKg,
-  formatMoney,
-  mayChangeEntry,
-  readRow,
-  tableRow,
-  type Books,
-  type TableRow,
-} from '@mill/core';
+import { eventTimeOf, formatKg, formatMoney, kindOf, readRow, tableRow, type Books, type TableRow } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -18,13 +9,16 @@ import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useBooks } from '../../data/books';
-import { useActorNow, useMembers, useRead } from '../../data/queries';
+import { useMembers, useRead, useWhyNot } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
 import { layout } from '../../design/layout';
-import { formatDateTime } from '../../i18n/dates';
+import { formatEntryTime } from '../../i18n/dates';
 import { useNavigator, type Routes, type ScreenProps } from '../../navigation/routes';
 import { confirmDelete } from '../../shared/entries/confirmDelete';
+import { DeletedNotice } from '../../shared/entries/DeletedNotice';
+import { EntryHistory } from '../../shared/entries/EntryHistory';
 import { KIND_LOOKS } from '../../shared/entries/kindLooks';
+import { openCorrection } from '../../shared/entries/openEntry';
 
 type ShownEntry = TableRow<Routes['Entry']['table']>;
 
@@ -34,30 +28,18 @@ async function readEntry(books: Books, { table, id }: Routes['Entry']) {
   return { entry, customer: 'customerId' in owned ? await readRow(books, 'customers', owned.customerId) : null };
 }
 
-function kindOf({ table, row }: ShownEntry) {
-  return table === 'adjustments'
-    ? row.kind
-    : ({ deliveries: 'delivery', payments: 'payment', expenses: 'expense' } as const)[table];
-}
-
 function Actions({ entry }: { entry: ShownEntry }) {
   const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
-  const { actor, now } = useActorNow();
   const { table, row } = entry;
   const { id } = row;
+  const refusal = useWhyNot(entry)('change');
+  const correct = () => openCorrection(navigator, entry);
 
-  function correct() {
-    if (table === 'payments') navigator.navigate('PaymentForm', { id });
-    else if (table === 'expenses') navigator.navigate('ExpenseForm', { id });
-    else if (table === 'deliveries') navigator.navigate('DeliveryForm', { id, orderId: row.orderId });
-    else navigator.navigate('AdjustmentForm', { id, customerId: row.customerId, kind: row.kind });
-  }
-
-  if (row.deleted) return <Banner tint="muted" text={t('entry.isDeleted')} />;
-  if (!mayChangeEntry(actor, table, row, now))
-    return <Banner tint="muted" icon="lock-outline" text={t('entry.ownerCorrects')} />;
+  if (refusal === 'follows_payment') return <Banner tint="muted" icon="lock-outline" text={t(`problems.${refusal}`)} />;
+  if (row.deleted) return <DeletedNotice entry={entry} />;
+  if (refusal) return <Banner tint="muted" icon="lock-outline" text={t('entry.ownerCorrects')} />;
   return (
     <View style={layout.wrap}>
       <Button isPaired kind="tinted" icon="pencil-outline" label={t('entry.correct')} onPress={correct} />
@@ -102,7 +84,7 @@ export function EntryScreen({ route: { params }, navigation }: ScreenProps<'Entr
               {table !== 'deliveries' && row.method && (
                 <FigureLine label={t('fields.method')} value={t(`methods.${row.method}`)} />
               )}
-              <FigureLine label={t('fields.date')} value={formatDateTime(eventTimeOf(table, row))} />
+              <FigureLine label={t('fields.date')} value={formatEntryTime(eventTimeOf(table, row), row.dayOnly)} />
               {author && <FigureLine label={t('entry.author')} value={author.displayName} />}
               {table !== 'deliveries' && !!row.note && <FigureLine label={t('entry.note')} value={row.note} />}
               {!!orderId && (
@@ -114,6 +96,7 @@ export function EntryScreen({ route: { params }, navigation }: ScreenProps<'Entr
               )}
             </Card>
             <Actions entry={entry} />
+            <EntryHistory table={table} id={row.id} />
           </Page>
         );
       }}

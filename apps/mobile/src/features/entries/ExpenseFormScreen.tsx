@@ -1,13 +1,14 @@
 import {
   addExpense,
   CATEGORIES,
+  containsDay,
   dayOf,
   editExpense,
   METHODS,
   QUANTITIES,
   toTyped,
-  type Day,
   type Expense,
+  type Period,
 } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -17,6 +18,8 @@ import { typedNote, typedQuantity } from '../../components/form/schemas';
 import { Loaded } from '../../components/Loaded';
 import { useBooks } from '../../data/books';
 import { useRowToCorrect } from '../../data/queries';
+import { useToday } from '../../data/today';
+import { formatPeriod } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/routes';
 import { DayField } from '../../shared/days/dayFields';
 import { useNewId, useScreenForm } from '../../shared/useScreenForm';
@@ -29,17 +32,25 @@ const schema = z.object({
   note: typedNote,
 });
 
-function ExpenseForm({ expense, day }: { expense: Expense | null; day?: Day }) {
+/** `period` is the report that the form was opened from. */
+function ExpenseForm({ expense, period }: { expense: Expense | null; period?: Period }) {
   const { t } = useTranslation();
   const books = useBooks();
   const newId = useNewId();
+  const today = useToday();
+  const past = period && !containsDay(period, today) ? period : undefined;
+  // A past month has no day that is likelier than another, so the Owner must pick one.
+  const month = past?.unit === 'month' ? past : undefined;
   const entryForm = useScreenForm({
-    schema,
+    schema: schema.refine(({ day }) => day || !month, {
+      path: ['day'],
+      error: () => t('common.pickDayIn', { month: formatPeriod(month!) }),
+    }),
     initial: {
       amountPaise: expense ? toTyped(QUANTITIES.amount, expense.amountPaise) : '',
       category: expense?.category ?? 'other',
       method: expense?.method ?? 'cash',
-      day: expense ? dayOf(expense.spentAt) : day,
+      day: expense ? dayOf(expense.spentAt) : past?.unit === 'day' ? past.day : undefined,
       note: expense?.note ?? '',
     },
     save: (values, changes) => (expense ? editExpense(books, expense.id, changes) : addExpense(books, newId, values)),
@@ -53,7 +64,7 @@ function ExpenseForm({ expense, day }: { expense: Expense | null; day?: Day }) {
         options={CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) }))}
       />
       <MethodField />
-      <DayField />
+      <DayField toPickIn={month} />
       <NoteField />
     </Form>
   );
@@ -62,7 +73,7 @@ function ExpenseForm({ expense, day }: { expense: Expense | null; day?: Day }) {
 export function ExpenseFormScreen({ route: { params } }: ScreenProps<'ExpenseForm'>) {
   return (
     <Loaded query={useRowToCorrect('expenses', params.id)}>
-      {(expense) => <ExpenseForm expense={expense} day={params.day} />}
+      {(expense) => <ExpenseForm expense={expense} period={params.period} />}
     </Loaded>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  countToCheck,
   formatCount,
   formatKg,
   formatMoney,
@@ -29,6 +30,7 @@ import { formatPeriodFrom } from '../../i18n/dates';
 import { useNavigator } from '../../navigation/routes';
 import { TakeButtons } from '../../shared/customers/TakeButtons';
 import { OrderRow } from '../../shared/orders/OrderRow';
+import { DateQuestion } from '../../shared/sync/DateQuestion';
 import { usePullToSync } from '../../shared/sync/usePullToSync';
 
 const ORDERS_SHOWN = 4;
@@ -53,6 +55,13 @@ function BackupReminder() {
   );
 }
 
+function ToCheckBanner() {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const { data: count } = useRead(queryKeys.toCheckCount(), countToCheck);
+  return !!count && <Banner text={t('toCheck.banner', { count })} onPress={() => navigator.navigate('ToCheck')} />;
+}
+
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigator = useNavigator();
@@ -70,6 +79,7 @@ export function HomeScreen() {
         </Text>
         <Text tone="muted">{formatPeriodFrom(today, { unit: 'day', day: today })}</Text>
       </View>
+      <DateQuestion />
       <Loaded query={home}>
         {({ takings, stock, orders }) => (
           <>
@@ -91,10 +101,8 @@ export function HomeScreen() {
               </StatRow>
             </Card>
             <TakeButtons />
+            {owns && <ToCheckBanner />}
             {owns && <BackupReminder />}
-            {owns && stock.flaggedOrders > 0 && (
-              <Banner text={t('home.flagged', { count: stock.flaggedOrders })} onPress={() => openOrders('flagged')} />
-            )}
             <Section title={t('home.atTheMill')}>
               <Card>
                 <FigureLine

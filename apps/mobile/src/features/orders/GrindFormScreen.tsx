@@ -1,5 +1,7 @@
 import {
+  dayOf,
   expectedFlourGrams,
+  expectedYieldBpsOf,
   formatKg,
   grindOrder,
   QUANTITIES,
@@ -23,10 +25,11 @@ import { useBooks } from '../../data/books';
 import { useFreshRead } from '../../data/queries';
 import { layout } from '../../design/layout';
 import type { ScreenProps } from '../../navigation/routes';
+import { DayField } from '../../shared/days/dayFields';
 import { useScreenForm } from '../../shared/useScreenForm';
 import { yieldWarning } from './yieldWarning';
 
-const schema = z.object({ flourProducedGrams: typedQuantity(QUANTITIES.weight) });
+const schema = z.object({ flourProducedGrams: typedQuantity(QUANTITIES.weight), day: z.string().optional() });
 
 function GrindForm({ order, mill }: { order: Order; mill: Mill }) {
   const { t } = useTranslation();
@@ -35,18 +38,19 @@ function GrindForm({ order, mill }: { order: Order; mill: Mill }) {
     schema,
     initial: {
       flourProducedGrams: order.flourProducedGrams ? toTyped(QUANTITIES.weight, order.flourProducedGrams) : '',
+      day: order.groundAt === null ? undefined : dayOf(order.groundAt),
     },
-    save: ({ flourProducedGrams }) => grindOrder(books, order.id, flourProducedGrams),
+    save: ({ flourProducedGrams }, { day }) => grindOrder(books, order.id, { flourProducedGrams, day }),
     savedMessage: ({ flourProducedGrams }) =>
-      !!yieldWarning(flourProducedGrams, order.wheatGrams, mill) && t('order.savedUnusual'),
+      !!yieldWarning(flourProducedGrams, order, mill) && t('order.savedUnusual'),
   });
   const { control, setValue } = entryForm.form;
   const warning = yieldWarning(
     soFar(QUANTITIES.weight, useWatch({ control, name: 'flourProducedGrams' })),
-    order.wheatGrams,
+    order,
     mill,
   );
-  const expectedGrams = expectedFlourGrams(order.wheatGrams, mill.expectedYieldBps);
+  const expectedGrams = expectedFlourGrams(order.wheatGrams, expectedYieldBpsOf(order, mill));
   const fill = () =>
     setValue('flourProducedGrams', toTyped(QUANTITIES.weight, expectedGrams), {
       shouldDirty: true,
@@ -65,6 +69,7 @@ function GrindForm({ order, mill }: { order: Order; mill: Mill }) {
         <Chip icon="gesture-tap" label={t('order.expected', { flour: formatKg(expectedGrams) })} onPress={fill} />
       </View>
       {warning && <Banner text={warning} />}
+      <DayField />
     </Form>
   );
 }

@@ -3,20 +3,22 @@ import {
   chargePaiseOf,
   dayOf,
   editOrder,
+  enterOrderAgain,
   formatMoney,
-  isOwner,
   QUANTITIES,
   readMillSettings,
-  readRow,
+  readOrder,
+  roleRefusal,
   toTyped,
   type Mill,
-  type Order,
+  type OrderDetail,
 } from '@mill/core';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
+import { Banner } from '../../components/Banner';
 import { NoteField, QuantityField } from '../../components/form/fields';
 import { soFar, typedNote, typedQuantity } from '../../components/form/schemas';
 import { Loaded } from '../../components/Loaded';
@@ -24,7 +26,7 @@ import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
 import { useFreshRead } from '../../data/queries';
 import { layout } from '../../design/layout';
-import { useNavigator, type ScreenProps } from '../../navigation/routes';
+import { useNavigator, type Routes, type ScreenProps } from '../../navigation/routes';
 import { CustomerFirstForm } from '../../shared/customers/CustomerFirstForm';
 import { DayField } from '../../shared/days/dayFields';
 import { useNewId, useScreenForm } from '../../shared/useScreenForm';
@@ -62,12 +64,20 @@ function LiveCharge() {
   );
 }
 
-function IntakeForm({ order, mill, customerId }: { order: Order | null; mill: Mill; customerId?: string }) {
+interface IntakeFormProps {
+  /** The order to correct. */
+  detail: OrderDetail | null;
+  mill: Mill;
+  params: Routes['IntakeForm'];
+}
+
+function IntakeForm({ detail, mill, params: { customerId, isEnteredAgain } }: IntakeFormProps) {
+  const order = detail?.order;
   const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
   const newId = useNewId();
-  const setsRate = isOwner(books.actor);
+  const setsRate = !roleRefusal(books.actor, 'reprice');
   const rate = toTyped(QUANTITIES.rate, order?.rateMilliPerKg ?? mill.defaultRateMilliPerKg);
   const entryForm = useScreenForm({
     schema,
@@ -79,18 +89,30 @@ function IntakeForm({ order, mill, customerId }: { order: Order | null; mill: Mi
       day: order ? dayOf(order.receivedAt) : undefined,
       note: order?.note ?? '',
     },
-    save: (values, changes) => (order ? editOrder(books, order.id, changes) : addOrder(books, newId, values)),
-    onSaved: order ? undefined : () => navigator.replace('Order', { id: newId }),
+    save(values, changes) {
+      if (!order) return addOrder(books, newId, values);
+      return isEnteredAgain ? enterOrderAgain(books, newId, order.id, changes) : editOrder(books, order.id, changes);
+    },
+    onSaved() {
+      if (!order) navigator.replace('Order', { id: newId });
+      else if (isEnteredAgain) navigator.popTo('Order', { id: newId });
+      else navigator.goBack();
+    },
   });
 
   // Staff cannot type a rate, so theirs follows a new one that a sync brings while the form is open.
-  const { setValue } = entryForm.form;
+  const { control, setValue } = entryForm.form;
   useEffect(() => {
     if (!setsRate) setValue('rateMilliPerKg', rate);
   }, [rate, setsRate, setValue]);
 
+  const isMoved = useWatch({ control, name: 'customerId' }) !== order?.customerId;
   return (
     <CustomerFirstForm {...entryForm} pinned={<LiveCharge />}>
+      {isMoved && !!detail?.paidPaise && (
+        <Banner icon="information-outline" text={t('order.paymentsMove', { amount: formatMoney(detail.paidPaise) })} />
+      )}
+      {isEnteredAgain && <Banner tint="muted" icon="information-outline" text={t('order.enterAgainBody')} />}
       <QuantityField name="wheatGrams" label={t('fields.wheat')} quantity={QUANTITIES.weight} autoFocus />
       <QuantityField
         name="rateMilliPerKg"
@@ -108,8 +130,8 @@ function IntakeForm({ order, mill, customerId }: { order: Order | null; mill: Mi
 
 export function IntakeFormScreen({ route: { params } }: ScreenProps<'IntakeForm'>) {
   const start = useFreshRead(async (books) => ({
-    order: params.id ? await readRow(books, 'orders', params.id) : null,
+    detail: params.id ? await readOrder(books, params.id) : null,
     mill: await readMillSettings(books),
   }));
-  return <Loaded query={start}>{(found) => <IntakeForm {...found} customerId={params.customerId} />}</Loaded>;
+  return <Loaded query={start}>{(found) => <IntakeForm {...found} params={params} />}</Loaded>;
 }

@@ -1,62 +1,50 @@
 import {
-  acceptOrderRate,
   flourHeldGrams,
   formatKg,
   formatMoney,
   formatRate,
-  isOwner,
   readOrder,
-  weightConflictOf,
+  subjectOf,
   type OrderWithState,
   type OrderDetail,
 } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { FigureLine } from '../../components/FigureLine';
 import { IconTile } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
-import { attempt } from '../../components/questions';
 import { Text } from '../../components/Text';
-import { useBooks } from '../../data/books';
-import { useMembers, useMill, useRead } from '../../data/queries';
+import { useMembers, useMill, useRead, useWhyNot } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
 import { layout } from '../../design/layout';
-import { formatDateTime } from '../../i18n/dates';
+import { formatEntryTime } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
 import { CustomerCard } from '../../shared/customers/CustomerRow';
+import { DeletedNotice } from '../../shared/entries/DeletedNotice';
+import { EntryHistory } from '../../shared/entries/EntryHistory';
 import { KIND_LOOKS } from '../../shared/entries/kindLooks';
 import { STATUS_LOOKS } from '../../shared/orders/OrderRow';
 import { NextStepButton, OtherActions } from './OrderActions';
 import { yieldWarning } from './yieldWarning';
 
-function Warnings({ order }: { order: OrderWithState }) {
+function Warnings({ order }: Pick<OrderDetail, 'order'>) {
   const { t } = useTranslation();
-  const books = useBooks();
+  const navigator = useNavigator();
   const mill = useMill().data;
-  const conflict = weightConflictOf(order);
-  const unusualYield = mill && yieldWarning(order.flourProducedGrams, order.wheatGrams, mill);
-  if (order.deleted) return <Banner tint="muted" text={t('entry.isDeleted')} />;
+  const whyNot = useWhyNot(subjectOf('orders', order));
+  const unusualYield = mill && yieldWarning(order.flourProducedGrams, order, mill);
+  if (order.deleted) return <DeletedNotice entry={{ table: 'orders', row: order }} />;
   return (
     <>
-      {conflict && <Banner tint="danger" text={t(`order.${conflict}`)} />}
-      {unusualYield && <Banner text={unusualYield} />}
-      {order.rateFlagged && isOwner(books.actor) && (
-        <>
-          <Banner text={t('order.rateFlagged')} />
-          <Button
-            kind="tinted"
-            icon="check"
-            label={t('order.acceptRate')}
-            onPress={() => attempt(() => acceptOrderRate(books, order.id))}
-          />
-        </>
+      {order.isToCheck && !whyNot('settle') && (
+        <Banner text={t('toCheck.onOrder')} onPress={() => navigator.navigate('ToCheck', undefined, { pop: true })} />
       )}
+      {order.status !== 'cancelled' && unusualYield && <Banner text={unusualYield} />}
     </>
   );
 }
@@ -64,7 +52,10 @@ function Warnings({ order }: { order: OrderWithState }) {
 function Facts({ order }: { order: OrderWithState }) {
   const { t } = useTranslation();
   const author = useMembers().data?.find(({ id }) => id === order.createdBy);
-  const received = dotted(formatDateTime(order.receivedAt), author && t('entry.by', { name: author.displayName }));
+  const received = dotted(
+    formatEntryTime(order.receivedAt, order.dayOnly),
+    author && t('entry.by', { name: author.displayName }),
+  );
   return (
     <Card>
       <FigureLine label={t('fields.wheat')} value={formatKg(order.wheatGrams)} note={received} />
@@ -79,7 +70,7 @@ function Facts({ order }: { order: OrderWithState }) {
         <FigureLine
           label={t('fields.flourProduced')}
           value={formatKg(order.flourProducedGrams ?? 0)}
-          note={formatDateTime(order.groundAt)}
+          note={formatEntryTime(order.groundAt, order.groundDayOnly)}
         />
       )}
       {order.flourDeliveredGrams > 0 && (
@@ -91,29 +82,29 @@ function Facts({ order }: { order: OrderWithState }) {
   );
 }
 
-function History({ deliveries, payments }: OrderDetail) {
+function DeliveriesAndPayments({ deliveries, payments }: OrderDetail) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   if (!deliveries.length && !payments.length) return null;
   return (
     <Section title={t('order.history')}>
       <Card>
-        {deliveries.map(({ id, deliveredAt, flourGrams }) => (
+        {deliveries.map(({ id, deliveredAt, dayOnly, flourGrams }) => (
           <ListRow
             key={id}
             {...KIND_LOOKS.delivery}
             title={t('kinds.delivery')}
-            subtitle={formatDateTime(deliveredAt)}
+            subtitle={formatEntryTime(deliveredAt, dayOnly)}
             figure={formatKg(flourGrams)}
             onPress={() => navigator.push('Entry', { table: 'deliveries', id })}
           />
         ))}
-        {payments.map(({ id, paidAt, amountPaise, method }) => (
+        {payments.map(({ id, paidAt, dayOnly, amountPaise, method }) => (
           <ListRow
             key={id}
             {...KIND_LOOKS.payment}
             title={t('kinds.payment')}
-            subtitle={formatDateTime(paidAt)}
+            subtitle={formatEntryTime(paidAt, dayOnly)}
             figure={formatMoney(amountPaise)}
             underFigure={t(`methods.${method}`)}
             onPress={() => navigator.push('Entry', { table: 'payments', id })}
@@ -143,8 +134,9 @@ export function OrderScreen({ route: { params } }: ScreenProps<'Order'>) {
             <Warnings order={order} />
             <NextStepButton order={order} />
             <Facts order={order} />
-            <History {...detail} />
-            <OtherActions order={order} />
+            <DeliveriesAndPayments {...detail} />
+            {!order.deleted && <OtherActions order={order} />}
+            <EntryHistory table="orders" id={order.id} />
           </Page>
         );
       }}

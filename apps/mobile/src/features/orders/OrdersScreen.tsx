@@ -66,12 +66,7 @@ export function OrdersScreen({ route, navigation }: BottomTabScreenProps<TabRout
     const until = days.last ? rangeOfDays(days.last, days.last).until : ALL_TIME.until;
     return listOrders(books, { status, search, range: { from, until } }, after);
   });
-  const statuses: OrderFilter['status'][] = [
-    undefined,
-    'open',
-    ...ORDER_STATUSES,
-    ...(status === 'flagged' ? [status] : []),
-  ];
+  const statuses: OrderFilter['status'][] = [undefined, 'open', ...ORDER_STATUSES];
   const isFiltered = !!(status ?? days.first ?? days.last ?? search);
   return (
     <PagedList

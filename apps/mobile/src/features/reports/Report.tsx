@@ -15,6 +15,7 @@ import { Cash } from './blocks/Cash';
 import { ComparisonStrip } from './blocks/ComparisonStrip';
 import { DayBook } from './blocks/DayBook';
 import { Days } from './blocks/Days';
+import { DeletedEntries } from './blocks/DeletedEntries';
 import { Dues } from './blocks/Dues';
 import { Expenses } from './blocks/Expenses';
 import { Grain } from './blocks/Grain';
@@ -22,9 +23,10 @@ import { Headline } from './blocks/Headline';
 import { summaryText } from './summaryText';
 import type { ReportData } from './useReport';
 
-type ReportProps = ReportData & { today: Day; onOpenDay(day: Day): void };
+type ReportProps = ReportData & { today: Day; onOpenDay(day: Day): void; onAddExpense(): void };
 
-export const Report = memo(function Report({ summary, entries, mill, today, onOpenDay }: ReportProps) {
+export const Report = memo(function Report(props: ReportProps) {
+  const { summary, entries, hasDeleted, mill, today, onOpenDay, onAddExpense } = props;
   const { t } = useTranslation();
   const books = useBooks();
   const { period } = summary;
@@ -44,10 +46,11 @@ export const Report = memo(function Report({ summary, entries, mill, today, onOp
         <>
           {period.unit === 'month' && <Days summary={summary} onOpenDay={onOpenDay} />}
           <Cash summary={summary} />
-          <Expenses summary={summary} today={today} />
+          <Expenses summary={summary} onAdd={onAddExpense} />
           <Dues summary={summary} />
-          <Grain summary={summary} mill={mill} />
+          <Grain summary={summary} />
           <DayBook period={period} entries={entries} />
+          {hasDeleted && <DeletedEntries period={period} />}
           <View style={layout.wrap}>
             <Button isPaired icon="share-variant-outline" label={t('reports.share')} onPress={share} />
             <Button

@@ -1,10 +1,11 @@
 import type { Day, Period } from '@mill/core';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { useToday } from '../../data/today';
+import { useNavigator } from '../../navigation/routes';
 import { useSyncStatus } from '../../session/syncRunner';
 import { describeLag } from '../../shared/sync/syncWords';
 import { usePullToSync } from '../../shared/sync/usePullToSync';
@@ -34,11 +35,19 @@ export function ReportsScreen() {
     [show],
   );
 
+  // By the period that was asked for. The figures on screen may still be the last one's.
+  const navigator = useNavigator();
+  const asked = useRef(period);
+  useEffect(() => void (asked.current = period));
+  const addExpense = useCallback(() => navigator.navigate('ExpenseForm', { period: asked.current }), [navigator]);
+
   return (
     <Page ref={page} refreshControl={usePullToSync()}>
       <PeriodBar period={period} shown={report.data?.summary.period ?? period} today={today} onChange={show} />
       <LagLine today={today} />
-      <Loaded query={report}>{(data) => <Report {...data} today={today} onOpenDay={openDay} />}</Loaded>
+      <Loaded query={report}>
+        {(data) => <Report {...data} today={today} onOpenDay={openDay} onAddExpense={addExpense} />}
+      </Loaded>
     </Page>
   );
 }

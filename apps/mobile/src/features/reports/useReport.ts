@@ -13,7 +13,8 @@ async function readReport(books: Books, period: Period, today: Day) {
   const summary = await readSummary(books, period, today);
   const entries =
     period.unit === 'day' ? (await listEntries(books, { kinds: DAY_BOOK_KINDS, range: summary.range })).items : [];
-  return { summary, entries, mill: await readMillSettings(books) };
+  const deleted = await listEntries(books, { kinds: DAY_BOOK_KINDS, range: summary.range, deleted: 'only' });
+  return { summary, entries, hasDeleted: deleted.items.length > 0, mill: await readMillSettings(books) };
 }
 
 export type ReportData = Awaited<ReturnType<typeof readReport>>;

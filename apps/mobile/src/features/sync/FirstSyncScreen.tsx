@@ -7,6 +7,7 @@ import { Page } from '../../components/Page';
 import { useSession } from '../../session/sessionState';
 import { useSyncStatus } from '../../session/syncRunner';
 import { confirmSignOut } from '../../shared/signIn/confirmSignOut';
+import { DateQuestion } from '../../shared/sync/DateQuestion';
 import { describeProgress } from '../../shared/sync/syncWords';
 
 /** Half of the books would show wrong balances, so nothing opens until all of them are here. */
@@ -17,6 +18,7 @@ export function FirstSyncScreen() {
   return (
     <Gateway title={t('appName')}>
       <Page>
+        <DateQuestion />
         {failure && !progress ? (
           <Failure error={failure} onRetry={() => sync.syncNow()} />
         ) : (

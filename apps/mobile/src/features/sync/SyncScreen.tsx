@@ -16,6 +16,7 @@ import { formatDateTime } from '../../i18n/dates';
 import { describeError, describeProblem } from '../../i18n/describe';
 import { useSession } from '../../session/sessionState';
 import { useSyncStatus } from '../../session/syncRunner';
+import { DateQuestion } from '../../shared/sync/DateQuestion';
 import { badgeOf, describeLastSync, describeProgress } from '../../shared/sync/syncWords';
 import { describeRefusedRow } from './refusalWords';
 
@@ -55,6 +56,7 @@ export function SyncScreen() {
       >
         {status.pending > 0 && <Text isCentered>{t('sync.safeHere', { count: status.pending })}</Text>}
       </Notice>
+      <DateQuestion />
       {!!status.failure && <Banner text={describeError(status.failure)} />}
       <Button
         icon="sync"

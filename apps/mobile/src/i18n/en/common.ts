@@ -2,6 +2,7 @@ export const common = {
   appName: 'Flour Mill Ledger',
   common: {
     back: 'Back',
+    beforeTheApp: 'Before the app',
     clearSearch: 'Clear search',
     close: 'Close',
     copied: 'Copied. Paste it into a message.',
@@ -14,6 +15,7 @@ export const common = {
     leaveBody: 'What you typed here is not saved yet.',
     leaveTitle: 'Leave this form?',
     loading: 'Loading',
+    pickDayIn: 'Pick a day in {{month}}',
     retry: 'Try again',
     save: 'Save',
     saved: 'Saved',
@@ -42,6 +44,7 @@ export const common = {
     ChangePin: 'Change PIN',
     Backup: 'Backup and restore',
     Sync: 'Sync',
+    ToCheck: 'To check',
   },
   fields: {
     amount: 'Amount',
@@ -62,6 +65,8 @@ export const common = {
     optionalExtra: 'Extra charge (optional)',
     phone: 'Phone (optional)',
     rate: 'Rate per kg',
+    timeZone: 'Time zone',
+    zoneHint: 'Staff can correct their entries until midnight in this zone. Change it only if the mill has moved.',
     village: 'Village (optional)',
     wheat: 'Wheat',
     yourName: 'Your name',

@@ -3,6 +3,7 @@ import { apiFailures } from './apiFailures';
 import { backup } from './backup';
 import { books } from './books';
 import { common } from './common';
+import { corrections } from './corrections';
 import { failures } from './failures';
 import { problems } from './problems';
 import { reports } from './reports';
@@ -15,6 +16,7 @@ export const en = {
   ...backup,
   ...books,
   ...common,
+  ...corrections,
   ...failures,
   ...problems,
   ...reports,

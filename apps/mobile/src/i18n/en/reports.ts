@@ -81,6 +81,7 @@ export const reports = {
     yieldExpected: '{{expected}} expected',
     yieldFar: 'Far from the expected {{expected}}',
     entries: 'The day’s entries',
+    deletedEntries: 'Deleted entries',
     allEntries: 'See all entries',
     nothingBehind: 'No entries make up this figure',
     share: 'Share summary',

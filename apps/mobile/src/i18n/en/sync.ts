@@ -6,6 +6,7 @@ export const sync = {
     refused: 'Refused {{count}}',
     offline: 'Offline',
     failed: 'Not synced',
+    checkDate: 'Check date',
     update: 'Update app',
     never: 'Not synced yet',
     last: 'Last synced {{when}}',

@@ -38,11 +38,13 @@ export const customerRow = (customer: CustomerLine) => <CustomerRow customer={cu
 /** One customer's row by itself, with their balance as it stands. */
 export function CustomerCard({ id, onPress }: { id: string; onPress?(): void }) {
   const { data, isPending } = useCustomer(id);
-  const standing = data?.deleted ? 'deleted' : 'active';
   return (
     <Card style={{ minHeight: size.row }}>
       {!isPending && (
-        <CustomerRow customer={{ id, name: '', village: null, balancePaise: 0, ...data, standing }} onPress={onPress} />
+        <CustomerRow
+          customer={{ id, name: '', village: null, balancePaise: 0, standing: 'active', ...data }}
+          onPress={onPress}
+        />
       )}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { isOwner, type Day } from '@mill/core';
+import { daysOf, roleRefusal, type Day, type Period } from '@mill/core';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
@@ -8,43 +8,61 @@ import { useBooks } from '../../data/books';
 import { useToday } from '../../data/today';
 import { layout } from '../../design/layout';
 import { useTheme } from '../../design/theme';
-import { formatPeriodFrom } from '../../i18n/dates';
+import { formatPeriod, formatPeriodFrom } from '../../i18n/dates';
 import { DayPicker } from './DayPicker';
 
 export function DayButton({
   label,
   day,
   text,
+  latest,
   onPick,
 }: {
   label: string;
   day?: Day;
   text: string;
+  /** Today, unless given. */
+  latest?: Day;
   onPick(day: Day): void;
 }) {
   const { colors } = useTheme();
+  const today = useToday();
   const style = [inputStyles.frame, { borderColor: colors.outline, backgroundColor: colors.surface }];
   return (
-    <DayPicker label={day ? `${label}: ${text}` : label} day={day} latest={useToday()} onPick={onPick} style={style}>
+    <DayPicker
+      label={day ? `${label}: ${text}` : label}
+      day={day}
+      latest={latest ?? today}
+      onPick={onPick}
+      style={style}
+    >
       <Icon name="calendar-month-outline" tone="primary" />
       <Text style={layout.shrink}>{text}</Text>
     </DayPicker>
   );
 }
 
-/** Only the Owner dates an entry. Left alone, a new one is dated when it is saved, even if midnight passes first. */
-export function DayField() {
+/**
+ * Only the Owner dates an entry. Left alone, a new one is dated when it is saved, even if midnight passes first.
+ * With `toPickIn` it starts empty, and its calendar opens in that month.
+ */
+export function DayField({ toPickIn }: { toPickIn?: Period }) {
   const { t } = useTranslation();
   const today = useToday();
   const { field, fieldState } = useController({ name: 'day' });
-  const day: Day = field.value ?? today;
-  if (!isOwner(useBooks().actor)) return null;
+  const day: Day | undefined = field.value ?? (toPickIn ? undefined : today);
+  if (roleRefusal(useBooks().actor, 'redate')) return null;
   return (
     <Labelled label={t('fields.date')} error={fieldState.error?.message}>
       <DayButton
         label={t('fields.date')}
         day={day}
-        text={formatPeriodFrom(today, { unit: 'day', day })}
+        text={
+          day
+            ? formatPeriodFrom(today, { unit: 'day', day })
+            : t('common.pickDayIn', { month: formatPeriod(toPickIn!) })
+        }
+        latest={toPickIn && !day ? daysOf(toPickIn).pop() : undefined}
         onPick={field.onChange}
       />
     </Labelled>

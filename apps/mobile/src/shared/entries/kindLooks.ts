@@ -9,6 +9,7 @@ export const KIND_LOOKS: Record<EntryKind, { icon: IconName; tint: Tint }> = {
   cancelled: { icon: 'cancel', tint: 'muted' },
   ground: { icon: 'grain', tint: 'muted' },
   delivery: { icon: 'sack-outline', tint: 'muted' },
+  writeBack: { icon: 'undo-variant', tint: 'muted' },
   payment: { icon: 'currency-inr', tint: 'primary' },
   writeOff: { icon: 'eraser', tint: 'muted' },
   refund: { icon: 'cash-refund', tint: 'accent' },

@@ -1,12 +1,11 @@
-import { formatKg, formatMoney, isOwner, weightConflictOf, type OrderLine, type OrderStatus } from '@mill/core';
+import { formatKg, formatMoney, type OrderLine, type OrderStatus } from '@mill/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { useBooks } from '../../data/books';
 import { useToday } from '../../data/today';
 import type { Tint } from '../../design/tokens';
-import { formatWhen } from '../../i18n/dates';
+import { formatDate, formatWhen } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { useNavigator } from '../../navigation/routes';
 
@@ -26,17 +25,15 @@ export const OrderRow = memo(function OrderRow({
 }) {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { actor } = useBooks();
+  const today = useToday();
   const status = t(`statuses.${order.status}`);
-  const needsChecking = !!weightConflictOf(order) || (order.rateFlagged && isOwner(actor));
   return (
     <ListRow
-      {...(needsChecking ? { icon: 'alert-circle-outline', tint: 'danger' } : STATUS_LOOKS[order.status])}
+      {...STATUS_LOOKS[order.status]}
       title={isCustomerKnown ? status : (order.customerName ?? t('customers.unknown'))}
       subtitle={dotted(
-        needsChecking && t('order.check'),
         !isCustomerKnown && status,
-        formatWhen(order.receivedAt, useToday()),
+        order.dayOnly ? formatDate(order.receivedAt) : formatWhen(order.receivedAt, today),
       )}
       figure={formatKg(order.wheatGrams)}
       underFigure={formatMoney(order.chargePaise)}

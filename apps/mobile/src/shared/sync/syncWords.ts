@@ -1,4 +1,4 @@
-import { formatCount, isApiFailure, type Day, type SyncProgress } from '@mill/core';
+import { DateDisputeError, formatCount, isApiFailure, type Day, type SyncProgress } from '@mill/core';
 import { t } from 'i18next';
 import type { IconName } from '../../components/Icon';
 import { formatWhen } from '../../i18n/dates';
@@ -8,9 +8,10 @@ import type { SyncStatus } from '../../session/syncRunner';
 const isOffline = ({ isConnected, failure }: SyncStatus) =>
   !isConnected || isApiFailure(failure, 'unreachable', 'timed_out', 'not_our_server');
 
-/** "Pending" shows whenever anything is, offline too. */
+/** "Pending" shows whenever anything is, offline too, unless the sync is waiting for the user. */
 export function badgeOf(status: SyncStatus): { icon: IconName; label: string } {
   const { pending, refused, failure } = status;
+  if (failure instanceof DateDisputeError) return { icon: 'calendar-alert', label: t('sync.checkDate') };
   if (pending)
     return {
       icon: isOffline(status) ? 'cloud-off-outline' : 'cloud-upload-outline',

@@ -1,36 +1,47 @@
 import { refuse } from '../../problem';
 import { formatMoney } from '../../quantities/format';
 import type { Customer } from '../../rows/types';
+import { roleRefusal } from '../../rules/permissions';
+import type { Action } from '../action';
 import type { Books } from '../books';
-import { balancePaiseOf } from '../queries/customers';
+import { balancePaiseOf, countOrdersOf } from '../queries/customers';
 import { requireRow } from '../readRows';
-import { act, actOnce, type Action } from './action';
+import { act, actOnce } from './act';
 
 export type CustomerInput = Pick<Customer, 'name' | 'phone' | 'village' | 'notes'>;
 
+const ACTIVE = { archived: false, deleted: false, ordersSeen: null };
+
 export function addCustomer(books: Books, id: string, input: CustomerInput) {
   return actOnce(books, 'customers', id, (action) =>
-    action.add('customers', id, { ...input, archived: false, deleted: false, createdAt: action.now }),
+    action.add('customers', id, { ...input, ...ACTIVE, createdAt: action.now }),
   );
 }
 
-async function change(action: Action, id: string, changes: Partial<Customer>) {
-  await action.edit('customers', await requireRow(action.sql, 'customers', id), changes);
-}
-
 export const editCustomer = (books: Books, id: string, changes: Partial<CustomerInput>) =>
-  act(books, (action) => change(action, id, changes));
+  act(books, async (action) => action.edit('customers', await action.rowFor('change', 'customers', id), changes));
 
 export function archiveCustomer(books: Books, id: string) {
   return act(books, async (action) => {
+    const customer = await action.rowFor('archive', 'customers', id);
     const balancePaise = await balancePaiseOf(action.sql, id);
     if (balancePaise) refuse('balance_not_zero', undefined, { balance: formatMoney(Math.abs(balancePaise)) });
-    await change(action, id, { archived: true });
+    await action.edit('customers', customer, { archived: true, ordersSeen: await countOrdersOf(action.sql, id) });
   });
 }
 
-export const deleteCustomer = (books: Books, id: string) =>
-  act(books, (action) => change(action, id, { deleted: true }));
+export function deleteCustomer(books: Books, id: string) {
+  return act(books, async (action) => {
+    const customer = await action.rowFor('delete', 'customers', id);
+    await action.edit('customers', customer, { deleted: true, ordersSeen: await countOrdersOf(action.sql, id) });
+  });
+}
 
 export const bringBackCustomer = (books: Books, id: string) =>
-  act(books, (action) => change(action, id, { deleted: false, archived: false }));
+  act(books, async (action) => action.edit('customers', await action.rowFor('bringBack', 'customers', id), ACTIVE));
+
+/** New work makes a customer active again. Staff cannot clear the marks, but their order outranks them all the same. */
+export async function welcomeCustomer(action: Action, id: string): Promise<void> {
+  const customer = await requireRow(action.sql, 'customers', id, 'customerId');
+  if (!roleRefusal(action.books.actor, 'bringBack')) await action.edit('customers', customer, ACTIVE);
+}

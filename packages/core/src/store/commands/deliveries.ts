@@ -1,47 +1,73 @@
+import { dayOf, type Day } from '../../periods';
 import { refuse } from '../../problem';
 import { formatKg } from '../../quantities/format';
-import type { Day } from '../../periods';
 import type { Delivery, Payment } from '../../rows/types';
-import { flourHeldGrams } from '../../rules/orders';
+import { flourHeldGrams, MAX_DELIVERIES_AN_ORDER, type OrderWithState } from '../../rules/orders';
+import type { Action } from '../action';
 import type { Books } from '../books';
-import { act, actOnce } from './action';
+import { deliveriesOf, requireRow } from '../readRows';
+import { act, actOnce } from './act';
+import { dateEntry, keepInOrder, type Dating } from './dating';
 import { takePayment } from './payments';
 
 export interface DeliveryInput extends Pick<Delivery, 'flourGrams' | 'completes'> {
   day?: Day;
 }
 
-function checkDelivery({ flourGrams, completes }: DeliveryInput, availableGrams: number) {
+function checkWeight({ flourGrams, completes }: DeliveryInput, availableGrams: number) {
   if (flourGrams === 0 && !completes) refuse('nothing_handed_over', 'flourGrams');
   if (flourGrams > availableGrams) refuse('more_than_held', 'flourGrams', { held: formatKg(availableGrams) });
 }
 
-export function deliverOrder(
-  books: Books,
-  id: string,
-  {
-    orderId,
-    payment,
-    day,
-    ...input
-  }: DeliveryInput & { orderId: string; payment?: Pick<Payment, 'amountPaise' | 'method'> },
-) {
+const roomGramsOf = (order: OrderWithState) => Math.max(0, (order.flourProducedGrams ?? 0) - order.flourDeliveredGrams);
+
+async function orderOf(action: Action, { orderId }: Delivery): Promise<OrderWithState> {
+  const order = await requireRow(action.sql, 'orders', orderId);
+  return order.deleted ? refuse('order_deleted') : order;
+}
+
+function keepAfterGrinding(day: Day | undefined, order: OrderWithState): void {
+  keepInOrder(day, 'before_intake', order.receivedAt);
+  keepInOrder(day, 'before_grinding', order.groundAt);
+}
+
+async function dateDelivery(action: Action, order: OrderWithState, day: Day | undefined, held?: Dating) {
+  const dating = await dateEntry(action, { day, side: 'last', customerId: order.customerId, held });
+  if (dating.dayOnly && dating !== held) keepAfterGrinding(day, order);
+  return { deliveredAt: dating.at, dayOnly: dating.dayOnly };
+}
+
+/** Refuses to bring a deleted delivery back to an order that has no place for it any more. */
+export async function checkRoomFor(action: Action, delivery: Delivery): Promise<void> {
+  const order = await orderOf(action, delivery);
+  if (order.status === 'cancelled') refuse('order_finished');
+  checkWeight(delivery, roomGramsOf(order));
+  keepAfterGrinding(dayOf(delivery.deliveredAt), order);
+}
+
+interface NewDelivery extends DeliveryInput {
+  orderId: string;
+  payment?: Pick<Payment, 'amountPaise' | 'method'>;
+}
+
+export function deliverOrder(books: Books, id: string, { orderId, payment, day, ...input }: NewDelivery) {
   return actOnce(books, 'deliveries', id, async (action) => {
-    const order = await action.live('orders', orderId);
-    if (order.status !== 'ground') refuse(order.status === 'received' ? 'order_not_ground' : 'order_finished');
-    checkDelivery(input, flourHeldGrams(order));
-    await action.add('deliveries', id, { ...input, ...action.booked, orderId, deliveredAt: action.timeOn(day) });
-    if (payment)
-      await takePayment(action, books.newId(), { ...payment, customerId: order.customerId, orderId, note: '', day });
+    const order = await action.rowFor('deliver', 'orders', orderId);
+    checkWeight(input, flourHeldGrams(order));
+    if ((await deliveriesOf(action.sql, orderId)).length >= MAX_DELIVERIES_AN_ORDER) refuse('too_many_deliveries');
+    const dating = await dateDelivery(action, order, day);
+    await action.add('deliveries', id, { ...input, ...action.booked, ...dating, orderId });
+    if (!payment) return;
+    await takePayment(action, books.newId(), { ...payment, customerId: order.customerId, orderId, note: '', day });
   });
 }
 
 export function editDelivery(books: Books, id: string, { day, ...changes }: Partial<DeliveryInput>) {
   return act(books, async (action) => {
-    const delivery = await action.live('deliveries', id);
-    const order = await action.live('orders', delivery.orderId);
-    const roomGrams = Math.max(0, (order.flourProducedGrams ?? 0) - order.flourDeliveredGrams);
-    checkDelivery({ ...delivery, ...changes }, delivery.flourGrams + roomGrams);
-    await action.edit('deliveries', delivery, { ...changes, deliveredAt: action.timeOn(day, delivery.deliveredAt) });
+    const delivery = await action.rowFor('change', 'deliveries', id);
+    const order = await orderOf(action, delivery);
+    checkWeight({ ...delivery, ...changes }, delivery.flourGrams + roomGramsOf(order));
+    const dating = await dateDelivery(action, order, day, { at: delivery.deliveredAt, dayOnly: delivery.dayOnly });
+    await action.edit('deliveries', delivery, { ...changes, ...dating });
   });
 }

@@ -1,7 +1,7 @@
 import type { Mill } from '../../rows/types';
 import type { Books } from '../books';
 import { readMill } from '../readRows';
-import { act } from './action';
+import { act } from './act';
 
 export type MillInput = Pick<Mill, 'name' | 'defaultRateMilliPerKg' | 'expectedYieldBps' | 'timeZone'>;
 

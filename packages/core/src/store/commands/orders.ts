@@ -1,13 +1,17 @@
 import type { Day } from '../../periods';
-import { refuse } from '../../problem';
+import { refuse, RuleError } from '../../problem';
 import { formatKg, formatMoney } from '../../quantities/format';
 import { MONEY } from '../../quantities/limits';
-import type { Order } from '../../rows/types';
+import type { Order, Values } from '../../rows/types';
 import { chargePaiseOf } from '../../rules/charge';
-import { isOpenToEdits, isOwner, orderActions } from '../../rules/permissions';
+import type { OrderWithState } from '../../rules/orders';
+import type { Action } from '../action';
 import type { Books } from '../books';
-import { readMill, requireRow } from '../readRows';
-import { act, actOnce, type Action } from './action';
+import { liveDeliveriesOf, livePaymentsFor, readMill, requireRow } from '../readRows';
+import { act, actOnce } from './act';
+import { welcomeCustomer } from './customers';
+import { dateEntry, keepInOrder } from './dating';
+import { deleteOrder } from './removal';
 
 export interface OrderInput extends Pick<Order, 'customerId' | 'wheatGrams' | 'extraPaise' | 'note'> {
   /** The mill's default rate, unless given. */
@@ -16,79 +20,78 @@ export interface OrderInput extends Pick<Order, 'customerId' | 'wheatGrams' | 'e
   day?: Day;
 }
 
-async function checkWritten(action: Action, id: string) {
-  const order = await requireRow(action.sql, 'orders', id);
-  await requireRow(action.sql, 'customers', order.customerId, 'customerId');
-  if (chargePaiseOf(order) > MONEY.max) refuse('charge_too_large', 'wheatGrams', { max: formatMoney(MONEY.max) });
+const NOT_GROUND = { flourProducedGrams: null, groundAt: null, groundDayOnly: false, expectedYieldBps: null };
+
+/** An order that nobody has removed or questioned. */
+const STANDING = { cancelledAt: null, cancelsGrinding: false, workSeen: null, rateFlagged: false };
+
+/** Asked after the write, so that a weight or a rate that is wrong by itself is named first. */
+async function checkCharge(action: Action, id: string) {
+  const chargePaise = chargePaiseOf(await requireRow(action.sql, 'orders', id));
+  if (chargePaise > MONEY.max) refuse('charge_too_large', 'wheatGrams', { max: formatMoney(MONEY.max) });
 }
 
 export function addOrder(books: Books, id: string, { day, ...input }: OrderInput) {
   return actOnce(books, 'orders', id, async (action) => {
     const { defaultRateMilliPerKg } = await readMill(action.sql);
     const rateMilliPerKg = input.rateMilliPerKg ?? defaultRateMilliPerKg;
-    if (rateMilliPerKg !== defaultRateMilliPerKg && !isOwner(action.actor)) refuse('owner_only', 'rateMilliPerKg');
-    await action.add('orders', id, {
-      ...input,
-      ...action.booked,
-      rateMilliPerKg,
-      receivedAt: action.timeOn(day),
-      flourProducedGrams: null,
-      groundAt: null,
-      cancelledAt: null,
-      rateFlagged: false,
+    if (rateMilliPerKg !== defaultRateMilliPerKg) action.allow('reprice', 'rateMilliPerKg');
+    await welcomeCustomer(action, input.customerId);
+    const { at, dayOnly } = await dateEntry(action, { day, side: 'first', customerId: input.customerId });
+    const values = { ...input, ...action.booked, ...NOT_GROUND, ...STANDING, rateMilliPerKg, receivedAt: at, dayOnly };
+    await action.add('orders', id, values);
+    await checkCharge(action, id);
+  });
+}
+
+/** The fields that a correction of the intake sets, once they are known to fit the rest of the order. */
+async function corrected(action: Action, order: OrderWithState, { day, ...changes }: Partial<OrderInput>) {
+  const { wheatGrams, customerId = order.customerId, rateMilliPerKg = order.rateMilliPerKg } = changes;
+  const flourGrams = order.flourProducedGrams ?? 0;
+  if (wheatGrams && wheatGrams < flourGrams) refuse('wheat_below_flour', 'wheatGrams', { flour: formatKg(flourGrams) });
+  if (customerId !== order.customerId) await welcomeCustomer(action, customerId);
+
+  const held = { at: order.receivedAt, dayOnly: order.dayOnly };
+  const dating = await dateEntry(action, { day, side: 'first', customerId, held });
+  if (dating !== held) keepInOrder(day, 'after_grinding', order.groundAt);
+  const receivedAt = dating === held ? dating.at : Math.min(dating.at, order.groundAt ?? Infinity);
+  const rateFlagged = order.rateFlagged && rateMilliPerKg === order.rateMilliPerKg;
+  return { ...changes, customerId, rateMilliPerKg, receivedAt, dayOnly: dating.dayOnly, rateFlagged };
+}
+
+/** Money that was paid for an order stays with it, or one customer would owe what the other had paid. */
+async function movePayments(action: Action, fromOrderId: string, to: { orderId: string; customerId: string }) {
+  for (const payment of await livePaymentsFor(action.sql, fromOrderId)) {
+    await action.edit('payments', payment, to).catch((error: unknown) => {
+      throw error instanceof RuleError ? new RuleError({ code: 'payment_not_yours' }) : error;
     });
-    await checkWritten(action, id);
-  });
+  }
 }
 
-async function openOrder(action: Action, id: string) {
-  const order = await action.live('orders', id);
-  return isOpenToEdits(action.actor, order, action.now) ? order : refuse('order_finished');
+export async function correctOrder(action: Action, id: string, changes: Partial<OrderInput>): Promise<void> {
+  const order = await action.rowFor('change', 'orders', id);
+  const values = await corrected(action, order, changes);
+  await action.edit('orders', order, values);
+  await checkCharge(action, id);
+  const { customerId } = values;
+  if (customerId !== order.customerId) await movePayments(action, id, { orderId: id, customerId });
 }
 
-export function editOrder(books: Books, id: string, { day, ...changes }: Partial<OrderInput>) {
-  return act(books, async (action) => {
-    const order = await openOrder(action, id);
-    const flourGrams = order.flourProducedGrams;
-    if (changes.wheatGrams !== undefined && flourGrams !== null && changes.wheatGrams < flourGrams) {
-      refuse('wheat_below_flour', 'wheatGrams', { flour: formatKg(flourGrams) });
-    }
-    const isRepriced = changes.rateMilliPerKg !== undefined && changes.rateMilliPerKg !== order.rateMilliPerKg;
-    await action.edit('orders', order, {
-      ...changes,
-      receivedAt: action.timeOn(day, order.receivedAt),
-      rateFlagged: order.rateFlagged && !isRepriced,
-    });
-    await checkWritten(action, id);
-  });
-}
+export const editOrder = (books: Books, id: string, changes: Partial<OrderInput>) =>
+  act(books, (action) => correctOrder(action, id, changes));
 
-/** The Owner has seen an unusual rate and lets it stand. */
-export const acceptOrderRate = (books: Books, id: string) =>
-  act(books, async (action) => action.edit('orders', await action.live('orders', id), { rateFlagged: false }));
-
-/** Marks an order ground, or corrects its flour. A correction keeps the time of the grinding. */
-export function grindOrder(books: Books, id: string, flourProducedGrams: number) {
-  return act(books, async (action) => {
-    const order = await openOrder(action, id);
-    if (order.status === 'cancelled') refuse('order_finished');
-    if (flourProducedGrams > order.wheatGrams) {
-      refuse('flour_above_wheat', 'flourProducedGrams', { wheat: formatKg(order.wheatGrams) });
+/** A closed order cannot be corrected. This deletes it and makes a corrected copy, with its dates, work and payments. */
+export function enterOrderAgain(books: Books, id: string, closedId: string, changes: Partial<OrderInput>) {
+  return actOnce(books, 'orders', id, async (action) => {
+    action.allow('redate', 'day');
+    const closed = await action.rowFor('delete', 'orders', closedId);
+    const values: Values<Order> = { ...closed, ...(await corrected(action, closed, changes)), ...STANDING };
+    await action.add('orders', id, values);
+    await checkCharge(action, id);
+    for (const delivery of await liveDeliveriesOf(action.sql, closedId)) {
+      await action.add('deliveries', books.newId(), { ...delivery, orderId: id });
     }
-    if (flourProducedGrams > 0 && flourProducedGrams < order.flourDeliveredGrams) {
-      refuse('flour_below_delivered', 'flourProducedGrams', { delivered: formatKg(order.flourDeliveredGrams) });
-    }
-    await action.edit('orders', order, { flourProducedGrams, groundAt: order.groundAt ?? action.now });
-  });
-}
-
-export function cancelOrder(books: Books, id: string) {
-  return act(books, async (action) => {
-    const order = await action.live('orders', id);
-    if (order.status === 'cancelled') return;
-    if (!orderActions(action.actor, order, action.now).cancel) {
-      refuse(order.status === 'delivered' || order.flourDeliveredGrams ? 'order_has_deliveries' : 'owner_only');
-    }
-    await action.edit('orders', order, { cancelledAt: action.now, flourProducedGrams: null, groundAt: null });
+    await movePayments(action, closedId, { orderId: id, customerId: values.customerId });
+    await deleteOrder(action, closed);
   });
 }

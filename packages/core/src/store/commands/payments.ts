@@ -1,9 +1,11 @@
 import type { Day } from '../../periods';
 import { refuse } from '../../problem';
 import type { Payment } from '../../rows/types';
+import type { Action } from '../action';
 import type { Books } from '../books';
 import { requireRow } from '../readRows';
-import { act, actOnce, type Action } from './action';
+import { act, actOnce } from './act';
+import { dateEntry } from './dating';
 
 export interface PaymentInput extends Pick<Payment, 'customerId' | 'orderId' | 'amountPaise' | 'method' | 'note'> {
   day?: Day;
@@ -18,7 +20,8 @@ async function checkPayer({ sql }: Action, { customerId, orderId }: Pick<Payment
 
 export async function takePayment(action: Action, id: string, { day, ...input }: PaymentInput) {
   await checkPayer(action, input);
-  await action.add('payments', id, { ...input, ...action.booked, paidAt: action.timeOn(day) });
+  const { at, dayOnly } = await dateEntry(action, { day, side: 'last', customerId: input.customerId });
+  await action.add('payments', id, { ...input, ...action.booked, paidAt: at, dayOnly });
 }
 
 export const addPayment = (books: Books, id: string, input: PaymentInput) =>
@@ -26,8 +29,11 @@ export const addPayment = (books: Books, id: string, input: PaymentInput) =>
 
 export function editPayment(books: Books, id: string, { day, ...changes }: Partial<PaymentInput>) {
   return act(books, async (action) => {
-    const payment = await action.live('payments', id);
-    if (changes.customerId || changes.orderId) await checkPayer(action, { ...payment, ...changes });
-    await action.edit('payments', payment, { ...changes, paidAt: action.timeOn(day, payment.paidAt) });
+    const payment = await action.rowFor('change', 'payments', id);
+    const edited = { ...payment, ...changes };
+    if (changes.customerId || changes.orderId) await checkPayer(action, edited);
+    const held = { at: payment.paidAt, dayOnly: payment.dayOnly };
+    const { at, dayOnly } = await dateEntry(action, { day, side: 'last', customerId: edited.customerId, held });
+    await action.edit('payments', payment, { ...changes, paidAt: at, dayOnly });
   });
 }

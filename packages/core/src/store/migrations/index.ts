@@ -1,8 +1,10 @@
 import { only, type Database } from '../database';
+import { recountTotals } from '../runningTotals';
 import { books } from './001-books';
+import { corrections } from './002-corrections';
 
-/** A released migration never changes. Add the next one at the end. */
-const MIGRATIONS = [books];
+/** One for each format version. A released migration never changes. */
+export const MIGRATIONS = [books, corrections];
 
 export class NewerDatabaseError extends Error {
   constructor() {
@@ -10,12 +12,15 @@ export class NewerDatabaseError extends Error {
   }
 }
 
+/** One transaction, so a kill leaves the books as the last release had them. */
 export async function migrate(database: Database): Promise<void> {
   const { user_version: version } = await database.read((sql) =>
     only<{ user_version: number }>(sql, 'PRAGMA user_version'),
   );
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
-  for (let next = version; next < MIGRATIONS.length; next++) {
-    await database.write((transaction) => transaction.script(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`));
-  }
+  if (version === MIGRATIONS.length) return;
+  await database.write(async (transaction) => {
+    await transaction.script([...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length}`].join(';'));
+    await recountTotals(transaction);
+  });
 }

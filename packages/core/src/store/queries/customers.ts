@@ -1,7 +1,7 @@
-import type { Customer } from '../../rows/types';
+import type { Adjustment, Customer } from '../../rows/types';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
-import { requireRow } from '../readRows';
+import { requireRow, selectRows } from '../readRows';
 import { allOf, condition, IS_OPEN_ORDER, matching, PAGE_ROWS, pageOf, type Condition, type Page } from './conditions';
 
 export type CustomerFilter = 'all' | 'owing' | 'openOrders' | 'putAway';
@@ -11,17 +11,33 @@ export interface CustomerLine extends Pick<Customer, 'id' | 'name' | 'village'> 
   standing: 'active' | 'archived' | 'deleted';
 }
 
-export const STANDING = "CASE WHEN c.deleted THEN 'deleted' WHEN c.archived THEN 'archived' ELSE 'active' END";
+/** Deleted ones too, so that the number never falls. */
+const ordersOf = (customerId: string) =>
+  [0, 1]
+    .map((deleted) => `(SELECT count(*) FROM orders WHERE customerId = ${customerId} AND deleted = ${deleted})`)
+    .join(' + ');
+
+const PUT_AWAY_AT = `max(coalesce(c.stamps ->> 'archived', c.stamps ->> 'base', c.updatedAt), ifnull(c.stamps ->> 'deleted', 0))`;
+
+/** An order that the archiving or deletion had not seen. A writer who kept no count is taken to have seen all before it. */
+const HAS_NEW_WORK = `iif(c.ordersSeen IS NULL,
+  EXISTS (SELECT 1 FROM orders WHERE customerId = c.id AND deleted = 0 AND receivedAt > ${PUT_AWAY_AT}),
+  ${ordersOf('c.id')} > c.ordersSeen)`;
+
+export const STANDING = `CASE WHEN NOT (c.deleted OR c.archived) THEN 'active' WHEN ${HAS_NEW_WORK} THEN 'active'
+  WHEN c.deleted THEN 'deleted' WHEN c.archived THEN 'archived' ELSE 'active' END`;
+const IS_DELETED = `(c.deleted AND ${STANDING} = 'deleted')`;
+const IS_PUT_AWAY = `((c.deleted OR c.archived) AND ${STANDING} != 'active')`;
 const BALANCE = 'ifnull((SELECT balancePaise FROM accounts WHERE customerId = c.id), 0)';
 const HAS_OPEN_ORDER = `c.id IN (SELECT customerId FROM orders WHERE ${IS_OPEN_ORDER})`;
 const LINE = `c.id, c.name, c.village, ${BALANCE} AS balancePaise, ${STANDING} AS standing`;
 
 /** An archived customer with a balance or an open order is listed again. */
 const FILTERS: Record<CustomerFilter, string> = {
-  all: `NOT c.deleted AND (NOT c.archived OR ${BALANCE} != 0 OR ${HAS_OPEN_ORDER})`,
+  all: `(NOT ${IS_PUT_AWAY} OR (NOT c.deleted AND (${BALANCE} != 0 OR ${HAS_OPEN_ORDER})))`,
   owing: `${BALANCE} > 0`,
-  openOrders: `NOT c.deleted AND ${HAS_OPEN_ORDER}`,
-  putAway: '(c.deleted OR c.archived)',
+  openOrders: `NOT ${IS_DELETED} AND ${HAS_OPEN_ORDER}`,
+  putAway: IS_PUT_AWAY,
 };
 
 async function linePage(sql: Sql, from: string, where: Condition, order: string, offset: number) {
@@ -43,7 +59,7 @@ export function listCustomers(
 
 /** For pickers: the most recent first. A search also finds archived customers, who may have come back. */
 export function listRecentCustomers(books: Books, search: string, offset = 0): Promise<Page<CustomerLine, number>> {
-  const where = allOf(matching('c.searchKey', search), condition(search.trim() ? 'NOT c.deleted' : FILTERS.all));
+  const where = allOf(matching('c.searchKey', search), condition(search.trim() ? `NOT ${IS_DELETED}` : FILTERS.all));
   // The table named first is read first: the matches when searching, or else the latest accounts until the page is full.
   const tables = search.trim() ? 'customers c CROSS JOIN accounts a' : 'accounts a CROSS JOIN customers c';
   return books.database.read((sql) =>
@@ -58,12 +74,26 @@ export async function balancePaiseOf(sql: Sql, customerId: string): Promise<numb
   return account?.balancePaise ?? 0;
 }
 
-export type CustomerAccount = Customer & { balancePaise: number };
+export async function countOrdersOf(sql: Sql, customerId: string): Promise<number> {
+  return (await only<{ count: number }>(sql, `SELECT ${ordersOf('?1')} AS count`, [customerId])).count;
+}
+
+export async function selectOpening(sql: Sql, customerId: string): Promise<Adjustment | undefined> {
+  const clauses = "WHERE customerId = ? AND deleted = 0 AND kind = 'opening' ORDER BY madeAt LIMIT 1";
+  return (await selectRows(sql, 'adjustments', clauses, [customerId]))[0];
+}
+
+/** The customer's balance from the paper book, if one was entered. */
+export const readOpening = (books: Books, customerId: string) =>
+  books.database.read((sql) => selectOpening(sql, customerId));
+
+/** Go by `standing`: new work outranks the `archived` and `deleted` marks. */
+export type CustomerAccount = Customer & CustomerLine;
 
 export function readCustomer(books: Books, id: string): Promise<CustomerAccount> {
   return books.database.read(async (sql) => ({
     ...(await requireRow(sql, 'customers', id)),
-    balancePaise: await balancePaiseOf(sql, id),
+    ...(await only<CustomerLine>(sql, `SELECT ${LINE} FROM customers c WHERE id = ?`, [id])),
   }));
 }
 

@@ -1,6 +1,7 @@
 import { ALL_TIME, type Instant, type TimeRange } from '../../periods';
-import type { AdjustmentKind, Category, EntryTable, Method } from '../../rows/types';
-import { EVENT_TIME_FIELDS } from '../../rules/permissions';
+import { TABLES } from '../../rows/tables';
+import type { AdjustmentKind, Category, EntryTable, Method, TableRow } from '../../rows/types';
+import { isWriteBack } from '../../rules/balance';
 import type { Books } from '../books';
 import type { Sql } from '../database';
 import { allOf, condition, PAGE_ROWS, pageOf, type Page } from './conditions';
@@ -12,6 +13,7 @@ export const ENTRY_KINDS = [
   'cancelled',
   'ground',
   'delivery',
+  'writeBack',
   'payment',
   'writeOff',
   'refund',
@@ -19,6 +21,20 @@ export const ENTRY_KINDS = [
 ] as const;
 
 export type EntryKind = (typeof ENTRY_KINDS)[number];
+
+/** The way that each kind moves the mill's money: 1 in, -1 out, and 0 for those that move none. */
+export const MONEY_DIRECTIONS: Record<EntryKind, 1 | -1 | 0> = {
+  opening: 0,
+  charge: 0,
+  cancelled: 0,
+  ground: 0,
+  delivery: 0,
+  writeBack: 0,
+  payment: 1,
+  writeOff: 0,
+  refund: -1,
+  expense: -1,
+};
 
 /** One event in the books. An order is up to two: its charge and its grinding. */
 export interface Entry {
@@ -35,12 +51,25 @@ export interface Entry {
   method: Method | null;
   category: Category | null;
   memberName: string | null;
+  /** Only its day is real, not its time. */
+  dayOnly: boolean;
+  /** Its money, weight, date or customer has been corrected. */
+  isChanged: boolean;
+  /** A deleted entry keeps its figures, and has a `changePaise` of 0. */
+  isDeleted: boolean;
+}
+
+export function kindOf({ table, row }: TableRow<EntryTable>): EntryKind {
+  if (table === 'adjustments') return isWriteBack(row) ? 'writeBack' : row.kind;
+  return ({ orders: 'charge', deliveries: 'delivery', payments: 'payment', expenses: 'expense' } as const)[table];
 }
 
 const COLUMNS = ['customerId', 'grams', 'paise', 'changePaise', 'method', 'category', 'createdBy'] as const;
 
 /** Where a kind's entries are, and the SQL for each column that it has. */
-type Source = { table: EntryTable; where?: string; at?: string } & Partial<Record<(typeof COLUMNS)[number], string>>;
+type Source = { table: EntryTable; where?: string; at?: string; dayOnly?: string } & Partial<
+  Record<(typeof COLUMNS)[number], string>
+>;
 
 const own = { customerId: 'customerId', changePaise: 'changePaise', createdBy: 'createdBy' };
 const intake = { ...own, table: 'orders', grams: 'wheatGrams', paise: 'chargePaise' } as const;
@@ -51,7 +80,14 @@ const SOURCES: Record<EntryKind, Source> = {
   opening: adjustment('opening'),
   charge: { ...intake, where: 'cancelled = 0' },
   cancelled: { ...intake, where: 'cancelled = 1' },
-  ground: { table: 'orders', at: 'groundAt', customerId: 'customerId', grams: 'flourProducedGrams' },
+  ground: {
+    table: 'orders',
+    where: 'cancelled = 0',
+    at: 'groundAt',
+    dayOnly: 'groundDayOnly',
+    customerId: 'customerId',
+    grams: 'flourProducedGrams',
+  },
   delivery: {
     table: 'deliveries',
     where: 'customerId IS NOT NULL',
@@ -60,13 +96,16 @@ const SOURCES: Record<EntryKind, Source> = {
     grams: 'flourGrams',
   },
   payment: { ...money, table: 'payments' },
-  writeOff: adjustment('writeOff'),
+  writeBack: { ...adjustment('writeOff'), where: "kind = 'writeOff' AND amountPaise < 0" },
+  writeOff: { ...adjustment('writeOff'), where: "kind = 'writeOff' AND amountPaise > 0" },
   refund: adjustment('refund'),
   expense: { table: 'expenses', paise: 'amountPaise', method: 'method', category: 'category', createdBy: 'createdBy' },
 };
 
 export interface EntryFilter {
   kinds: readonly EntryKind[];
+  /** Live entries only, unless given. */
+  deleted?: 'too' | 'only';
   range?: TimeRange;
   customerId?: string;
   method?: Method;
@@ -83,14 +122,18 @@ interface Walk {
   limit: number;
 }
 
-function branchFor(kind: EntryKind, filter: EntryFilter, { order, after, limit }: Walk) {
+/** A cancellation, and a deletion that was undone, are shown by the entry's kind and are no correction of its figures. */
+const IS_CHANGED = `history IS NOT NULL AND EXISTS (SELECT 1 FROM json_each(history)
+  WHERE value ->> 'field' NOT IN ('cancelledAt', 'deleted'))`;
+
+function branchFor(kind: EntryKind, deleted: 0 | 1, filter: EntryFilter, { order, after, limit }: Walk) {
   const source = SOURCES[kind];
-  const at = source.at ?? EVENT_TIME_FIELDS[source.table];
+  const at = source.at ?? TABLES[source.table].eventTime;
   const rank = ENTRY_KINDS.indexOf(kind);
   const isForward = order === 'oldestFirst';
   const { from, until } = filter.range ?? ALL_TIME;
   const { text, parameters } = allOf(
-    condition(`deleted = 0 AND ${source.where ?? 'true'}`),
+    condition(`deleted = ${deleted} AND ${source.where ?? 'true'}`),
     condition(
       `${at} >= ? AND ${at} < ?`,
       after && isForward ? after.at : from,
@@ -111,24 +154,38 @@ function branchFor(kind: EntryKind, filter: EntryFilter, { order, after, limit }
   const direction = isForward ? 'ASC' : 'DESC';
   const columns = COLUMNS.map((column) => `${source[column] ?? 'NULL'} AS ${column}`).join(', ');
   return condition(
-    `SELECT * FROM (SELECT '${kind}' AS kind, '${source.table}' AS "table", ${rank} AS rank, id, ${at} AS at, ${columns}
-       FROM ${source.table} WHERE ${text} ORDER BY ${at} ${direction}, id ${direction} LIMIT ${limit})`,
+    `SELECT * FROM (SELECT '${kind}' AS kind, '${source.table}' AS "table", ${rank} AS rank, id, ${at} AS at, ${columns},
+         ${source.dayOnly ?? 'dayOnly'} AS dayOnly, ${deleted} AS isDeleted, history
+       FROM ${source.table} ${deleted ? `INDEXED BY ${source.table}_deleted` : ''} WHERE ${text} ORDER BY ${at} ${direction}, id ${direction} LIMIT ${limit})`,
     ...parameters,
   );
 }
 
-export function selectEntries(sql: Sql, filter: EntryFilter, walk: Walk): Promise<Entry[]> {
-  const branches = filter.kinds.map((kind) => branchFor(kind, filter, walk));
+export async function selectEntries(sql: Sql, filter: EntryFilter, walk: Walk): Promise<Entry[]> {
+  const live = filter.deleted === 'only' ? [] : filter.kinds;
+  // A write-back comes and goes with its payment. Nobody deleted it.
+  const deleted = filter.deleted ? filter.kinds.filter((kind) => kind !== 'writeBack') : [];
+  const branches = [
+    ...live.map((kind) => branchFor(kind, 0, filter, walk)),
+    ...deleted.map((kind) => branchFor(kind, 1, filter, walk)),
+  ];
   const order = ['at', 'rank', 'id']
     .map((column) => `${column} ${walk.order === 'oldestFirst' ? 'ASC' : 'DESC'}`)
     .join(', ');
-  return sql.all<Entry>(
+  const found = await sql.all<Entry>(
     `SELECT kind, "table", id, at, customerId, grams, paise, ifnull(changePaise, 0) AS changePaise, method, category,
+       dayOnly, isDeleted, ${IS_CHANGED} AS isChanged,
        (SELECT name FROM customers WHERE id = e.customerId) AS customerName,
        (SELECT displayName FROM members WHERE id = e.createdBy) AS memberName
      FROM (${branches.map(({ text }) => text).join(' UNION ALL ')} ORDER BY ${order} LIMIT ${walk.limit}) e ORDER BY ${order}`,
     branches.flatMap(({ parameters }) => parameters),
   );
+  return found.map((entry) => ({
+    ...entry,
+    dayOnly: !!entry.dayOnly,
+    isChanged: !!entry.isChanged,
+    isDeleted: !!entry.isDeleted,
+  }));
 }
 
 /** The entries behind a figure, oldest first. */

@@ -1,11 +1,16 @@
 import { ALL_TIME, type TimeRange } from '../../periods';
 import type { Books } from '../books';
+import type { Sql } from '../database';
 import { PAGE_ROWS, pageOf, type Page } from './conditions';
 import { balancePaiseOf } from './customers';
 import { selectEntries, type Entry, type EntryKind, type EntryPlace } from './entries';
 
-export const MONEY_KINDS: readonly EntryKind[] = ['opening', 'charge', 'payment', 'writeOff', 'refund'];
+export const MONEY_KINDS: readonly EntryKind[] = ['opening', 'charge', 'writeBack', 'payment', 'writeOff', 'refund'];
 const LEDGER_KINDS: readonly EntryKind[] = [...MONEY_KINDS, 'cancelled', 'delivery'];
+
+/** Every entry that moves a customer's balance, oldest first. */
+export const selectAccountLines = (sql: Sql, customerId: string) =>
+  selectEntries(sql, { kinds: MONEY_KINDS, customerId }, { order: 'oldestFirst', limit: -1 });
 
 /** `balancePaise` is the balance just after the entry. */
 export type LedgerLine = Entry & { balancePaise: number };
@@ -24,7 +29,7 @@ function walkBack(newestFirst: Entry[], closingPaise: number): LedgerLine[] {
 
 const balanceBefore = (line: LedgerLine) => line.balancePaise - line.changePaise;
 
-/** Newest first. */
+/** Newest first, with the deleted entries among them. */
 export function listLedger(
   books: Books,
   customerId: string,
@@ -33,7 +38,7 @@ export function listLedger(
   return books.database.read(async (sql) => {
     const entries = await selectEntries(
       sql,
-      { kinds: LEDGER_KINDS, customerId },
+      { kinds: LEDGER_KINDS, customerId, deleted: 'too' },
       { order: 'newestFirst', after, limit: PAGE_ROWS + 1 },
     );
     const lines = walkBack(entries, after?.balancePaise ?? (await balancePaiseOf(sql, customerId)));
@@ -48,6 +53,7 @@ export interface Statement {
   closingPaise: number;
 }
 
+/** Only what stands. */
 export function readStatement(books: Books, customerId: string, range: TimeRange = ALL_TIME): Promise<Statement> {
   return books.database.read(async (sql) => {
     const filter = { kinds: LEDGER_KINDS, customerId, range: { ...ALL_TIME, from: range.from } };

@@ -1,15 +1,17 @@
 import { ALL_TIME, type Instant, type TimeRange } from '../../periods';
 import type { Delivery, OrderStatus, Payment } from '../../rows/types';
+import type { Subjects } from '../../rules/deeds';
 import { flourHeldGrams, type OrderWithState } from '../../rules/orders';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
-import { requireRow, rowsById, selectRows } from '../readRows';
+import { liveDeliveriesOf, livePaymentsFor, rowsById, selectRows } from '../readRows';
+import { readSubject } from '../readSubject';
 import { allOf, condition, IS_OPEN_ORDER, matching, PAGE_ROWS, pageOf, type Condition, type Page } from './conditions';
 
 export type OrderLine = OrderWithState & { customerName: string | null };
 
 export interface OrderFilter {
-  status?: OrderStatus | 'open' | 'flagged';
+  status?: OrderStatus | 'open';
   range?: TimeRange;
   search?: string;
   customerId?: string;
@@ -23,7 +25,6 @@ const FEW_CUSTOMERS = 150;
 function ofStatus(status: OrderFilter['status']): Condition {
   if (status === undefined) return condition('deleted = 0');
   if (status === 'open') return condition(IS_OPEN_ORDER);
-  if (status === 'flagged') return condition('deleted = 0 AND rateFlagged = 1');
   if (status === 'delivered') return condition("deleted = 0 AND status = 'delivered'");
   return condition("deleted = 0 AND status != 'delivered' AND status = ?", status);
 }
@@ -33,7 +34,6 @@ const STATUS_INDEXES = {
   received: 'orders_by_status',
   ground: 'orders_by_status',
   cancelled: 'orders_by_status',
-  flagged: 'orders_flagged',
   delivered: undefined,
 };
 
@@ -94,42 +94,41 @@ export function listOrders(
 }
 
 export interface OrderDetail {
-  order: OrderWithState;
+  order: Subjects['orders'];
   deliveries: Delivery[];
   payments: Payment[];
+  paidPaise: number;
 }
 
 export function readOrder(books: Books, id: string): Promise<OrderDetail> {
-  return books.database.read(async (sql) => ({
-    order: await requireRow(sql, 'orders', id),
-    deliveries: await selectRows(sql, 'deliveries', 'WHERE orderId = ? AND NOT deleted ORDER BY deliveredAt, id', [id]),
-    payments: await selectRows(sql, 'payments', 'WHERE orderId = ? AND deleted = 0 ORDER BY paidAt, id', [id]),
-  }));
+  return books.database.read(async (sql) => {
+    const payments = await livePaymentsFor(sql, id);
+    return {
+      order: await readSubject(sql, 'orders', id),
+      deliveries: await liveDeliveriesOf(sql, id),
+      payments,
+      paidPaise: payments.reduce((sum, { amountPaise }) => sum + amountPaise, 0),
+    };
+  });
 }
 
 export interface Stock {
   openOrders: number;
   wheatWaitingGrams: number;
   flourHeldGrams: number;
-  flaggedOrders: number;
 }
 
 export function readStock(books: Books): Promise<Stock> {
   return books.database.read(async (sql) => {
     const open = await sql.all<
-      Pick<OrderWithState, 'status' | 'wheatGrams' | 'flourProducedGrams' | 'flourDeliveredGrams'>
+      Pick<OrderWithState, 'status' | 'wheatGrams' | 'flourProducedGrams' | 'flourDeliveredGrams'> & { orders: number }
     >(
-      `SELECT status, sum(wheatGrams) AS wheatGrams, sum(flourProducedGrams) AS flourProducedGrams,
+      `SELECT status, count(*) AS orders, sum(wheatGrams) AS wheatGrams, sum(flourProducedGrams) AS flourProducedGrams,
          sum(flourDeliveredGrams) AS flourDeliveredGrams
        FROM orders WHERE ${IS_OPEN_ORDER} GROUP BY status`,
     );
-    const counts = await only<Pick<Stock, 'openOrders' | 'flaggedOrders'>>(
-      sql,
-      `SELECT (SELECT count(*) FROM orders WHERE ${IS_OPEN_ORDER}) AS openOrders,
-         (SELECT count(*) FROM orders WHERE ${ofStatus('flagged').text}) AS flaggedOrders`,
-    );
     return {
-      ...counts,
+      openOrders: open.reduce((sum, { orders }) => sum + orders, 0),
       wheatWaitingGrams: open.find(({ status }) => status === 'received')?.wheatGrams ?? 0,
       flourHeldGrams: open.reduce((grams, totals) => grams + flourHeldGrams(totals), 0),
     };

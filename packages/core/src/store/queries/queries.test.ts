@@ -79,22 +79,21 @@ test('orders are found by status, date, customer and note, and page without gaps
   ]) {
     expect(await ids(filter)).toEqual([noted]);
   }
-  for (const status of ['delivered', 'cancelled', 'flagged'])
-    expect(await ids({ status, search: 'patel' })).toEqual([]);
+  for (const status of ['delivered', 'cancelled']) expect(await ids({ status, search: 'patel' })).toEqual([]);
   expect(await ids({ status: 'open' })).toHaveLength(161);
 });
 
 test('entries of one instant have the same order on every phone', async () => {
   const { staff } = mill;
   const ramu = await owner.customer('Ramu');
-  await owner.adjust(ramu, 'refund', 1);
+  await owner.adjust(ramu, 'opening', 100);
+  await owner.adjust(ramu, 'refund', 1, { isExcessConfirmed: true });
   await owner.adjust(ramu, 'writeOff', 1);
   await owner.sync();
   await staff.sync();
   await staff.pay(ramu, 5);
   await owner.pay(ramu, 6);
   await staff.intake(ramu, 10);
-  await owner.adjust(ramu, 'opening', 100);
   for (const phone of [staff, owner, staff]) await phone.sync();
   const { lines } = await core.readStatement(owner.books, ramu);
   expect(lines.map(({ kind }) => kind)).toEqual(['opening', 'charge', 'payment', 'payment', 'writeOff', 'refund']);

@@ -1,5 +1,6 @@
 import type { Instant } from '../../periods';
-import { EVENT_TIME_FIELDS } from '../../rules/permissions';
+import { ACCOUNT_TABLES } from '../../rows/tableLists';
+import { TABLES } from '../../rows/tables';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
 import { PAGE_ROWS, pageOf, type Page } from '../queries/conditions';
@@ -19,12 +20,10 @@ function nearestUtcMonthStart(instant: Instant): Instant {
   return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + (date.getUTCDate() > 15 ? 1 : 0));
 }
 
-const CHANGES = (['orders', 'payments', 'adjustments'] as const)
-  .map((table) => {
-    const at = EVENT_TIME_FIELDS[table];
-    return `SELECT customerId, changePaise FROM ${table} WHERE deleted = 0 AND ${at} >= min(?1, ?2) AND ${at} < max(?1, ?2)`;
-  })
-  .join(' UNION ALL ');
+const CHANGES = ACCOUNT_TABLES.map((table) => {
+  const at = TABLES[table].eventTime;
+  return `SELECT customerId, changePaise FROM ${table} WHERE deleted = 0 AND ${at} >= min(?1, ?2) AND ${at} < max(?1, ?2)`;
+}).join(' UNION ALL ');
 
 const sumOfMonths = (side: '<' | '>=') =>
   `(SELECT ifnull(sum(changePaise), 0) FROM account_months m WHERE m.account = accounts.account AND monthStart ${side} ?2)`;

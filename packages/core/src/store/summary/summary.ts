@@ -8,10 +8,12 @@ import {
   type Period,
   type TimeRange,
 } from '../../periods';
-import { shareBpsOf } from '../../quantities/decimal';
+import { scaleHalfUp, shareBpsOf } from '../../quantities/decimal';
+import { valueAt } from '../../rows/history';
 import type { Books } from '../books';
 import type { Sql } from '../database';
 import type { CustomerLine } from '../queries/customers';
+import { readMill } from '../readRows';
 import { selectBreakdown, type Breakdown } from './breakdown';
 import { selectBalances } from './dues';
 import { addTotals, selectMoneyTotals, selectTotals, type Totals } from './totals';
@@ -46,6 +48,8 @@ export interface Comparison extends ReturnType<typeof earlierDays> {
 }
 
 export interface Summary extends Takings {
+  /** What was expected of the period's grindings when they were done. Null when nothing was ground. */
+  expectedYieldBps: number | null;
   dues: Dues;
   /** Null when those days have no entries. */
   comparison: Comparison | null;
@@ -68,6 +72,13 @@ async function selectTakings(sql: Sql, period: Period): Promise<Takings> {
     days: perDay.map((each, index) => ({ ...each, day: dayNames[index]! })),
     yieldBps: totals.wheatGroundGrams ? shareBpsOf(totals.flourProducedGrams, totals.wheatGroundGrams) : null,
   };
+}
+
+async function selectExpectedYield(sql: Sql, takings: Takings): Promise<number | null> {
+  const { wheatGroundGrams, wheatWithYieldGrams, expectedFlourGramBps, range } = takings;
+  if (!wheatGroundGrams) return null;
+  const usualBps = valueAt(await readMill(sql), 'expectedYieldBps', range.from);
+  return scaleHalfUp(expectedFlourGramBps + (wheatGroundGrams - wheatWithYieldGrams) * usualBps, 1, wheatGroundGrams);
 }
 
 async function selectDues(sql: Sql, takings: Takings): Promise<Dues> {
@@ -99,6 +110,7 @@ export function readSummary(books: Books, period: Period, today: Day): Promise<S
     const takings = await selectTakings(sql, period);
     return {
       ...takings,
+      expectedYieldBps: await selectExpectedYield(sql, takings),
       dues: await selectDues(sql, takings),
       comparison: await selectComparison(sql, takings, today),
     };

@@ -16,7 +16,14 @@ const SUMS = [
   {
     from: 'orders',
     at: 'groundAt',
-    figures: { flourProducedGrams: 'flourProducedGrams', wheatGroundGrams: 'wheatGrams' },
+    where: 'cancelled = 0',
+    figures: {
+      flourProducedGrams: 'flourProducedGrams',
+      wheatGroundGrams: 'wheatGrams',
+      // Of the grindings that kept their expected yield: their wheat, and that wheat times the yield.
+      wheatWithYieldGrams: 'iif(expectedYieldBps IS NULL, 0, wheatGrams)',
+      expectedFlourGramBps: 'wheatGrams * expectedYieldBps',
+    },
   },
   { from: 'deliveries', at: 'deliveredAt', figures: { flourDeliveredGrams: 'iif(customerId IS NULL, 0, flourGrams)' } },
   { from: 'payments', at: 'paidAt', figures: { takenPaise: 'amountPaise' } },
@@ -61,9 +68,11 @@ function totalsOf(sumOf: (figure: keyof Sums) => number, hasEntries: boolean): T
 function totalsQuery(sources: readonly Source[]) {
   const figures = figuresOf(sources);
   // A subquery for each range reads only that range of an index, with nothing to sort or group.
-  const subqueries = sources.map(({ from, at, figures }) => {
+  const subqueries = sources.map((source) => {
+    const { from, at, figures } = source;
+    const live = 'where' in source ? `deleted = 0 AND ${source.where}` : 'deleted = 0';
     const sums = Object.values(figures).map((figure) => `sum(${figure})`);
-    return `(SELECT json_array(${sums.join(', ')}) FROM ${from} WHERE deleted = 0 AND ${at} >= since AND ${at} < until)`;
+    return `(SELECT json_array(${sums.join(', ')}) FROM ${from} WHERE ${live} AND ${at} >= since AND ${at} < until)`;
   });
   const statement = `
     WITH ranges AS MATERIALIZED (SELECT key, value ->> 'from' AS since, value ->> 'until' AS until FROM json_each(?))

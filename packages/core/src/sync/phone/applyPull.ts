@@ -1,59 +1,53 @@
 import { groupBy } from '../../groupBy';
 import { mergeRows } from '../../rows/merge';
-import { TABLE_NAMES } from '../../rows/tables';
+import { isServerKept, TABLE_NAMES } from '../../rows/tableLists';
 import type { Rows, TableName, TableRow } from '../../rows/types';
 import type { Transaction } from '../../store/database';
 import { enqueue, entriesForRows, startAction } from '../../store/outbox';
 import { rowsById } from '../../store/readRows';
-import { saveRows } from '../../store/saveRows';
+import { saveRows, type RowChange } from '../../store/saveRows';
 
 type Row = Rows[TableName];
 
-/** Only the server's own calls change these, so its copy replaces the phone's. */
-export const isServerKept = (table: TableName): boolean => table === 'members' || table === 'invites';
+const idsOf = (rows: Row[]) => rows.map(({ id }) => id);
 
-/** Edits that the server lacks and that nothing is waiting to send: it lost them, before it had the row again. */
+/**
+ * After a rollback, a staff phone may hold an edit of a row that the server lacks. The edit is refused and leaves the
+ * outbox. When the row comes back from its author without that edit, this sends it again, or it would be lost.
+ */
 async function resendUnsent(transaction: Transaction, table: TableName, ahead: Row[]): Promise<void> {
-  const waiting = new Set(
-    (
-      await entriesForRows(
-        transaction,
-        ahead.map(({ id }) => id),
-      )
-    ).map(({ row }) => row.id),
-  );
-  await enqueue(
-    transaction,
-    await startAction(transaction, true),
-    table,
-    ahead.filter(({ id }) => !waiting.has(id)),
-  );
+  const waiting = new Set((await entriesForRows(transaction, table, idsOf(ahead))).map(({ row }) => row.id));
+  const unsent = ahead.filter(({ id }) => !waiting.has(id));
+  await enqueue(transaction, await startAction(transaction, true), table, unsent);
 }
 
-async function mergeTable(transaction: Transaction, table: TableName, pulled: Row[]): Promise<void> {
-  if (isServerKept(table)) return saveRows(transaction, table, pulled);
-  const heldRows = await rowsById(
-    transaction,
-    table,
-    pulled.map(({ id }) => id),
-  );
-  const changed: Row[] = [];
+async function mergeTable(transaction: Transaction, table: TableName, pulled: Row[]): Promise<RowChange[]> {
+  if (isServerKept(table)) return saveRows(transaction, table, pulled).then(() => []);
+  const heldRows = await rowsById(transaction, table, idsOf(pulled));
+  const changes: RowChange[] = [];
   const ahead: Row[] = [];
   for (const row of pulled) {
     const held: Row | undefined = heldRows.get(row.id);
     const merged = held ? mergeRows(table, held, row) : row;
-    if (merged !== held) changed.push(merged);
+    if (merged !== held) changes.push({ table, row: merged, held } as RowChange);
     if (held && mergeRows(table, row, held) !== row) ahead.push(merged);
   }
-  await saveRows(transaction, table, changed);
+  await saveRows(
+    transaction,
+    table,
+    changes.map(({ row }) => row),
+  );
   if (ahead.length) await resendUnsent(transaction, table, ahead);
+  return changes;
 }
 
 /** Merges the server's rows into the phone's, so an edit that is still pending is never undone. */
-export async function applyPulled(transaction: Transaction, pulled: TableRow[]): Promise<void> {
+export async function applyPulled(transaction: Transaction, pulled: TableRow[]): Promise<RowChange[]> {
   const byTable = groupBy(pulled, ({ table }) => table);
+  const changes: RowChange[] = [];
   for (const table of TABLE_NAMES) {
     const rows = byTable.get(table)?.map(({ row }) => row);
-    if (rows) await mergeTable(transaction, table, rows);
+    if (rows) changes.push(...(await mergeTable(transaction, table, rows)));
   }
+  return changes;
 }

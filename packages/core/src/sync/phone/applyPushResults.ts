@@ -1,58 +1,90 @@
-import { mergeRows, separateEdits } from '../../rows/merge';
+import { groupBy } from '../../groupBy';
+import { groupsWon, mergeRows, taking } from '../../rows/merge';
+import { differ, stampOf } from '../../rows/stamps';
+import { isEntry, isEntryTable, isServerKept } from '../../rows/tableLists';
 import { fieldsOf, type Rows, type TableName } from '../../rows/types';
 import { fromWire } from '../../rows/wire';
-import type { Actor } from '../../rules/permissions';
-import type { Transaction } from '../../store/database';
+import { isOwner } from '../../rules/members';
+import type { Action } from '../../store/action';
+import { wantedText } from '../../store/doubts/refusedChange';
+import { raise, reviewArrivals } from '../../store/doubts/review';
 import { enqueue, entriesForRows, recordAttempt, removeEntries, type OutboxEntry } from '../../store/outbox';
+import { findRow } from '../../store/readRows';
 import { recordRefusal } from '../../store/refusals';
-import { saveRows } from '../../store/saveRows';
+import { saveRows, type RowChange } from '../../store/saveRows';
 import type { PushResult } from '../protocol';
-import { isServerKept } from './applyPull';
+
+type Row = Rows[TableName];
 
 /** A resent edit that is refused for these reasons was made on another phone, which will send it too. */
 const SOMEONE_ELSES = ['owner_only', 'not_yours'];
 
-const isAuthor = (actor: Actor, { row }: OutboxEntry) => (fieldsOf(row).createdBy ?? actor.id) === actor.id;
-
 /** Takes the server's row, with whatever else is still pending for it on top. */
-async function adopt(transaction: Transaction, table: TableName, serverRow: Rows[TableName]): Promise<void> {
-  const pending = (await entriesForRows(transaction, [serverRow.id])).filter((entry) => entry.table === table);
-  await saveRows(transaction, table, [pending.reduce((row, entry) => mergeRows(table, row, entry.row), serverRow)]);
+async function adopt(action: Action, table: TableName, serverRow: Row): Promise<void> {
+  const { sql } = action;
+  const held = await findRow(sql, table, serverRow.id);
+  const pending = await entriesForRows(sql, table, [serverRow.id]);
+  const row = pending.reduce<Row>((merged, entry) => mergeRows(table, merged, entry.row), serverRow);
+  await saveRows(sql, table, [row]);
+  // The pull will find nothing new in this row, so what it brings from other phones is looked at here.
+  await reviewArrivals(action, [{ table, row, held } as RowChange]);
 }
 
-async function settleRefusal(transaction: Transaction, actor: Actor, entry: OutboxEntry, result: PushResult) {
+/** What `refused` would change in the server's row, in parts that can each be sent alone, oldest first. */
+function partsOf(table: TableName, serverRow: Row, refused: Row, isUnreadable: boolean): Row[] {
+  if (isServerKept(table)) return [];
+  const changed = groupsWon(table, serverRow, refused).filter((group) => differ(serverRow, refused, group));
+  // A forbidden edit fails whole. Of a row that could not be read, only the one bad field need fail.
+  const edits = groupBy(changed, (group) => (isUnreadable ? group : stampOf(refused, group)));
+  const parts = [...edits.values()].map((groups) => taking(table, serverRow, refused, groups));
+  return parts.sort((a, b) => a.updatedAt - b.updatedAt);
+}
+
+/** The server has no such row, so there is nothing to adopt. */
+async function settleUnknownRow({ sql, books }: Action, entry: OutboxEntry, code: string): Promise<void> {
+  // It lost the row in a rollback, and the author's phone will send it again.
+  const isAuthor = (fieldsOf(entry.row).createdBy ?? books.actor.id) === books.actor.id;
+  if (entry.resent || !isAuthor) return;
+  await recordRefusal(sql, entry, code);
+  // Left in the totals, it would make this phone differ from the others for good. The refusal keeps it readable.
+  const held = isEntry(entry) && (await findRow(sql, entry.table, entry.row.id));
+  if (held) await saveRows(sql, entry.table, [{ ...held, deleted: true }]);
+}
+
+/** The Owner may still want a correction that staff made too late. */
+async function tellOwner(action: Action, { table, row }: OutboxEntry, serverRow: Row, at: number): Promise<void> {
+  if (isOwner(action.books.actor) || !isEntryTable(table)) return;
+  const wanted = wantedText(table, serverRow, row);
+  await raise(action, { kind: 'refused', subjectTable: table, subjectId: row.id, at, wanted });
+}
+
+async function settleRefusal(action: Action, entry: OutboxEntry, result: PushResult): Promise<void> {
+  const { sql } = action;
   const { table } = entry;
   const code = result.code ?? 'invalid_row';
-  transaction.effects.rowsChanged = true;
-
-  // The server has no such row, so there is nothing to adopt. If it lost the row, its author's phone will send it.
-  if (!result.row) {
-    if (!entry.resent && isAuthor(actor, entry)) await recordRefusal(transaction, entry, code);
-    return;
-  }
+  sql.effects.rowsChanged = true;
+  if (!result.row) return settleUnknownRow(action, entry, code);
 
   // A row can hold several edits, such as a grinding and a late correction. Sent apart, only the forbidden one fails.
   const serverRow = fromWire(table, result.row).row;
-  const edits = isServerKept(table) ? [] : separateEdits(table, serverRow, entry.row);
-  if (edits.length > 1) await enqueue(transaction, entry, table, edits);
-  else if (edits.length && !(entry.resent && SOMEONE_ELSES.includes(code))) {
-    await recordRefusal(transaction, entry, code);
-  }
-  await adopt(transaction, table, serverRow);
+  const parts = partsOf(table, serverRow, entry.row, code === 'invalid_row');
+  if (parts.length > 1) await enqueue(sql, entry, table, parts);
+  await adopt(action, table, serverRow);
+  const isSomeoneElses = entry.resent && SOMEONE_ELSES.includes(code);
+  if (parts.length !== 1 || isSomeoneElses) return;
+  await recordRefusal(sql, entry, code);
+  await tellOwner(action, entry, serverRow, entry.row.updatedAt);
 }
 
 /** Removes exactly the entries that were sent and answered. A later edit of the same row has its own entry. */
-export async function applyPushResults(
-  transaction: Transaction,
-  actor: Actor,
-  sent: OutboxEntry[],
-  results: PushResult[],
-) {
+export async function applyPushResults(action: Action, sent: OutboxEntry[], results: PushResult[]): Promise<void> {
   const isAnswered = (_: OutboxEntry, index: number) => results[index]!.status < 500;
-  await removeEntries(transaction, sent.filter(isAnswered));
+  await removeEntries(action.sql, sent.filter(isAnswered));
   for (const [index, entry] of sent.entries()) {
     const result = results[index]!;
-    if (result.status >= 500) await recordAttempt(transaction, [entry], result.error ?? 'server_error');
-    else if (result.status !== 200) await settleRefusal(transaction, actor, entry, result);
+    if (result.status >= 500) await recordAttempt(action.sql, [entry], result.error ?? 'server_error');
+    else if (result.status !== 200) await settleRefusal(action, entry, result);
+    // Taken, but not as it was sent. This phone's copy would otherwise beat the server's for good.
+    else if (result.row) await adopt(action, entry.table, fromWire(entry.table, result.row).row);
   }
 }

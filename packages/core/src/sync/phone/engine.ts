@@ -1,9 +1,11 @@
-import type { Instant } from '../../periods';
 import { fromWire, toWire } from '../../rows/wire';
+import { actForSync } from '../../store/action';
 import type { Books } from '../../store/books';
-import { readDeviceState, writeDeviceState, type DeviceState } from '../../store/deviceState';
-import { countPending, entriesAfter, recordAttempt } from '../../store/outbox';
+import { readDeviceState, writeDeviceState } from '../../store/deviceState';
+import { reviewArrivals } from '../../store/doubts/review';
+import { countPending, entriesAfter, recordAttempt, type OutboxEntry } from '../../store/outbox';
 import { countRefusals } from '../../store/refusals';
+import { confirmRecentTimes, hearServer } from '../../store/timekeeping';
 import { ApiError, isApiFailure, MAX_PULL_ROWS, type Api } from '../protocol';
 import { applyPulled } from './applyPull';
 import { applyPushResults } from './applyPushResults';
@@ -65,61 +67,62 @@ export class SyncEngine {
   }
 
   private async pushAll(): Promise<void> {
-    const { database, millId, actor } = this.books;
     for (let afterId = 0; ;) {
-      const entries = await database.read((sql) => entriesAfter(sql, afterId, this.batchRows));
+      const entries = await this.books.database.read((sql) => entriesAfter(sql, afterId, this.batchRows));
       if (!entries.length) return;
-      const { commit } = await database.read(readDeviceState);
-      const rows = entries.map((entry) => ({ table: entry.table, row: toWire(entry, millId) }));
-      const reply = await this.api.push(rows, commit ?? undefined).catch(async (error: Error) => {
-        await database.write((transaction) => recordAttempt(transaction, entries, error.message));
-        throw error;
-      });
-      if (reply.results.length !== entries.length)
-        throw new ApiError('server_error', 'The reply does not match the rows sent.');
-      await database.write(async (transaction) => {
-        await applyPushResults(transaction, actor, entries, reply.results);
-        await writeDeviceState(transaction, { commit: reply.commit });
-      });
-      afterId = entries[entries.length - 1]!.id;
-      this.report({ sentRows: this.progress.sentRows + entries.length });
+      if (entries.some(({ guess }) => guess)) await this.confirmTimes();
+      else {
+        await this.push(entries);
+        afterId = entries[entries.length - 1]!.id;
+      }
     }
+  }
+
+  /** An entry cannot be dated again once the server may have it. So its time is confirmed first, by an empty push if need be. */
+  private async confirmTimes(): Promise<void> {
+    if (await confirmRecentTimes(this.books)) return;
+    const { commit } = await this.books.database.read(readDeviceState);
+    await hearServer(this.books, () => this.api.push([], commit ?? undefined));
+  }
+
+  private async push(entries: OutboxEntry[]): Promise<void> {
+    const { database, millId } = this.books;
+    const { commit } = await database.read(readDeviceState);
+    const rows = entries.map((entry) => ({ table: entry.table, row: toWire(entry, millId) }));
+    const reply = await this.api.push(rows, commit ?? undefined).catch(async (error: Error) => {
+      await database.write((transaction) => recordAttempt(transaction, entries, error.message));
+      throw error;
+    });
+    if (reply.results.length !== entries.length)
+      throw new ApiError('server_error', 'The reply does not match the rows sent.');
+    await actForSync(this.books, async (action) => {
+      await applyPushResults(action, entries, reply.results);
+      await writeDeviceState(action.sql, { commit: reply.commit });
+    });
+    this.report({ sentRows: this.progress.sentRows + entries.length });
   }
 
   private async pullAll(): Promise<void> {
-    const { database, millId } = this.books;
+    const { books } = this;
     for (let more = true; more;) {
-      const { cursor, commit } = await database.read(readDeviceState);
+      const { cursor, commit, lastSyncedAt } = await books.database.read(readDeviceState);
       const limit = (this.batchRows * MAX_PULL_ROWS) / MAX_BATCH_ROWS;
-      const askedAt = this.books.clock();
-      const reply = await this.api.pull({ since: cursor ?? undefined, commit: commit ?? undefined, limit });
-      const state: Partial<DeviceState> = {
-        cursor: reply.cursor,
-        commit: reply.commit,
-        ...this.learnClock(askedAt, Date.parse(reply.serverTime)),
-      };
+      const from = { since: cursor ?? undefined, commit: commit ?? undefined, limit };
+      const reply = await hearServer(books, () => this.api.pull(from));
       const rows = reply.rows.map(({ table, row }) => fromWire(table, row));
-      if (rows.some((row) => row.millId !== millId))
+      if (rows.some((row) => row.millId !== books.millId))
         throw new ApiError('signed_out', 'This sign-in is for another mill.');
       more = reply.more;
-      await database.write(async (transaction) => {
-        await applyPulled(transaction, rows);
-        await writeDeviceState(transaction, more ? state : { ...state, lastSyncedAt: this.books.earliestNow });
-        this.isAskedAgain ||= transaction.effects.queued;
+      await actForSync(books, async (action) => {
+        const changes = await applyPulled(action.sql, rows);
+        // A new phone gets the books with their doubts. Asking again would bring back those that were settled.
+        if (lastSyncedAt !== null) await reviewArrivals(action, changes);
+        const state = { cursor: reply.cursor, commit: reply.commit };
+        await writeDeviceState(action.sql, more ? state : { ...state, lastSyncedAt: books.clockMemory.agreedAt });
+        this.isAskedAgain ||= action.sql.effects.queued;
       });
       this.report({ receivedRows: this.progress.receivedRows + rows.length });
     }
-  }
-
-  /**
-   * The server read its clock some time between the asking and now, which is hours if the phone slept meanwhile.
-   * So the offset moves only as far as that proves it wrong.
-   */
-  private learnClock(askedAt: Instant, serverAt: Instant): Pick<DeviceState, 'clockOffsetMs'> {
-    const { books } = this;
-    books.clockOffsetMs = Math.max(serverAt - books.clock(), Math.min(books.clockOffsetMs, serverAt - askedAt));
-    books.earliestNow = serverAt;
-    return { clockOffsetMs: books.clockOffsetMs };
   }
 
   private report(change: Partial<SyncProgress>): void {

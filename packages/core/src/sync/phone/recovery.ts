@@ -1,16 +1,14 @@
-import { TABLE_NAMES } from '../../rows/tables';
-import type { TableName } from '../../rows/types';
-import { asNameOnly, wasRemoved } from '../../rules/members';
-import { isOwner } from '../../rules/permissions';
+import { TABLE_NAMES } from '../../rows/tableLists';
+import { asNameOnly, isOwner, wasRemoved } from '../../rules/members';
+import { mayWrite } from '../../rules/permissions';
 import { nowIn, type Books } from '../../store/books';
 import type { Transaction } from '../../store/database';
 import { writeDeviceState } from '../../store/deviceState';
 import { countPending, enqueue, enqueueStored, startAction } from '../../store/outbox';
 import { forEachBatch, selectRows } from '../../store/readRows';
+import { RUNNING_TOTALS } from '../../store/runningTotals';
 import { saveRows } from '../../store/saveRows';
 import { isApiFailure, type Api } from '../protocol';
-
-const STAFF_TABLES: TableName[] = ['customers', 'orders', 'deliveries', 'payments'];
 
 /** Members go as names without access: only a new invite gives that back. */
 async function queueFormerMembers(transaction: Transaction, books: Books): Promise<void> {
@@ -21,9 +19,7 @@ async function queueFormerMembers(transaction: Transaction, books: Books): Promi
 
 async function queueEverything(transaction: Transaction, books: Books): Promise<void> {
   const batch = await startAction(transaction, true);
-  const tables = isOwner(books.actor)
-    ? TABLE_NAMES.filter((table) => table !== 'members' && table !== 'invites')
-    : STAFF_TABLES;
+  const tables = TABLE_NAMES.filter((table) => mayWrite(books.actor, table));
   if (isOwner(books.actor)) await queueFormerMembers(transaction, books);
   // Staff need copies: a removal clears their rows, and keeps the outbox.
   const queue = isOwner(books.actor) ? enqueueStored : enqueue;
@@ -59,9 +55,11 @@ export function carryIntoNewMill(books: Books): Promise<void> {
 
 /** After a removal: clears the mill's rows and keeps the outbox for a new invite. Returns how many entries are unsent. */
 export async function clearMillRows(books: Books): Promise<number> {
-  const tables = [...TABLE_NAMES, 'accounts', 'account_months', 'device_state'];
+  const tables = [...TABLE_NAMES, ...RUNNING_TOTALS, 'device_state'];
   return books.database.write(async (transaction) => {
     await transaction.script(tables.map((table) => `DELETE FROM ${table}`).join(';'));
+    // Unsent entries are still to be dated against the last sync.
+    await writeDeviceState(transaction, { clock: books.clockMemory });
     return countPending(transaction);
   });
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { FIELDS } from '../../rows/tables';
+import { TABLES } from '../../rows/tables';
 import type { TableName } from '../../rows/types';
 import type { WireRow } from '../../rows/wire';
 import { API_FAILURES, type ApiFailure } from './failures';
@@ -22,7 +22,7 @@ const syncRow = z.object({ table: z.string(), row: rowOf('row') });
 
 const text = z.string({ error: 'must be text' });
 const typedText = text.max(300, 'is too long');
-const name = text.trim().pipe(FIELDS.mills.name.schema as z.ZodType<string, string>);
+const name = text.trim().pipe(TABLES.mills.fields.name.schema as z.ZodType<string, string>);
 const commit = text.regex(/^[\x20-\x7e]{0,100}$/, 'is not a commit token').nullish();
 const phoneId = text.regex(/^[0-9a-f-]{1,64}$/, "is not a phone's id");
 const time = z.string().meta({ format: 'date-time' });
@@ -32,7 +32,7 @@ export const REQUESTS = {
   verify: z.object({ contact: typedText, code: typedText }),
   createMill: z.object({
     name,
-    defaultRatePerKg: FIELDS.mills.defaultRateMilliPerKg.schema as z.ZodType<number, string>,
+    defaultRatePerKg: TABLES.mills.fields.defaultRateMilliPerKg.schema as z.ZodType<number, string>,
     displayName: name,
     timeZone: typedText,
   }),
@@ -52,7 +52,7 @@ export const REQUESTS = {
   pull: z.object({
     since: z
       .union(
-        [z.literal('').transform(() => undefined), FIELDS.mills.createdAt.schema as z.ZodType<number, string>],
+        [z.literal('').transform(() => undefined), TABLES.mills.fields.createdAt.schema as z.ZodType<number, string>],
         'must be the cursor of an earlier reply',
       )
       .optional(),

@@ -1,22 +1,25 @@
 import type { Instant } from '../../periods';
 import type { ProblemCode } from '../../problem';
-import { mergeRows } from '../../rows/merge';
-import { tableRow, type Delivery, type Order, type Rows, type TableName, type TableRow } from '../../rows/types';
+import { id as idField } from '../../rows/fields';
+import { editRow, mergeRows } from '../../rows/merge';
+import { stampOf } from '../../rows/stamps';
+import { eventTimeOf, groupOf, isEntry, isTableName } from '../../rows/tableLists';
+import { tableRow, type Order, type Rows, type TableName, type TableRow } from '../../rows/types';
 import { fromWire, toWire, WireError } from '../../rows/wire';
-import { withState } from '../../rules/orders';
-import { isOwner, mayRead, writeRefusal, type Actor, type IsSameDay } from '../../rules/permissions';
+import { isOwner } from '../../rules/members';
+import { isDeletionOutranked, MAX_DELIVERIES_AN_ORDER } from '../../rules/orders';
+import { mayRead } from '../../rules/permissions';
 import type { PushResult } from '../protocol';
-import { orderIdsIn, type MillCopy } from './millCopy';
+import { judgeEdit, judgeNewRow } from './judgeRow';
+import type { MillCopy, RowKey } from './millCopy';
+import { flagAfterRateChange, withServersFlag } from './rateFlags';
+import { SendingWindow, type Sender } from './sendingWindow';
 import { dayInZone, isTimeZone } from './timeZones';
-
-export interface Sender extends Actor {
-  lastPulledAt: Instant | null;
-}
+import { WorkingRows } from './workingRows';
 
 export interface Admission {
   results: PushResult[];
   writes: TableRow[];
-  defaultRates: number[];
 }
 
 const REASONS: Partial<Record<ProblemCode, string>> = {
@@ -26,115 +29,131 @@ const REASONS: Partial<Record<ProblemCode, string>> = {
   order_finished: 'This order is already delivered or cancelled.',
   fixed_field: 'Members, invites and the author of an entry cannot be changed by a sync.',
   other_mill: 'This row belongs to another mill.',
+  too_many_deliveries: `An order has at most ${MAX_DELIVERIES_AN_ORDER} deliveries.`,
+  too_many_changes: 'This row has been changed too many times.',
 };
 
 const refusal = (code: ProblemCode): PushResult => ({ status: 403, code, error: REASONS[code] });
 
-function read(millId: string, item: { table?: unknown; row?: unknown } | null): TableRow | PushResult {
+/** A pushed item: the row that it is about, and either what it says or why it cannot be read. */
+type Reading =
+  { key: RowKey; sent: TableRow; fault?: undefined } | { key?: RowKey; sent?: undefined; fault: PushResult };
+
+function read(millId: string, item: { table?: unknown; row?: { id?: unknown } } | null): Reading {
   try {
     const sent = fromWire(item?.table, item?.row);
-    if (sent.millId !== millId) return refusal('other_mill');
-    if (sent.table === 'mills' && !isTimeZone(sent.row.timeZone))
+    if (sent.millId !== millId) return { fault: refusal('other_mill') };
+    if (sent.table === 'mills' && !isTimeZone(sent.row.timeZone)) {
       throw new WireError('timeZone is not a known time zone');
-    return sent;
+    }
+    return { key: { table: sent.table, id: sent.row.id }, sent };
   } catch (error) {
-    if (error instanceof WireError) return { status: 400, code: 'invalid_row', error: error.message };
-    throw error;
+    if (!(error instanceof WireError)) throw error;
+    // With the key, the reply can carry the server's row, and the phone does not stay different for good.
+    const id = idField.schema.safeParse(item?.row?.id).data;
+    const key = isTableName(item?.table) && id ? { table: item.table, id } : undefined;
+    return { key, fault: { status: 400, code: 'invalid_row', error: error.message } };
   }
 }
 
-const keyOf = (table: TableName, id: string) => `${table} ${id}`;
+function keysFor({ key, sent }: Reading): RowKey[] {
+  if (!key) return [];
+  return sent?.table === 'deliveries' ? [key, { table: 'orders', id: sent.row.orderId }] : [key];
+}
 
-/** The rows that a push touches, as they stand after each of its rows in turn. */
-class WorkingRows {
-  private readonly rows = new Map<string, TableRow>();
-  private readonly deliveries = new Map<string, Delivery>();
-  readonly written = new Map<string, TableRow>();
+/** The dates of the work that a row brings for the first time. */
+function newDatesIn(sent: TableRow, held: Rows[TableName] | undefined): Instant[] {
+  if (!isEntry(sent)) return [];
+  const dates = held ? [] : [eventTimeOf(sent.table, sent.row)];
+  const wasGround = !!held && (held as Order).groundAt !== null;
+  if (sent.table === 'orders' && sent.row.groundAt !== null && !wasGround) dates.push(sent.row.groundAt);
+  return dates;
+}
 
-  async load(copy: MillCopy, sent: TableRow[]): Promise<void> {
-    const held = await copy.rowsFor([
-      { table: 'mills', id: copy.millId },
-      ...sent.map(({ table, row }) => ({ table, id: row.id })),
-    ]);
-    for (const each of held) this.rows.set(keyOf(each.table, each.row.id), each);
-    for (const delivery of await copy.deliveriesOf(orderIdsIn(held))) this.deliveries.set(delivery.id, delivery);
+/** One push, decided row by row and in order. */
+class Push {
+  private readonly window: SendingWindow;
+
+  constructor(
+    private readonly copy: MillCopy,
+    private readonly working: WorkingRows,
+    private readonly sender: Sender,
+    private readonly now: Instant,
+  ) {
+    this.window = new SendingWindow(sender, now, dayInZone(this.mill.timeZone));
   }
 
-  get<Table extends TableName>(table: Table, id: string) {
-    return this.rows.get(keyOf(table, id))?.row as Rows[Table] | undefined;
+  get mill() {
+    return this.working.get('mills', this.copy.millId)!;
   }
 
-  /** An order comes with its state, which permissions and replies need. */
-  getWithState(table: TableName, id: string) {
-    const row = this.get(table, id);
-    if (!row || table !== 'orders') return row;
-    return withState(
-      row as Order,
-      [...this.deliveries.values()].filter(({ orderId }) => orderId === id),
-    );
+  admit(given: TableRow): ProblemCode | undefined {
+    const { working, window, sender } = this;
+    const { table } = given;
+    const held = working.get(table, given.row.id);
+    let row = window.withoutFutureStamps<Rows[TableName]>(table, given.row, held);
+    if (table === 'orders' && !isOwner(sender)) row = withServersFlag(row as Order, held as Order, this.mill);
+    const sent = tableRow(table, row);
+    if (this.overfillsOrder(sent)) return 'too_many_deliveries';
+
+    const verdict = held
+      ? judgeEdit(window, sender, working.subject(table, row.id)!, held, row)
+      : judgeNewRow(window, sender, working.asSubject(sent), row);
+    if (typeof verdict === 'string') return verdict;
+    if (verdict === held) return undefined;
+    working.put(tableRow(table, verdict));
+    this.doubtDates(sent, newDatesIn(sent, held));
+    if (sent.table === 'orders') this.keepIfWorkedOn(sent.row.id);
+    if (sent.table === 'deliveries') this.keepIfWorkedOn(sent.row.orderId);
   }
 
-  put(entry: TableRow): void {
-    for (const rows of [this.rows, this.written]) rows.set(keyOf(entry.table, entry.row.id), entry);
-    if (entry.table === 'deliveries') this.deliveries.set(entry.row.id, entry.row);
+  /** The server's row goes back with a refusal, and whenever it has not taken all of what was sent, as it was sent. */
+  resultFor({ key, sent }: Reading, result: PushResult): PushResult {
+    const held = key && mayRead(this.sender, key.table) ? this.working.get(key.table, key.id) : undefined;
+    if (!key || !held) return result;
+    if (result.status === 200 && mergeRows(key.table, held, sent!.row) === held) return result;
+    return { ...result, row: toWire(this.working.subject(key.table, key.id)!, this.copy.millId) };
+  }
+
+  private overfillsOrder({ table, row }: TableRow): boolean {
+    if (table !== 'deliveries') return false;
+    if (this.working.get(table, row.id)?.orderId === row.orderId) return false;
+    return this.working.countDeliveriesOf(row.orderId) >= MAX_DELIVERIES_AN_ORDER;
+  }
+
+  /** New work is never dropped for its date. It is kept, and the Owner is asked. */
+  private doubtDates(sent: TableRow, dates: Instant[]): void {
+    const at = dates.find((date) => this.window.isDoubtful(date));
+    if (at === undefined || !isEntry(sent)) return;
+    const about = { kind: 'date', subjectTable: sent.table, subjectId: sent.row.id, at, wanted: '' } as const;
+    const stamped = { id: this.copy.newId(), updatedAt: this.now, stamps: null };
+    this.working.put(tableRow('doubts', { ...stamped, ...about, createdBy: this.sender.id, settled: false }));
+  }
+
+  /** Work outranks a deletion that had not seen it. `workSeen` stays, which puts the order on the Owner's list. */
+  private keepIfWorkedOn(orderId: string): void {
+    const order = this.working.get('orders', orderId);
+    if (!order?.deleted || !isDeletionOutranked(order, this.working.deliveriesOf(orderId))) return;
+    // A count from an earlier deletion says nothing of what a later one had seen.
+    const stampOfField = (field: keyof Order) => stampOf(order, groupOf('orders', field));
+    if (stampOfField('workSeen') < stampOfField('deleted')) return;
+    this.working.put(tableRow('orders', editRow('orders', order, { deleted: false }, 0)));
   }
 }
 
-/**
- * An edit is from the entry's own day if it is stamped on that day, and the phone has not pulled on a later one.
- * A stamp that only had to top the row's last one says nothing about the day, so the server's clock decides.
- */
-function sameDayRule(timeZone: string, sender: Sender, now: Instant, heldStamp: Instant | undefined): IsSameDay {
-  return (entryAt, stamp) => {
-    const dayOf = dayInZone(timeZone);
-    const entryDay = dayOf(entryAt);
-    if (sender.lastPulledAt !== null && dayOf(sender.lastPulledAt) > entryDay) return false;
-    return dayOf(stamp) === entryDay || (stamp - 1 === heldStamp && dayOf(now) === entryDay);
-  };
-}
-
-/** Decides a push, row by row and in order. A refused row never stops the rest. */
+/** Decides a push. A refused row never stops the rest. */
 export async function admitRows(copy: MillCopy, sender: Sender, items: unknown[], now: Instant): Promise<Admission> {
   const readings = items.map((item) => read(copy.millId, item as object));
-  const working = new WorkingRows();
-  await working.load(
-    copy,
-    readings.filter((reading) => 'table' in reading),
-  );
-  const { timeZone } = working.get('mills', copy.millId)!;
-  const pastRates = isOwner(sender) ? [] : await copy.defaultRates();
-  const defaultRates: number[] = [];
-
-  const admit = (sent: TableRow): ProblemCode | undefined => {
-    const held = working.get(sent.table, sent.row.id);
-    if (sent.table === 'orders' && !isOwner(sender)) {
-      // Staff can pass a flag on, but never clear one.
-      sent.row.rateFlagged ||=
-        working.get('orders', sent.row.id)?.rateFlagged ?? !pastRates.includes(sent.row.rateMilliPerKg);
-    }
-    const merged = held ? mergeRows(sent.table, held, sent.row) : sent.row;
-    const isRepeat = merged === held && mayRead(sender, sent.table);
-    const problem = isRepeat
-      ? undefined
-      : writeRefusal(
-          sender,
-          sent,
-          working.getWithState(sent.table, sent.row.id),
-          sameDayRule(timeZone, sender, now, held?.updatedAt),
-        );
-    if (problem) return problem;
-    // Even a rate that loses the merge was the default on some phone.
-    if (sent.table === 'mills' && isOwner(sender)) defaultRates.push(sent.row.defaultRateMilliPerKg);
-    if (!isRepeat) working.put(tableRow(sent.table, merged));
-  };
-  const problems = readings.map((reading) => ('table' in reading ? admit(reading) : undefined));
-
-  const results = readings.map((reading, index): PushResult => {
-    if (!('table' in reading)) return reading;
-    const problem = problems[index];
-    if (!problem) return { status: 200 };
-    const held = mayRead(sender, reading.table) ? working.getWithState(reading.table, reading.row.id) : undefined;
-    return { ...refusal(problem), row: held && toWire(tableRow(reading.table, held), copy.millId) };
+  const working = await WorkingRows.load(copy, readings.flatMap(keysFor));
+  const push = new Push(copy, working, sender, now);
+  const millBefore = push.mill;
+  const outcomes = readings.map(({ sent, fault }): PushResult => {
+    const problem = sent && push.admit(sent);
+    return fault ?? (problem ? refusal(problem) : { status: 200 });
   });
-  return { results, writes: [...working.written.values()], defaultRates };
+  await flagAfterRateChange(copy, working, millBefore, sender.id);
+  return {
+    results: readings.map((reading, index) => push.resultFor(reading, outcomes[index]!)),
+    writes: working.writes,
+  };
 }

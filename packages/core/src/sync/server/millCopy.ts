@@ -1,5 +1,6 @@
 import { groupBy } from '../../groupBy';
-import { tableRow, type Delivery, type TableName, type TableRow } from '../../rows/types';
+import type { Instant } from '../../periods';
+import { tableRow, type Delivery, type Order, type TableName, type TableRow } from '../../rows/types';
 import { toWire } from '../../rows/wire';
 import { withState } from '../../rules/orders';
 import type { SyncRow } from '../protocol';
@@ -9,16 +10,17 @@ export interface RowKey {
   id: string;
 }
 
-/** What the sync rules need to read of a server's copy of one mill. */
+/** What the sync rules need of a server's copy of one mill. */
 export interface MillCopy {
   millId: string;
   rowsFor(keys: RowKey[]): Promise<TableRow[]>;
   deliveriesOf(orderIds: string[]): Promise<Delivery[]>;
-  /** Every default rate that the mill has had. */
-  defaultRates(): Promise<number[]>;
+  /** By the server's own clock. */
+  ordersWrittenSince(at: Instant): Promise<Order[]>;
+  newId(): string;
 }
 
-export const orderIdsIn = (rows: TableRow[]) => rows.filter(({ table }) => table === 'orders').map(({ row }) => row.id);
+const orderIdsIn = (rows: TableRow[]) => rows.filter(({ table }) => table === 'orders').map(({ row }) => row.id);
 
 /** A page of a pull. A server stores no order's state, and works it out on the way out. */
 export async function toSyncRows(copy: MillCopy, rows: TableRow[]): Promise<SyncRow[]> {

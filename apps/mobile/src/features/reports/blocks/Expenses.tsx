@@ -1,17 +1,15 @@
-import { CATEGORIES, formatPercent, shareBpsOf, type Day, type Summary } from '@mill/core';
+import { CATEGORIES, formatPercent, shareBpsOf, type Summary } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { Bar } from '../../../components/Bar';
 import { Button } from '../../../components/Button';
 import { Card, Section } from '../../../components/Card';
 import { FigureLine } from '../../../components/FigureLine';
-import { useNavigator } from '../../../navigation/routes';
 import { useFigure } from '../useFigure';
 
-export function Expenses({ summary, today }: { summary: Summary; today: Day }) {
+export function Expenses({ summary, onAdd }: { summary: Summary; onAdd(): void }) {
   const { t } = useTranslation();
-  const navigator = useNavigator();
   const figure = useFigure(summary);
-  const { expensesByCategory: spent, period } = summary;
+  const { expensesByCategory: spent } = summary;
   const categories = CATEGORIES.filter((category) => spent[category] > 0).sort((a, b) => spent[b] - spent[a]);
   return (
     <Section title={t('reports.spentOn')}>
@@ -30,12 +28,7 @@ export function Expenses({ summary, today }: { summary: Summary; today: Day }) {
           ))}
         </Card>
       )}
-      <Button
-        kind="tinted"
-        icon="plus"
-        label={t('titles.ExpenseForm')}
-        onPress={() => navigator.navigate('ExpenseForm', { day: period.day < today ? period.day : undefined })}
-      />
+      <Button kind="tinted" icon="plus" label={t('titles.ExpenseForm')} onPress={onAdd} />
     </Section>
   );
 }

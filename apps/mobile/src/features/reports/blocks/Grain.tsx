@@ -1,21 +1,21 @@
-import { formatKg, formatPercent, isYieldUnusual, type Mill, type Summary } from '@mill/core';
+import { formatKg, formatPercent, isYieldUnusual, type Summary } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '../../../components/Card';
 import { FigureLine } from '../../../components/FigureLine';
 import { useFigure } from '../useFigure';
 
-export function Grain({ summary, mill }: { summary: Summary; mill: Mill }) {
+export function Grain({ summary }: { summary: Summary }) {
   const { t } = useTranslation();
   const figure = useFigure(summary);
-  const { orders, cancelledOrders, yieldBps, flourProducedGrams, wheatGroundGrams } = summary;
-  const isUnusual = isYieldUnusual(flourProducedGrams, wheatGroundGrams, mill.expectedYieldBps);
+  const { orders, cancelledOrders, yieldBps, flourProducedGrams, wheatGroundGrams, expectedYieldBps } = summary;
+  const isUnusual = expectedYieldBps !== null && isYieldUnusual(flourProducedGrams, wheatGroundGrams, expectedYieldBps);
   if (!orders && !cancelledOrders && yieldBps === null) return null;
   return (
     <Section title={t('reports.grain')}>
       <Card>
         {orders > 0 && <FigureLine {...figure('orders')} />}
         {cancelledOrders > 0 && <FigureLine {...figure('cancelledOrders')} />}
-        {yieldBps !== null && (
+        {yieldBps !== null && expectedYieldBps !== null && (
           <>
             <FigureLine
               {...figure('flourProduced')}
@@ -26,7 +26,7 @@ export function Grain({ summary, mill }: { summary: Summary; mill: Mill }) {
               value={formatPercent(yieldBps)}
               tone={isUnusual ? 'accent' : 'text'}
               note={t(isUnusual ? 'reports.yieldFar' : 'reports.yieldExpected', {
-                expected: formatPercent(mill.expectedYieldBps),
+                expected: formatPercent(expectedYieldBps),
               })}
             />
           </>

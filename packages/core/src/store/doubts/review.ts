@@ -1,0 +1,62 @@
+// After rows change: puts right what can be put right at once, tells the Owner of the rest, and drops doubts that are over.
+import { fieldsOf } from '../../rows/types';
+import { isOwner } from '../../rules/members';
+import type { Action } from '../action';
+import { IN_LIST, selectRows } from '../readRows';
+import type { RowChange } from '../saveRows';
+import { holds, type Suspicion } from './holds';
+import { suspectsIn } from './suspects';
+import { correctWriteOffs, touchedAccounts } from './writeOffs';
+
+/** Puts a suspicion on the Owner's list, if it is true and not there already. */
+export async function raise(action: Action, suspicion: Suspicion): Promise<void> {
+  const { sql, books } = action;
+  const { kind, subjectId, at } = suspicion;
+  const open = await selectRows(sql, 'doubts', 'WHERE subjectId = ? AND kind = ? AND at = ? AND NOT settled', [
+    subjectId,
+    kind,
+    at,
+  ]);
+  if (open.length || !(await holds(sql, suspicion))) return;
+  await action.add('doubts', books.newId(), { ...suspicion, createdBy: books.actor.id, settled: false });
+}
+
+async function raiseWriteOffs(action: Action, changes: RowChange[]): Promise<void> {
+  for (const [subjectId, at] of await touchedAccounts(action.sql, changes)) {
+    await raise(action, { kind: 'writeOff', subjectTable: 'customers', subjectId, at, wanted: '' });
+  }
+}
+
+/** Settles each doubt that these changes have answered, so the list can be counted without testing it. */
+async function dropAnswered(action: Action, changes: RowChange[]): Promise<void> {
+  const { sql } = action;
+  const rows = changes.flatMap(({ row, held }) => (held ? [row, held] : [row])).map(fieldsOf);
+  const ids = rows.flatMap(({ id, customerId, orderId, subjectId }) => [id, customerId, orderId, subjectId]);
+  const list = JSON.stringify([...new Set(ids)].filter(Boolean));
+  const touched = await selectRows(
+    sql,
+    'doubts',
+    `WHERE settled = 0 AND (subjectId ${IN_LIST}
+       OR coalesce((SELECT orderId FROM deliveries WHERE id = subjectId), (SELECT orderId FROM payments WHERE id = subjectId)) ${IN_LIST})`,
+    [list, list],
+  );
+  for (const doubt of touched) if (!(await holds(sql, doubt))) await action.edit('doubts', doubt, { settled: true });
+}
+
+/** After a command. Staff cannot change a write-off, so theirs waits on the Owner's list. */
+export async function reviewOwnChanges(action: Action): Promise<void> {
+  if (!action.changes.length) return;
+  if (!isOwner(action.books.actor)) return raiseWriteOffs(action, action.changes);
+  for (const [customerId, since] of await touchedAccounts(action.sql, action.changes)) {
+    await correctWriteOffs(action, customerId, since);
+  }
+  await dropAnswered(action, action.changes);
+}
+
+/** After changes that nobody made here and now. They are only listed: the rest of them may still be on the way. */
+export async function reviewArrivals(action: Action, changes: RowChange[]): Promise<void> {
+  if (!changes.length || !isOwner(action.books.actor)) return;
+  await raiseWriteOffs(action, changes);
+  for (const suspect of await suspectsIn(action.sql, changes)) await raise(action, suspect);
+  await dropAnswered(action, changes);
+}

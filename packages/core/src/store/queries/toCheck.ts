@@ -1,0 +1,122 @@
+import type { Instant } from '../../periods';
+import type { Change } from '../../rows/history';
+import { isEntryTable, TABLE_NAMES } from '../../rows/tableLists';
+import { fieldsOf, type Delivery, type Doubt, type Payment } from '../../rows/types';
+import { subjectOf, type Subject } from '../../rules/deeds';
+import { conflictsOf, type OrderConflict, type OrderWithState } from '../../rules/orders';
+import { millRateFor } from '../../rules/rates';
+import type { Books } from '../books';
+import { only, type Sql } from '../database';
+import { wantedValues } from '../doubts/refusedChange';
+import { correctionsFor } from '../doubts/writeOffs';
+import { findRow, liveDeliveriesOf, readMill, requireRow, selectRows } from '../readRows';
+import { namesFor, type NamedChange } from './history';
+
+type Details =
+  | { kind: Exclude<OrderConflict, 'offRate' | 'deliveredAboveFlour'> | 'stepsOutOfOrder'; order: OrderWithState }
+  | { kind: 'offRate'; order: OrderWithState; millRateMilliPerKg: number }
+  | { kind: 'deliveredAboveFlour'; order: OrderWithState }
+  | { kind: 'deliveredTwice' | 'sameFlour'; order: OrderWithState; delivery: Delivery }
+  | { kind: 'strayPayment'; order: OrderWithState; payment: Payment; orderCustomerName: string | null }
+  | { kind: 'writeOff'; paise: number }
+  | { kind: 'refused'; change: NamedChange }
+  | { kind: 'date' };
+
+/** One item of the Owner's list. */
+export type ToCheck = Details & {
+  id: string;
+  at: Instant;
+  subject: Subject;
+  /** The doubt behind it. Without one it is a conflict within an order. */
+  doubt?: Doubt;
+  customerName: string | null;
+  /** Who made the entry, or asked for the change. */
+  memberName: string | null;
+};
+
+/** More come into view as these are settled. */
+const ITEMS_SHOWN = 30;
+
+const HAS_SUBJECT = `CASE subjectTable ${TABLE_NAMES.filter((table) => isEntryTable(table) || table === 'customers')
+  .map((table) => `WHEN '${table}' THEN EXISTS (SELECT 1 FROM ${table} WHERE id = subjectId)`)
+  .join(' ')} END`;
+
+/** Two phones can raise the same doubt. The earliest stands for both. */
+const OPEN_DOUBTS = `SELECT id, min(at) FROM doubts WHERE settled = 0 AND ${HAS_SUBJECT} GROUP BY kind, subjectId, wanted`;
+
+async function conflictDetails(sql: Sql, order: OrderWithState, kind: OrderConflict): Promise<Details> {
+  if (kind === 'offRate') return { kind, order, millRateMilliPerKg: millRateFor(order, await readMill(sql)) };
+  if (kind !== 'deliveredAboveFlour') return { kind, order };
+  const deliveries = await liveDeliveriesOf(sql, order.id);
+  const delivery = deliveries.filter(({ flourGrams }) => flourGrams > 0).pop()!;
+  const isTwice = deliveries.length > 1 && order.flourProducedGrams !== null;
+  return isTwice ? { kind: 'deliveredTwice', order, delivery } : { kind, order };
+}
+
+const customerNameOf = async (sql: Sql, id: unknown) =>
+  (typeof id === 'string' && (await findRow(sql, 'customers', id))?.name) || null;
+
+async function doubtDetails(sql: Sql, doubt: Doubt, { table, row }: Subject): Promise<Details> {
+  const { kind, at, createdBy } = doubt;
+  if (kind === 'stepsOutOfOrder' && table === 'orders') return { kind, order: row };
+  if (kind === 'sameFlour' && table === 'deliveries') {
+    return { kind, delivery: row, order: await requireRow(sql, 'orders', row.orderId) };
+  }
+  if (kind === 'strayPayment' && table === 'payments') {
+    const order = await requireRow(sql, 'orders', row.orderId!);
+    return { kind, payment: row, order, orderCustomerName: await customerNameOf(sql, order.customerId) };
+  }
+  if (kind === 'writeOff') {
+    let paise = 0;
+    for (const { id, kind, paise: wantedPaise } of await correctionsFor(sql, row.id, at)) {
+      const held = await findRow(sql, 'adjustments', id);
+      paise += (held && !held.deleted ? held.amountPaise : 0) - (kind === 'writeOff' ? wantedPaise : -wantedPaise);
+    }
+    return { kind, paise };
+  }
+  if (kind !== 'refused') return { kind: 'date' };
+  const fields = Object.entries(wantedValues(doubt))
+    .map(([field, after]) => ({ field, before: fieldsOf(row)[field], after }))
+    .filter(({ before, after }) => before !== after);
+  const change: Change = { at, by: createdBy, fields };
+  return { kind, change: (await namesFor(sql, [change]))[0]! };
+}
+
+async function namesOf(sql: Sql, { table, row }: Subject, memberId: unknown) {
+  const owner = table === 'deliveries' ? await findRow(sql, 'orders', row.orderId) : row;
+  const customerId = table === 'customers' ? row.id : owner && fieldsOf(owner).customerId;
+  const member = typeof memberId === 'string' ? await findRow(sql, 'members', memberId) : undefined;
+  return { customerName: await customerNameOf(sql, customerId), memberName: member?.displayName ?? null };
+}
+
+/** The oldest first. */
+export function listToCheck(books: Books): Promise<ToCheck[]> {
+  return books.database.read(async (sql) => {
+    const items: ToCheck[] = [];
+    for (const order of await selectRows(
+      sql,
+      'orders',
+      `WHERE conflicts > 0 ORDER BY receivedAt LIMIT ${ITEMS_SHOWN}`,
+    )) {
+      const subject = subjectOf('orders', order);
+      const shared = { at: order.receivedAt, subject, ...(await namesOf(sql, subject, order.createdBy)) };
+      for (const kind of conflictsOf(order)) {
+        items.push({ ...shared, ...(await conflictDetails(sql, order, kind)), id: `${order.id} ${kind}` });
+      }
+    }
+    const clauses = `WHERE id IN (SELECT id FROM (${OPEN_DOUBTS})) ORDER BY at LIMIT ${ITEMS_SHOWN}`;
+    for (const doubt of await selectRows(sql, 'doubts', clauses)) {
+      const subject = subjectOf(doubt.subjectTable, await requireRow(sql, doubt.subjectTable, doubt.subjectId));
+      const memberId = doubt.kind === 'refused' ? doubt.createdBy : fieldsOf(subject.row).createdBy;
+      const shared = { id: doubt.id, at: doubt.at, subject, doubt, ...(await namesOf(sql, subject, memberId)) };
+      items.push({ ...shared, ...(await doubtDetails(sql, doubt, subject)) });
+    }
+    return items.sort((a, b) => a.at - b.at).slice(0, ITEMS_SHOWN);
+  });
+}
+
+export async function countToCheck(books: Books): Promise<number> {
+  const statement = `SELECT (SELECT ifnull(sum(conflicts), 0) FROM orders WHERE conflicts > 0)
+    + (SELECT count(*) FROM (${OPEN_DOUBTS})) AS count`;
+  return (await books.database.read((sql) => only<{ count: number }>(sql, statement))).count;
+}

@@ -1,0 +1,84 @@
+import type { ProblemCode } from '../../problem';
+import { MAX_HISTORY_RECORDS, recordKey, withRecords, withTrace } from '../../rows/history';
+import { groupsWon, mergeRows, taking } from '../../rows/merge';
+import { baseStampOf, differ, stampOf } from '../../rows/stamps';
+import { groupOf, type FieldGroup } from '../../rows/tableLists';
+import { fieldsOf, type HistoryRecord, type Rows, type TableName } from '../../rows/types';
+import type { Subject } from '../../rules/deeds';
+import { isOwner, type Actor } from '../../rules/members';
+import { additionRefusal, editRefusal, mayRead, mayWrite } from '../../rules/permissions';
+import type { SendingWindow } from './sendingWindow';
+
+type Row = Rows[TableName];
+
+/** The row that the server should now hold, or why it keeps the one that it has. */
+export type Verdict = Row | ProblemCode;
+
+/** Staff stop well short of the limit, so that they cannot use up the Owner's room to correct them. */
+const MAX_STAFF_HISTORY_RECORDS = MAX_HISTORY_RECORDS / 2;
+
+export function judgeNewRow(window: SendingWindow, sender: Actor, sent: Subject, row: Row): Verdict {
+  const refusal = additionRefusal(window.occasionOf(row.updatedAt), sent);
+  if (refusal) return refusal;
+  if (isOwner(sender) || !row.history) return row;
+  // Staff cannot put a change in someone else's name. If it is real, its author's phone will send it.
+  const own = row.history.filter(({ by }) => by === null || by === sender.id);
+  if (own.length > MAX_STAFF_HISTORY_RECORDS) return 'too_many_changes';
+  return own.length === row.history.length ? row : withRecords({ ...row, history: null }, own);
+}
+
+function ownersEdit(window: SendingWindow, sender: Actor, subject: Subject, held: Row, sent: Row): Verdict {
+  const { table } = subject;
+  const changed = groupsWon(table, held, sent).filter((group) => differ(held, sent, group));
+  const refusal = changed
+    .map((group) => editRefusal(window.occasionOf(stampOf(sent, group)), subject, sent, group))
+    .find(Boolean);
+  if (refusal) return refusal;
+  return mayWrite(sender, table) ? withTrace(table, held, mergeRows(table, held, sent), sender.id) : held;
+}
+
+function staffEdit(window: SendingWindow, sender: Actor, subject: Subject, held: Row, sent: Row): Verdict {
+  const { table } = subject;
+  const refusalAt = (stamp: number, group: FieldGroup, values: Row) =>
+    editRefusal(window.occasionOf(stamp), subject, values, group);
+
+  const taken: FieldGroup[] = [];
+  for (const group of groupsWon(table, held, sent)) {
+    const stamp = stampOf(sent, group);
+    const refusal = refusalAt(stamp, group, sent);
+    if (differ(held, sent, group)) {
+      if (refusal) return refusal;
+      taken.push(group);
+    } else if (!refusal && stamp > baseStampOf(sent)) {
+      // The same value with a later stamp would beat an edit that is still on its way. So only a real edit gets one.
+      taken.push(group);
+    }
+  }
+  const merged = withTrace(table, held, taking(table, held, sent, taken), sender.id);
+
+  // The steps between are the phone's word. It may add only its own, and only after the entry was made.
+  const known = new Set(merged.history?.map(recordKey));
+  const isOwnStep = (record: HistoryRecord) => {
+    const { field, value, at, by } = record;
+    const group = groupOf(table, field);
+    if (by !== sender.id || known.has(recordKey(record))) return false;
+    const first = merged.history?.find((each) => each.field === field)?.at ?? stampOf(held, group);
+    if (at <= first || at >= stampOf(merged, group)) return false;
+    return !refusalAt(at, group, { ...sent, [field]: value });
+  };
+  const steps = sent.history?.filter(isOwnStep) ?? [];
+  const result = withRecords(merged, steps);
+  if (result !== held && (result.history?.length ?? 0) > MAX_STAFF_HISTORY_RECORDS) return 'too_many_changes';
+  return result;
+}
+
+/** `subject` is `held` with what the permissions need to know of it. */
+export function judgeEdit(window: SendingWindow, sender: Actor, subject: Subject, held: Row, sent: Row): Verdict {
+  const { createdBy } = fieldsOf(held);
+  // A repeat is taken, and must not show staff whether they have guessed a row that they may not read.
+  if (!mayRead(sender, subject.table) && createdBy !== sender.id) return 'owner_only';
+  if (createdBy !== fieldsOf(sent).createdBy) return 'fixed_field';
+  const verdict = (isOwner(sender) ? ownersEdit : staffEdit)(window, sender, subject, held, sent);
+  if (typeof verdict === 'string') return verdict;
+  return (verdict.history?.length ?? 0) > MAX_HISTORY_RECORDS ? 'too_many_changes' : verdict;
+}
