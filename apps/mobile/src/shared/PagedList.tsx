@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -8,6 +7,7 @@ import { Loaded } from '../components/Loaded';
 import type { Pages } from '../data/queries';
 import { layout } from '../design/layout';
 import { size, space } from '../design/tokens';
+import { LongList } from '../native/LongList';
 import { usePullToSync } from './sync/usePullToSync';
 
 interface PagedListProps<Item> {
@@ -42,7 +42,7 @@ export function PagedList<Item extends { id: string }>({
   const renderItem = useCallback(({ item }: { item: Item }) => <Row item={item} draw={row} />, [row]);
   return (
     <View style={styles.frame}>
-      <FlashList
+      <LongList
         data={items}
         keyExtractor={keyOf}
         renderItem={renderItem}
@@ -51,7 +51,6 @@ export function PagedList<Item extends { id: string }>({
         onEndReachedThreshold={1}
         refreshControl={usePullToSync()}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<View style={layout.page}>{header}</View>}
         ListEmptyComponent={<Loaded query={pages}>{() => empty}</Loaded>}
         ListFooterComponent={

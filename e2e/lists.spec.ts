@@ -1,0 +1,75 @@
+import { backupOf } from './support/books';
+import { expect, test } from './support/test';
+
+const nameOf = (number) => `Farmer ${String(number).padStart(3, '0')}`;
+
+/** The customers' rows in the order that a screen reader meets them, each with its distance from the top. */
+const rowsOf = (phone) =>
+  phone.role('button', /^Farmer/).evaluateAll((rows) =>
+    rows.map((row) => ({
+      name: row.getAttribute('aria-label').split(',')[0],
+      top: Math.round(row.getBoundingClientRect().top),
+    })),
+  );
+
+const inView = async (phone) =>
+  (await rowsOf(phone)).filter(({ top }) => top > 100 && top < 550).sort((a, b) => a.top - b.top);
+
+async function expectHeardAsShown(phone) {
+  const heard = await rowsOf(phone);
+  expect(heard.length).toBeGreaterThan(5);
+  expect(heard).toEqual(heard.toSorted((a, b) => a.top - b.top));
+}
+
+async function scrollTo(phone, name) {
+  await phone.page.mouse.move(180, 400);
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 300);
+    expect((await inView(phone)).some((row) => row.name >= name)).toBe(true);
+  }).toPass({ intervals: [50], timeout: 30_000 });
+  await phone.page.waitForTimeout(500);
+}
+
+test.beforeEach(async ({ owner }, testInfo) => {
+  const file = await backupOf(testInfo.outputPath('farmers.json'), async (mill) => {
+    for (let number = 2; number <= 300; number += 2) await mill.owner.customer(nameOf(number));
+  });
+  await owner.restore(file);
+  await owner.home('Customers');
+  await owner.row(nameOf(2)).waitFor();
+});
+
+test('a screen reader hears rows in the order shown, after a new row and after scrolling', async ({ owner }) => {
+  await owner.addCustomer(nameOf(3));
+  await owner.home('Customers');
+  await owner.row(nameOf(3)).waitFor();
+  await expectHeardAsShown(owner);
+  await scrollTo(owner, nameOf(100));
+  await expectHeardAsShown(owner);
+});
+
+test('a list keeps its place after Back, after a save, and after another tab', async ({ owner }) => {
+  await scrollTo(owner, nameOf(200));
+  const before = await inView(owner);
+  const expectSamePlace = async () => {
+    // A list that loses its place does so a few frames after it comes back.
+    await owner.page.waitForTimeout(500);
+    expect(await inView(owner)).toEqual(before);
+  };
+
+  await owner.row(before[1].name).click();
+  await owner.button('Record payment').waitFor();
+  await owner.page.waitForTimeout(500);
+  await owner.back();
+  await expectSamePlace();
+
+  await owner.row(before.at(-1).name).click();
+  await owner.tap('Record payment');
+  await owner.save({ Amount: 5 });
+  await owner.back();
+  await expectSamePlace();
+
+  await owner.tab('Home');
+  await owner.tab('Customers');
+  await expectSamePlace();
+});
