@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../design/layout';
+import { NewVersionBar } from './NewVersionBar';
 import { ProgressDialog, useProgress } from './progress';
 import { QuestionDialog, useQuestion } from './questions';
 import { Toast } from './Toast';
@@ -14,6 +15,7 @@ export function Overlays({ children }: { children: ReactNode }) {
   return (
     <>
       <View {...reach} collapsable={false} style={layout.fill}>
+        <NewVersionBar />
         {children}
       </View>
       <Toast />

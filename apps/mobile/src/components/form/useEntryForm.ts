@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
 import { describeError } from '../../i18n/describe';
+import { useCountAsOpenForm } from './openForms';
 
 /** Thrown by `save` to put its own words beside a field. */
 export class FormMessage extends Error {
@@ -37,6 +38,7 @@ export function useEntryForm<Typed extends FieldValues, Values extends FieldValu
     defaultValues: start as DefaultValues<Typed>,
   });
   const isSaving = useRef(false);
+  useCountAsOpenForm();
 
   async function saveValid(values: Values) {
     const before = schema.safeParse(start).data;

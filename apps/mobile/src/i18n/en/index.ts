@@ -5,6 +5,7 @@ import { books } from './books';
 import { common } from './common';
 import { corrections } from './corrections';
 import { failures } from './failures';
+import { newVersion } from './newVersion';
 import { problems } from './problems';
 import { reports } from './reports';
 import { settings } from './settings';
@@ -18,6 +19,7 @@ export const en = {
   ...common,
   ...corrections,
   ...failures,
+  ...newVersion,
   ...problems,
   ...reports,
   ...settings,

@@ -1,0 +1,6 @@
+export const newVersion = {
+  newVersion: {
+    ready: 'A new version of the app is ready.',
+    update: 'Update',
+  },
+} as const;
