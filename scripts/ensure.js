@@ -38,11 +38,10 @@ function build(name, command, sources) {
 const server = () => build('server', 'node scripts/build-server.js', ['apps/server/src', 'scripts']);
 
 const web = () =>
-  build(
-    'web',
-    'node scripts/expo.js export --platform web --output-dir ../../dist/web',
-    ['src', 'assets', 'app.json', 'index.ts'].map((source) => `apps/mobile/${source}`),
-  );
+  build('web', 'node scripts/expo.js export --platform web --output-dir ../../dist/web', [
+    'scripts',
+    ...['src', 'assets', 'public', 'app.json', 'index.ts'].map((source) => `apps/mobile/${source}`),
+  ]);
 
 function programs() {
   const missing = [!findChromium() && 'chromium', !findPostgres() && 'postgresql', !findCaddy() && 'caddy']
