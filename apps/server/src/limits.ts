@@ -7,7 +7,7 @@ export const LIMITS = {
   pushBodyBytes: 8 * 1024 * 1024,
   bodyDepth: 20,
   /** A full push of rows with every field stamped has under 50,000. */
-  bodyValues: 200_000,
+  bodyValues: 100_000,
 
   /** Unused codes for one contact. */
   codesAnHour: 50,

@@ -14,8 +14,8 @@ test('under a 256 MB heap, a body of brackets or of tiny keys is refused in word
   const stamps = Object.fromEntries(Array.from({ length: 700_000 }, (_, index) => [index.toString(36), 0]));
   const bodies = [
     [`{"rows":${'['.repeat(4_000_000)}${']'.repeat(4_000_000)}}`, /nested more than 20 deep/],
-    [`{"rows":[${'{},'.repeat(2_700_000)}{}]}`, /more than 200000 values/],
-    [{ rows: [owner.customer({ stamps })] }, /more than 200000 values/],
+    [`{"rows":[${'{},'.repeat(2_700_000)}{}]}`, /more than 100000 values/],
+    [{ rows: [owner.customer({ stamps })] }, /more than 100000 values/],
   ];
   for (const [body, cause] of bodies) {
     const reply = await call(server, 'POST', '/sync', { token: owner.token, body });
