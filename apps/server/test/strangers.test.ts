@@ -104,6 +104,27 @@ describe.each(DATABASES)('strangers on %s', (database) => {
     expect([whileSending, await owner.verify(), await owner.verify(sent)]).toEqual([[401], 401, 200]);
   });
 
+  test('a mill stops at its size, counting an edited row once, and its Owner can still read and remove', async () => {
+    const server = await serverOn(database, undefined, { MAX_MILL_MB: '1' });
+    const [owner, pali] = [await ownerOn(server), await ownerOn(server, 'pali@example.com')];
+    const staff = await staffOn(server, owner);
+    const kilobytes = (count) => Array.from({ length: count }, () => owner.customer({ notes: 'क'.repeat(250) }));
+    const kept = kilobytes(700);
+    await owner.api.push(kept);
+    const renamed = kept.map((row) => owner.edit(row, { name: 'Sita' }));
+    expect(new Set(await owner.outcomes(...renamed))).toEqual(new Set([200]));
+    await expect(owner.api.push(kilobytes(400))).rejects.toMatchObject({
+      code: 'mill_full',
+      message: expect.stringContaining('1 MB'),
+    });
+    expect((await owner.pullAll()).filter(({ table }) => table === 'customers')).toHaveLength(700);
+
+    await server.db.updateTable('mills').set({ size_bytes: 1_000_000 }).where('id', '=', owner.mill.id).execute();
+    expect(await failureOf(owner.api.createInvite())).toBe('mill_full');
+    expect(await failureOf(owner.api.removeMember(staff.member.id))).toBe('succeeded');
+    expect([await owner.outcomes(renamed[0]), await pali.outcomes(pali.customer())]).toEqual([[200], [200]]);
+  });
+
   test('contacts in no mill get 200 codes a day, 50 from one address, and members still get theirs', async () => {
     const { server, client, owner } = await mill();
     server.advance(24 * 60 * MINUTE_MS);

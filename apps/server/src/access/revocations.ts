@@ -2,7 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Instant } from '@mill/core';
 import { readNamespace } from '../database/namespace';
 import type { Db, RevocationKind } from '../database/schema';
-import { readRows, type MillWriter } from '../mills/rows';
+import type { MillWriter } from '../mills/writer';
 
 /**
  * A record that some access has ended. Phones keep these, and hand them back to a server that was put back to an
@@ -50,8 +50,7 @@ export async function isRecorded(db: Db, wanted: Omit<Revocation, 'at'> & { at?:
 /** It takes a new commit token, so a phone that has pulled it notices when the server loses it. */
 export async function recordRevocation(writer: MillWriter, { kind, subjectId, at }: Omit<Revocation, 'millId'>) {
   const { db, millId } = writer;
-  await writer.store(await readRows(db, millId, [{ table: 'mills', id: millId }]));
-  const { cursor } = await db.selectFrom('mills').select('cursor').where('id', '=', millId).executeTakeFirstOrThrow();
+  const cursor = await writer.advance(1);
   await db
     .insertInto('revocations')
     .values({ mill_id: millId, kind, subject_id: subjectId, revoked_at: at, cursor })

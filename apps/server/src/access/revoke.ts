@@ -1,7 +1,8 @@
 import { editRow, tableRow, type Instant } from '@mill/core';
 import type { Context } from '../context';
 import type { Db, RevocationKind } from '../database/schema';
-import { readRow, writeToMill, type MillWriter } from '../mills/rows';
+import { readRow } from '../mills/rows';
+import { writeToMill, type MillWriter } from '../mills/writer';
 import { isRecorded, readRevocations, recordRevocation } from './revocations';
 
 // Each of these runs when access is ended, and again if a phone repeats that after a rollback. `at` is the first time.

@@ -3,7 +3,7 @@ import { v5 as uuidFromName } from 'uuid';
 import { revoke } from '../access/revoke';
 import { readNamespace } from '../database/namespace';
 import type { Db } from '../database/schema';
-import { MillWriter } from '../mills/rows';
+import { MillWriter } from '../mills/writer';
 
 const findUser = (db: Db, contact: string) =>
   db.selectFrom('users').select('id').where('contact', '=', contact).executeTakeFirst();

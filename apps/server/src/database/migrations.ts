@@ -46,7 +46,11 @@ const phonesAndLimits = (now: Instant) => `
   DROP TABLE sign_in_codes;
   ALTER TABLE codes_by_address RENAME TO sign_in_codes;
   CREATE INDEX sign_in_codes_by_contact ON sign_in_codes (contact);
-  CREATE TABLE newcomer_codes (id text PRIMARY KEY, address text NOT NULL, sent_at bigint NOT NULL)`;
+  CREATE TABLE newcomer_codes (id text PRIMARY KEY, address text NOT NULL, sent_at bigint NOT NULL);
+
+  ALTER TABLE mills ADD COLUMN size_bytes bigint NOT NULL DEFAULT 0;
+  UPDATE mills SET size_bytes = (SELECT coalesce(sum(octet_length(body)), 0) FROM mill_rows WHERE mill_id = mills.id);
+  DROP TABLE default_rates`;
 
 async function runScript(db: Kysely<unknown>, script: string): Promise<void> {
   for (const statement of script.split(';')) await sql.raw(statement).execute(db);

@@ -28,7 +28,7 @@ function sqliteDialect(settings: Settings): Dialect {
 }
 
 function postgresDialect(connectionString: string): Dialect {
-  // Every bigint here is a time in milliseconds, which a number holds exactly.
+  // Every bigint here is a time in milliseconds or a size in bytes, which a number holds exactly.
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true });
   // A lost connection must not end the process: its query fails, and the pool opens another.

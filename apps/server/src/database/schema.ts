@@ -56,9 +56,8 @@ export interface Schema {
     used_at: Instant | null;
   };
   revocations: { mill_id: string; kind: RevocationKind; subject_id: string; revoked_at: Instant; cursor: Instant };
-  mills: { id: string; cursor: Instant; commit_token: string };
+  mills: { id: string; cursor: Instant; commit_token: string; size_bytes: number };
   commits: { mill_id: string; token: string };
-  default_rates: { mill_id: string; milli_per_kg: number };
   mill_rows: {
     mill_id: string;
     table_name: TableName;

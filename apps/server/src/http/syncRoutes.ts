@@ -1,6 +1,5 @@
 import { ApiError, MAX_PUSH_ROWS, REPLIES, REQUESTS } from '@mill/core';
 import type { FastifyInstance } from 'fastify';
-import { revocationsBetween } from '../access/revocations';
 import { callerFor } from '../auth/sessions';
 import type { Context } from '../context';
 import { LIMITS } from '../limits';
@@ -17,17 +16,8 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
       querystring: REQUESTS.pull,
       response: repliesWith(REPLIES.pull),
     },
-    handler: async ({ session, query }) => {
-      const caller = await callerFor(context.db, session);
-      const page = await pullRows(context, caller, { ...query, commit: query.commit ?? undefined });
-      const revocations = await revocationsBetween(
-        context.db,
-        caller.millId,
-        query.since ?? -1,
-        Date.parse(page.cursor),
-      );
-      return { ...page, revocations };
-    },
+    handler: async ({ session, query }) =>
+      pullRows(context, await callerFor(context.db, session), { ...query, commit: query.commit ?? undefined }),
   });
 
   typed(app).post('/sync', {
@@ -42,7 +32,7 @@ export function syncRoutes(app: FastifyInstance, context: Context): void {
     handler: async ({ session, body }) => {
       if (body.rows.length > MAX_PUSH_ROWS)
         throw new ApiError('too_large', `A push holds at most ${MAX_PUSH_ROWS} rows.`);
-      return pushRows(context, await callerFor(context.db, session), body.rows, body.commit ?? undefined);
+      return pushRows(context, session, body.rows, body.commit ?? undefined);
     },
   });
 }

@@ -28,7 +28,7 @@ export function createInvite(context: Context, session: Session): Promise<WireRo
       .insertInto('invite_codes')
       .values({ code, mill_id: millId, invite_id: invite.id, expires_at: invite.expiresAt, phone_id: session.phoneId })
       .execute();
-    await writer.store([tableRow('invites', invite)]);
+    await writer.storeWithin(context.settings.MAX_MILL_MB, [tableRow('invites', invite)]);
     return toWire(tableRow('invites', invite), millId);
   });
 }

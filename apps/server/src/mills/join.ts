@@ -13,7 +13,8 @@ import { findCaller, type Caller, type Session } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { admitMember, readMembership } from './members';
-import { MillWriter, readRow, writeToMill } from './rows';
+import { readRow } from './rows';
+import { MillWriter, writeToMill } from './writer';
 
 /** What a mill has before anyone has entered anything. */
 const SET_UP_TABLES: TableName[] = ['mills', 'members', 'invites'];

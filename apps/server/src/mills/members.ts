@@ -19,8 +19,9 @@ import { v5 as uuidFromName } from 'uuid';
 import { revoke } from '../access/revoke';
 import { ownerFor, refuseIfRemoved, type Caller, type Session } from '../auth/sessions';
 import type { Context } from '../context';
-import { MillWriter, readRow } from './rows';
+import { readRow } from './rows';
 import { writeAs } from './writeAs';
+import { MillWriter } from './writer';
 
 export async function readMembership({ db, millId }: MillWriter, memberId: string): Promise<Membership> {
   const mill = (await readRow(db, millId, 'mills', millId))!;
@@ -82,7 +83,7 @@ export async function createMill(
     stamps: null,
   };
   return db.transaction().execute(async (transaction) => {
-    await transaction.insertInto('mills').values({ id, cursor: 0, commit_token: '' }).execute();
+    await transaction.insertInto('mills').values({ id, cursor: 0, commit_token: '', size_bytes: 0 }).execute();
     const writer = await MillWriter.lock(transaction, id, now);
     await writer.store([tableRow('mills', mill)]);
     return admitMember(writer, session, 'owner', displayName);

@@ -8,18 +8,18 @@ import {
   type PullReply,
   type PushReply,
 } from '@mill/core';
-import { callerFor, type Caller } from '../auth/sessions';
+import { revocationsBetween } from '../access/revocations';
+import { callerFor, type Caller, type Session } from '../auth/sessions';
 import type { Context } from '../context';
-import { checkCommit, fromStored, millCopy, writeToMill } from './rows';
+import { checkCommit, fromStored, millCopy } from './rows';
+import { writeAs } from './writeAs';
 
-export function pushRows(context: Context, caller: Caller, rows: unknown[], commit?: string): Promise<PushReply> {
-  return writeToMill(context, caller.millId, async (writer) => {
+export function pushRows(context: Context, session: Session, rows: unknown[], commit?: string): Promise<PushReply> {
+  return writeAs(context, session, callerFor, async (writer, sender) => {
     const { db, millId, now } = writer;
-    // Asked again under the mill's lock, so that no row slips in behind a removal.
-    const sender = await callerFor(db, caller);
     await checkCommit(db, millId, commit);
     const { results, writes } = await admitRows(millCopy(db, millId), sender, rows, now);
-    await writer.store(writes);
+    await writer.storeWithin(context.settings.MAX_MILL_MB, writes);
     return { results, serverTime: toIso(context.clock()), commit: writer.commit };
   });
 }
@@ -53,6 +53,7 @@ export async function pullRows(
     .execute();
   const page = found.slice(0, limit);
   const more = found.length > limit;
+  const cursor = more ? page[limit - 1]!.cursor : head.cursor;
 
   const now = clock();
   await db.transaction().execute(async (transaction) => {
@@ -69,7 +70,8 @@ export async function pullRows(
   });
   return {
     rows: await toSyncRows(millCopy(db, millId), page.map(fromStored)),
-    cursor: toIso(more ? page[limit - 1]!.cursor : head.cursor),
+    revocations: await revocationsBetween(db, millId, since ?? -1, cursor),
+    cursor: toIso(cursor),
     more,
     serverTime: toIso(now),
     commit: head.commit_token,

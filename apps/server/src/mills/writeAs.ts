@@ -1,7 +1,7 @@
 import { ApiError } from '@mill/core';
 import type { Caller, callerFor, Session } from '../auth/sessions';
 import type { Context } from '../context';
-import { writeToMill, type MillWriter } from './rows';
+import { writeToMill, type MillWriter } from './writer';
 
 /** Writes to the caller's mill. `identify` is asked again under the lock, so nothing slips in behind a revocation. */
 export async function writeAs<Result>(
