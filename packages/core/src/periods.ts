@@ -32,9 +32,29 @@ const DAY_FORMAT = 'YYYY-MM-DD';
 // Calendar arithmetic runs in UTC, where no clock change can skip or repeat a midnight.
 const shifted = (day: Day, count: number, unit: Period['unit']) => dayjs.utc(day).add(count, unit).format(DAY_FORMAT);
 
-export const dayOf = (instant: Instant): Day => dayjs(instant).format(DAY_FORMAT);
+/** How far the device's zone is ahead of UTC at an instant, in milliseconds. */
+export type ZoneOffsets = (instant: Instant) => number;
 
-export const startOfDay = (day: Day): Instant => dayjs(day).valueOf();
+let offsetMsAt: ZoneOffsets = (instant) => -new Date(instant).getTimezoneOffset() * MINUTE_MS;
+
+/** For an engine whose Date does not follow a change of zone. */
+export function setZoneOffsets(offsets: ZoneOffsets): void {
+  offsetMsAt = offsets;
+}
+
+/** What the device's calendar and clock show at an instant. It is for formatting: its own value is no instant. */
+export const localTimeOf = (instant: Instant) => dayjs.utc(instant + offsetMsAt(instant));
+
+export const dayOf = (instant: Instant): Day => localTimeOf(instant).format(DAY_FORMAT);
+
+/** A clock change can repeat a midnight, and the first counts. If it skips one, the day starts with the change. */
+export function startOfDay(day: Day): Instant {
+  const utcMidnight = dayjs.utc(day).valueOf();
+  const byOldClock = utcMidnight - offsetMsAt(utcMidnight - DAY_MS);
+  const byNewClock = utcMidnight - offsetMsAt(utcMidnight + DAY_MS);
+  const isMidnight = (instant: Instant) => instant + offsetMsAt(instant) === utcMidnight;
+  return [byOldClock, byNewClock].find(isMidnight) ?? byOldClock;
+}
 
 const firstDay = ({ unit, day }: Period): Day => (unit === 'day' ? day : `${day.slice(0, 7)}-01`);
 

@@ -1,5 +1,6 @@
-import { dayOf, nowIn, startOfDay, type Books, type Day } from '@mill/core';
+import { dayOf, nowIn, type Books, type Day } from '@mill/core';
 import { useEffect, useSyncExternalStore } from 'react';
+import { followTimeZone } from '../native/timeZone';
 import { useBooks } from './books';
 import { refreshQueries } from './queryClient';
 
@@ -17,14 +18,15 @@ export function useToday(): Day {
   return useSyncExternalStore(subscribe, () => dayOf(nowIn(books)));
 }
 
-/** Today's first instant moves at midnight, and with the time zone. Neither sends an event, so the clock is watched. */
+/** Days move at midnight, and with the time zone. Neither sends an event everywhere, so both are watched. */
 export function useMidnightWatch(books: Books): void {
   useEffect(() => {
-    const readDayStart = () => startOfDay(dayOf(nowIn(books)));
-    let dayStart = readDayStart();
+    const readToday = () => dayOf(nowIn(books));
+    let today = readToday();
     const timer = setInterval(() => {
-      if (dayStart === readDayStart()) return;
-      dayStart = readDayStart();
+      const isNewZone = followTimeZone();
+      if (!isNewZone && today === readToday()) return;
+      today = readToday();
       for (const listener of listeners) listener();
       refreshQueries();
     }, CHECK_EVERY_MS);
