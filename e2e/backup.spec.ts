@@ -1,5 +1,6 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { randomUUID } from 'node:crypto';
+import { OVERSIZED, writeOversized } from '../packages/core/test/oversizedBackups';
 import { playMonthEnd } from '../packages/core/test/testMill';
 import { backupOf } from './support/books';
 import { expect, test } from './support/test';
@@ -20,6 +21,7 @@ async function largeBackup(payments) {
 test("another mill's file needs a confirmation that names both, and a bad file changes nothing", async ({ owner }) => {
   await owner.settings('Mill name');
   await owner.save({ 'Mill name': 'Pali Mill' });
+  await owner.addCustomer('Imran');
   const file = await backupOf(scratch('good.json'), playMonthEnd);
   const text = readFileSync(file, 'utf8');
   await owner.pickBackup(file);
@@ -29,6 +31,8 @@ test("another mill's file needs a confirmation that names both, and a bad file c
   const faults = [
     [text.slice(0, -30), true, 'The file is cut short'],
     [text.replace('"version":2', '"version":3'), false, 'made by a newer version'],
+    [text.replace('"60.00"', '"60.005"'), false, 'In payments, row 1, amount is missing or wrong. Nothing'],
+    [text.replace('"60.00"', '"60.00'), false, /^This backup is damaged. It cannot be read past byte \d+. Nothing/],
     ['name,amount\nRamu,60\n', false, 'not a Flour Mill Ledger backup'],
   ];
   for (const [content, reachesConfirmation, cause] of faults) {
@@ -39,10 +43,55 @@ test("another mill's file needs a confirmation that names both, and a bad file c
     await owner.tap('Close');
   }
   await owner.home('Customers');
-  await expect(owner.role('heading', 'No customers yet')).toBeVisible();
+  await expect(owner.role('button', /₹/)).toHaveText([/Imran/]);
 });
 
-test('the reminder comes after seven days, and a failed export does not count', async ({ owner, server }) => {
+test('a new, empty mill takes the settings of the file, and has one Owner', async ({ owner }) => {
+  await owner.settings('Mill name');
+  await owner.save({ 'Mill name': 'Pali Mill', 'Rate per kg': 9 });
+  const file = await backupOf(scratch('former.json'), playMonthEnd);
+  await owner.pickBackup(file);
+  await expect(owner.role('dialog', 'Restore this backup?')).toContainText('This mill is empty.');
+  await owner.tap('Go back');
+  expect(await owner.restore(file)).toMatch(/Added: 3 customers and 12 entries\.\s+The mill’s name, rate/);
+  await owner.intake('Sita', 10);
+  await owner.shows('Charge: ₹25.00');
+  await owner.openCustomer('Sita');
+  await owner.tap('Record payment');
+  await owner.pickDate('Date', '2026-01-31');
+  await owner.save({ Amount: 15 });
+  await owner.syncNow();
+  await owner.shows('Sync: Synced');
+  await owner.report('Month', '2026-01-01');
+  await owner.shows('Hari: ₹300.00');
+
+  await owner.openCustomer('Sita');
+  await owner.row('Payment').last().click();
+  await owner.tap('Delete');
+  await owner.tap('Delete');
+  expect(await owner.restore(file)).toContain('Deleted since the backup, and still deleted: 1 entry.');
+});
+
+test('a file that would fill the memory is refused in words, under a 256 MB heap', async ({ newPhone }) => {
+  const owner = await newPhone({ args: ['--disable-gpu', '--disable-quic', '--js-flags=--max-old-space-size=256'] });
+  await owner.signUpAsOwner();
+  const text = readFileSync(await backupOf(scratch('good.json'), playMonthEnd), 'utf8');
+  for (const oversized of OVERSIZED) {
+    await owner.pickBackup(writeOversized(scratch('oversized.json'), text, oversized));
+    // The fault may be met while the file's cover is read, or only in the restore.
+    const refusal = owner.text(`${oversized.words}. Nothing was changed.`);
+    await refusal.or(owner.button('Restore')).waitFor();
+    if (!(await refusal.isVisible())) await owner.tap('Restore');
+    await expect(refusal).toBeVisible();
+    await owner.tap('Close');
+    rmSync(scratch('oversized.json'));
+  }
+});
+
+test('the reminder comes after seven days, and a failed or unsaved export does not count', async ({
+  owner,
+  server,
+}) => {
   const reminder = owner.button(/Export (one now|a new one)/);
   await expect(owner.text('Cash collected')).toBeVisible();
   await expect(reminder).toHaveCount(0);
@@ -60,6 +109,8 @@ test('the reminder comes after seven days, and a failed export does not count', 
   await owner.tap('Export backup');
   await expect(owner.text('storage is full')).toBeVisible();
   await owner.tap('Close');
+  await owner.tap('Export backup');
+  await owner.tap('No, not yet');
   await expect(owner.role('heading', 'No backup yet')).toBeVisible();
 
   expect(JSON.parse(readFileSync(await owner.exportBackup(), 'utf8'))).toMatchObject({

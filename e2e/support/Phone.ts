@@ -229,6 +229,7 @@ export class Phone {
       this.page.waitForEvent('download', { timeout: 900_000 }),
       this.tap('Export backup'),
     ]);
+    await this.tap('Yes, it is saved');
     return download.path();
   }
 
@@ -238,10 +239,13 @@ export class Phone {
     await chooser.setFiles(file);
   }
 
+  /** Returns what the app says that it did. */
   async restore(file) {
     await this.pickBackup(file);
     await this.tap('Restore');
     await this.role('heading', 'Restored').waitFor({ timeout: 900_000 });
+    const told = await this.role('dialog', 'Restored').innerText();
     await this.tap('Close');
+    return told;
   }
 }

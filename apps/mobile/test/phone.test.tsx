@@ -49,6 +49,7 @@ test('a backup is written to a file, shared, picked and restored', async () => {
   });
   await openBackupScreen();
   await press('Export backup');
+  await press('Yes, it is saved');
   await screen.findByText(/^Last backup/);
   const [uri, options] = Sharing.shareAsync.mock.calls[0];
   expect([uri, options.mimeType]).toEqual([
@@ -62,7 +63,7 @@ test('a backup is written to a file, shared, picked and restored', async () => {
   await press('Restore from a file');
   await screen.findByText('Restore this backup?');
   await press('Restore');
-  await screen.findByText('1 record was added or brought back.');
+  await screen.findByText('Brought back: 1 customer.');
   expect(await core.readCustomer(books(), ramu)).toMatchObject({ name: 'रमेश', deleted: false, balancePaise: -25_000 });
 });
 

@@ -67,7 +67,7 @@ test('a bad file, period or setting is named on standard error, with exit code 1
     readFileSync(file, 'utf8').replace('"500.00"', `${' '.repeat(2_000_000)}"-1"`),
   );
   const cases = [
-    [['report', join(folder, 'late.json'), '2026-01'], {}, /In expenses, row 2: amount must be above 0/],
+    [['report', join(folder, 'late.json'), '2026-01'], {}, /In expenses, row 2, .*amount must be above 0/],
     [['report', join(folder, 'cut.json'), '2026-01'], {}, /cut short/],
     [['report', join(folder, 'absent.json'), '2026-01'], {}, /no such file/],
     [['report', folder, '2026-01'], {}, /is not a file/],

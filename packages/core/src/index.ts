@@ -1,6 +1,10 @@
 export * from './backup/export';
+export { BACKUP_FAULT_DETAILS, BACKUP_FAULTS, BackupError } from './backup/faults';
 export * from './backup/format';
-export { readBackup, readBackupCover, type BackupPiece } from './backup/readBackup';
+export { readBackupOrigin, type BackupOrigin } from './backup/origin';
+export { RESTORE_EFFECTS, type RestoreEffect, type RestoreOutcome } from './backup/outcome';
+export { readBackup, readBackupCover, type BackupCover, type BackupPiece } from './backup/readBackup';
+export * from './backup/reminder';
 export * from './backup/restore';
 export * from './groupBy';
 export * from './periods';

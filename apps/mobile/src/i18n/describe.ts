@@ -9,6 +9,7 @@ import {
   type Problem,
 } from '@mill/core';
 import { t } from 'i18next';
+import { describeBackupFault } from './describeBackup';
 import { formatDate } from './dates';
 
 export const describeProblem = ({ code, values }: Problem): string =>
@@ -24,8 +25,7 @@ export function describeError(error: unknown): string {
       detail: error.message,
       minutes: minutesToWait(error.retryAfterSeconds ?? 0),
     });
-  if (error instanceof BackupError)
-    return [t(`backupFaults.${error.fault}`), error.detail, t('backup.unchanged')].filter(Boolean).join(' ');
+  if (error instanceof BackupError) return describeBackupFault(error);
   if (error instanceof DateDisputeError) return t('dateQuestion.waiting');
   if (error instanceof NewerDatabaseError) return t('errors.newerBooks');
   if (isDiskFull(error)) return t('errors.diskFull');

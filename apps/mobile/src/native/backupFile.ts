@@ -1,17 +1,31 @@
-import { BACKUP_CHUNK_BYTES, type BackupSource } from '@mill/core';
+import { BACKUP_CHUNK_BYTES, checkBackupSize, type BackupSource } from '@mill/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 export type FileWriter = (write: (text: string) => void) => Promise<void>;
+
+export interface PickedFile {
+  open(): Promise<BackupSource>;
+  /** Removes any copy that was made to read it. A backup has no PIN, so none may stay on the phone. */
+  discard(): void;
+}
+
+function remove(folder: Directory): void {
+  if (folder.exists) folder.delete();
+}
+
+function fileInEmptied(folder: Directory, name: string): File {
+  remove(folder);
+  folder.create();
+  return new File(folder, name);
+}
 
 /** Writes the file a piece at a time, then offers it in the share sheet. */
 export async function shareBackupFile(name: string, writeAll: FileWriter): Promise<void> {
   // The last export is cleared only now, because another app may read it long after the sheet has closed.
-  const folder = new Directory(Paths.cache, 'backups');
-  if (folder.exists) folder.delete();
-  folder.create();
-  const file = new File(folder, name);
+  const file = fileInEmptied(new Directory(Paths.cache, 'backups'), name);
   file.create();
   const handle = file.open(FileMode.WriteOnly);
   const encoder = new TextEncoder();
@@ -19,11 +33,7 @@ export async function shareBackupFile(name: string, writeAll: FileWriter): Promi
   await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
 }
 
-export async function pickBackupFile(): Promise<BackupSource | undefined> {
-  // Any type: chat apps relabel a JSON file, and it could then not be chosen.
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-  if (!assets?.[0]) return undefined;
-  const file = new File(assets[0].uri);
+function sourceOf(file: File): BackupSource {
   const sizeBytes = file.size;
   return {
     sizeBytes,
@@ -37,5 +47,29 @@ export async function pickBackupFile(): Promise<BackupSource | undefined> {
         handle.close();
       }
     },
+  };
+}
+
+export async function pickBackupFile(): Promise<PickedFile | undefined> {
+  // Any type: chat apps relabel a JSON file, and it could then not be chosen.
+  // The picker would make its copy on the UI thread, and a large file would freeze the app.
+  const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false })).assets?.[0];
+  if (!asset) return undefined;
+  // The folder that the picker copies into, so that whatever it left there goes too.
+  const folder = new Directory(Paths.cache, 'DocumentPicker');
+  return {
+    async open() {
+      const [picked, copy] = [new File(asset.uri), fileInEmptied(folder, 'backup.json')];
+      if (Platform.OS === 'ios') {
+        // iOS hands over a copy that it has made for the app.
+        await picked.move(copy);
+      } else {
+        // Android hands over the user's own file, which must never be moved. A video may have been picked by mistake.
+        checkBackupSize(asset.size ?? 0);
+        await picked.copy(copy);
+      }
+      return sourceOf(copy);
+    },
+    discard: () => remove(folder),
   };
 }

@@ -1,6 +1,6 @@
 import { BACKUP_CHUNK_BYTES, type BackupSource } from '@mill/core';
 import { getDocumentAsync } from 'expo-document-picker';
-import type { FileWriter } from './backupFile';
+import type { FileWriter, PickedFile } from './backupFile';
 
 let lastAddress = '';
 
@@ -16,9 +16,7 @@ export async function shareBackupFile(name: string, writeAll: FileWriter): Promi
   Object.assign(document.createElement('a'), { href: lastAddress, download: name }).click();
 }
 
-export async function pickBackupFile(): Promise<BackupSource | undefined> {
-  const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-  if (!file) return undefined;
+function sourceOf(file: File): BackupSource {
   return {
     sizeBytes: file.size,
     async *chunks() {
@@ -27,4 +25,10 @@ export async function pickBackupFile(): Promise<BackupSource | undefined> {
       }
     },
   };
+}
+
+/** The browser reads the user's file where it is. Only the picker's address for it has to be given back. */
+export async function pickBackupFile(): Promise<PickedFile | undefined> {
+  const { file, uri = '' } = (await getDocumentAsync({ base64: false })).assets?.[0] ?? {};
+  return file && { open: async () => sourceOf(file), discard: () => URL.revokeObjectURL(uri) };
 }

@@ -6,13 +6,13 @@ import { openNodeSql } from './nodeSql';
 /** Restores a backup into new, temporary books, with the phone's own code. */
 export async function loadBackup(path: string, pieces?: AsyncIterable<BackupPiece>): Promise<Books> {
   const source = await fileSource(path);
-  const { mill } = await readBackupCover(source);
+  const cover = await readBackupCover(source);
   const books = await openBooks(openNodeSql(''), {
-    millId: mill.id,
+    millId: cover.mill.id,
     actor: { id: randomUUID(), role: 'owner' },
     clock: Date.now,
     newId: randomUUID,
   });
-  await restoreBackup(books, source, { pieces });
+  await restoreBackup(books, source, { cover, pieces });
   return books;
 }

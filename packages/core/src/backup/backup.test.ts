@@ -16,6 +16,9 @@ beforeEach(async () => {
 
 const ENTRY_TABLES = ['customers', 'orders', 'deliveries', 'payments', 'adjustments', 'expenses'];
 const entriesOf = (phone) => Promise.all(ENTRY_TABLES.map(phone.rows));
+/** A restore into a new mill gives the file's Owner's entries to its own. */
+const withOwnerUnnamed = async (phone, read) =>
+  JSON.parse(JSON.stringify(await read(phone)).replaceAll(phone.books.actor.id, 'Owner'));
 const otherMill = async () => (await testMill('2026-02-01 09:00')).owner;
 const edited = (change) => {
   const file = JSON.parse(text);
@@ -53,6 +56,7 @@ test.each([
     'with a byte-order mark, indentation and CRLF',
     () => sourceOf(`\ufeff${JSON.stringify(JSON.parse(text), null, '\t').replaceAll('\n', '\r\n')}\r\n`),
   ],
+  ['with megabytes of blank lines in a row', () => sourceOf(text.replace('"wheatKg"', `${'\n'.repeat(2 ** 21)}$&`))],
   ['with its keys in reverse', () => sourceOf(JSON.stringify(reversed(JSON.parse(text))), 300)],
   [
     'with escapes for all but ASCII',
@@ -69,8 +73,9 @@ test.each([
 ])('a file %s restores the same', async (_, source) => {
   const other = await otherMill();
   await core.restoreBackup(other.books, source());
-  expect(await entriesOf(other)).toEqual(await entriesOf(owner));
-  expect(await other.summary('2026-01')).toEqual(await owner.summary('2026-01'));
+  expect(await withOwnerUnnamed(other, entriesOf)).toEqual(await withOwnerUnnamed(owner, entriesOf));
+  const january = (phone) => phone.summary('2026-01');
+  expect(await withOwnerUnnamed(other, january)).toEqual(await withOwnerUnnamed(owner, january));
 });
 
 describe('a faulty file names its cause and changes nothing', () => {
@@ -90,7 +95,7 @@ describe('a faulty file names its cause and changes nothing', () => {
     ],
     ['a list', () => '[1]', /not a Flour Mill Ledger backup/],
     ["another app's", () => '{"version":1,"bills":[]}', /not a Flour Mill Ledger backup/],
-    ['followed by more', () => text + text, /not valid JSON/],
+    ['followed by more', () => text + text, /^This backup is damaged\. It cannot be read past byte \d+\.$/],
     ['newer', () => edited((_, file) => (file.version = 3)), /newer version/],
     [
       'newer, saying so last',
@@ -102,11 +107,14 @@ describe('a faulty file names its cause and changes nothing', () => {
     ],
     ['missing a table', () => edited((tables) => delete tables.payments), /tables are missing: payments/],
     ['with a table twice', () => text.replace('"expenses":[', '"expenses":[],"expenses":['), /expenses is there twice/],
+    ['with an unknown table', () => edited((tables) => (tables['x'.repeat(9999)] = [])), /table “x{40}” is unknown/],
+    ['with a row that never ends', () => `${text.slice(0, -3)},"x":["${' '.repeat(2 ** 20 + 999)}`, /limit of 1 MB/],
+    ['nested too deep', () => `{"a":${'['.repeat(20)}`, /not a Flour Mill Ledger backup. It is nested more than 20/],
     ['missing its mill', () => edited(({ mills }) => mills.pop()), /no row in mills/],
     [
       'with a bad amount',
       () => edited(({ expenses }) => (expenses[1].amount = '10.005')),
-      /In expenses, row 2: amount has more than 2 decimals/,
+      /In expenses, row 2, amount is missing or wrong. \(amount has more than 2 decimals\)/,
     ],
     [
       'with a number for a decimal',
@@ -124,7 +132,7 @@ describe('a faulty file names its cause and changes nothing', () => {
       () => edited(({ payments }) => payments.push(payments[0])),
       /In payments, two rows have the same id/,
     ],
-    ['with a missing customer', () => edited(({ customers }) => customers.shift()), /is not in customers/],
+    ['with a missing customer', () => edited(({ customers }) => customers.shift()), /which is not in customers/],
     ['with a missing order', () => edited(({ orders }) => orders.shift()), /is not in orders/],
     ['from two mills', () => edited(({ expenses }) => (expenses[0].millId = randomUUID())), /another mill/],
   ])('%s', async (_, content, cause) => {
@@ -142,7 +150,10 @@ describe('a faulty file names its cause and changes nothing', () => {
 
   test('past 1 GB, without reading it', async () => {
     await expect(core.restoreBackup(owner.books, { sizeBytes: 1024 ** 3 + 1 })).rejects.toThrow('limit of 1 GB');
-    expect(await core.restoreBackup(owner.books, { ...sourceOf(text), sizeBytes: 1024 ** 3 })).toBe(0);
+    expect(await core.restoreBackup(owner.books, { ...sourceOf(text), sizeBytes: 1024 ** 3 })).toEqual({
+      effects: {},
+      tookSettings: false,
+    });
   });
 });
 
@@ -155,7 +166,7 @@ test('a restore brings a customer back on both phones, and undoes nothing else t
   const newer = await owner.pay(ids.sita, 7);
   for (const phone of [owner, mill.staff]) await phone.sync();
 
-  expect(await core.restoreBackup(owner.books, sourceOf(text))).toBe(1);
+  await core.restoreBackup(owner.books, sourceOf(text));
   for (const phone of [owner, mill.staff]) {
     await phone.sync();
     expect(await phone.row('customers', ids.ramu)).toMatchObject({ name: 'Ramu Patel', deleted: false });
@@ -169,12 +180,13 @@ test('a restore brings a customer back on both phones, and undoes nothing else t
 test("another mill's file gives nobody access, leaves the settings, and syncs", async () => {
   const other = await testMill('2026-02-01 09:00');
   await core.editMill(other.owner.books, { name: 'Pali Mill' });
+  await other.owner.customer('Imran');
   await other.owner.sync();
   await core.restoreBackup(other.owner.books, sourceOf(text));
   expect(await other.owner.pending()).toBe(1);
   await other.owner.sync();
   await other.staff.sync();
-  expect((await other.staff.rows('members')).map(({ active }) => active).sort()).toEqual([false, false, true, true]);
+  expect((await other.staff.rows('members')).map(({ active }) => active).sort()).toEqual([false, true, true]);
   expect([(await other.staff.rows('mills'))[0].name, (await other.owner.rows('invites')).length]).toEqual([
     'Pali Mill',
     1,
@@ -200,4 +212,13 @@ test('the reminder comes when the last backup is over seven days old', async () 
   expect([await isOverdue('2026-02-06 10:00'), await isOverdue('2026-02-06 10:01')]).toEqual([false, true]);
   await core.recordBackup(owner.books);
   expect([await isOverdue('2026-02-13 10:01'), await isOverdue('2026-02-13 10:02')]).toEqual([false, true]);
+});
+
+test('a backup that is dated in the future does not silence the reminder', async () => {
+  mill.setTime('2027-02-03 10:00');
+  await core.recordBackup(owner.books);
+  mill.setTime('2026-02-03 10:00');
+  expect(await core.readBackupStanding(owner.books)).toMatchObject({ isInFuture: true, isOverdue: true });
+  await core.recordBackup(owner.books);
+  expect(await core.readBackupStanding(owner.books)).toMatchObject({ isInFuture: false, isOverdue: false });
 });

@@ -1,4 +1,4 @@
-import { toIso, type Instant } from '../periods';
+import { toIso } from '../periods';
 import { refuse } from '../problem';
 import { TABLE_NAMES } from '../rows/tableLists';
 import { tableRow, type Customer, type Rows, type TableName, type TableRow } from '../rows/types';
@@ -6,12 +6,9 @@ import { toWire } from '../rows/wire';
 import { isOwner } from '../rules/members';
 import { nowIn, type Books } from '../store/books';
 import type { Sql } from '../store/database';
-import { readDeviceState, writeDeviceState } from '../store/deviceState';
-import { forEachBatch, lastRowids, readMill } from '../store/readRows';
+import { forEachBatch, lastRowids } from '../store/readRows';
 import { recountTotals } from '../store/runningTotals';
 import { BACKUP_VERSION } from './format';
-
-const REMINDER_AFTER_MS = 7 * 24 * 60 * 60 * 1000;
 
 /*
  * After a broken sync the phone can hold entries whose customer or order has yet to arrive. A restore refuses a file
@@ -68,22 +65,5 @@ export async function exportBackup(
       await write(']');
     }
     await write('}}\n');
-  });
-}
-
-/** Called only once the file has been handed to the user. */
-export function recordBackup(books: Books): Promise<void> {
-  return books.database.write((transaction) => {
-    transaction.effects.rowsChanged = true;
-    return writeDeviceState(transaction, { lastBackupAt: nowIn(books) });
-  });
-}
-
-/** With no backup yet, the week counts from the day the mill was set up. */
-export function readBackupStanding(books: Books): Promise<{ lastBackupAt: Instant | null; isOverdue: boolean }> {
-  return books.database.read(async (sql) => {
-    const { lastBackupAt } = await readDeviceState(sql);
-    const since = lastBackupAt ?? (await readMill(sql)).createdAt;
-    return { lastBackupAt, isOverdue: nowIn(books) - since > REMINDER_AFTER_MS };
   });
 }

@@ -1,7 +1,15 @@
 import { FORMAT_VERSION } from '../rows/tables';
+import { BackupError } from './faults';
 
 export const BACKUP_VERSION = FORMAT_VERSION;
-export const MAX_BACKUP_BYTES = 1024 ** 3;
+
+const MAX_BACKUP_BYTES = 1024 ** 3;
+
+/** A row is held whole while it is read. One with the longest history and note is about a fifth of this. */
+export const MAX_ROW_MB = 1;
+
+/** A history record, the deepest thing in a backup, is at level 6. */
+export const MAX_DEPTH = 20;
 
 /** The size of piece that a source should hand over: some hundreds of rows, which are saved as one batch. */
 export const BACKUP_CHUNK_BYTES = 256 * 1024;
@@ -12,24 +20,6 @@ export interface BackupSource {
   chunks(): AsyncIterable<Uint8Array>;
 }
 
-const FAULTS = {
-  too_large: 'The file is larger than the limit of 1 GB.',
-  empty: 'The file is empty.',
-  not_a_backup: 'The file is not a Flour Mill Ledger backup.',
-  not_utf8: 'The file is not UTF-8 text. Save it again as UTF-8.',
-  cut_short: 'The file is cut short: its end is missing.',
-  newer_version: 'The backup was made by a newer version of the app. Update the app, then try again.',
-  damaged: 'The backup is damaged.',
-};
-
-export type BackupFault = keyof typeof FAULTS;
-
-/** `detail` says where in the file the fault is. */
-export class BackupError extends Error {
-  constructor(
-    readonly fault: BackupFault,
-    readonly detail?: string,
-  ) {
-    super(detail ? `${FAULTS[fault]} ${detail}` : FAULTS[fault]);
-  }
+export function checkBackupSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_BACKUP_BYTES) throw new BackupError('too_large');
 }

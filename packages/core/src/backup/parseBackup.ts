@@ -1,8 +1,9 @@
-import { JSONParser, TokenType } from '@streamparser/json';
-import { isTableName, TABLE_NAMES } from '../rows/tableLists';
-import { TABLES } from '../rows/tables';
+import { JSONParser } from '@streamparser/json';
+import { isTableName } from '../rows/tableLists';
 import type { TableName } from '../rows/types';
-import { BACKUP_VERSION, BackupError, MAX_BACKUP_BYTES, type BackupSource } from './format';
+import { BackupError } from './faults';
+import { BACKUP_VERSION, checkBackupSize, MAX_ROW_MB, type BackupSource } from './format';
+import { Outline } from './outline';
 
 export interface RawRow {
   table: TableName;
@@ -11,45 +12,21 @@ export interface RawRow {
   value: unknown;
 }
 
-/** Watches the tokens for the `tables` object and its lists, since an empty list yields no rows. */
-class Outline {
-  readonly tables = new Set<string>();
-  hasStarted = false;
-  private readonly path: string[] = [];
-  private lastText = '';
-  private depth = 0;
-
-  see({ token, value }: { token: TokenType; value: unknown }): void {
-    const opens = token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET;
-    if (!this.hasStarted && token !== TokenType.LEFT_BRACE) throw new BackupError('not_a_backup');
-    this.hasStarted = true;
-    if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) this.depth--;
-    else if (token === TokenType.STRING && this.depth <= 2) this.lastText = value as string;
-    else if (opens && ++this.depth <= 3) {
-      this.path[this.depth] = this.lastText;
-      if (this.depth !== 3 || this.path[2] !== 'tables' || token !== TokenType.LEFT_BRACKET) return;
-      if (this.tables.has(this.lastText))
-        throw new BackupError('damaged', `The table ${this.lastText} is there twice.`);
-      this.tables.add(this.lastText);
-    }
-  }
-}
-
 function checkVersion(version: unknown): asserts version is number {
-  if (typeof version === 'number' && version > BACKUP_VERSION)
-    throw new BackupError('newer_version', `(version ${version})`);
+  if (typeof version === 'number' && version > BACKUP_VERSION) throw new BackupError('newer_version');
   if (!Number.isInteger(version) || (version as number) < 1)
-    throw new BackupError('not_a_backup', `Its version must be from 1 to ${BACKUP_VERSION}.`);
+    throw new BackupError('not_a_backup', { code: 'bad_version', values: { newest: BACKUP_VERSION } });
 }
 
-function checkTables(tables: Set<string>, version: number): void {
-  const expected = TABLE_NAMES.filter((table) => TABLES[table].since <= version);
-  const missing = expected.filter((table) => !tables.has(table));
-  if (missing.length === expected.length) throw new BackupError('not_a_backup', 'It has no tables.');
-  if (missing.length) throw new BackupError('damaged', `These tables are missing: ${missing.join(', ')}.`);
-  const unknown = [...tables].filter((table) => !isTableName(table));
-  if (unknown.length) throw new BackupError('damaged', `These tables are unknown: ${unknown.join(', ')}.`);
+/** The parser's own message is left out: it names tokens and states, which tell a person nothing. */
+function faultFor(error: unknown, outline: Outline): BackupError {
+  if (error instanceof BackupError) return error;
+  if (error instanceof TypeError) return new BackupError('not_utf8');
+  if (!outline.hasStarted) return new BackupError('not_a_backup', { code: 'not_json' });
+  return new BackupError(outline.fault, { code: 'broken_text', values: { offset: outline.offsetBytes } });
 }
+
+const isWhiteSpace = (byte: number) => byte <= 0x20;
 
 export interface Parsed {
   rows: RawRow[];
@@ -60,16 +37,26 @@ export interface Parsed {
 
 /** Yields the rows of each piece of the file, whatever order its keys are in. Throws a `BackupError` at its first fault. */
 export async function* parseBackup(source: BackupSource): AsyncGenerator<Parsed> {
-  if (source.sizeBytes > MAX_BACKUP_BYTES) throw new BackupError('too_large');
-  const parser = new JSONParser({ paths: ['$.version', '$.exportedAt', '$.tables.*.*'], keepStack: false });
+  checkBackupSize(source.sizeBytes);
+  const parser = new JSONParser({
+    paths: ['$.version', '$.exportedAt', '$.tables.*.*'],
+    keepStack: false,
+    emitPartialTokens: true,
+  });
   const outline = new Outline();
   const header: Record<string, unknown> = {};
   const positions = new Map<string, number>();
   let rows: RawRow[] = [];
   let readBytes = 0;
+  let rowBytes = 0;
+  let chunkHasToken: boolean;
 
-  parser.onToken = (token) => outline.see(token);
+  parser.onToken = (token) => {
+    chunkHasToken = true;
+    if (!token.partial) outline.see(token);
+  };
   parser.onValue = ({ key, value, stack }) => {
+    rowBytes = 0;
     if (stack.length === 1) {
       header[String(key)] = value;
       if (key === 'version') checkVersion(value);
@@ -82,14 +69,18 @@ export async function* parseBackup(source: BackupSource): AsyncGenerator<Parsed>
   };
 
   for await (const chunk of source.chunks()) {
+    rowBytes += chunk.length;
+    chunkHasToken = false;
     try {
       parser.write(chunk);
     } catch (error) {
-      if (error instanceof BackupError) throw error;
-      if (error instanceof TypeError) throw new BackupError('not_utf8');
-      if (!outline.hasStarted) throw new BackupError('not_a_backup', 'It is not JSON in UTF-8.');
-      throw new BackupError('damaged', `It is not valid JSON: ${(error as Error).message}`);
+      throw faultFor(error, outline);
     }
+    // White space between values is free. Spaces inside a string are not: they come as a partial token.
+    if (!chunkHasToken && chunk.every(isWhiteSpace)) rowBytes -= chunk.length;
+    // The parser holds all of a row or a string until it ends, so one that never ends would fill the memory.
+    if (rowBytes > MAX_ROW_MB * 1024 ** 2)
+      throw new BackupError(outline.fault, { code: 'row_too_large', values: { maxMb: MAX_ROW_MB } });
     readBytes += chunk.length;
     yield { rows, readBytes, exportedAt: header.exportedAt, hasVersion: 'version' in header };
     rows = [];
@@ -97,5 +88,5 @@ export async function* parseBackup(source: BackupSource): AsyncGenerator<Parsed>
   if (!outline.hasStarted) throw new BackupError(readBytes ? 'not_a_backup' : 'empty');
   if (!parser.isEnded) throw new BackupError('cut_short');
   checkVersion(header.version);
-  checkTables(outline.tables, header.version);
+  outline.checkTables(header.version);
 }

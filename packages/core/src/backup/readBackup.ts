@@ -1,18 +1,19 @@
 import type { Instant } from '../periods';
 import { instant } from '../rows/fields';
-import type { Mill, TableRow } from '../rows/types';
-import { fromWire, WireError } from '../rows/wire';
-import { BackupError, type BackupSource } from './format';
+import type { Member, Mill, TableRow } from '../rows/types';
+import { fromWire, WIRE_SCHEMAS, WireError } from '../rows/wire';
+import { isOwner } from '../rules/members';
+import { damaged } from './faults';
+import type { BackupSource } from './format';
 import { parseBackup, type RawRow } from './parseBackup';
 
-export const rowFault = ({ table, position }: Omit<RawRow, 'value'>, cause: string) =>
-  new BackupError('damaged', `In ${table}, row ${position}: ${cause}.`);
-
-function readRow(raw: RawRow) {
+function readRow({ table, position, value }: RawRow) {
   try {
-    return fromWire(raw.table, raw.value);
+    return fromWire(table, value);
   } catch (error) {
-    throw error instanceof WireError ? rowFault(raw, error.message) : error;
+    if (!(error instanceof WireError)) throw error;
+    const field = WIRE_SCHEMAS[table].safeParse(value).error?.issues[0]?.path.join('.') ?? '';
+    throw damaged(field ? 'bad_field' : 'bad_row', { table, position, field }, error.message);
   }
 }
 
@@ -34,7 +35,7 @@ export async function* readBackup(source: BackupSource): AsyncGenerator<BackupPi
         if (raw.table === 'invites') continue;
         const read = readRow(raw);
         millId ??= read.millId;
-        if (read.millId !== millId) throw rowFault(raw, 'it belongs to another mill than the rows before it');
+        if (read.millId !== millId) throw damaged('other_mill', { table: raw.table, position: raw.position });
         hasMill ||= read.table === 'mills';
         rows.push(read);
       }
@@ -46,18 +47,27 @@ export async function* readBackup(source: BackupSource): AsyncGenerator<BackupPi
     if (!fault) yield { rows, readBytes, exportedAt: instant.schema.safeParse(exportedAt).data };
   }
   if (fault) throw fault;
-  if (!hasMill) throw new BackupError('damaged', 'It has no row in mills.');
+  if (!hasMill) throw damaged('no_mill');
 }
 
+/** Whose books a file holds. */
 export interface BackupCover {
   mill: Mill;
+  owner: Member | undefined;
   exportedAt: Instant | undefined;
 }
 
-/** Reads only as far as the mill's row, to name it in the confirmation. */
+/** Reads only as far as the mill's row and its Owner's. */
 export async function readBackupCover(source: BackupSource): Promise<BackupCover> {
+  const cover: Partial<BackupCover> = {};
   for await (const { rows, exportedAt } of readBackup(source)) {
-    for (const { table, row } of rows) if (table === 'mills') return { mill: row, exportedAt };
+    cover.exportedAt = exportedAt;
+    for (const { table, row } of rows) {
+      if (table === 'mills') cover.mill = row;
+      if (table === 'members' && row.active && isOwner(row)) cover.owner = row;
+    }
+    if (cover.mill && cover.owner) break;
   }
-  throw new BackupError('damaged', 'It has no row in mills.');
+  // `readBackup` refuses a file that ends with no mill.
+  return cover as BackupCover;
 }

@@ -1,7 +1,7 @@
 import type { TableName } from '../rows/types';
 import type { Sql } from '../store/database';
 import { IN_LIST } from '../store/readRows';
-import { BackupError } from './format';
+import { damaged } from './faults';
 
 /** Finds an id that a file holds twice, with one byte for each row that the books had before, and none for new ones. */
 export class SeenRows {
@@ -22,7 +22,7 @@ export class SeenRows {
         ])
       : [];
     if (new Set(ids).size < ids.length || held.some(({ rowid }) => this.seen[rowid] !== 0)) {
-      throw new BackupError('damaged', `In ${this.table}, two rows have the same id.`);
+      throw damaged('id_twice', { table: this.table });
     }
     for (const { rowid } of held) this.seen[rowid] = 1;
   }

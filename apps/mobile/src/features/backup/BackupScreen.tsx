@@ -5,7 +5,7 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useBooks } from '../../data/books';
 import { useBackupStanding } from '../../data/queries';
-import { formatDateTime } from '../../i18n/dates';
+import { describeLastBackup } from '../../i18n/describeBackup';
 import { exportAndShare, pickAndRestore } from '../../shared/backup/backupActions';
 
 export function BackupScreen() {
@@ -14,11 +14,11 @@ export function BackupScreen() {
   return (
     <Page>
       <Loaded query={useBackupStanding()}>
-        {({ lastBackupAt, isOverdue }) => (
+        {(standing) => (
           <Notice
             icon="content-save-outline"
-            tint={isOverdue ? 'accent' : 'primary'}
-            title={lastBackupAt === null ? t('backup.never') : t('backup.last', { when: formatDateTime(lastBackupAt) })}
+            tint={standing.isOverdue ? 'accent' : 'primary'}
+            title={describeLastBackup(standing)}
             body={t('backup.body')}
           />
         )}

@@ -1,19 +1,21 @@
 import {
   dayOf,
   exportBackup,
-  formatCount,
   nowIn,
   readBackupCover,
+  readBackupOrigin,
   readMillSettings,
   recordBackup,
   restoreBackup,
+  type BackupCover,
   type Books,
 } from '@mill/core';
 import { t } from 'i18next';
 import { withProgress } from '../../components/progress';
 import { attempt, confirm, tell } from '../../components/questions';
 import { formatDateTime } from '../../i18n/dates';
-import { pickBackupFile, shareBackupFile } from '../../native/backupFile';
+import { describeRestore } from '../../i18n/describeBackup';
+import { pickBackupFile, shareBackupFile, type PickedFile } from '../../native/backupFile';
 import { showToast } from '../../native/toast';
 
 export function exportAndShare(books: Books): Promise<void> {
@@ -22,35 +24,48 @@ export function exportAndShare(books: Books): Promise<void> {
     await withProgress(t('backup.exporting'), (report) =>
       shareBackupFile(name, (write) => exportBackup(books, write, report)),
     );
+    // Neither a share sheet nor a download tells the app whether it was cancelled.
+    const isSaved = await confirm({
+      title: t('backup.savedTitle'),
+      body: t('backup.savedBody'),
+      icon: 'check',
+      label: t('backup.saved'),
+      closeLabel: t('backup.notSaved'),
+    });
+    if (!isSaved) return;
     await recordBackup(books);
-    showToast(t('backup.exported'));
+    showToast(t('backup.counted'));
   });
+}
+
+async function confirmRestore(books: Books, cover: BackupCover): Promise<boolean> {
+  const origin = await readBackupOrigin(books, cover);
+  const body = [
+    t(`backup.from.${origin}.body`, { from: cover.mill.name, into: (await readMillSettings(books)).name }),
+    cover.exportedAt !== undefined && t('backup.madeAt', { when: formatDateTime(cover.exportedAt) }),
+  ];
+  return confirm({
+    title: t(`backup.from.${origin}.title`),
+    body: body.filter(Boolean).join(' '),
+    icon: 'backup-restore',
+    label: t('backup.restore'),
+  });
+}
+
+async function restoreIfConfirmed(books: Books, file: PickedFile) {
+  const { source, cover } = await withProgress(t('backup.reading'), async () => {
+    const source = await file.open();
+    return { source, cover: await readBackupCover(source) };
+  });
+  if (!(await confirmRestore(books, cover))) return undefined;
+  return withProgress(t('backup.restoring'), (onProgress) => restoreBackup(books, source, { cover, onProgress }));
 }
 
 export function pickAndRestore(books: Books): Promise<void> {
   return attempt(async () => {
-    const source = await pickBackupFile();
-    if (!source) return;
-    const { mill, exportedAt } = await withProgress(t('backup.reading'), () => readBackupCover(source));
-    const here = await readMillSettings(books);
-    const isOurs = mill.id === here.id;
-    const body = [
-      isOurs ? t('backup.ownMill', { name: mill.name }) : t('backup.otherMill', { from: mill.name, into: here.name }),
-      exportedAt !== undefined && t('backup.madeAt', { when: formatDateTime(exportedAt) }),
-    ];
-    const title = t(isOurs ? 'backup.restoreTitle' : 'backup.otherMillTitle');
-    if (
-      !(await confirm({
-        title,
-        body: body.filter(Boolean).join(' '),
-        icon: 'backup-restore',
-        label: t('backup.restore'),
-      }))
-    )
-      return;
-    const changedRows = await withProgress(t('backup.restoring'), (onProgress) =>
-      restoreBackup(books, source, { onProgress }),
-    );
-    await tell(t('backup.restored'), t('backup.changed', { count: changedRows, rows: formatCount(changedRows) }));
+    const file = await pickBackupFile();
+    if (!file) return;
+    const outcome = await restoreIfConfirmed(books, file).finally(file.discard);
+    if (outcome) await tell(t('backup.restored'), describeRestore(outcome));
   });
 }
