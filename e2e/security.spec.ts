@@ -37,6 +37,48 @@ test('two minutes away, or a clock set back, hides the books and keeps a half-ty
   await expect(owner.field('Amount')).toHaveValue('61');
 });
 
+test('"Choose a PIN" lapses after two minutes away, and its token with it', async ({ newPhone, server }) => {
+  const phone = await newPhone();
+  await phone.signIn(OWNER);
+  await phone.createMill();
+  await phone.field('New PIN').waitFor();
+  await leaveFor(phone.page, 120_000);
+  await expect(phone.page.getByRole('alert')).toContainText('No PIN was chosen');
+  await expect.poll(() => server.db.selectFrom('sessions').selectAll().execute()).toEqual([]);
+});
+
+test('a lockout runs while the app is closed, and the third in a row goes by the server', async ({ owner, server }) => {
+  const { page } = owner;
+  let aheadMs = 0;
+  async function reopenAfter(minutes) {
+    await page.clock.setSystemTime(Date.now() + (aheadMs += minutes * 60_000));
+    await page.reload();
+  }
+  async function lockOut() {
+    for (const left of ['4 tries', '3 tries', '2 tries', '1 try']) {
+      await owner.unlock('0000');
+      await expect(owner.text(`Wrong PIN. ${left} left.`)).toBeVisible();
+    }
+    await owner.unlock('0000');
+    await expect(owner.text(/try again in (5:00|4:5\d)/)).toBeVisible();
+  }
+  await page.reload();
+  await lockOut();
+  await reopenAfter(4);
+  await expect(owner.text(/try again in (1:00|0:\d\d)/)).toBeVisible();
+  await reopenAfter(1);
+  await lockOut();
+  await reopenAfter(5);
+  await lockOut();
+  await expect.poll(() => page.evaluate(() => JSON.parse(localStorage.security).endsOnServerAt)).not.toBeNull();
+  await reopenAfter(60);
+  await expect(owner.text(/try again in (5:00|4:\d\d)\. With no internet/)).toBeVisible();
+  server.advance(5 * 60_000);
+  await page.reload();
+  await owner.unlock();
+  await expect(owner.role('tab', 'Home')).toBeVisible();
+});
+
 test('Forgot PIN takes only the same user, and backing out leaves the app locked', async ({ owner }) => {
   await owner.addCustomer('Ramu');
   await owner.page.reload();
@@ -53,6 +95,8 @@ test('Forgot PIN takes only the same user, and backing out leaves the app locked
 
   await owner.tap('Forgot PIN');
   await owner.signIn(OWNER);
+  await owner.field('New PIN').waitFor();
+  await expect(owner.text('other phone')).toHaveCount(0);
   await owner.choosePin('909090');
   await owner.page.reload();
   await owner.unlock(PIN);
@@ -81,17 +125,11 @@ test('changing the PIN needs the current one, and no PIN is stored or sent', asy
 });
 
 test("another user on the same phone neither sees nor sends the first one's books", async ({ owner, server }) => {
-  const signOut = async () => {
-    await owner.settings();
-    await owner.tap('Sign out');
-    await owner.tap('Sign out');
-    await owner.field('Phone number or e-mail').waitFor();
-  };
   const customersOnServer = async () =>
     (await server.db.selectFrom('mill_rows').select('id').where('table_name', '=', 'customers').execute()).length;
   await owner.context.setOffline(true);
   await owner.addCustomer('Ramu');
-  await signOut();
+  await owner.signOut();
   await owner.context.setOffline(false);
 
   await owner.signIn(STAFF);
@@ -100,7 +138,7 @@ test("another user on the same phone neither sees nor sends the first one's book
   await owner.tab('Customers');
   await expect(owner.role('heading', 'No customers yet')).toBeVisible();
   expect(await customersOnServer()).toBe(0);
-  await signOut();
+  await owner.signOut();
 
   await owner.signIn('+91 9876543210');
   await owner.choosePin();

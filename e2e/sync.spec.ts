@@ -147,7 +147,7 @@ test('a removed member is signed out, hears what was unsent, and it arrives afte
   await staff.addCustomer('Ramu');
   await owner.syncNow();
   await owner.settings('Members and invites');
-  await expect(owner.text(/Staff · Last synced 10:0\d/)).toBeVisible();
+  await expect(owner.text(`Staff · ${STAFF}`)).toBeVisible();
   await owner.tap('Remove');
   await owner.tap('Remove');
   await expect(owner.text('Geeta')).toHaveCount(0);
@@ -180,8 +180,7 @@ test('an Owner whose server lost the mill carries the books into a new one', asy
   await owner.page.reload();
   await owner.signIn(OWNER);
   await owner.createMill();
-  await owner.tap('Carry the books over');
-  await owner.choosePin();
+  await owner.carryEarlierBooks();
   await owner.syncNow();
 
   const second = await newPhone();

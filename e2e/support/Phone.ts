@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { chromium, expect, type BrowserContext, type CDPSession, type Page } from '@playwright/test';
 import { scratchFolder } from '../../apps/server/test/support/scratch';
 import { findChromium } from '../../scripts/programs.js';
@@ -117,6 +117,14 @@ export class Phone {
     await this.role('tab', 'Home').waitFor({ timeout: 900_000 });
   }
 
+  /** Chooses a PIN for the new mill, then gives the one that the earlier books were kept under. */
+  async carryEarlierBooks() {
+    await this.save({ 'New PIN': PIN, 'New PIN again': PIN });
+    await this.fill({ 'The PIN that you used for them': PIN });
+    await this.tap('Carry the books over');
+    await this.role('tab', 'Home').waitFor();
+  }
+
   async unlock(pin = PIN) {
     await this.fill({ PIN: pin });
     await this.tap('Unlock');
@@ -135,6 +143,26 @@ export class Phone {
     return this;
   }
 
+  async join(code) {
+    await this.fill({ 'Invite code': code, 'Your name': 'Geeta' });
+    await this.tap('Join mill');
+  }
+
+  async signOut() {
+    await this.settings();
+    await this.tap('Sign out');
+    await this.tap('Sign out');
+    await this.field('Phone number or e-mail').waitFor();
+  }
+
+  /** What can be read in the files that hold this profile's books. */
+  wordsOnDisk(pattern) {
+    const files = readdirSync(`${this.profile}/Default/File System`, { recursive: true, withFileTypes: true });
+    return files
+      .filter((file) => file.isFile())
+      .flatMap(({ parentPath, name }) => readFileSync(`${parentPath}/${name}`, 'latin1').match(pattern) ?? []);
+  }
+
   async joinAsStaff(owner) {
     await owner.settings('Members and invites');
     await owner.tap('New invite code');
@@ -142,8 +170,7 @@ export class Phone {
     await owner.home();
     await this.signIn(STAFF);
     await this.tap('I have an invite code');
-    await this.fill({ 'Invite code': code.toLowerCase(), 'Your name': 'Geeta' });
-    await this.tap('Join mill');
+    await this.join(code.toLowerCase());
     await this.choosePin();
     return this;
   }

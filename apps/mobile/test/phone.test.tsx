@@ -33,7 +33,7 @@ test('the token and a salted hash of the PIN live in the secure store, on this d
   );
   expect(appConfig.expo.android.allowBackup).toBe(false);
   await act(signOut);
-  expect([...SecureStore.items.keys()]).toEqual(['shelf', 'shelfCopy']);
+  expect([...SecureStore.items.keys()]).toEqual(['shelf', 'shelfCopy', expect.stringMatching(/^pin\.books-/)]);
 });
 
 test('the connection is watched without probing anyone else’s server', () => {

@@ -58,6 +58,7 @@ jest.mock(
 jest.mock('../src/native/sqlite', () => ({
   openSql: async (fileName) =>
     jest.requireActual('../../server/src/report/nodeSql').openNodeSql(`${globalThis.booksFolder}/${fileName}`),
+  deleteSql: (fileName) => jest.requireActual('node:fs/promises').rm(`${globalThis.booksFolder}/${fileName}`),
 }));
 
 jest.mock('../src/api/httpApi', () => ({ httpApi: (_, token) => globalThis.backend.api(token) }));

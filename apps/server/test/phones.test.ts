@@ -1,7 +1,7 @@
 import * as core from '@mill/core';
 import { describe, expect, test } from 'vitest';
 import { millOn, NEW_MILL, phoneFor, signIn, testMill } from '../../../packages/core/test/testMill';
-import { DATABASES, folderForTest, serverOn } from './support/forTest';
+import { DATABASES, serverOn } from './support/forTest';
 import { failureOf } from './support/rows';
 
 const HOUR_MS = 3_600_000;
@@ -160,13 +160,13 @@ test('a server put back to an older copy gets everything again, and the removals
   expect([await failureOf(leaver.sync()), await core.listRefusals(staff.books)]).toEqual(['member_removed', []]);
 });
 
-test('a removed member loses the rows, and their unsent entries arrive after a new invite', async () => {
+test('a removed member keeps only their own rows, and their unsent entries arrive after a new invite', async () => {
   const { server, owner, staff, ramu } = await millWithRamu('SQLite');
   await staff.pay(ramu, 60);
   await owner.api.removeMember(staff.books.actor.id);
   expect(await failureOf(staff.sync())).toBe('member_removed');
   expect(await core.clearMillRows(staff.books)).toBe(1);
-  expect((await Promise.all(core.TABLE_NAMES.map(staff.rows))).flat()).toEqual([]);
+  expect((await Promise.all(core.TABLE_NAMES.map(staff.rows))).flat()).toMatchObject([{ amountPaise: 6000 }]);
 
   const { api } = await signIn(server, 'geeta@example.com');
   await api.redeemInvite((await owner.api.createInvite()).code, 'Geeta');
@@ -176,19 +176,18 @@ test('a removed member loses the rows, and their unsent entries arrive after a n
 });
 
 test("an Owner whose server lost the mill carries the phone's books into a new one", async () => {
-  const file = `${folderForTest()}/books.db`;
-  const { server, owner, staff, ramu, syncAll } = await millWithRamu('SQLite', { file });
+  const { server, owner, staff, ramu, syncAll } = await millWithRamu('SQLite');
   await staff.pay(ramu, 60);
   await syncAll();
   await owner.spend(5);
-  await owner.books.database.close();
   await server.replaceData();
 
   const { api } = await signIn(server, 'hari@example.com');
   const membership = await api.createMill({ ...NEW_MILL, name: 'Placeholder' });
   server.advance(5000);
-  const carrier = await phoneFor(api, membership, { clock: server.now }, file);
-  await core.carryIntoNewMill(carrier.books);
+  const carrier = await phoneFor(api, membership, { clock: server.now });
+  await carrier.sync();
+  await core.carryIntoNewMill(owner.books, carrier.books);
   await carrier.sync();
   const second = await phoneFor(api, membership, { clock: server.now });
   await second.sync();

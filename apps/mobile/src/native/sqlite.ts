@@ -1,5 +1,5 @@
 import type { Sql, SqlValue } from '@mill/core';
-import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 export async function openSql(fileName: string): Promise<Sql> {
   const database = await openDatabaseAsync(fileName);
@@ -26,3 +26,6 @@ export async function openSql(fileName: string): Promise<Sql> {
     close: () => database.closeAsync(),
   };
 }
+
+/** The file must be closed. */
+export const deleteSql = (fileName: string) => deleteDatabaseAsync(fileName);

@@ -30,6 +30,9 @@ export type Routes = {
   MillForm: undefined;
   Members: undefined;
   ChangePin: undefined;
+  Phones: undefined;
+  ServerAddress: undefined;
+  JoinMill: undefined;
   Backup: undefined;
   Sync: undefined;
   ToCheck: undefined;

@@ -27,6 +27,14 @@ export async function choosePin(pin: string): Promise<void> {
   unlock();
 }
 
+const keptPins = new Map<string, PinGuard>();
+
+/** The PIN that shelved books were last kept under. */
+export function keptPin(fileName: string): PinGuard {
+  if (!keptPins.has(fileName)) keptPins.set(fileName, new PinGuard(`pin.${fileName}`));
+  return keptPins.get(fileName)!;
+}
+
 export function hearServerTime(serverAt: Instant): void {
-  void appPin.countWait(serverAt);
+  for (const guard of [appPin, ...keptPins.values()]) void guard.countWait(serverAt);
 }

@@ -1,25 +1,26 @@
 import type { Api, Books } from '@mill/core';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
-import type { Account, Seat, ShelvedBooks } from './stored';
+import type { Account, ShelvedBooks } from './stored';
 import type { SyncRunner } from './syncRunner';
 
 export interface OpenSession {
-  account: Account & Seat;
+  account: Account & ShelvedBooks;
   books: Books;
   api: Api;
   sync: SyncRunner;
+  /** Where else this person was signed in, just after a sign-in. */
+  otherPhoneCount: number;
 }
 
-export type SignOutNotice = { reason: 'expired' | 'noPin' } | { reason: 'removed'; unsent: number };
+export type SignOutNotice = 'expired' | 'noPin';
 
 export type SessionState =
   | { stage: 'starting' }
   | { stage: 'blocked'; reason: 'otherTab' | 'insecure' }
   | { stage: 'failed'; error: unknown }
   | { stage: 'signedOut'; notice?: SignOutNotice }
-  | { stage: 'needsMill'; account: Account }
-  | { stage: 'hasStrandedBooks'; account: Account & Seat; stranded: ShelvedBooks }
+  | { stage: 'needsMill'; account: Account; unsentAtRemoval?: number }
   | ({ stage: 'open' } & OpenSession);
 
 export const useSessionState = create<SessionState>(() => ({ stage: 'starting' }));

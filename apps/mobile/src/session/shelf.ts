@@ -1,10 +1,12 @@
-import { isOwner } from '@mill/core';
+import { openBooks, type Books } from '@mill/core';
 import { device, sha256 } from '../native/device';
+import { deleteSql, openSql } from '../native/sqlite';
+import { keptPin } from './pin';
 import { readStored, writeStored, type Account, type Seat, type ShelvedBooks } from './stored';
 
 // Books belong to one server, one user and one mill. Each set has its own file, and no other sign-in opens it.
 
-// The shelf is stored twice. Books that were carried into a new mill keep their old file, which only the shelf can find.
+// The shelf is stored twice. Books that moved to a new address keep their old file, which only the shelf can find.
 
 export async function readShelf(): Promise<ShelvedBooks[]> {
   const shelf = (await readStored('shelf')) ?? [];
@@ -13,34 +15,42 @@ export async function readShelf(): Promise<ShelvedBooks[]> {
   return [...shelf, ...copy.filter(isMissing)];
 }
 
-async function writeShelf(shelf: ShelvedBooks[]): Promise<void> {
+async function changeShelf(change: (shelf: ShelvedBooks[]) => ShelvedBooks[]): Promise<void> {
+  const shelf = change(await readShelf());
   await writeStored('shelf', shelf);
   await writeStored('shelfCopy', shelf);
 }
 
-const belongsTo = (books: ShelvedBooks, who: Account & Seat) =>
-  books.server === who.server && books.userId === who.userId && books.millId === who.millId;
+const without = (shelf: ShelvedBooks[], fileName: string) => shelf.filter((books) => books.fileName !== fileName);
 
-/** An Owner never leaves a mill. So if this phone holds their books of another, the server has lost that one. */
-export async function findStrandedBooks(who: Account & Seat): Promise<ShelvedBooks | undefined> {
+export async function fileNameFor({ server, userId, millId }: Account & Seat): Promise<string> {
   const shelf = await readShelf();
-  if (!isOwner(who.actor) || shelf.some((books) => belongsTo(books, who))) return undefined;
-  return shelf.find((books) => books.server === who.server && books.contact === who.contact && isOwner(books.actor));
+  const own = shelf.find((books) => books.server === server && books.userId === userId && books.millId === millId);
+  if (own) return own.fileName;
+  // Named after its holder, so the books are found again even if the phone loses its secure store.
+  const usual = `books-${(await sha256([server, userId, millId].join(' '))).slice(0, 32)}.db`;
+  return shelf.some((books) => books.fileName === usual) ? `books-${device.newId()}.db` : usual;
 }
 
-/** Puts this member's books first on the shelf, and returns their file. `carried` books become theirs. */
-export async function shelve(who: Account & Seat, carried?: ShelvedBooks): Promise<string> {
-  const { server, contact, userId, millId, actor } = who;
-  const shelf = await readShelf();
-  let fileName = (carried ?? shelf.find((books) => belongsTo(books, who)))?.fileName;
-  if (!fileName) {
-    // Named after its holder, so the books are found again even if the phone loses its secure store.
-    const usual = `books-${(await sha256([server, userId, millId].join(' '))).slice(0, 32)}.db`;
-    fileName = shelf.some((books) => books.fileName === usual) ? `books-${device.newId()}.db` : usual;
-  }
-  await writeShelf([
-    { server, contact, userId, millId, actor, fileName },
-    ...shelf.filter((books) => books.fileName !== fileName),
-  ]);
-  return fileName;
+/** Puts these books first on the shelf. */
+export const shelve = ({ server, contact, userId, millId, actor, fileName }: ShelvedBooks) =>
+  changeShelf((shelf) => [{ server, contact, userId, millId, actor, fileName }, ...without(shelf, fileName)]);
+
+export const noteOnShelf = (fileName: string, note: Pick<ShelvedBooks, 'unsentAtRemoval' | 'declinedFor'>) =>
+  changeShelf((shelf) => shelf.map((books) => (books.fileName === fileName ? { ...books, ...note } : books)));
+
+export const openShelved = async ({ fileName, millId, actor }: ShelvedBooks) =>
+  openBooks(await openSql(fileName), { ...device, millId, actor });
+
+/** For books other than the open ones. */
+export async function withShelved<Result>(shelved: ShelvedBooks, work: (books: Books) => Promise<Result>) {
+  const books = await openShelved(shelved);
+  return work(books).finally(() => books.database.close());
+}
+
+/** The file goes first, so a kill leaves none that nothing can find. */
+export async function discard({ fileName }: ShelvedBooks): Promise<void> {
+  await deleteSql(fileName);
+  await changeShelf((shelf) => without(shelf, fileName));
+  await keptPin(fileName).forget();
 }

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { readShelf, shelve } from './shelf';
+import { fileNameFor, readShelf, shelve } from './shelf';
 import { readStored } from './stored';
 
 const secrets = new Map();
@@ -13,6 +13,9 @@ vi.mock('../native/secureStore', () => ({
 const sha256 = (text) => createHash('sha256').update(text).digest('hex');
 
 vi.mock('../native/device', () => ({ device: { newId: () => randomUUID() }, sha256: async (text) => sha256(text) }));
+
+vi.mock('../native/sqlite', () => ({}));
+vi.mock('react-native', () => ({}));
 
 const who = {
   server: 'https://mill.example.com',
@@ -49,10 +52,11 @@ test.each(DAMAGED)('%j is no account and no PIN', async (damaged) => {
 });
 
 test.each(DAMAGED)('carried books are found again when either copy of the shelf is %j', async (damaged) => {
-  await shelve(who);
+  await shelve(AS_0_1_0_WROTE.shelf[0]);
   for (const key of ['shelf', 'shelfCopy']) {
     secrets.set(key, damaged);
-    expect(await shelve(who)).toBe('books-of-the-lost-mill.db');
+    expect(await fileNameFor(who)).toBe('books-of-the-lost-mill.db');
+    await shelve(AS_0_1_0_WROTE.shelf[0]);
   }
 });
 

@@ -13,7 +13,16 @@ const account = z.object({ server: text, contact: text, userId: text, token: tex
 const seat = z.object({ millId: text, actor: z.object({ id: text, role: z.enum(ROLES) }) });
 
 /** One set of books on this phone, and whose it is. */
-const shelvedBooks = account.omit({ token: true }).extend({ ...seat.shape, fileName: text });
+const shelvedBooks = account.omit({ token: true }).extend({
+  ...seat.shape,
+  fileName: text,
+  /** Set once they are erased after a removal: how many entries wait for a new invite. */
+  unsentAtRemoval: z.int().nonnegative().optional(),
+  /** The mill that their holder chose not to carry them into. */
+  declinedFor: text.optional(),
+});
+
+const seatedAccount = account.extend({ ...seat.shape, fileName: text.optional() });
 
 /** One damaged entry must not take the other books off the shelf. */
 const shelf = z
@@ -32,13 +41,17 @@ const security = z.object({
 
 export type Account = z.infer<typeof account>;
 export type Seat = z.infer<typeof seat>;
+export type SeatedAccount = z.infer<typeof seatedAccount>;
 export type ShelvedBooks = z.infer<typeof shelvedBooks>;
 export type DeviceSecurity = z.infer<typeof security>;
-export type PinKey = 'security';
+/** The PIN of whoever is signed in, or the one that the books in a file were kept under. */
+export type PinKey = 'security' | `pin.${string}`;
 
-const SCHEMAS = { account: account.extend(seat.shape), security, shelf, shelfCopy: shelf };
+const SCHEMAS = { account: seatedAccount, shelf, shelfCopy: shelf };
 
-type Stored = { [Key in keyof typeof SCHEMAS]: z.infer<(typeof SCHEMAS)[Key]> };
+const schemaOf = (key: string) => SCHEMAS[key as keyof typeof SCHEMAS] ?? security;
+
+type Stored = { [Key in keyof typeof SCHEMAS]: z.infer<(typeof SCHEMAS)[Key]> } & Record<PinKey, DeviceSecurity>;
 
 /**
  * A damaged value reads as a missing one, so the user signs in again. A store that cannot be read at all throws,
@@ -48,7 +61,7 @@ export async function readStored<Key extends keyof Stored>(key: Key): Promise<St
   const json = await readSecret(key);
   if (json === null) return null;
   try {
-    return SCHEMAS[key].parse(JSON.parse(json)) as Stored[Key];
+    return schemaOf(key).parse(JSON.parse(json)) as Stored[Key];
   } catch {
     return null;
   }

@@ -2,6 +2,7 @@ import {
   ApiError,
   readSyncStanding,
   SyncEngine,
+  withRecovery,
   type Api,
   type Books,
   type Instant,
@@ -47,6 +48,7 @@ export class SyncRunner {
   private timer?: ReturnType<typeof setTimeout>;
   private retryMs = FIRST_RETRY_MS;
   private isStopped = false;
+  private isPaused = false;
   private unsubscribers: (() => void)[] = [];
 
   constructor(
@@ -59,7 +61,7 @@ export class SyncRunner {
       hearServerTime(Date.parse(reply.serverTime));
       return reply;
     };
-    this.engine = new SyncEngine(books, { ...api, pull }, (progress) => {
+    this.engine = new SyncEngine(books, withRecovery(books, { ...api, pull }), (progress) => {
       this.publish({ progress });
       void this.publishStanding();
     });
@@ -91,9 +93,18 @@ export class SyncRunner {
     for (const unsubscribe of this.unsubscribers) unsubscribe();
   }
 
+  /** Returns the function that ends the pause. */
+  pause(): () => void {
+    this.isPaused = true;
+    return () => {
+      this.isPaused = false;
+      void this.syncNow();
+    };
+  }
+
   /** Never rejects: the badge shows a failure. It is tried even when the phone says that it is offline, which may be wrong. */
   async syncNow(): Promise<void> {
-    if (this.isStopped) return;
+    if (this.isStopped || this.isPaused) return;
     clearTimeout(this.timer);
     this.publish({ progress: useSyncStatus.getState().progress ?? { sentRows: 0, receivedRows: 0 } });
     const failure = await this.engine.flush().then(

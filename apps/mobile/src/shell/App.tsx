@@ -12,7 +12,6 @@ import { layout } from '../design/layout';
 import { ThemeProvider, useTheme } from '../design/theme';
 import { BlockedNotice } from '../features/signIn/BlockedNotice';
 import { ChooseMillScreen } from '../features/signIn/ChooseMillScreen';
-import { StrandedBooksScreen } from '../features/signIn/StrandedBooksScreen';
 import { lock } from '../session/pin';
 import { resumeSession, startOnce } from '../session/session';
 import { useSessionState } from '../session/sessionState';
@@ -29,9 +28,7 @@ function Stage() {
     case 'signedOut':
       return <SignInScreen notice={state.notice} />;
     case 'needsMill':
-      return <ChooseMillScreen account={state.account} />;
-    case 'hasStrandedBooks':
-      return <StrandedBooksScreen {...state} />;
+      return <ChooseMillScreen {...state} />;
     default:
       return (
         <Gateway title={t('appName')}>

@@ -26,8 +26,11 @@ import { ChangePinScreen } from '../features/pin/ChangePinScreen';
 import { DuesScreen } from '../features/reports/DuesScreen';
 import { FigureEntriesScreen } from '../features/reports/FigureEntriesScreen';
 import { ReportsScreen } from '../features/reports/ReportsScreen';
+import { JoinMillScreen } from '../features/settings/JoinMillScreen';
 import { MembersScreen } from '../features/settings/MembersScreen';
 import { MillFormScreen } from '../features/settings/MillFormScreen';
+import { PhonesScreen } from '../features/settings/PhonesScreen';
+import { ServerAddressScreen } from '../features/settings/ServerAddressScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SyncBadge } from '../features/sync/SyncBadge';
 import { SyncScreen } from '../features/sync/SyncScreen';
@@ -79,6 +82,7 @@ export function Navigator() {
     params: { id?: string; title?: string; kind?: 'opening' } = {},
   ) {
     if (name === 'FigureEntries' || name === 'Dues') return params.title!;
+    if (name === 'Phones' || name === 'ServerAddress' || name === 'JoinMill') return t(`settings.titles.${name}`);
     if (params.id && name.endsWith('Form')) return t(name === 'CustomerForm' ? 'customers.edit' : 'entry.correct');
     return name === 'AdjustmentForm' ? t(`adjustments.${params.kind!}.action`) : t(`titles.${name}`);
   }
@@ -108,6 +112,8 @@ export function Navigator() {
         <Stack.Screen name="Entry" component={EntryScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+        <Stack.Screen name="Phones" component={PhonesScreen} />
+        <Stack.Screen name="ServerAddress" component={ServerAddressScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
         {isOwner(actor) && (
           <>
@@ -118,6 +124,7 @@ export function Navigator() {
             <Stack.Screen name="ToCheck" component={ToCheckScreen} />
             <Stack.Screen name="MillForm" component={MillFormScreen} />
             <Stack.Screen name="Members" component={MembersScreen} />
+            <Stack.Screen name="JoinMill" component={JoinMillScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
           </>
         )}

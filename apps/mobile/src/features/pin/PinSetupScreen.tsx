@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Form } from '../../components/form/Form';
 import { useEntryForm } from '../../components/form/useEntryForm';
 import { Gateway } from '../../components/Gateway';
 import { Text } from '../../components/Text';
 import { choosePin } from '../../session/pin';
+import { useSession } from '../../session/sessionState';
 import { NewPinFields, newPinSchema } from './pinFields';
 
 export function PinSetupScreen() {
   const { t } = useTranslation();
+  const { otherPhoneCount } = useSession();
   const entryForm = useEntryForm({
     schema: newPinSchema,
     initial: { pin: '', again: '' },
@@ -16,6 +19,7 @@ export function PinSetupScreen() {
   return (
     <Gateway title={t('pin.setupTitle')}>
       <Form {...entryForm}>
+        {otherPhoneCount > 0 && <Banner icon="cellphone" text={t('phones.others', { count: otherPhoneCount })} />}
         <Text>{t('pin.setupBody')}</Text>
         <NewPinFields autoFocus onDone={entryForm.submit} />
       </Form>

@@ -1,4 +1,4 @@
-import { formatPercent, formatRate, isOwner } from '@mill/core';
+import { formatPercent, formatRate, isOwner, isUnusedMill } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -7,8 +7,9 @@ import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { useMill } from '../../data/queries';
+import { useFreshRead, useMill } from '../../data/queries';
 import type { ScreenProps } from '../../navigation/routes';
+import { showOffer, useOffer } from '../../session/earlierBooks';
 import { useSession } from '../../session/sessionState';
 import { confirmSignOut } from '../../shared/signIn/confirmSignOut';
 
@@ -16,6 +17,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const { account } = useSession();
   const owns = isOwner(account.actor);
+  const mayJoin = useFreshRead(async (books) => owns && isUnusedMill(books)).data;
+  const hasEarlierBooks = useOffer(({ earlier }) => !!earlier);
   const editMill = owns ? () => navigation.navigate('MillForm') : undefined;
   return (
     <Page>
@@ -52,6 +55,20 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           />
         )}
         <ListRow icon="lock-outline" title={t('titles.ChangePin')} onPress={() => navigation.navigate('ChangePin')} />
+        <ListRow icon="cellphone" title={t('settings.titles.Phones')} onPress={() => navigation.navigate('Phones')} />
+        <ListRow
+          icon="server"
+          title={t('settings.titles.ServerAddress')}
+          onPress={() => navigation.navigate('ServerAddress')}
+        />
+        {mayJoin && (
+          <ListRow
+            icon="account-key-outline"
+            title={t('settings.titles.JoinMill')}
+            onPress={() => navigation.navigate('JoinMill')}
+          />
+        )}
+        {hasEarlierBooks && <ListRow icon="book-open-variant" title={t('earlierBooks.row')} onPress={showOffer} />}
       </Card>
       <Button kind="danger" icon="logout" label={t('settings.signOut')} onPress={confirmSignOut} />
       <Text variant="caption" tone="muted" isCentered>

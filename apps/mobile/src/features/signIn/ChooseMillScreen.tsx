@@ -1,8 +1,9 @@
-import { isApiFailure, QUANTITIES, toDecimal } from '@mill/core';
+import { QUANTITIES, toDecimal } from '@mill/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { httpApi } from '../../api/httpApi';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { QuantityField, TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
@@ -14,6 +15,7 @@ import { Page } from '../../components/Page';
 import { deviceTimeZone } from '../../native/device';
 import { signOut, takeSeat } from '../../session/session';
 import type { Account } from '../../session/stored';
+import { JoinMillForm } from '../../shared/signIn/JoinMillForm';
 
 function CreateMillForm({ account }: { account: Account }) {
   const { t } = useTranslation();
@@ -38,32 +40,7 @@ function CreateMillForm({ account }: { account: Account }) {
   );
 }
 
-function JoinMillForm({ account }: { account: Account }) {
-  const { t } = useTranslation();
-  const entryForm = useEntryForm({
-    schema: z.object({ code: typedName, displayName: typedName }),
-    initial: { code: '', displayName: '' },
-    save: async ({ code, displayName }) =>
-      takeSeat(account, (await httpApi(account.server, account.token).redeemInvite(code, displayName)).member),
-    fieldFor: (error) => (isApiFailure(error, 'bad_invite') ? 'code' : undefined),
-  });
-  return (
-    <Form {...entryForm} submitLabel={t('newMill.join')}>
-      <TextField
-        name="code"
-        label={t('newMill.code')}
-        hint={t('newMill.codeHint')}
-        variant="section"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoFocus
-      />
-      <TextField name="displayName" label={t('fields.yourName')} autoCapitalize="words" />
-    </Form>
-  );
-}
-
-export function ChooseMillScreen({ account }: { account: Account }) {
+export function ChooseMillScreen({ account, unsentAtRemoval }: { account: Account; unsentAtRemoval?: number }) {
   const { t } = useTranslation();
   const [choice, setChoice] = useState<'create' | 'join'>();
   return (
@@ -72,9 +49,10 @@ export function ChooseMillScreen({ account }: { account: Account }) {
       onBack={choice ? () => setChoice(undefined) : signOut}
     >
       {choice === 'create' && <CreateMillForm account={account} />}
-      {choice === 'join' && <JoinMillForm account={account} />}
+      {choice === 'join' && <JoinMillForm account={account} onJoined={(member) => takeSeat(account, member)} />}
       {!choice && (
         <Page>
+          {unsentAtRemoval !== undefined && <Banner text={t('newMill.left', { count: unsentAtRemoval })} />}
           <Notice icon="barley" title={t('newMill.title')} body={t('newMill.body')} />
           <Button icon="storefront-outline" label={t('newMill.asOwner')} onPress={() => setChoice('create')} />
           <Button

@@ -40,12 +40,41 @@ export const account = {
     join: 'Join mill',
     code: 'Invite code',
     codeHint: 'Eight letters and digits, from the Owner.',
+    left_zero: 'You no longer belong to your earlier mill. Ask its Owner for a new invite code.',
+    left_one:
+      'You no longer belong to your earlier mill. 1 entry was not sent. It will be sent if you are invited again.',
+    left_other:
+      'You no longer belong to your earlier mill. {{count}} entries were not sent. They will be sent if you are invited again.',
   },
-  stranded: {
-    title: 'Your books are on this phone',
-    body: 'The server no longer has your earlier mill, but this phone does. Carry its customers, entries and settings into the new mill?',
+  earlierBooks: {
+    row: 'Earlier books on this phone',
+    title: 'Your earlier books are on this phone',
+    owner: {
+      body: 'They are of a mill at {{server}}. If the server has lost that mill, carry its customers, entries and settings into this one.',
+      leave: 'Start with empty books',
+    },
+    staff: {
+      body: 'They are of a mill at {{server}}. If this is the same mill, carry them over, so that none of your entries is lost.',
+      leave: 'Go on without them',
+    },
+    pin: 'The PIN that you used for them',
     carry: 'Carry the books over',
-    leave: 'Start with empty books',
+    leaveTitle: 'Leave the earlier books?',
+    leaveBody:
+      'This phone may hold their only copy. They stay on it, and you can carry them over later in Settings, with their PIN.',
+    leaveThem: 'Leave them for now',
+  },
+  phones: {
+    body: 'You are signed in on these phones. Sign out one that is lost, sold or no longer used.',
+    this: 'This phone',
+    other: 'Phone {{number}}',
+    others_one: 'You are also signed in on 1 other phone. If it is lost, sign it out in Settings, under Your phones.',
+    others_other:
+      'You are also signed in on {{count}} other phones. If one is lost, sign it out in Settings, under Your phones.',
+    signOutTitle: 'Sign that phone out?',
+    signOutBody:
+      'It stops syncing, and invite codes made on it stop working. Entries that it has not sent wait there for a new sign-in.',
+    notListed: 'The phones cannot be listed.',
   },
   blocked: {
     otherTab: {
@@ -84,6 +113,9 @@ export const account = {
     invitesBody: 'A code lets one person join as staff, within seven days.',
     expires: 'Works until {{date}}',
     share: 'Share',
+    cancel: 'Cancel code',
+    cancelTitle: 'Cancel {{code}}?',
+    cancelBody: 'Nobody will be able to join with it.',
     newInvite: 'New invite code',
     message: 'Join our mill in Flour Mill Ledger.\nServer address: {{server}}\nInvite code: {{code}}',
     unknown: 'Former member',

@@ -21,6 +21,7 @@ export function SignInScreen({ notice, onlyAs, onBack }: SignInScreenProps) {
   const [asked, setAsked] = useState<Address>();
   const [source, setSource] = useState<CodeSource>();
   const shelf = useQuery({ queryKey: queryKeys.shelf(), queryFn: readShelf, gcTime: 0 });
+  const [lastBooks] = shelf.data ?? [];
 
   if (asked && source) {
     return (
@@ -33,16 +34,17 @@ export function SignInScreen({ notice, onlyAs, onBack }: SignInScreenProps) {
     <Gateway title={onlyAs ? t('pin.forgot') : t('appName')} onBack={onBack}>
       {!shelf.isPending && (
         <ContactForm
-          known={onlyAs ?? asked ?? { server: shelf.data?.[0]?.server }}
+          known={onlyAs ?? asked ?? { server: lastBooks?.server }}
           isFixed={!!onlyAs}
           onCodeComing={(address, how) => {
             setAsked(address);
             setSource(how);
           }}
         >
-          {notice?.reason === 'expired' && <Banner text={t('signIn.expired')} />}
-          {notice?.reason === 'noPin' && <Banner text={t('signIn.noPin')} />}
-          {notice?.reason === 'removed' && <Banner text={t('signIn.removed', { count: notice.unsent })} />}
+          {notice && <Banner text={t(`signIn.${notice}`)} />}
+          {!notice && lastBooks?.unsentAtRemoval !== undefined && (
+            <Banner text={t('signIn.removed', { count: lastBooks.unsentAtRemoval })} />
+          )}
         </ContactForm>
       )}
     </Gateway>

@@ -1,14 +1,24 @@
+// How a phone loses nothing when the server loses something. A caller does three things:
+//
+// 1. Sync through `new SyncEngine(books, withRecovery(books, api))`. The `api` needs `repeatRevocations` and
+//    `removeMember` too. After a rollback the engine then repeats what was revoked, and sends everything again.
+// 2. Call `clearMillRows(books)` on `member_removed`, and when staff sign in as the same user and have no seat in that
+//    mill. After a new invite to it, the same books sync as before.
+// 3. When a sign-in leads to another mill that takes the old one's place, open that mill's books in a new file, sync
+//    them, and call `carryIntoNewMill(earlier, books)`. Then discard `earlier`. The Owner and staff may do so in any order.
 import { TABLE_NAMES } from '../../rows/tableLists';
 import { asNameOnly, isOwner, wasRemoved } from '../../rules/members';
 import { mayWrite } from '../../rules/permissions';
-import { nowIn, type Books } from '../../store/books';
+import type { Books } from '../../store/books';
 import type { Transaction } from '../../store/database';
 import { writeDeviceState } from '../../store/deviceState';
-import { countPending, enqueue, enqueueStored, startAction } from '../../store/outbox';
-import { forEachBatch, selectRows } from '../../store/readRows';
-import { RUNNING_TOTALS } from '../../store/runningTotals';
-import { saveRows } from '../../store/saveRows';
+import { enqueue, enqueueStored, startAction } from '../../store/outbox';
+import { forEachBatch, lastRowids, selectRows } from '../../store/readRows';
 import { isApiFailure, type Api } from '../protocol';
+
+export { carryIntoNewMill, continuesMill } from './carry';
+export { clearMillRows } from './ownWork';
+export { withRecovery } from './withRecovery';
 
 /** Members go as names without access: only a new invite gives that back. */
 async function queueFormerMembers(transaction: Transaction, books: Books): Promise<void> {
@@ -21,7 +31,7 @@ async function queueEverything(transaction: Transaction, books: Books): Promise<
   const batch = await startAction(transaction, true);
   const tables = TABLE_NAMES.filter((table) => mayWrite(books.actor, table));
   if (isOwner(books.actor)) await queueFormerMembers(transaction, books);
-  // Staff need copies: a removal clears their rows, and keeps the outbox.
+  // Staff need copies: a removal goes by each copy's author.
   const queue = isOwner(books.actor) ? enqueueStored : enqueue;
   for (const table of tables) await forEachBatch(transaction, table, (rows) => queue(transaction, batch, table, rows));
   await transaction.run('DELETE FROM invites WHERE usedBy IS NULL');
@@ -30,7 +40,7 @@ async function queueEverything(transaction: Transaction, books: Books): Promise<
 
 /** The server was put back to an older copy: send it all that this phone holds, and pull from the start. */
 export async function recoverFromRollback(books: Books, api: Api): Promise<void> {
-  // Removals come first. If the app dies here, the old commit token brings it back to this point.
+  // A removal under 0.1.0 left no revocation to repeat. If the app dies here, the old commit token brings it back.
   const members = isOwner(books.actor) ? await books.database.read((sql) => selectRows(sql, 'members')) : [];
   for (const { id } of members.filter(wasRemoved)) {
     await api.removeMember(id).catch((error) => {
@@ -40,26 +50,11 @@ export async function recoverFromRollback(books: Books, api: Api): Promise<void>
   await books.database.write((transaction) => queueEverything(transaction, books));
 }
 
-/** If `books` hold another mill than the one they were opened as, they become this mill's and are sent to it. */
-export function carryIntoNewMill(books: Books): Promise<void> {
-  return books.database.write(async (transaction) => {
-    const [old] = await selectRows(transaction, 'mills');
-    if (!old || old.id === books.millId) return;
-    await transaction.script(
-      'DELETE FROM mills; DELETE FROM invites; DELETE FROM outbox; UPDATE members SET active = 0',
-    );
-    await saveRows(transaction, 'mills', [{ ...old, id: books.millId, updatedAt: nowIn(books), stamps: null }]);
-    await queueEverything(transaction, books);
-  });
-}
-
-/** After a removal: clears the mill's rows and keeps the outbox for a new invite. Returns how many entries are unsent. */
-export async function clearMillRows(books: Books): Promise<number> {
-  const tables = [...TABLE_NAMES, ...RUNNING_TOTALS, 'device_state'];
-  return books.database.write(async (transaction) => {
-    await transaction.script(tables.map((table) => `DELETE FROM ${table}`).join(';'));
-    // Unsent entries are still to be dated against the last sync.
-    await writeDeviceState(transaction, { clock: books.clockMemory });
-    return countPending(transaction);
+/** Whether its Owner can still leave the mill for another: they are alone in it, and have entered nothing. */
+export function isUnusedMill(books: Books): Promise<boolean> {
+  return books.database.read(async (sql) => {
+    const { mills, members, invites, ...entered } = await lastRowids(sql);
+    const active = await selectRows(sql, 'members', 'WHERE active');
+    return active.length === 1 && Object.values(entered).every((size) => size === 0);
   });
 }

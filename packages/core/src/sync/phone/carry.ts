@@ -1,0 +1,129 @@
+// Copies one person's earlier books into the mill that took their place. Rows keep their ids, so none counts twice.
+import { groupBy } from '../../groupBy';
+import { toIso } from '../../periods';
+import { valueAt, withRecords } from '../../rows/history';
+import { mergeRows } from '../../rows/merge';
+import { isEntryTable, isServerKept, TABLE_NAMES } from '../../rows/tableLists';
+import { fieldsOf, type Mill, type Rows, type TableName } from '../../rows/types';
+import { asNameOnly, isOwner } from '../../rules/members';
+import { mayWrite } from '../../rules/permissions';
+import { nowIn, type Books } from '../../store/books';
+import type { Sql, Transaction } from '../../store/database';
+import { addToDeviceList, DEVICE_LISTS, readDeviceList, writeDeviceState } from '../../store/deviceState';
+import { enqueue, enqueueStored, entriesAfter, startAction, type Batch } from '../../store/outbox';
+import { findRow, forEachBatch, rowsById, selectRows } from '../../store/readRows';
+import { listRefusals, recordRefusal } from '../../store/refusals';
+import { saveRows } from '../../store/saveRows';
+import { DateDisputeError, hearServer, settleDateDispute } from '../../store/timekeeping';
+import { noteChangedRows, NO_LIMIT } from './ownWork';
+
+type Row = Rows[TableName];
+
+export const authorOf = (row: object) => fieldsOf(row).createdBy;
+
+/** The row under the author that `other` has. The server takes no change of author. */
+export const withAuthorOf = (other: Row, row: Row): Row =>
+  'createdBy' in other ? { ...row, createdBy: other.createdBy } : row;
+
+class Carrier {
+  constructor(
+    private readonly transaction: Transaction,
+    private readonly books: Books,
+    private readonly earlierActorId: string,
+    private readonly batch: Batch,
+  ) {}
+
+  async carry(table: TableName, rows: Row[]): Promise<void> {
+    const ids = rows.map(({ id }) => id);
+    const heldRows = await rowsById(this.transaction, table, ids);
+    const carried = rows.flatMap((row) => {
+      const held = heldRows.get(row.id);
+      const next = this.carried(table, row, held);
+      return next === held ? [] : [{ row: next, isOwn: isEntryTable(table) && authorOf(row) === this.earlierActorId }];
+    });
+    // A refused change to one's own entry is shown. Other rows may hold other people's changes, which they will send.
+    for (const [isOwn, group] of groupBy(carried, (each) => each.isOwn)) {
+      const changed = group.map(({ row }) => row);
+      await saveRows(this.transaction, table, changed);
+      await this.queue(table, changed, { ...this.batch, resent: !isOwn });
+    }
+  }
+
+  private carried(table: TableName, row: Row, held: Row | undefined): Row {
+    // Members go as names without access: only a new invite gives that back.
+    if (isServerKept(table)) return held ?? asNameOnly(row as Rows['members']);
+    return held ? mergeRows(table, held, withAuthorOf(held, row)) : this.underNewId(row);
+  }
+
+  /** The new mill knows this person by another id, and takes from staff only what is theirs. */
+  private underNewId(row: Row): Row {
+    const { id } = this.books.actor;
+    const history = row.history?.map((record) => (record.by === this.earlierActorId ? { ...record, by: id } : record));
+    return authorOf(row) === this.earlierActorId ? ({ ...row, history, createdBy: id } as Row) : { ...row, history };
+  }
+
+  private async queue(table: TableName, rows: Row[], batch: Batch): Promise<void> {
+    const { actor } = this.books;
+    if (isOwner(actor)) await enqueueStored(this.transaction, batch, table, rows);
+    else if (mayWrite(actor, table)) await enqueue(this.transaction, batch, table, rows);
+  }
+}
+
+/** The earlier settings, as the latest edit of the new mill's. */
+async function asNewMill(sql: Sql, books: Books, earlier: Mill): Promise<Mill> {
+  if (earlier.id === books.millId) return earlier;
+  const held = await findRow(sql, 'mills', books.millId);
+  const updatedAt = Math.max(nowIn(books), earlier.updatedAt, (held?.updatedAt ?? 0) + 1);
+  // Without its first rate on record, each earlier order that staff bring would be flagged as off the rate.
+  const [field, at] = ['defaultRateMilliPerKg', earlier.createdAt] as const;
+  const firstRate = { field, value: valueAt(earlier, field, at), at, by: null };
+  return withRecords({ ...earlier, id: books.millId, updatedAt, stamps: null }, [firstRate]);
+}
+
+/** The earlier books will never sync again, so their unsent entries take their dates from the new ones' clock. */
+async function confirmDates(earlier: Books, books: Books): Promise<void> {
+  await hearServer(earlier, async () => ({ serverTime: toIso(nowIn(books)) })).catch((error: unknown) => {
+    if (!(error instanceof DateDisputeError)) throw error;
+    return settleDateDispute(earlier, 'server');
+  });
+}
+
+const CARRIED_TABLES = TABLE_NAMES.filter((table) => table !== 'mills' && table !== 'invites');
+
+async function carryRows(from: Sql, transaction: Transaction, books: Books, earlierActorId: string): Promise<void> {
+  const carrier = new Carrier(transaction, books, earlierActorId, await startAction(transaction));
+  const [mill] = await selectRows(from, 'mills');
+  if (mill && isOwner(books.actor)) await carrier.carry('mills', [await asNewMill(transaction, books, mill)]);
+  for (const table of CARRIED_TABLES) await forEachBatch(from, table, (rows) => carrier.carry(table, rows));
+  // A removal under 0.1.0 left the unsent rows in the outbox alone.
+  const unsent = mill ? [] : await entriesAfter(from, 0, NO_LIMIT);
+  for (const { table, row } of unsent) await carrier.carry(table, [row]);
+}
+
+/** One transaction in `books`, and safe to repeat. Both are the same person's, in the same role. */
+export async function carryIntoNewMill(earlier: Books, books: Books): Promise<void> {
+  await confirmDates(earlier, books);
+  if (!isOwner(earlier.actor)) await earlier.database.write((sql) => noteChangedRows(sql, earlier, NO_LIMIT));
+  const refusals = await listRefusals(earlier);
+  await books.database.write((transaction) =>
+    earlier.database.read(async (from) => {
+      await carryRows(from, transaction, books, earlier.actor.id);
+      for (const refusal of refusals) await recordRefusal(transaction, refusal, refusal.code);
+      for (const list of DEVICE_LISTS) await addToDeviceList(transaction, list, await readDeviceList(from, list));
+      // So that the next sync repeats the earlier mill's revocations.
+      await writeDeviceState(transaction, { cursor: null, commit: null });
+    }),
+  );
+}
+
+/** Whether the Owner has brought the earlier mill into `books`, which must have synced. */
+export async function continuesMill(earlier: Books, books: Books): Promise<boolean> {
+  const accounts = await earlier.database.read((sql) =>
+    sql.all<{ id: string }>('SELECT customerId AS id FROM accounts'),
+  );
+  const customerIds = accounts.map(({ id }) => id);
+  return books.database.read(async (sql) => {
+    if (await findRow(sql, 'members', earlier.actor.id)) return true;
+    return (await rowsById(sql, 'customers', customerIds)).size > 0;
+  });
+}
