@@ -88,6 +88,8 @@ async function expectToOpenWhole(folder, database) {
     expect(await refusalsOf(phone)).toMatchObject(phone.stored.refusals);
     await expectFigures(phone, phone.stored.afterSync);
   }
+  // Apart from its refusals nothing in this mill is doubtful, so an update must give its Owner nothing to check.
+  expect((await owner.rows('doubts')).filter(({ kind }) => kind !== 'refused')).toEqual([]);
   for (const phone of [owner, newPhone]) await expectSameRows(phone, afterSync, ['mills', 'members', ...ENTRY_TABLES]);
 
   expect(await failureOf(server.api(recorded.removedToken).pull({}))).toBe('member_removed');

@@ -1,5 +1,5 @@
-// Adds up a backup's JSON the slow and obvious way, from docs/reports.md and docs/formats.md. It imports nothing, so
-// that a mistake in core cannot also be a mistake here. It trusts no stored charge or status, and keeps no totals.
+// Adds up the JSON of a version 1 backup the slow and obvious way, from docs/reports.md and docs/formats.md.
+// It imports nothing, so that a mistake in core cannot also be a mistake here. It trusts no stored charge or status.
 
 const METHODS = ['cash', 'upi', 'other'];
 const CATEGORIES = ['electricity', 'wages', 'repair', 'other'];

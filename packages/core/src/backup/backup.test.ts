@@ -132,7 +132,7 @@ describe('a faulty file names its cause and changes nothing', () => {
       () => edited(({ payments }) => payments.push(payments[0])),
       /In payments, two rows have the same id/,
     ],
-    ['with a missing customer', () => edited(({ customers }) => customers.shift()), /which is not in customers/],
+    ['with a missing customer', () => edited(({ customers }) => customers.shift()), /is not in customers/],
     ['with a missing order', () => edited(({ orders }) => orders.shift()), /is not in orders/],
     ['from two mills', () => edited(({ expenses }) => (expenses[0].millId = randomUUID())), /another mill/],
   ])('%s', async (_, content, cause) => {

@@ -16,6 +16,6 @@ export async function checkParents(sql: Sql, lastOldRowids: Record<TableName, nu
          AND NOT EXISTS (SELECT 1 FROM ${parents} WHERE id = t.${column}) LIMIT 1`,
       [lastOldRowids[table]],
     );
-    if (orphan) throw damaged('no_parent', { table, parents, ...orphan });
+    if (orphan) throw damaged('no_parent', { table, parents }, `row ${orphan.id} has ${column} ${orphan.parentId}`);
   }
 }

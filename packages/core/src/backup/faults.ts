@@ -26,19 +26,19 @@ export const BACKUP_FAULT_DETAILS = {
   bad_field: 'In {{table}}, row {{position}}, {{field}} is missing or wrong.',
   other_mill: 'In {{table}}, row {{position}} belongs to another mill than the rows before it.',
   id_twice: 'In {{table}}, two rows have the same id.',
-  no_parent: 'In {{table}}, row {{id}} needs {{parentId}}, which is not in {{parents}}.',
+  no_parent: 'In {{table}}, a row belongs to one that is not in {{parents}}.',
 } as const;
 
 export interface BackupFaultDetail {
   code: keyof typeof BACKUP_FAULT_DETAILS;
   values?: Record<string, string | number>;
-  /** The rule of the format that was broken, for an operator. The app does not show it. */
-  rule?: string;
+  /** More for an operator, such as the format's rule or a row's id. The app does not show it. */
+  technical?: string;
 }
 
-function inEnglish({ code, values, rule }: BackupFaultDetail): string {
+function inEnglish({ code, values, technical }: BackupFaultDetail): string {
   const sentence = BACKUP_FAULT_DETAILS[code].replace(/{{(\w+)}}/g, (_, name: string) => String(values?.[name]));
-  return rule ? `${sentence} (${rule})` : sentence;
+  return technical ? `${sentence} (${technical})` : sentence;
 }
 
 export class BackupError extends Error {
@@ -50,5 +50,5 @@ export class BackupError extends Error {
   }
 }
 
-export const damaged = (code: BackupFaultDetail['code'], values?: BackupFaultDetail['values'], rule?: string) =>
-  new BackupError('damaged', { code, values, rule });
+export const damaged = (code: BackupFaultDetail['code'], values?: BackupFaultDetail['values'], technical?: string) =>
+  new BackupError('damaged', { code, values, technical });
