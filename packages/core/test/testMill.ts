@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { openNodeSql } from '../../../apps/server/src/report/nodeSql';
 import * as core from '../src';
@@ -79,7 +80,13 @@ export const NEW_MILL = {
 /** A mill at a rate of 2.50, with an Owner's phone and a staff phone that are in step. */
 export async function millOn(backend, clock, { file = undefined, newId = randomUUID } = {}) {
   const { api } = await signIn(backend, 'hari@example.com');
-  const owner = await phoneFor(api, await api.createMill(NEW_MILL), { clock, newId }, file);
+  const membership = await api.createMill(NEW_MILL);
+  async function anotherPhone() {
+    const phone = await phoneFor((await signIn(backend, 'hari@example.com')).api, membership, { clock });
+    await phone.sync();
+    return phone;
+  }
+  const owner = { ...(await phoneFor(api, membership, { clock, newId }, file)), anotherPhone };
   const hire = async (name, device = { clock }) => {
     const joiner = await signIn(backend, `${name.toLowerCase()}@example.com`);
     const phone = await phoneFor(
@@ -92,7 +99,10 @@ export async function millOn(backend, clock, { file = undefined, newId = randomU
   };
   const staff = await hire('Geeta');
   await owner.sync();
-  return { owner, staff, hire, backend };
+  async function share() {
+    for (const phone of [staff, owner, staff]) await phone.sync();
+  }
+  return { owner, staff, hire, share, backend };
 }
 
 export async function testMill(time = '2026-01-30 10:00', options = {}) {
@@ -102,6 +112,19 @@ export async function testMill(time = '2026-01-30 10:00', options = {}) {
     ...(await millOn(backend, () => now, options)),
     setTime: (next) => void (now = typeof next === 'string' ? at(next) : next),
   };
+}
+
+/** The code and field of a command's refusal, once it is known to have written nothing. */
+export async function refusalOn(phone, work) {
+  const standing = async () => [await phone.pending(), ...(await Promise.all(core.TABLE_NAMES.map(phone.rows)))];
+  const before = await standing();
+  const error = await work().then(
+    () => assert.fail('It was not refused.'),
+    (thrown) => thrown,
+  );
+  if (!(error instanceof core.RuleError)) throw error;
+  assert.deepEqual(await standing(), before);
+  return [error.problem.code, error.field].filter(Boolean).join(' at ');
 }
 
 export async function exported(books) {

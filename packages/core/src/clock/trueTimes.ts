@@ -24,24 +24,28 @@ export function trueTimesOf(guesses: Guess[], before: ClockMemory, after: ClockM
   const start = before.agreedAt !== null && before.agreedAt <= now ? before.agreedAt : 0;
   const isOneDay = isSameDay(start, now);
   const times: TrueTime[] = [];
-  let previous = start;
+  let offsetsMs = [after.offsetMs, before.offsetMs];
+  let lastCertain = start;
 
   for (const { reading, guessedAt } of guesses) {
-    const candidates = [after.offsetMs, before.offsetMs].map((offsetMs) => reading + offsetMs);
+    const candidates = offsetsMs.map((offsetMs) => reading + offsetMs);
     const since = (from: Instant) =>
       candidates.filter((at) => at >= from - CLOCK_SLACK_MS && at <= now + CLOCK_SLACK_MS);
-    const inOrder = since(previous);
+    const inOrder = since(lastCertain);
     const fitting = inOrder.length ? inOrder : since(start);
     const isGuessRight = fitting.some((at) => Math.abs(at - guessedAt) <= CLOCK_SLACK_MS);
-    const best = isGuessRight ? guessedAt : (fitting[0] ?? guessedAt);
-    const at = Math.min(Math.max(best, fitting.length ? start : previous), now);
+    // With nothing to go by it is as early as it can be, so that an edit never beats a correction that came after it.
+    const earliest = (times[times.length - 1]?.at ?? (start || now)) + 1;
+    const at = Math.min(Math.max(isGuessRight ? guessedAt : (fitting[0] ?? earliest), start), now);
 
     // The clock went back between two entries, and either of them may be the wrong one.
     const isOutOfOrder = !inOrder.length && fitting.length > 0;
     if (isOutOfOrder) for (const earlier of times) earlier.isDoubtful ||= earlier.at > at && !isOneDay;
     const isCertain = inOrder.length > 0 && inOrder.every((each) => isSameDay(each, inOrder[0]!));
     times.push({ at, isDoubtful: !isCertain && !isOneDay });
-    if (isCertain) previous = at;
+    if (isCertain) lastCertain = at;
+    // Once only the present clock fits, the clock has been changed, and the old one is out of the question.
+    if (isCertain && inOrder.length === 1 && inOrder[0] === reading + after.offsetMs) offsetsMs = [after.offsetMs];
   }
   return times;
 }

@@ -1,37 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { at, exported, testMill } from '../../../test/testMill';
+import { at, exported, refusalOn, testMill } from '../../../test/testMill';
 import * as core from '../..';
 
-let owner, staff, setTime, ramu;
+let owner, staff, setTime, share, ramu;
 
 beforeEach(async () => {
-  ({ owner, staff, setTime } = await testMill());
+  ({ owner, staff, setTime, share } = await testMill());
   ramu = await owner.customer('Ramu');
   await share();
 });
 
-async function share() {
-  for (const phone of [staff, owner, staff]) await phone.sync();
-}
-
-/** The refusal's code and field, once it is known to have written nothing. */
-async function refusal(phone, work) {
-  const standing = async () => [await phone.pending(), ...(await Promise.all(core.TABLE_NAMES.map(phone.rows)))];
-  const before = await standing();
-  const error = await work().then(
-    () => undefined,
-    (thrown) => thrown,
-  );
-  expect(error).toBeInstanceOf(core.RuleError);
-  expect(await standing()).toEqual(before);
-  return [error.problem.code, error.field].filter(Boolean).join(' at ');
-}
-
 describe('money and weights', () => {
   test('charges of 10.10 and 20.20, paid with 30.30, leave exactly 0, and Archive is allowed', async () => {
     for (const extraPaise of [1010, 2020]) await owner.intake(ramu, 1, { rateMilliPerKg: 0, extraPaise });
-    expect(await refusal(owner, () => core.archiveCustomer(owner.books, ramu))).toBe('balance_not_zero');
+    expect(await refusalOn(owner, () => core.archiveCustomer(owner.books, ramu))).toBe('balance_not_zero');
     await owner.pay(ramu, 30.3);
     await core.archiveCustomer(owner.books, ramu);
     expect(await core.readCustomer(owner.books, ramu)).toMatchObject({ balancePaise: 0, archived: true });
@@ -46,7 +29,7 @@ describe('money and weights', () => {
       flourHeldGrams: 28_100,
       wheatWaitingGrams: 0,
     });
-    expect(await refusal(staff, () => staff.deliver(order, 28.101))).toBe('more_than_held at flourGrams');
+    expect(await refusalOn(staff, () => staff.deliver(order, 28.101))).toBe('more_than_held at flourGrams');
     await staff.deliver(order, 28.1);
     expect((await staff.row('orders', order)).status).toBe('delivered');
   });
@@ -56,37 +39,37 @@ describe('money and weights', () => {
     await owner.grind(order, 5000);
     await owner.pay(ramu, 9_999_999.99, { note: 'न'.repeat(1000) });
     await owner.customer('🌾'.repeat(100));
-    expect(await refusal(owner, () => owner.intake(ramu, 5000.001))).toBe('too_large at wheatGrams');
-    expect(await refusal(owner, () => owner.intake(ramu, 0))).toBe('not_above_zero at wheatGrams');
-    expect(await refusal(owner, () => owner.intake(ramu, 5000, { rateMilliPerKg: 2_000_000 }))).toBe(
+    expect(await refusalOn(owner, () => owner.intake(ramu, 5000.001))).toBe('too_large at wheatGrams');
+    expect(await refusalOn(owner, () => owner.intake(ramu, 0))).toBe('not_above_zero at wheatGrams');
+    expect(await refusalOn(owner, () => owner.intake(ramu, 5000, { rateMilliPerKg: 2_000_000 }))).toBe(
       'charge_too_large at wheatGrams',
     );
-    expect(await refusal(owner, () => owner.grind(order, 5000.001))).toBe('flour_above_wheat at flourProducedGrams');
-    expect(await refusal(owner, () => core.editOrder(owner.books, order, { wheatGrams: 10 }))).toBe(
+    expect(await refusalOn(owner, () => owner.grind(order, 5000.001))).toBe('flour_above_wheat at flourProducedGrams');
+    expect(await refusalOn(owner, () => core.editOrder(owner.books, order, { wheatGrams: 10 }))).toBe(
       'wheat_below_flour at wheatGrams',
     );
-    expect(await refusal(owner, () => owner.pay(ramu, 10_000_000))).toBe('too_large at amountPaise');
-    expect(await refusal(owner, () => owner.pay(ramu, 0))).toBe('not_above_zero at amountPaise');
-    expect(await refusal(owner, () => owner.pay(ramu, 1, { note: 'n'.repeat(1001) }))).toBe('too_long at note');
-    expect(await refusal(owner, () => owner.pay(ramu, 1, { day: '2026-01-31' }))).toBe('future_date at day');
-    expect(await refusal(owner, () => owner.customer('🌾'.repeat(101)))).toBe('too_long at name');
-    expect(await refusal(owner, () => owner.customer(' '))).toBe('required at name');
-    expect(await refusal(owner, () => owner.customer('Ra\0mu'))).toBe('unreadable_text at name');
-    expect(await refusal(owner, () => owner.pay(randomUUID(), 1))).toBe('not_found at customerId');
+    expect(await refusalOn(owner, () => owner.pay(ramu, 10_000_000))).toBe('too_large at amountPaise');
+    expect(await refusalOn(owner, () => owner.pay(ramu, 0))).toBe('not_above_zero at amountPaise');
+    expect(await refusalOn(owner, () => owner.pay(ramu, 1, { note: 'n'.repeat(1001) }))).toBe('too_long at note');
+    expect(await refusalOn(owner, () => owner.pay(ramu, 1, { day: '2026-01-31' }))).toBe('future_date at day');
+    expect(await refusalOn(owner, () => owner.customer('🌾'.repeat(101)))).toBe('too_long at name');
+    expect(await refusalOn(owner, () => owner.customer(' '))).toBe('required at name');
+    expect(await refusalOn(owner, () => owner.customer('Ra\0mu'))).toBe('unreadable_text at name');
+    expect(await refusalOn(owner, () => owner.pay(randomUUID(), 1))).toBe('not_found at customerId');
   });
 
   test('a hand-over with a bad payment writes neither', async () => {
     const order = await owner.intake(ramu, 10);
     await owner.grind(order, 9);
-    expect(await refusal(owner, () => owner.deliver(order, 9, { payment: { amountPaise: -1, method: 'cash' } }))).toBe(
-      'not_above_zero at amountPaise',
-    );
-    expect(await refusal(owner, () => owner.deliver(order, 0))).toBe('nothing_handed_over at flourGrams');
+    expect(
+      await refusalOn(owner, () => owner.deliver(order, 9, { payment: { amountPaise: -1, method: 'cash' } })),
+    ).toBe('not_above_zero at amountPaise');
+    expect(await refusalOn(owner, () => owner.deliver(order, 0))).toBe('nothing_handed_over at flourGrams');
   });
 
   test('the paper book, a write-off and a refund move the balance', async () => {
     await owner.adjust(ramu, 'opening', 100);
-    expect(await refusal(owner, () => owner.adjust(ramu, 'writeOff', 100.01))).toBe('more_than_owed at amountPaise');
+    expect(await refusalOn(owner, () => owner.adjust(ramu, 'writeOff', 100.01))).toBe('more_than_owed at amountPaise');
     await owner.adjust(ramu, 'writeOff', 30);
     await owner.pay(ramu, 120);
     expect(await owner.balance(ramu)).toBe(-20);
@@ -146,18 +129,18 @@ describe('who may do what', () => {
       () => core.deleteCustomer(staff.books, ramu),
       () => exported(staff.books),
     ];
-    for (const attempt of attempts) expect(await refusal(staff, attempt)).toMatch(/^owner_only/);
+    for (const attempt of attempts) expect(await refusalOn(staff, attempt)).toMatch(/^owner_only/);
   });
 
   test('staff correct and delete only their own entries, until midnight', async () => {
     const [mine, theirs] = [await staff.pay(ramu, 10), await owner.pay(ramu, 20)];
     await share();
-    expect(await refusal(staff, () => core.deleteEntry(staff.books, 'payments', theirs))).toBe('not_yours');
+    expect(await refusalOn(staff, () => core.deleteEntry(staff.books, 'payments', theirs))).toBe('not_yours');
     setTime('2026-01-30 23:59:59.999');
     await core.editPayment(staff.books, mine, { amountPaise: 1100 });
     setTime('2026-01-31 00:00');
-    expect(await refusal(staff, () => core.editPayment(staff.books, mine, { amountPaise: 1 }))).toBe('not_today');
-    expect(await refusal(staff, () => core.deleteEntry(staff.books, 'payments', mine))).toBe('not_today');
+    expect(await refusalOn(staff, () => core.editPayment(staff.books, mine, { amountPaise: 1 }))).toBe('not_today');
+    expect(await refusalOn(staff, () => core.deleteEntry(staff.books, 'payments', mine))).toBe('not_today');
     expect(await staff.balance(ramu)).toBe(-31);
   });
 
@@ -171,8 +154,8 @@ describe('who may do what', () => {
     await owner.deliver(started, 1);
     await share();
     await core.cancelOrder(staff.books, received);
-    expect(await refusal(staff, () => core.cancelOrder(staff.books, ground))).toBe('owner_only');
-    expect(await refusal(owner, () => core.cancelOrder(owner.books, started))).toBe('order_has_deliveries');
+    expect(await refusalOn(staff, () => core.cancelOrder(staff.books, ground))).toBe('owner_only');
+    expect(await refusalOn(owner, () => core.cancelOrder(owner.books, started))).toBe('order_has_deliveries');
     await core.cancelOrder(owner.books, ground);
     await share();
     expect(await owner.row('orders', ground)).toMatchObject({ status: 'cancelled' });
@@ -186,10 +169,10 @@ describe('who may do what', () => {
     setTime('2026-02-02 09:00');
     await staff.deliver(order, 9);
     await share();
-    expect(await refusal(staff, () => staff.grind(order, 9.5))).toBe('order_finished');
+    expect(await refusalOn(staff, () => staff.grind(order, 9.5))).toBe('order_finished');
     await core.editOrder(owner.books, order, { extraPaise: 500 });
     setTime('2026-02-03 00:00');
-    expect(await refusal(owner, () => core.editOrder(owner.books, order, { extraPaise: 0 }))).toBe('order_finished');
+    expect(await refusalOn(owner, () => core.editOrder(owner.books, order, { extraPaise: 0 }))).toBe('order_finished');
     expect(await owner.row('orders', order)).toMatchObject({ chargePaise: 3000, receivedAt: at('2026-01-30 10:00') });
   });
 });

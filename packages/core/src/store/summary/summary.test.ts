@@ -1,6 +1,8 @@
 import { afterEach, expect, test, vi } from 'vitest';
+import { brokenRules } from '../../../test/bookRules';
+import { expectEqualities } from '../../../test/equalities';
 import { doSomething, seeded } from '../../../test/randomWork';
-import { allPages, at, playMonthEnd, testMill } from '../../../test/testMill';
+import { at, playMonthEnd, testMill } from '../../../test/testMill';
 import * as core from '../..';
 
 afterEach(() => vi.unstubAllEnvs());
@@ -65,102 +67,6 @@ test('a running month is compared with only the same days of the month before', 
   });
 });
 
-const sum = (rows, valueOf) => rows.reduce((total, row) => total + valueOf(row), 0);
-
-/** The books counted the slow way, straight from the rows, with none of the stored totals. */
-async function recounter(phone) {
-  const live = async (table) => (await phone.rows(table)).filter((row) => !row.deleted);
-  const [deliveries, payments, adjustments, expenses] = await Promise.all(
-    ['deliveries', 'payments', 'adjustments', 'expenses'].map(live),
-  );
-  const everyOrder = await live('orders');
-  const isCancelled = (order) =>
-    order.cancelledAt !== null &&
-    (order.groundAt === null || order.cancelsGrinding) &&
-    !deliveries.some((each) => each.orderId === order.id);
-  const orders = everyOrder.filter((order) => !isCancelled(order));
-  const charge = (order) => Math.floor((order.wheatGrams * order.rateMilliPerKg + 5000) / 10_000) + order.extraPaise;
-  const amount = (row) => row.amountPaise;
-  const changes = [
-    ...orders.map((row) => [row.customerId, row.receivedAt, charge(row)]),
-    ...payments.map((row) => [row.customerId, row.paidAt, -row.amountPaise]),
-    ...adjustments.map((row) => [
-      row.customerId,
-      row.madeAt,
-      row.kind === 'writeOff' ? -row.amountPaise : row.amountPaise,
-    ]),
-  ];
-  const balancesAt = (instant) =>
-    [
-      ...core.groupBy(
-        changes.filter(([, time]) => time < instant),
-        ([id]) => id,
-      ),
-    ].map(([id, own]) => ({ id, balancePaise: sum(own, (change) => change[2]) }));
-
-  function recount({ from, until }) {
-    const within = (rows, field, wanted = {}) =>
-      rows.filter(
-        (row) =>
-          row[field] !== null &&
-          row[field] >= from &&
-          row[field] < until &&
-          Object.keys(wanted).every((key) => row[key] === wanted[key]),
-      );
-    const paid = (wanted) =>
-      sum(within(payments, 'paidAt', wanted), amount) -
-      sum(within(adjustments, 'madeAt', { kind: 'refund', ...wanted }), amount);
-    const spent = (wanted) => sum(within(expenses, 'spentAt', wanted), amount);
-    const closing = balancesAt(until).map((each) => each.balancePaise);
-    return {
-      orders: within(orders, 'receivedAt').length,
-      cancelledOrders: within(everyOrder.filter(isCancelled), 'receivedAt').length,
-      wheatGrams: sum(within(orders, 'receivedAt'), (row) => row.wheatGrams),
-      chargesPaise: sum(within(orders, 'receivedAt'), charge),
-      flourProducedGrams: sum(within(orders, 'groundAt'), (row) => row.flourProducedGrams),
-      flourDeliveredGrams: sum(
-        within(deliveries, 'deliveredAt').filter((row) => orders.some(({ id }) => id === row.orderId)),
-        (row) => row.flourGrams,
-      ),
-      paymentsPaise: paid(),
-      expensesPaise: spent(),
-      netPaise: paid() - spent(),
-      broughtForwardPaise: sum(within(adjustments, 'madeAt', { kind: 'opening' }), amount),
-      writtenOffPaise: sum(within(adjustments, 'madeAt', { kind: 'writeOff' }), amount),
-      byMethod: Object.fromEntries(
-        core.METHODS.map((method) => [
-          method,
-          { paymentsPaise: paid({ method }), netPaise: paid({ method }) - spent({ method }) },
-        ]),
-      ),
-      expensesByCategory: Object.fromEntries(core.CATEGORIES.map((category) => [category, spent({ category })])),
-      dues: {
-        openingPaise: sum(balancesAt(from), (each) => each.balancePaise),
-        closingPaise: sum(closing, (paise) => paise),
-        owedPaise: sum(closing, (paise) => Math.max(0, paise)),
-        advancePaise: sum(closing, (paise) => Math.max(0, -paise)),
-        largestDebts: closing
-          .filter((paise) => paise > 0)
-          .sort((a, b) => b - a)
-          .slice(0, 5)
-          .map((balancePaise) => ({ balancePaise })),
-      },
-    };
-  }
-  return { recount, balancesAt };
-}
-
-const BEHIND = [
-  ['chargesPaise', ['charge'], (entry) => entry.paise],
-  ['wheatGrams', ['charge'], (entry) => entry.grams],
-  ['cancelledOrders', ['cancelled'], () => 1],
-  ['flourProducedGrams', ['ground'], (entry) => entry.grams],
-  ['flourDeliveredGrams', ['delivery'], (entry) => entry.grams],
-  ['netPaise', ['payment', 'refund', 'expense'], (entry) => (entry.kind === 'payment' ? entry.paise : -entry.paise)],
-  ['broughtForwardPaise', ['opening'], (entry) => entry.paise],
-  ['writtenOffPaise', ['writeOff', 'writeBack'], (entry) => entry.paise],
-];
-
 const ZONES = ['Asia/Kolkata', 'America/Santiago', 'Pacific/Chatham', 'America/St_Johns', 'UTC'];
 
 test.each(Array.from({ length: 15 }, (_, seed) => [seed, ZONES[seed % ZONES.length]]))(
@@ -179,29 +85,9 @@ test.each(Array.from({ length: 15 }, (_, seed) => [seed, ZONES[seed % ZONES.leng
       setTime(now);
       await doSomething(owner, random);
     }
-    const { recount, balancesAt } = await recounter(owner);
-
-    for (const name of ['2026-07', '2026-08', '2026-09', '2026-10']) {
-      const month = await owner.summary(name);
-      expect(month).toMatchObject(recount(month.range));
-      const days = await Promise.all(month.days.map(({ day }) => owner.summary(day)));
-      for (const day of days) expect(day).toMatchObject(recount(day.range));
-      expect(days.flatMap((day) => day.days)).toEqual(month.days);
-      for (const [figure, kinds, valueOf] of BEHIND) {
-        expect(sum(days, (day) => day[figure])).toBe(month[figure]);
-        expect(
-          sum(await allPages((after) => core.listEntries(owner.books, { kinds, range: month.range }, after)), valueOf),
-        ).toBe(month[figure]);
-      }
-      const dues = await allPages((offset) => core.listDues(owner.books, month.range.until, 'both', offset));
-      expect(sum(dues, (line) => line.balancePaise)).toBe(month.dues.closingPaise);
-      expect(sum(month.takers, (taker) => taker.takenPaise)).toBe(month.takenPaise);
-    }
-    expect(balancesAt(Infinity).length).toBeGreaterThan(5);
-    for (const { id, balancePaise } of balancesAt(Infinity)) {
-      const ledger = (await allPages((after) => core.listLedger(owner.books, id, after))).reverse();
-      expect([ledger.at(-1).balancePaise, ledger[0].balancePaise - ledger[0].changePaise]).toEqual([balancePaise, 0]);
-      expect((await core.readStatement(owner.books, id)).lines).toEqual(ledger.filter((line) => !line.isDeleted));
-    }
+    expect(await expectEqualities(owner, ['2026-07', '2026-08', '2026-09', '2026-10'])).toBeGreaterThan(5);
+    // One phone can put everything right at once.
+    expect(await brokenRules(owner)).toEqual([]);
+    expect(await owner.toCheck()).toEqual([]);
   },
 );
