@@ -1,5 +1,5 @@
 import { AssertionError } from 'node:assert';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { simulate } from './simulate';
 
 const [first, last] = (process.env.SEEDS ?? '1-20').split('-').map(Number);
@@ -8,12 +8,20 @@ const seeds = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => 
 // Each of these once found a fault.
 const REGRESSIONS = [26, 221, 356, 1659];
 
+/** How many rows were written, and how each date that a phone gave ended. */
+const tally = { writes: 0, right: 0, listed: 0, noSign: 0 };
+
 test.each([...new Set([...seeds(first, last), ...REGRESSIONS])])(
   'seed %i ends with the same books on every phone, and nothing lost',
   async (seed) => {
-    expect(await simulate(seed)).toBeGreaterThan(2);
+    const { writes, days } = await simulate(seed);
+    expect(writes).toBeGreaterThan(2);
+    tally.writes += writes;
+    for (const day of days) tally[day]++;
   },
 );
+
+afterAll(() => console.log(tally));
 
 const BROKEN_RULES = {
   'commit tokens are not echoed': (api) => ({
@@ -21,6 +29,15 @@ const BROKEN_RULES = {
     pull: ({ since }) => api.pull({ since }),
     push: (rows) => api.push(rows),
   }),
+  "the server's time is always the phone's own": (api, seat) => {
+    const agreeing =
+      (call) =>
+      async (...values) => ({
+        ...(await call(...values)),
+        serverTime: new Date(seat.phone.books.clock()).toISOString(),
+      });
+    return { ...api, pull: agreeing(api.pull), push: agreeing(api.push) };
+  },
   'pulls go by updatedAt': (api) => ({
     ...api,
     async pull(from) {

@@ -83,8 +83,8 @@ export const entriesForRows = (sql: Sql, table: TableName, rowIds: string[]) =>
 
 export const undatedEntries = (sql: Sql) => selectEntries(sql, 'WHERE reading IS NOT NULL ORDER BY id');
 
-export const replacePayload = (sql: Sql, { id, row }: OutboxEntry) =>
-  sql.run('UPDATE outbox SET payload = ? WHERE id = ?', [JSON.stringify(row), id]);
+export const replacePayload = (sql: Sql, entryId: number, row: Rows[TableName]) =>
+  sql.run('UPDATE outbox SET payload = ? WHERE id = ?', [JSON.stringify(row), entryId]);
 
 export const markAllDated = (sql: Sql) =>
   sql.run('UPDATE outbox SET reading = NULL, guessedAt = NULL WHERE reading IS NOT NULL');

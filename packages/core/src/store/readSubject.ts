@@ -9,7 +9,7 @@ async function isToCheck(sql: Sql, order: OrderWithState): Promise<boolean> {
   const { found } = await only<{ found: number }>(
     sql,
     `SELECT EXISTS (SELECT 1 FROM doubts WHERE settled = 0 AND subjectId IN (SELECT ?1
-       UNION ALL SELECT id FROM deliveries WHERE orderId = ?1
+       UNION ALL SELECT id FROM deliveries WHERE orderId = ?1 AND NOT deleted
        UNION ALL SELECT id FROM payments WHERE orderId = ?1 AND deleted = 0)) AS found`,
     [order.id],
   );

@@ -8,7 +8,7 @@ import { eventTimeOf, FIELD_GROUPS, FIELD_LISTS, isEntry } from '../rows/tableLi
 import { fieldsOf, type Rows, type TableName } from '../rows/types';
 import type { Action } from './action';
 import { raise, reviewArrivals } from './doubts/review';
-import { replacePayload, type OutboxEntry } from './outbox';
+import { entriesForRows, replacePayload, type OutboxEntry } from './outbox';
 import { findRow } from './readRows';
 import { saveRows, type RowChange } from './saveRows';
 
@@ -63,8 +63,9 @@ export async function redate(action: Action, entries: OutboxEntry[], times: True
   for (const own of isAnyMoved ? groupBy(entries, ({ table, row }) => `${table} ${row.id}`).values() : []) {
     const { table, row: first } = own[0]!;
     const stamps = newStamps(own, times);
-    for (const entry of own) {
-      await replacePayload(sql, { ...entry, row: redated(table, entry.row, times, stamps) } as OutboxEntry);
+    // A rollback queues a second copy of the row, which would bring the wrong times back.
+    for (const entry of await entriesForRows(sql, table, [first.id])) {
+      await replacePayload(sql, entry.id, redated(table, entry.row, times, stamps));
     }
     // A removal clears the rows and keeps the outbox.
     const held = await findRow(sql, table, first.id);

@@ -13,8 +13,9 @@ export type Suspicion = Pick<Doubt, 'kind' | 'subjectTable' | 'subjectId' | 'at'
 type Test = (sql: Sql, subject: TableRow, suspicion: Suspicion) => Promise<boolean> | boolean;
 
 const TESTS: Record<DoubtKind, Test> = {
+  /** Also while the entry is deleted, when the list hides it: it may be brought back. */
   date(_, subject, { at }) {
-    if (!isEntry(subject) || subject.row.deleted) return false;
+    if (!isEntry(subject)) return false;
     return eventTimeOf(subject.table, subject.row) === at || fieldsOf(subject.row).groundAt === at;
   },
 

@@ -38,7 +38,10 @@ export type ToCheck = Details & {
 const ITEMS_SHOWN = 30;
 
 const HAS_SUBJECT = `CASE subjectTable ${TABLE_NAMES.filter((table) => isEntryTable(table) || table === 'customers')
-  .map((table) => `WHEN '${table}' THEN EXISTS (SELECT 1 FROM ${table} WHERE id = subjectId)`)
+  .map(
+    (table) =>
+      `WHEN '${table}' THEN EXISTS (SELECT 1 FROM ${table} WHERE id = subjectId AND NOT (deleted AND doubts.kind = 'date'))`,
+  )
   .join(' ')} END`;
 
 /** Two phones can raise the same doubt. The earliest stands for both. */
