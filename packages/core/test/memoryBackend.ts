@@ -231,8 +231,8 @@ export class MemoryBackend {
         this.rows.filter(({ table, row }) => keys.some((key) => key.table === table && key.id === row.id)),
       deliveriesOf: async (orderIds) =>
         this.rows.flatMap(({ table, row }) => (table === 'deliveries' && orderIds.includes(row.orderId) ? row : [])),
-      ordersWrittenSince: async (at) =>
-        this.rows.flatMap(({ table, row, cursor }) => (table === 'orders' && cursor >= at ? row : [])),
+      ordersWrittenSince: async (at, limit) =>
+        this.rows.flatMap(({ table, row, cursor }) => (table === 'orders' && cursor >= at ? row : [])).slice(-limit),
       newId: this.device.newId,
     };
   }

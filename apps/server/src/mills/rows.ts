@@ -58,13 +58,15 @@ export function millCopy(db: Db, millId: string): MillCopy {
         .execute();
       return found.map(({ body }) => readStoredRow('deliveries', body).row as Delivery);
     },
-    async ordersWrittenSince(at) {
+    async ordersWrittenSince(at, limit) {
       const found = await db
         .selectFrom('mill_rows')
         .select('body')
         .where('mill_id', '=', millId)
         .where('cursor', '>=', at)
         .where('table_name', '=', 'orders')
+        .orderBy('cursor', 'desc')
+        .limit(limit)
         .execute();
       return found.map(({ body }) => readStoredRow('orders', body).row as Order);
     },

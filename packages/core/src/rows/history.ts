@@ -32,12 +32,16 @@ export function withTrace<Row extends Stamped>(table: TableName, before: Row, af
   const records: HistoryRecord[] = [];
   for (const group of FIELD_GROUPS[table]) {
     for (const { name: field, traced } of group) {
+      if (!traced) continue;
       const [was, is] = [fieldsOf(before)[field], fieldsOf(after)[field]];
-      if (!traced || was === is) continue;
-      if (traced === 'onceSet' && was === null) continue;
-      const isNoted = after.history?.some((record) => record.field === field && record.value === was);
-      if (!isNoted) records.push({ field, value: was, at: stampOf(before, group), by: null });
-      records.push({ field, value: is, at: stampOf(after, group), by });
+      const noted = after.history?.filter((record) => record.field === field).map(({ value }) => value) ?? [];
+      const isFirstSet = traced === 'onceSet' && was === null;
+      const isChanged = was !== is && !isFirstSet;
+      if (isChanged && !noted.includes(was)) records.push({ field, value: was, at: stampOf(before, group), by: null });
+      // One phone's first grinding can beat another's corrected one. The history must still end on what stands.
+      const endsElsewhere = noted.length > 0 && noted[noted.length - 1] !== is;
+      if (isChanged || endsElsewhere)
+        records.push({ field, value: is, at: stampOf(after, group), by: was === is ? null : by });
     }
   }
   const known = new Set(after.history?.map(recordKey));

@@ -23,7 +23,7 @@ export interface HistoryRecord {
   value: unknown;
   /** The stamp of the edit that set it. */
   at: Instant;
-  /** Who set it. Null for the value that the first change replaced, and for the server's own changes. */
+  /** Who set it. Null for a value that was no change when it was set, and for the server's own changes. */
   by: string | null;
 }
 

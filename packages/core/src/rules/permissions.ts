@@ -94,14 +94,19 @@ export function additionRefusal(occasion: Occasion, subject: Subject): ProblemCo
 }
 
 /** Why one group of a row's fields may not be set to `sent`'s values. */
-export function editRefusal(occasion: Occasion, held: Subject, sent: Stamped, group: FieldGroup) {
+export function editRefusal(
+  occasion: Occasion,
+  held: Subject,
+  sent: Stamped,
+  group: FieldGroup,
+): ProblemCode | undefined {
   const deed = deedOf(held.table, group, held.row, sent);
+  const refusal = refusalOf(occasion, deed, held);
+  if (refusal || deed !== 'regrind' || group[0].name !== 'flourProducedGrams') return refusal;
   // A corrected grinding keeps its time, or is a second phone's grinding from today. Any other time is a new date.
-  const { groundAt } = sent as Order;
-  const movesGrinding =
-    deed === 'regrind' && group[0].name === 'flourProducedGrams' && groundAt !== (held.row as Order).groundAt;
-  const isRedated = movesGrinding && !occasion.isToday(groundAt!);
-  return refusalOf(occasion, isRedated ? 'redate' : deed, held);
+  const groundAt = (sent as Order).groundAt!;
+  const isRedated = groundAt !== (held.row as Order).groundAt && !occasion.isToday(groundAt);
+  return isRedated && roleRefusal(occasion.actor, 'redate') ? 'not_today' : undefined;
 }
 
 /** What a button or a command asks: why this cannot be done now, on this phone. */

@@ -3,7 +3,6 @@ export const corrections = {
     title: 'Changes',
     changed: 'Changed',
     line: '{{field}}: {{before}} → {{after}}',
-    byApp: 'by the app',
     none: 'none',
     deleted: 'Deleted',
     broughtBack: 'Brought back',

@@ -23,7 +23,7 @@ export function EntryHistory({ table, id }: { table: EntryTable; id: string }) {
     <Section title={t('history.title')}>
       <Card>
         {changes.map(({ at, by, byName, lines }, index) => {
-          const who = by ? t('entry.by', { name: byName ?? t('members.unknown') }) : t('history.byApp');
+          const who = by && t('entry.by', { name: byName ?? t('members.unknown') });
           const when = dotted(formatDateTime(at), who);
           return (
             <Fragment key={`${at} ${by}`}>

@@ -23,10 +23,12 @@ export const editCustomer = (books: Books, id: string, changes: Partial<Customer
 
 export function archiveCustomer(books: Books, id: string) {
   return act(books, async (action) => {
-    const customer = await action.rowFor('archive', 'customers', id);
     const balancePaise = await balancePaiseOf(action.sql, id);
     if (balancePaise) refuse('balance_not_zero', undefined, { balance: formatMoney(Math.abs(balancePaise)) });
-    await action.edit('customers', customer, { archived: true, ordersSeen: await countOrdersOf(action.sql, id) });
+    // A deletion that new work has outranked would come back into force with the new count.
+    await welcomeCustomer(action, id);
+    const ordersSeen = await countOrdersOf(action.sql, id);
+    await action.edit('customers', await action.rowFor('archive', 'customers', id), { archived: true, ordersSeen });
   });
 }
 

@@ -14,6 +14,8 @@ import { recoverFromRollback } from './recovery';
 const MAX_BATCH_ROWS = 500;
 const MIN_BATCH_ROWS = 10;
 
+const anotherMill = () => new ApiError('signed_out', 'This sign-in is for another mill.');
+
 export interface SyncProgress {
   sentRows: number;
   receivedRows: number;
@@ -67,14 +69,16 @@ export class SyncEngine {
   }
 
   private async pushAll(): Promise<void> {
+    const { database } = this.books;
     for (let afterId = 0; ;) {
-      const entries = await this.books.database.read((sql) => entriesAfter(sql, afterId, this.batchRows));
+      const entries = await database.read((sql) => entriesAfter(sql, afterId, this.batchRows));
       if (!entries.length) return;
-      if (entries.some(({ guess }) => guess)) await this.confirmTimes();
-      else {
-        await this.push(entries);
-        afterId = entries[entries.length - 1]!.id;
-      }
+      const isUndated = entries.some(({ guess }) => guess);
+      await (isUndated ? this.confirmTimes() : this.push(entries)).catch(async (error: Error) => {
+        await database.write((transaction) => recordAttempt(transaction, entries, error.message));
+        throw error;
+      });
+      if (!isUndated) afterId = entries[entries.length - 1]!.id;
     }
   }
 
@@ -89,10 +93,9 @@ export class SyncEngine {
     const { database, millId } = this.books;
     const { commit } = await database.read(readDeviceState);
     const rows = entries.map((entry) => ({ table: entry.table, row: toWire(entry, millId) }));
-    const reply = await this.api.push(rows, commit ?? undefined).catch(async (error: Error) => {
-      await database.write((transaction) => recordAttempt(transaction, entries, error.message));
-      throw error;
-    });
+    const reply = await this.api.push(rows, commit ?? undefined);
+    // Taken as refusals, these would empty the outbox.
+    if (reply.results.some(({ code }) => code === 'other_mill')) throw anotherMill();
     if (reply.results.length !== entries.length)
       throw new ApiError('server_error', 'The reply does not match the rows sent.');
     await actForSync(this.books, async (action) => {
@@ -110,8 +113,7 @@ export class SyncEngine {
       const from = { since: cursor ?? undefined, commit: commit ?? undefined, limit };
       const reply = await hearServer(books, () => this.api.pull(from));
       const rows = reply.rows.map(({ table, row }) => fromWire(table, row));
-      if (rows.some((row) => row.millId !== books.millId))
-        throw new ApiError('signed_out', 'This sign-in is for another mill.');
+      if (rows.some((row) => row.millId !== books.millId)) throw anotherMill();
       more = reply.more;
       await actForSync(books, async (action) => {
         const changes = await applyPulled(action.sql, rows);

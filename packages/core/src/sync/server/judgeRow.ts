@@ -61,13 +61,14 @@ function staffEdit(window: SendingWindow, sender: Actor, subject: Subject, held:
   const isOwnStep = (record: HistoryRecord) => {
     const { field, value, at, by } = record;
     const group = groupOf(table, field);
-    if (by !== sender.id || known.has(recordKey(record))) return false;
+    if (known.has(recordKey(record)) || at >= stampOf(merged, group)) return false;
+    // Where the server had no grinding, it has no first weight to set against the phone's.
+    const isFirstValue = by === null && group[0].traced === 'onceSet' && fieldsOf(held)[field] === null;
+    if (by !== sender.id && !isFirstValue) return false;
     const first = merged.history?.find((each) => each.field === field)?.at ?? stampOf(held, group);
-    if (at <= first || at >= stampOf(merged, group)) return false;
-    return !refusalAt(at, group, { ...sent, [field]: value });
+    return at > first && !refusalAt(at, group, { ...sent, [field]: value });
   };
-  const steps = sent.history?.filter(isOwnStep) ?? [];
-  const result = withRecords(merged, steps);
+  const result = withTrace(table, held, withRecords(merged, sent.history?.filter(isOwnStep)), sender.id);
   if (result !== held && (result.history?.length ?? 0) > MAX_STAFF_HISTORY_RECORDS) return 'too_many_changes';
   return result;
 }

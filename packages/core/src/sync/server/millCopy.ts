@@ -15,8 +15,8 @@ export interface MillCopy {
   millId: string;
   rowsFor(keys: RowKey[]): Promise<TableRow[]>;
   deliveriesOf(orderIds: string[]): Promise<Delivery[]>;
-  /** By the server's own clock. */
-  ordersWrittenSince(at: Instant): Promise<Order[]>;
+  /** By the server's own clock. Past the limit, the latest. */
+  ordersWrittenSince(at: Instant, limit: number): Promise<Order[]>;
   newId(): string;
 }
 

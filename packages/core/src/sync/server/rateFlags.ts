@@ -7,6 +7,9 @@ import { isOffRate } from '../../rules/rates';
 import type { MillCopy } from './millCopy';
 import type { WorkingRows } from './workingRows';
 
+/** Months of a busy mill's work. A change that claims to be years old must not load all of the books. */
+const MAX_ORDERS_REVIEWED = 20_000;
+
 const isEdited = (order: Order, field: keyof Order) => stampOf(order, groupOf('orders', field)) > baseStampOf(order);
 
 /** The Owner has set this order's rate, or has let it stand. */
@@ -25,7 +28,7 @@ export async function flagAfterRateChange(copy: MillCopy, working: WorkingRows, 
   const known = new Set(before.history?.map(({ at }) => at));
   const change = mill.history?.find(({ field, at, by }) => field === 'defaultRateMilliPerKg' && by && !known.has(at));
   if (!change) return;
-  for (const stored of await copy.ordersWrittenSince(change.at)) {
+  for (const stored of await copy.ordersWrittenSince(change.at, MAX_ORDERS_REVIEWED)) {
     const order = working.get('orders', stored.id) ?? stored;
     if (order.createdBy === ownerId || isDecided(order)) continue;
     if (isOffRate(order, mill) === isOffRate(order, before)) continue;
