@@ -23,6 +23,7 @@ async function confirmed(phone, button) {
 /** Taps a button of the item that says this, and waits for the item to go. */
 async function settle(owner, says, button) {
   const item = owner.page.getByRole('region', { name: says }).first();
+  await item.waitFor();
   const count = await owner.page.getByRole('region').count();
   await item.getByRole('button', { name: button }).click();
   await expect(owner.page.getByRole('region')).toHaveCount(count - 1);
@@ -50,11 +51,13 @@ test('work outranks a deletion, a cancellation and an archiving that had not see
   await staff.intake('Mohan', 4);
   await openOrder(owner, 'Ramu, Received');
   await confirmed(owner, 'Delete');
+  await owner.role('tab', 'Orders').waitFor();
   await openOrder(owner, 'Sita, Ground');
   await confirmed(owner, 'Cancel order');
   await owner.openCustomer('Mohan');
   await owner.tap('Edit');
   await confirmed(owner, 'Delete');
+  await owner.role('tab', 'Home').waitFor();
   await meet(owner, staff);
 
   await owner.shows('Charges billed: ₹135.00', 'Flour out: 48.7 kg');

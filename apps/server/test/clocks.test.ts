@@ -102,6 +102,19 @@ test('a jump that is put right before the sync is settled within one day, and li
   expect(await owner.toCheck()).toEqual([]);
 });
 
+test('a clock that was a day ahead for part of a week offline is noticed, although its reading looks true', async () => {
+  const { pull, push } = staff.api;
+  const offline = () => Promise.reject(new core.ApiError('unreachable'));
+  Object.assign(staff.api, { pull: offline, push: offline });
+  phoneErrorMs = DAY_MS;
+  const { id } = await pay();
+  phoneErrorMs = 0;
+  await staff.sync().catch(() => undefined);
+  now += 7 * DAY_MS;
+  Object.assign(staff.api, { pull, push });
+  await expectBooked([], [{ id }]);
+});
+
 test('after a flat battery, entries keep their order and get their true times', async () => {
   phoneErrorMs = -now;
   const payments = [await pay(), ((now += DAY_MS), await pay())];

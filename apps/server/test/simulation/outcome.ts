@@ -39,19 +39,7 @@ function checkSources({ written, restamped }, table, kept) {
   }
 }
 
-/**
- * A clock that jumps and is changed again between two syncs, to a reading that could be true, leaves no sign on the
- * phone. No rule can find that entry's day.
- */
-function leavesNoSign({ trueAt, errorMs, before, after }) {
-  const errorsMs = [before.errorMs, after.errorMs];
-  if (errorsMs.some((each) => Math.abs(each - errorMs) < 60_000)) return false;
-  return errorsMs.some(
-    (each) => trueAt + errorMs - each >= before.at - 60_000 && trueAt + errorMs - each <= after.at + 60_000,
-  );
-}
-
-/** Says how the day of each date that a write gave ended: right, listed for the Owner, or wrong with no sign. */
+/** Says how the day of each date that a write gave ended: right, or listed for the Owner. */
 function checkDays(write, { written }, doubts) {
   const { table, row, trueAt } = write;
   if (!isEntryTable(table)) return [];
@@ -59,16 +47,13 @@ function checkDays(write, { written }, doubts) {
   // Work that is dated by hand can happen to bear the time of the tap.
   if (row.dayOnly || row.groundDayOnly) return [];
   return fields.flatMap((field) => {
-    if (core.dayOf(row[field]) === core.dayOf(trueAt)) return 'right';
+    // A clock that is seconds out is not corrected, and can cross midnight.
+    if (core.dayOf(row[field]) === core.dayOf(trueAt) || Math.abs(row[field] - trueAt) < 60_000) return 'right';
     if (doubts.some(({ kind, subjectId }) => kind === 'date' && subjectId === row.id)) return 'listed';
     const isDatedByHandLater = (other) =>
       other.row.id === row.id && other.row[field] !== row[field] && (other.row.dayOnly || other.row.groundDayOnly);
     if (written.some((other) => other.seat === write.seat && isDatedByHandLater(other))) return [];
-    assert.ok(
-      leavesNoSign(write),
-      `${table} ${field} of ${write.seat.contact} is on a wrong day, and not listed: ${row.id}`,
-    );
-    return 'noSign';
+    return assert.fail(`${table} ${field} of ${write.seat.contact} is on a wrong day, and not listed: ${row.id}`);
   });
 }
 

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import * as core from '@mill/core';
+import { watchClock } from '../../../../packages/core/src/store/timekeeping';
 import { doSomething } from '../../../../packages/core/test/randomWork';
 import { NEW_MILL, phoneFor, signIn } from '../../../../packages/core/test/testMill';
 
@@ -12,8 +13,6 @@ export class Seat {
   phone;
   /** What the user wrote, by its place in the outbox. */
   private readonly written = new Map();
-  /** The true time and the clock's error when the phone last agreed on the time with the server. */
-  private agreement;
 
   constructor(
     readonly world,
@@ -58,15 +57,13 @@ export class Seat {
     const device = { clock: () => world.now + this.clockErrorMs, newId: world.random.id };
     const api = world.tamper({ ...calls, pull, push }, this);
     this.phone = await phoneFor(api, this.membership, device, join(world.folder, this.contact));
-    this.phone.books.database.onCommit(() => this.noteAgreement());
   }
 
-  private noteAgreement() {
-    const { agreedAt, lastActionAt, disputedOffsetMs, offsetMs } = this.phone.books.clockMemory;
-    const memory = this.phone.books.clockMemory;
-    if (lastActionAt || disputedOffsetMs !== null || agreedAt === null || memory === this.agreement?.memory) return;
-    this.agreement = { memory, at: this.world.now, errorMs: -offsetMs };
-    for (const write of this.written.values()) write.after ??= this.agreement;
+  /** The app tries to sync, with or without a network, as the user leaves it for the phone's settings and on return. */
+  async changeClock(errorMs) {
+    await watchClock(this.phone.books);
+    this.clockErrorMs = errorMs;
+    await watchClock(this.phone.books);
   }
 
   async overNetwork(call) {
@@ -98,15 +95,7 @@ export class Seat {
       if (id <= lastId) continue;
       const row = JSON.parse(payload);
       const datedNow = Object.keys(row).filter((field) => field !== 'updatedAt' && row[field] === guessedAt);
-      const write = {
-        seat: this,
-        table,
-        row,
-        datedNow,
-        trueAt: world.now,
-        errorMs: this.clockErrorMs,
-        before: this.agreement,
-      };
+      const write = { seat: this, table, row, datedNow, trueAt: world.now };
       this.written.set(id, write);
       world.written.push(write);
     }

@@ -7,24 +7,9 @@ import { checkOutcome } from './outcome';
 import { Seat } from './seat';
 
 const STEPS = 150;
-const DAY_MS = 86_400_000;
-/** Half of all changes put the clock right. */
-const CLOCK_ERRORS_MS = [
-  0,
-  0,
-  0,
-  0,
-  0,
-  0,
-  0,
-  40_000,
-  DAY_MS,
-  -3 * DAY_MS,
-  5 * DAY_MS,
-  30 * DAY_MS,
-  365 * DAY_MS,
-  -2555 * DAY_MS,
-];
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
+const CLOCK_JUMPS_MS = [40_000, 5 * HOUR_MS, ...[1, -1, 3, -3, 30, 365, -2555].map((days) => days * DAY_MS)];
 
 /**
  * Three phones, the third shared by two users, drive the real engine, store and server through a seeded run of faults.
@@ -89,7 +74,7 @@ export async function simulate(seed, tamper = (api) => api) {
       else if (roll < 78) await seat.sync();
       else if (roll < 79) await syncWithWrongServer(seat);
       else if (roll < 85) seat.isOffline = !seat.isOffline;
-      else if (roll < 92) seat.clockErrorMs = random.pick(CLOCK_ERRORS_MS);
+      else if (roll < 92) await seat.changeClock(seat.clockErrorMs ? 0 : random.pick(CLOCK_JUMPS_MS));
       else if (roll < 94) await seat.restart();
       else if (roll < 96) await changeUser();
       else if (!losesData) {

@@ -9,7 +9,7 @@ const seeds = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => 
 const REGRESSIONS = [26, 221, 356, 1659];
 
 /** How many rows were written, and how each date that a phone gave ended. */
-const tally = { writes: 0, right: 0, listed: 0, noSign: 0 };
+const tally = { writes: 0, right: 0, listed: 0 };
 
 test.each([...new Set([...seeds(first, last), ...REGRESSIONS])])(
   'seed %i ends with the same books on every phone, and nothing lost',

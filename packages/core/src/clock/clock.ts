@@ -17,6 +17,9 @@ export interface ClockMemory {
   agreedAt: Instant | null;
   /** The time of the last thing done on this phone since. */
   lastActionAt: Instant;
+  /** The clock's latest reading, and how far it has been seen to go back, each time, since the agreement. */
+  lastReading: Reading | null;
+  fallsMs: number[];
   /** The phone's clock was days out then, and has since been put right. */
   isPutRight: boolean;
   /** The server's offset, while the user has yet to say which date is right. */
@@ -29,6 +32,8 @@ export const NEW_CLOCK: ClockMemory = {
   offsetMs: 0,
   agreedAt: null,
   lastActionAt: 0,
+  lastReading: null,
+  fallsMs: [],
   isPutRight: false,
   disputedOffsetMs: null,
   rejectedOffsetMs: null,
@@ -55,8 +60,17 @@ export function timeAt(memory: ClockMemory, reading: Reading): Instant {
   return Math.max(agreedAt, memory.lastActionAt) + 1;
 }
 
+/** More than this many falls say nothing new. */
+const MAX_FALLS = 20;
+
+export function afterReading(memory: ClockMemory, reading: Reading): ClockMemory {
+  const fallMs = (memory.lastReading ?? reading) - reading;
+  const fallsMs = fallMs > CLOCK_SLACK_MS ? [...memory.fallsMs, fallMs].slice(-MAX_FALLS) : memory.fallsMs;
+  return { ...memory, lastReading: reading, fallsMs };
+}
+
 export const afterAction = (memory: ClockMemory, reading: Reading): ClockMemory => ({
-  ...memory,
+  ...afterReading(memory, reading),
   isPutRight: looksPutRight(memory, reading),
   lastActionAt: timeAt(memory, reading),
 });
@@ -68,7 +82,12 @@ export interface Hearing {
   serverAt: Instant;
 }
 
-export const agreeing = (offsetMs: number, agreedAt: Instant): ClockMemory => ({ ...NEW_CLOCK, offsetMs, agreedAt });
+export const agreeing = (offsetMs: number, agreedAt: Instant): ClockMemory => ({
+  ...NEW_CLOCK,
+  offsetMs,
+  agreedAt,
+  lastReading: agreedAt - offsetMs,
+});
 
 export function afterHearing(memory: ClockMemory, { asked, answered, serverAt }: Hearing): ClockMemory {
   const ownOffsetMs = offsetMsFor(memory, answered);

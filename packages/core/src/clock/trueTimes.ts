@@ -16,6 +16,18 @@ export interface TrueTime {
 const isSameDay = (a: Instant, b: Instant) => dayOf(a) === dayOf(b);
 
 /**
+ * How far the clock went back between two syncs, beyond what their offsets show. It was then changed twice, and a
+ * reading from between the changes can look true. A fall that is longer than the span gives readings that do not.
+ */
+function hiddenFallMs(before: ClockMemory, after: ClockMemory, spanMs: number): number {
+  const isShort = (fallMs: number) => fallMs > 0 && fallMs <= spanMs + CLOCK_SLACK_MS;
+  const fallsMs = before.fallsMs.filter(isShort);
+  const shownMs = [after.offsetMs - before.offsetMs].find(isShort) ?? 0;
+  const totalMs = fallsMs.reduce((sum, fallMs) => sum + fallMs, 0);
+  return totalMs > shownMs + CLOCK_SLACK_MS ? totalMs : 0;
+}
+
+/**
  * When each thing was really done, given in the order of doing. It was between the last agreement on the time and this
  * one, under the clock as it was then or as it is now. A reading that fits neither came from a jump between them.
  */
@@ -24,7 +36,10 @@ export function trueTimesOf(guesses: Guess[], before: ClockMemory, after: ClockM
   const start = before.agreedAt !== null && before.agreedAt <= now ? before.agreedAt : 0;
   const isOneDay = isSameDay(start, now);
   const times: TrueTime[] = [];
-  let offsetsMs = [after.offsetMs, before.offsetMs];
+  const fallMs = hiddenFallMs(before, after, now - start);
+  // A clock that was changed may have been right in between.
+  const isChanged = Math.abs(after.offsetMs - before.offsetMs) > CLOCK_SLACK_MS;
+  let offsetsMs = isChanged ? [after.offsetMs, before.offsetMs, 0] : [after.offsetMs];
   let lastCertain = start;
 
   for (const { reading, guessedAt } of guesses) {
@@ -38,14 +53,13 @@ export function trueTimesOf(guesses: Guess[], before: ClockMemory, after: ClockM
     const earliest = (times[times.length - 1]?.at ?? (start || now)) + 1;
     const at = Math.min(Math.max(isGuessRight ? guessedAt : (fitting[0] ?? earliest), start), now);
 
-    // The clock went back between two entries, and either of them may be the wrong one.
-    const isOutOfOrder = !inOrder.length && fitting.length > 0;
-    if (isOutOfOrder) for (const earlier of times) earlier.isDoubtful ||= earlier.at > at && !isOneDay;
     const isCertain = inOrder.length > 0 && inOrder.every((each) => isSameDay(each, inOrder[0]!));
-    times.push({ at, isDoubtful: !isCertain && !isOneDay });
+    const survivesFall = isSameDay(at - fallMs, at + fallMs);
+    times.push({ at, isDoubtful: !isOneDay && !(isCertain && survivesFall) });
     if (isCertain) lastCertain = at;
     // Once only the present clock fits, the clock has been changed, and the old one is out of the question.
-    if (isCertain && inOrder.length === 1 && inOrder[0] === reading + after.offsetMs) offsetsMs = [after.offsetMs];
+    if (isCertain && inOrder.every((each) => Math.abs(each - candidates[0]!) <= CLOCK_SLACK_MS))
+      offsetsMs = [after.offsetMs];
   }
   return times;
 }

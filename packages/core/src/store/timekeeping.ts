@@ -1,5 +1,5 @@
 // Keeps the phone's idea of the time in step with the server's, and confirms the times of unsent entries by it.
-import { afterHearing, agreeing, CLOCK_SLACK_MS, timeAt, type ClockMemory } from '../clock/clock';
+import { afterHearing, afterReading, agreeing, CLOCK_SLACK_MS, timeAt, type ClockMemory } from '../clock/clock';
 import { trueTimesOf } from '../clock/trueTimes';
 import { MINUTE_MS, type Instant } from '../periods';
 import { actForSync, type Action } from './action';
@@ -20,7 +20,7 @@ async function agree(action: Action, after: ClockMemory, now: Instant): Promise<
   const entries = await undatedEntries(sql);
   if (entries.length) {
     const guesses = [...new Map(entries.map(({ action, guess }) => [action, guess!])).values()];
-    const times = trueTimesOf(guesses, books.clockMemory, after, now);
+    const times = trueTimesOf(guesses, afterReading(books.clockMemory, books.clock()), after, now);
     await markAllDated(sql);
     await redate(action.at(now), entries, new Map(guesses.map(({ guessedAt }, index) => [guessedAt, times[index]!])));
   }
@@ -33,13 +33,23 @@ export async function hearServer<Reply extends { serverTime: string }>(books: Bo
   const reply = await call();
   await actForSync(books, async (action) => {
     const answered = books.clock();
-    const after = afterHearing(books.clockMemory, { asked, answered, serverAt: Date.parse(reply.serverTime) });
+    const after = afterHearing(afterReading(books.clockMemory, answered), {
+      asked,
+      answered,
+      serverAt: Date.parse(reply.serverTime),
+    });
     if (after.disputedOffsetMs === null) await agree(action, after, timeAt(after, answered));
     else await rememberClock(action.sql, books, after);
   });
   if (books.clockMemory.disputedOffsetMs !== null) throw new DateDisputeError();
   return reply;
 }
+
+/** While the server is out of reach, only a look at the clock now and then shows that it was put back. */
+export const watchClock = (books: Books) =>
+  books.database.write((transaction) =>
+    rememberClock(transaction, books, afterReading(books.clockMemory, books.clock())),
+  );
 
 /** A clock that has moved this little since the last sync has not jumped. */
 const RECENT_MS = 5 * MINUTE_MS;

@@ -43,7 +43,8 @@ export const corrections = `
   CREATE INDEX outbox_undated ON outbox (id) WHERE reading IS NOT NULL;
 
   INSERT INTO device_state VALUES ('clock', json_object('offsetMs', ifnull(${deviceState('clockOffsetMs')}, 0),
-    'agreedAt', ${deviceState('lastSyncedAt')}, 'lastActionAt', 0, 'isPutRight', json('false'),
+    'agreedAt', ${deviceState('lastSyncedAt')}, 'lastActionAt', 0, 'lastReading', NULL, 'fallsMs', json_array(),
+    'isPutRight', json('false'),
     'disputedOffsetMs', NULL, 'rejectedOffsetMs', NULL));
   DELETE FROM device_state WHERE name = 'clockOffsetMs'
 `;

@@ -5,7 +5,7 @@ import { readDeviceState, writeDeviceState } from '../../store/deviceState';
 import { reviewArrivals } from '../../store/doubts/review';
 import { countPending, entriesAfter, recordAttempt, type OutboxEntry } from '../../store/outbox';
 import { countRefusals } from '../../store/refusals';
-import { confirmRecentTimes, hearServer } from '../../store/timekeeping';
+import { confirmRecentTimes, hearServer, watchClock } from '../../store/timekeeping';
 import { ApiError, isApiFailure, MAX_PULL_ROWS, type Api } from '../protocol';
 import { applyPulled } from './applyPull';
 import { applyPushResults } from './applyPushResults';
@@ -61,6 +61,7 @@ export class SyncEngine {
       } catch (error) {
         if (isApiFailure(error, 'timed_out', 'too_large'))
           this.batchRows = Math.max(MIN_BATCH_ROWS, this.batchRows >> 2);
+        await watchClock(this.books);
         if (!isApiFailure(error, 'unknown_commit')) throw error;
         await recoverFromRollback(this.books, this.api);
         this.isAskedAgain = true;
