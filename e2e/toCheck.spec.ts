@@ -25,7 +25,7 @@ async function settle(owner, says, button) {
   const item = owner.page.getByRole('region', { name: says }).first();
   await item.waitFor();
   const count = await owner.page.getByRole('region').count();
-  await item.getByRole('button', { name: button }).click();
+  await item.getByRole('button', { name: button, exact: true }).click();
   await expect(owner.page.getByRole('region')).toHaveCount(count - 1);
 }
 

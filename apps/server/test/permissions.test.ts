@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import * as core from '@mill/core';
 import { describe, expect, test } from 'vitest';
 import { exported, millOn, signIn, sourceOf } from '../../../packages/core/test/testMill';
+import { writeToMill } from '../src/mills/writer';
 import { DATABASES, serverOn } from './support/forTest';
 import { failureOf, ownerOn, staffOn } from './support/rows';
 
@@ -270,6 +272,21 @@ describe.each(DATABASES)('a staff member who calls the API on %s', (database) =>
     expect(results).toEqual([expect.not.objectContaining({ row: expect.anything() })]);
     expect(results[0].code).toBe('owner_only');
     expect((await staff.pullAll()).map(({ table }) => table)).not.toContain('doubts');
+  });
+
+  test('finds that an order with 130,000 deliveries from an earlier release still pulls, and can be deleted', async () => {
+    const { server, owner } = await mill();
+    const made = owner.order();
+    await owner.api.push([made]);
+    const { row } = core.fromWire('deliveries', owner.delivery({ orderId: made.row.id }).row);
+    for (let count = 0; count < 130_000; count += 10_000) {
+      const rows = Array.from({ length: 10_000 }, () => ({ table: 'deliveries', row: { ...row, id: randomUUID() } }));
+      await writeToMill({ db: server.db, clock: server.now }, owner.mill.id, (writer) => writer.store(rows));
+    }
+    expect(await owner.outcomes(owner.edit(made, { deleted: true }))).toEqual([200]);
+    const head = await server.db.selectFrom('mills').select('cursor').executeTakeFirst();
+    const { rows } = await owner.api.pull({ since: new Date(head.cursor - 1).toISOString() });
+    expect(rows).toMatchObject([{ row: { deleted: true, flourDeliveredKg: '130000.000' } }]);
   });
 
   test('cannot give an order more deliveries than its limit', async () => {

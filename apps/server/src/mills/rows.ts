@@ -48,13 +48,14 @@ export function millCopy(db: Db, millId: string): MillCopy {
   return {
     millId,
     rowsFor: (keys) => readRows(db, millId, keys),
-    async deliveriesOf(orderIds) {
+    async deliveriesOf(orderIds, limit) {
       if (!orderIds.length) return [];
       const found = await db
         .selectFrom('mill_rows')
         .select('body')
         .where(isInList(db, 'order_id', orderIds))
         .where(ofMill(millId))
+        .limit(limit)
         .execute();
       return found.map(({ body }) => readStoredRow('deliveries', body).row as Delivery);
     },

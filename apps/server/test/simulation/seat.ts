@@ -27,6 +27,7 @@ export class Seat {
         ? api.createMill(NEW_MILL)
         : api.redeemInvite((await owner.withToken((api) => api.createInvite())).code, this.contact);
     this.api = api;
+    if (!members[0] && this.phone) await core.clearMillRows(this.phone.books);
     this.membership = members[0] ? { member: members[0] } : await join();
   }
 

@@ -53,14 +53,19 @@ export async function simulate(seed, tamper = (api) => api) {
     serverErrorMs = 0;
   }
 
+  async function remove(seat) {
+    if (seat === owner) return;
+    // After a rollback the server may not know them.
+    await owner
+      .withToken((api) => api.removeMember(seat.phone.books.actor.id))
+      .catch((error) => error.code === 'not_found' || Promise.reject(error));
+  }
+
   async function changeUser() {
     await inUse[2].api.signOut().catch(() => undefined);
     inUse[2] = seats[inUse[2] === seats[2] ? 3 : 2];
     await open(inUse[2]);
   }
-
-  // A removal clears a phone. With the server's copy gone too, nothing could bring those entries back.
-  const losesData = seed % 4 !== 0;
 
   try {
     for (const seat of inUse) await open(seat);
@@ -70,16 +75,15 @@ export async function simulate(seed, tamper = (api) => api) {
       const seat = random.pick(inUse);
       const roll = random.below(100);
       if (step < 3) await seat.work((phone) => phone.customer('Regular'));
-      else if (roll < 53) await seat.work();
-      else if (roll < 78) await seat.sync();
-      else if (roll < 79) await syncWithWrongServer(seat);
-      else if (roll < 85) seat.isOffline = !seat.isOffline;
-      else if (roll < 92) await seat.changeClock(seat.clockErrorMs ? 0 : random.pick(CLOCK_JUMPS_MS));
-      else if (roll < 94) await seat.restart();
-      else if (roll < 96) await changeUser();
-      else if (!losesData) {
-        if (seat !== owner && roll < 98) await owner.api.removeMember(seat.phone.books.actor.id);
-      } else if (copies.length && roll < 98) await random.pick(copies)();
+      else if (roll < 51) await seat.work();
+      else if (roll < 76) await seat.sync();
+      else if (roll < 77) await syncWithWrongServer(seat);
+      else if (roll < 82) seat.isOffline = !seat.isOffline;
+      else if (roll < 89) await seat.changeClock(seat.clockErrorMs ? 0 : random.pick(CLOCK_JUMPS_MS));
+      else if (roll < 91) await seat.restart();
+      else if (roll < 93) await changeUser();
+      else if (roll < 95) await remove(seat);
+      else if (copies.length && roll < 98) await random.pick(copies)();
       else copies.push(await server.snapshot());
     }
 

@@ -134,6 +134,14 @@ describe('a faulty file names its cause and changes nothing', () => {
     ],
     ['with a missing customer', () => edited(({ customers }) => customers.shift()), /is not in customers/],
     ['with a missing order', () => edited(({ orders }) => orders.shift()), /is not in orders/],
+    [
+      'with 1,001 deliveries on one order',
+      () =>
+        edited(({ deliveries }) =>
+          deliveries.push(...Array.from({ length: 999 }, () => ({ ...deliveries[0], id: randomUUID() }))),
+        ),
+      /An order has more than 1000 hand-overs/,
+    ],
     ['from two mills', () => edited(({ expenses }) => (expenses[0].millId = randomUUID())), /another mill/],
   ])('%s', async (_, content, cause) => {
     const other = await otherMill();

@@ -1,7 +1,9 @@
 import { TABLE_NAMES } from '../rows/tableLists';
 import { TABLES } from '../rows/tables';
-import type { TableName } from '../rows/types';
+import type { Delivery, TableName } from '../rows/types';
+import { MAX_DELIVERIES_AN_ORDER } from '../rules/orders';
 import type { Sql } from '../store/database';
+import { IN_LIST } from '../store/readRows';
 import { damaged } from './faults';
 
 /** Refuses a restore that added an entry without its customer or order. */
@@ -18,4 +20,13 @@ export async function checkParents(sql: Sql, lastOldRowids: Record<TableName, nu
     );
     if (orphan) throw damaged('no_parent', { table, parents }, `row ${orphan.id} has ${column} ${orphan.parentId}`);
   }
+}
+
+/** Asked after each piece: every delivery that is saved reads all of its order's, so a vast order would take hours. */
+export async function checkDeliveryCounts(sql: Sql, deliveries: Delivery[]): Promise<void> {
+  const [crowded] = await sql.all<{ orderId: string }>(
+    `SELECT orderId FROM deliveries WHERE orderId ${IN_LIST} GROUP BY orderId HAVING count(*) > ${MAX_DELIVERIES_AN_ORDER}`,
+    [JSON.stringify(deliveries.map(({ orderId }) => orderId))],
+  );
+  if (crowded) throw damaged('too_many_deliveries', { max: MAX_DELIVERIES_AN_ORDER }, `order ${crowded.orderId}`);
 }

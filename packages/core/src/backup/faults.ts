@@ -26,6 +26,7 @@ export const BACKUP_FAULT_DETAILS = {
   bad_field: 'In {{table}}, row {{position}}, {{field}} is missing or wrong.',
   other_mill: 'In {{table}}, row {{position}} belongs to another mill than the rows before it.',
   id_twice: 'In {{table}}, two rows have the same id.',
+  too_many_deliveries: 'An order has more than {{max}} hand-overs.',
   no_parent: 'In {{table}}, a row belongs to one that is not in {{parents}}.',
 } as const;
 

@@ -2,7 +2,15 @@ import { groupBy } from '../groupBy';
 import { refuse } from '../problem';
 import { editRow, mergeRows } from '../rows/merge';
 import { perTable } from '../rows/tableLists';
-import { fieldsOf, tableRow, type Customer, type Rows, type TableName, type TableRow } from '../rows/types';
+import {
+  fieldsOf,
+  tableRow,
+  type Customer,
+  type Delivery,
+  type Rows,
+  type TableName,
+  type TableRow,
+} from '../rows/types';
 import { asNameOnly, isOwner } from '../rules/members';
 import { nowIn, type Books } from '../store/books';
 import type { Transaction } from '../store/database';
@@ -12,7 +20,7 @@ import { lastRowids, readMill, rowsById } from '../store/readRows';
 import { recountTotals } from '../store/runningTotals';
 import { saveRows } from '../store/saveRows';
 import { withoutIndexes } from '../store/withoutIndexes';
-import { checkParents } from './checkParents';
+import { checkDeliveryCounts, checkParents } from './checkParents';
 import type { BackupSource } from './format';
 import { ownIdIn, selectOrigin, withMemberReplaced, withSettingsOf } from './origin';
 import { countEffect, type RestoreOutcome } from './outcome';
@@ -70,6 +78,7 @@ async function restoreTable(restoring: Restoring, table: TableName, rows: TableR
     countEffect(outcome, table, { inFile, before, after });
   }
   await store(restoring, table, changed);
+  if (table === 'deliveries') await checkDeliveryCounts(transaction, changed as Delivery[]);
 }
 
 async function carryOnFormerMill(restoring: Restoring, { mill, exportedAt }: BackupCover): Promise<void> {

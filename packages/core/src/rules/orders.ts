@@ -3,7 +3,7 @@ import type { Delivery, Order, OrderStatus } from '../rows/types';
 import { chargePaiseOf } from './charge';
 
 /** Far above real use. An order is always read with all of its deliveries, so they must stay few. */
-export const MAX_DELIVERIES_AN_ORDER = 200;
+export const MAX_DELIVERIES_AN_ORDER = 1000;
 
 /** What follows from an order's fields and its deliveries. It is never merged, only worked out. */
 export interface OrderState {

@@ -8,7 +8,7 @@ export const books = {
     flourHeld: 'Flour held for customers',
     viewAll: 'View all',
     backupNone: 'You have no backup yet. Export one now.',
-    backupOld: 'Your last backup is more than 7 days old. Export a new one.',
+    backupOld: 'It is time for a backup. Export a new one.',
   },
   balance: {
     label: 'Balance',

@@ -1,7 +1,7 @@
 import { tableRow, type Delivery, type Rows, type TableName, type TableRow } from '../../rows/types';
 import { subjectOf, type Subject } from '../../rules/deeds';
 import { withState } from '../../rules/orders';
-import type { MillCopy, RowKey } from './millCopy';
+import { readDeliveries, type MillCopy, type RowKey } from './millCopy';
 
 const keyOf = (table: TableName, id: string) => `${table} ${id}`;
 
@@ -15,7 +15,8 @@ export class WorkingRows {
   static async load(copy: MillCopy, keys: RowKey[]): Promise<WorkingRows> {
     const working = new WorkingRows();
     const held = await copy.rowsFor([{ table: 'mills', id: copy.millId }, ...keys]);
-    const deliveries = await copy.deliveriesOf(keys.filter(({ table }) => table === 'orders').map(({ id }) => id));
+    const orderIds = keys.filter(({ table }) => table === 'orders').map(({ id }) => id);
+    const deliveries = await readDeliveries(copy, [...new Set(orderIds)]);
     for (const each of [...held, ...deliveries.map((row) => tableRow('deliveries', row))]) working.hold(each);
     return working;
   }
