@@ -50,6 +50,9 @@ export async function reviewOwnChanges(action: Action): Promise<void> {
   for (const [customerId, since] of await touchedAccounts(action.sql, action.changes)) {
     await correctWriteOffs(action, customerId, since);
   }
+  // Today's work is never refused, even when a wrong clock has dated the step before it tomorrow.
+  const suspects = await suspectsIn(action.sql, action.changes);
+  for (const suspect of suspects.filter(({ kind }) => kind === 'stepsOutOfOrder')) await raise(action, suspect);
   await dropAnswered(action, action.changes);
 }
 

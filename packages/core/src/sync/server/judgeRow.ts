@@ -15,16 +15,17 @@ type Row = Rows[TableName];
 export type Verdict = Row | ProblemCode;
 
 /** Staff stop well short of the limit, so that they cannot use up the Owner's room to correct them. */
-const MAX_STAFF_HISTORY_RECORDS = MAX_HISTORY_RECORDS / 2;
+const isOverlong = (sender: Actor, { history }: Row) =>
+  (history?.length ?? 0) > (isOwner(sender) ? MAX_HISTORY_RECORDS : MAX_HISTORY_RECORDS / 2);
 
 export function judgeNewRow(window: SendingWindow, sender: Actor, sent: Subject, row: Row): Verdict {
   const refusal = additionRefusal(window.occasionOf(row.updatedAt), sent);
   if (refusal) return refusal;
-  if (isOwner(sender) || !row.history) return row;
+  if (!row.history) return row;
   // Staff cannot put a change in someone else's name. If it is real, its author's phone will send it.
-  const own = row.history.filter(({ by }) => by === null || by === sender.id);
-  if (own.length > MAX_STAFF_HISTORY_RECORDS) return 'too_many_changes';
-  return own.length === row.history.length ? row : withRecords({ ...row, history: null }, own);
+  const records = row.history.filter(({ by }) => isOwner(sender) || by === null || by === sender.id);
+  const traced = withTrace(sent.table, row, withRecords({ ...row, history: null }, records), null);
+  return isOverlong(sender, traced) ? 'too_many_changes' : traced;
 }
 
 function ownersEdit(window: SendingWindow, sender: Actor, subject: Subject, held: Row, sent: Row): Verdict {
@@ -68,9 +69,7 @@ function staffEdit(window: SendingWindow, sender: Actor, subject: Subject, held:
     const first = merged.history?.find((each) => each.field === field)?.at ?? stampOf(held, group);
     return at > first && !refusalAt(at, group, { ...sent, [field]: value });
   };
-  const result = withTrace(table, held, withRecords(merged, sent.history?.filter(isOwnStep)), sender.id);
-  if (result !== held && (result.history?.length ?? 0) > MAX_STAFF_HISTORY_RECORDS) return 'too_many_changes';
-  return result;
+  return withTrace(table, held, withRecords(merged, sent.history?.filter(isOwnStep)), sender.id);
 }
 
 /** `subject` is `held` with what the permissions need to know of it. */
@@ -80,6 +79,6 @@ export function judgeEdit(window: SendingWindow, sender: Actor, subject: Subject
   if (!mayRead(sender, subject.table) && createdBy !== sender.id) return 'owner_only';
   if (createdBy !== fieldsOf(sent).createdBy) return 'fixed_field';
   const verdict = (isOwner(sender) ? ownersEdit : staffEdit)(window, sender, subject, held, sent);
-  if (typeof verdict === 'string') return verdict;
-  return (verdict.history?.length ?? 0) > MAX_HISTORY_RECORDS ? 'too_many_changes' : verdict;
+  if (typeof verdict === 'string' || verdict === held) return verdict;
+  return isOverlong(sender, verdict) ? 'too_many_changes' : verdict;
 }
