@@ -59,7 +59,9 @@ const BROKEN_RULES = {
       api
         .push(rows, commit)
         .catch((error) =>
-          error.code === 'unreachable' ? { commit, results: rows.map(() => ({ status: 200 })) } : Promise.reject(error),
+          error.code === 'unreachable' && rows.length
+            ? { commit, results: rows.map(() => ({ status: 200 })) }
+            : Promise.reject(error),
         ),
   }),
 };
