@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { clerk } from '../../../packages/core/test/testMill';
-import { signOut } from '../src/session/session';
+import { moveToAddress, signOut } from '../src/session/session';
 import { useSessionState } from '../src/session/sessionState';
 import { App } from '../src/shell/App';
 import { books, choosePin, leaveFor, press, setAppState, signIn, type, unlock } from './ownersPhone';
@@ -79,6 +79,18 @@ test('the lock hides the screens in a way that keeps their native views, and tak
   };
   expect(hiding).toEqual({ isRemoved: Platform.OS === 'android', isClear: Platform.OS === 'ios' });
   expect(dismiss).toHaveBeenCalled();
+});
+
+test('a sign-out while a new address is being checked leaves the phone signed out', async () => {
+  const session = useSessionState.getState();
+  await act(() => session.sync.syncNow());
+  session.sync.stop();
+  globalThis.backend.beforeReply = async () => {
+    globalThis.backend.failure = 'unreachable';
+    await signOut();
+  };
+  await act(() => moveToAddress(session, 'https://new.example.com'));
+  expect(useSessionState.getState().stage).toBe('signedOut');
 });
 
 test('a pasted server address loses its invisible marks', async () => {

@@ -41,13 +41,12 @@ async function isOffered(shelved: ShelvedBooks, { account, books }: OpenSession)
 /** Call it once the open books have synced. An offer that was declined is kept, but not shown unasked. */
 export async function findEarlierBooks(session: OpenSession): Promise<void> {
   const offered: ShelvedBooks[] = [];
-  try {
-    for (const shelved of await readShelf()) if (await isOffered(shelved, session)) offered.push(shelved);
-  } finally {
-    // Earlier books that cannot be read must not keep these from opening.
-    const fresh = offered.find(({ declinedFor }) => declinedFor !== session.account.millId);
-    useOffer.setState({ earlier: fresh ?? offered[0] ?? null, isShown: !!fresh });
+  // Earlier books that cannot be read must not keep these from opening.
+  for (const shelved of await readShelf().catch(() => [])) {
+    if (await isOffered(shelved, session).catch(() => false)) offered.push(shelved);
   }
+  const fresh = offered.find(({ declinedFor }) => declinedFor !== session.account.millId);
+  useOffer.setState({ earlier: fresh ?? offered[0] ?? null, isShown: !!fresh });
 }
 
 /** The caller has checked the PIN that `earlier` were kept under. */

@@ -14,13 +14,15 @@ export async function eraseAfterRemoval(books: Books, fileName: string): Promise
  * Returns how many entries wait in the mills that they have left, or undefined if there are none.
  */
 export async function eraseMillsLeft(account: Account, millId: string | undefined): Promise<number | undefined> {
-  let unsent: number | undefined;
-  for (const shelved of await readShelf()) {
-    const isTheirs = shelved.server === account.server && shelved.userId === account.userId;
-    if (!isTheirs || isOwner(shelved.actor) || shelved.millId === millId) continue;
-    const waiting =
-      shelved.unsentAtRemoval ?? (await withShelved(shelved, (books) => eraseAfterRemoval(books, shelved.fileName)));
-    unsent = (unsent ?? 0) + waiting;
+  // A user's id is the same at each of their server's addresses.
+  const left = (await readShelf()).filter(
+    (shelved) => shelved.userId === account.userId && !isOwner(shelved.actor) && shelved.millId !== millId,
+  );
+  let unsent = 0;
+  for (const shelved of left) {
+    const erase = () => withShelved(shelved, (books) => eraseAfterRemoval(books, shelved.fileName));
+    // A damaged file must not bar its holder from signing in for good. The next sign-in tries again.
+    unsent += shelved.unsentAtRemoval ?? (await erase().catch(() => 0));
   }
-  return unsent;
+  return left.length ? unsent : undefined;
 }

@@ -91,20 +91,24 @@ function seated({ server, contact, userId, token }: Account, member: WireRow): S
 
 export const takeSeat = (account: Account, member: WireRow) => open(seated(account, member)).catch(fail);
 
-/** For an Owner who has left their empty mill for another. The PIN stays. */
-export async function changeSeat({ account }: OpenSession, member: WireRow): Promise<void> {
-  await closeBooks()
-    .then(() => open(seated(account, member)))
-    .then(() => discard(account))
-    .catch(fail);
+/** Keeps the PIN. A mill that is left is empty, and its file goes. */
+async function reopen(session: OpenSession, as: SeatedAccount): Promise<void> {
+  // After a sign-out while the server was answering, anyone could choose a PIN.
+  if (signedInAccount() !== session.account) return;
+  await closeBooks();
+  await open(as);
+  if (as.millId !== session.account.millId) await discard(session.account);
 }
 
+/** For an Owner who has left their empty mill for another. */
+export const changeSeat = (session: OpenSession, member: WireRow) =>
+  reopen(session, seated(session.account, member)).catch(fail);
+
 /** Rejects, with nothing changed and the token unsent, unless the same server answers at the new address. */
-export async function moveToAddress({ account }: OpenSession, address: string): Promise<void> {
+export async function moveToAddress(session: OpenSession, address: string): Promise<void> {
+  const { account } = session;
   await checkSameServer(httpApi(address), { address, token: account.token, challenge: device.newId() }, sha256);
-  await closeBooks()
-    .then(() => open({ ...account, server: address }))
-    .catch(fail);
+  await reopen(session, { ...account, server: address }).catch(fail);
 }
 
 /** After "Forgot PIN" the server still counts this phone's old sign-in. */

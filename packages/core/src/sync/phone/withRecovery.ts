@@ -1,9 +1,9 @@
+import { groupBy } from '../../groupBy';
 import { fromWire } from '../../rows/wire';
 import { isOwner } from '../../rules/members';
 import type { Books } from '../../store/books';
 import { addToDeviceList, readDeviceList } from '../../store/deviceState';
 import { enqueue, entriesForRows } from '../../store/outbox';
-import { groupBy } from '../../groupBy';
 import { isApiFailure, MAX_PUSH_ROWS, type Api, type PushResult, type SyncRow } from '../protocol';
 import { authorOf, withAuthorOf } from './carry';
 import { noteChangedRows } from './ownWork';
