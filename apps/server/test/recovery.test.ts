@@ -171,6 +171,35 @@ test("a staff correction that the Owner's copy lacks is put to the Owner", async
   await expectSameBooks(newOwner, newStaff);
 });
 
+test('a carry does not hide a rollback of the new mill', async () => {
+  const { server, owner } = await millOn('SQLite');
+  await server.replaceData();
+  const newOwner = await newPhone(server, 'Hari', creating);
+  const putBack = await server.snapshot();
+  await newOwner.customer('Sita');
+  await newOwner.sync();
+  await putBack();
+  await core.carryIntoNewMill(owner.books, newOwner.books);
+  await newOwner.sync();
+  expect(await (await newPhone(server, 'Hari')).rows('customers')).toHaveLength(2);
+});
+
+test('a phone that was signed out of the lost mill does not get the books that are carried', async () => {
+  const server = await serverOn('SQLite');
+  const lost = await signIn(server, 'hari@example.com');
+  const putBack = await server.snapshot();
+  await creating(lost.api);
+  const owner = await newPhone(server, 'Hari');
+  await owner.api.signOutPhone((await lost.api.listPhones()).find(({ isThis }) => isThis).id);
+  await owner.sync();
+  await putBack();
+  const newOwner = await newPhone(server, 'Hari', creating);
+  expect(await failureOf(lost.api.pull({}))).toBe('succeeded');
+  await core.carryIntoNewMill(owner.books, newOwner.books);
+  await newOwner.sync();
+  expect(await failureOf(lost.api.pull({}))).toBe('signed_out');
+});
+
 test('an entry made under a flat clock gets its true day when it is carried', async () => {
   let behindMs = 0;
   const clock = () => Date.now() - behindMs;

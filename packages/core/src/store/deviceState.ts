@@ -10,6 +10,8 @@ export interface DeviceState {
   /** Null until the first sync has fetched everything. */
   lastSyncedAt: Instant | null;
   lastBackupAt: Instant | null;
+  /** Some came with an earlier mill's books, and the server is yet to hear them. */
+  hasCarriedRevocations: boolean;
 }
 
 const NEW_DEVICE: DeviceState = {
@@ -18,6 +20,7 @@ const NEW_DEVICE: DeviceState = {
   clock: NEW_CLOCK,
   lastSyncedAt: null,
   lastBackupAt: null,
+  hasCarriedRevocations: false,
 };
 
 const IS_STATE = `name IN ('${Object.keys(NEW_DEVICE).join("', '")}')`;

@@ -30,6 +30,7 @@ class Carrier {
     private readonly transaction: Transaction,
     private readonly books: Books,
     private readonly earlierActorId: string,
+    private readonly changedRows: Set<string>,
     private readonly batch: Batch,
   ) {}
 
@@ -39,14 +40,19 @@ class Carrier {
     const carried = rows.flatMap((row) => {
       const held = heldRows.get(row.id);
       const next = this.carried(table, row, held);
-      return next === held ? [] : [{ row: next, isOwn: isEntryTable(table) && authorOf(row) === this.earlierActorId }];
+      return next === held ? [] : [{ row: next, isOwn: this.holdsOwnWork(table, row) }];
     });
-    // A refused change to one's own entry is shown. Other rows may hold other people's changes, which they will send.
+    // A refusal of one's own work is shown. The other rows hold other people's, which they will send too.
     for (const [isOwn, group] of groupBy(carried, (each) => each.isOwn)) {
       const changed = group.map(({ row }) => row);
       await saveRows(this.transaction, table, changed);
       await this.queue(table, changed, { ...this.batch, resent: !isOwn });
     }
+  }
+
+  private holdsOwnWork(table: TableName, row: Row): boolean {
+    if (!isEntryTable(table)) return false;
+    return authorOf(row) === this.earlierActorId || this.changedRows.has(`${table} ${row.id}`);
   }
 
   private carried(table: TableName, row: Row, held: Row | undefined): Row {
@@ -91,7 +97,8 @@ async function confirmDates(earlier: Books, books: Books): Promise<void> {
 const CARRIED_TABLES = TABLE_NAMES.filter((table) => table !== 'mills' && table !== 'invites');
 
 async function carryRows(from: Sql, transaction: Transaction, books: Books, earlierActorId: string): Promise<void> {
-  const carrier = new Carrier(transaction, books, earlierActorId, await startAction(transaction));
+  const changedRows = new Set(await readDeviceList(from, 'changedRows'));
+  const carrier = new Carrier(transaction, books, earlierActorId, changedRows, await startAction(transaction));
   const [mill] = await selectRows(from, 'mills');
   if (mill && isOwner(books.actor)) await carrier.carry('mills', [await asNewMill(transaction, books, mill)]);
   for (const table of CARRIED_TABLES) await forEachBatch(from, table, (rows) => carrier.carry(table, rows));
@@ -110,8 +117,7 @@ export async function carryIntoNewMill(earlier: Books, books: Books): Promise<vo
       await carryRows(from, transaction, books, earlier.actor.id);
       for (const refusal of refusals) await recordRefusal(transaction, refusal, refusal.code);
       for (const list of DEVICE_LISTS) await addToDeviceList(transaction, list, await readDeviceList(from, list));
-      // So that the next sync repeats the earlier mill's revocations.
-      await writeDeviceState(transaction, { cursor: null, commit: null });
+      await writeDeviceState(transaction, { hasCarriedRevocations: true });
     }),
   );
 }

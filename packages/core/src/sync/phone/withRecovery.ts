@@ -2,7 +2,7 @@ import { groupBy } from '../../groupBy';
 import { fromWire } from '../../rows/wire';
 import { isOwner } from '../../rules/members';
 import type { Books } from '../../store/books';
-import { addToDeviceList, readDeviceList } from '../../store/deviceState';
+import { addToDeviceList, readDeviceList, readDeviceState, writeDeviceState } from '../../store/deviceState';
 import { enqueue, entriesForRows } from '../../store/outbox';
 import { isApiFailure, MAX_PUSH_ROWS, type Api, type PushResult, type SyncRow } from '../protocol';
 import { authorOf, withAuthorOf } from './carry';
@@ -14,7 +14,10 @@ async function repeatingRevocations<Reply>(books: Books, api: Api, commit: unkno
     const revocations = await books.database.read((sql) => readDeviceList(sql, 'revocations'));
     if (revocations.length) await api.repeatRevocations(revocations);
   };
-  if (!commit) await repeat();
+  const { hasCarriedRevocations } = await books.database.read(readDeviceState);
+  if (!commit || hasCarriedRevocations) await repeat();
+  if (hasCarriedRevocations)
+    await books.database.write((sql) => writeDeviceState(sql, { hasCarriedRevocations: false }));
   return call().catch(async (error: unknown) => {
     if (isApiFailure(error, 'signed_out', 'no_mill')) await repeat();
     throw error;
