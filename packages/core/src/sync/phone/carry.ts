@@ -56,9 +56,10 @@ class Carrier {
   }
 
   private carried(table: TableName, row: Row, held: Row | undefined): Row {
+    // A change that cannot be sent would leave this phone different for good.
+    if (held) return mayWrite(this.books.actor, table) ? mergeRows(table, held, withAuthorOf(held, row)) : held;
     // Members go as names without access: only a new invite gives that back.
-    if (isServerKept(table)) return held ?? asNameOnly(row as Rows['members']);
-    return held ? mergeRows(table, held, withAuthorOf(held, row)) : this.underNewId(row);
+    return isServerKept(table) ? asNameOnly(row as Rows['members']) : this.underNewId(row);
   }
 
   /** The new mill knows this person by another id, and takes from staff only what is theirs. */
