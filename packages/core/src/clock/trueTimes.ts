@@ -46,7 +46,7 @@ export function trueTimesOf(guesses: Guess[], before: ClockMemory, after: ClockM
     const candidates = offsetsMs.map((offsetMs) => reading + offsetMs);
     const since = (from: Instant) =>
       candidates.filter((at) => at >= from - CLOCK_SLACK_MS && at <= now + CLOCK_SLACK_MS);
-    const inOrder = since(lastCertain);
+    const inOrder = since(Math.max(start, lastCertain - fallMs));
     const fitting = inOrder.length ? inOrder : since(start);
     const isGuessRight = fitting.some((at) => Math.abs(at - guessedAt) <= CLOCK_SLACK_MS);
     // With nothing to go by it is as early as it can be, so that an edit never beats a correction that came after it.

@@ -40,6 +40,9 @@ function partsOf(table: TableName, serverRow: Row, refused: Row, isUnreadable: b
   return parts.sort((a, b) => a.updatedAt - b.updatedAt);
 }
 
+const isSameEdit = (table: TableName, a: Row, b: Row) =>
+  !groupsWon(table, a, b).length && !groupsWon(table, b, a).length;
+
 /** The server has no such row, so there is nothing to adopt. */
 async function settleUnknownRow({ sql, books }: Action, entry: OutboxEntry, code: string): Promise<void> {
   // It lost the row in a rollback, and the author's phone will send it again.
@@ -52,10 +55,10 @@ async function settleUnknownRow({ sql, books }: Action, entry: OutboxEntry, code
 }
 
 /** The Owner may still want a correction that staff made too late. */
-async function tellOwner(action: Action, { table, row }: OutboxEntry, serverRow: Row, at: number): Promise<void> {
+async function tellOwner(action: Action, { table, row }: OutboxEntry, serverRow: Row): Promise<void> {
   if (isOwner(action.books.actor) || !isEntryTable(table)) return;
   const wanted = wantedText(table, serverRow, row);
-  await raise(action, { kind: 'refused', subjectTable: table, subjectId: row.id, at, wanted });
+  await raise(action, { kind: 'refused', subjectTable: table, subjectId: row.id, at: row.updatedAt, wanted });
 }
 
 async function settleRefusal(action: Action, entry: OutboxEntry, result: PushResult): Promise<void> {
@@ -68,12 +71,14 @@ async function settleRefusal(action: Action, entry: OutboxEntry, result: PushRes
   // A row can hold several edits, such as a grinding and a late correction. Sent apart, only the forbidden one fails.
   const serverRow = fromWire(table, result.row).row;
   const parts = partsOf(table, serverRow, entry.row, code === 'invalid_row');
-  if (parts.length > 1) await enqueue(sql, entry, table, parts);
+  // Even a single part goes again unless it was sent alone: the refusal may have been of another, since overtaken.
+  const wasAlone = parts.length === 1 && isSameEdit(table, parts[0]!, entry.row);
+  if (!wasAlone) await enqueue(sql, entry, table, parts);
   await adopt(action, table, serverRow);
   const isSomeoneElses = entry.resent && SOMEONE_ELSES.includes(code);
-  if (parts.length !== 1 || isSomeoneElses) return;
+  if (!wasAlone || isSomeoneElses) return;
   await recordRefusal(sql, entry, code);
-  await tellOwner(action, entry, serverRow, entry.row.updatedAt);
+  await tellOwner(action, entry, serverRow);
 }
 
 /** Removes exactly the entries that were sent and answered. A later edit of the same row has its own entry. */
