@@ -101,14 +101,14 @@ describe.each(DATABASES)('phones syncing through %s', (database) => {
     const { server, owner, staff, ramu, syncAll } = await millWithRamu(database);
     const order = await staff.intake(ramu, 10);
     await syncAll();
-    await core.cancelOrder(owner.books, order);
-    await owner.sync();
+    await owner.grind(order, 9.5);
+    await owner.deliver(order, 9.5);
     server.advance(HOUR_MS);
     await core.editOrder(staff.books, order, { extraPaise: 900 });
-    await staff.grind(order, 9.7);
+    await core.cancelOrder(staff.books, order);
     await staff.pay(ramu, 5);
     await syncAll();
-    expect(await staff.row('orders', order)).toMatchObject({ extraPaise: 0, flourProducedGrams: 9700 });
+    expect(await staff.row('orders', order)).toMatchObject({ extraPaise: 0, cancelledAt: expect.any(Number) });
     expect(await owner.rows('orders')).toEqual(await staff.rows('orders'));
     const refusals = await core.listRefusals(staff.books);
     expect(refusals).toMatchObject([{ code: 'order_finished', customerName: 'Ramu', row: { extraPaise: 900 } }]);
