@@ -122,8 +122,7 @@ test('the unlocked app moves to its server’s new address with its outbox, and 
   newPhone,
   server,
 }) => {
-  // A phone has no origin. A browser's would keep it to the address that served the page.
-  const owner = await newPhone({ bypassCSP: true, args: ['--disable-gpu', '--disable-web-security'] });
+  const owner = await newPhone();
   await owner.signUpAsOwner();
   await owner.context.route(`${server.url}/sync*`, (route) => route.abort());
   await owner.addCustomer('Ramu');

@@ -194,9 +194,7 @@ export class Phone {
     await this.button(/^(Sync now|Try again)$/).click();
     await answered;
     const dates = this.page.getByRole('alert').getByRole('button');
-    await expect(
-      this.role('button', 'Sync now').and(this.page.locator(':not([disabled])')).or(dates.last()),
-    ).toBeVisible();
+    await expect(this.button(/^(Sync now|Try again)$/)).toBeEnabled();
     if (await dates.count()) await dates.last().click();
     await expect(this.button('Sync now')).toBeEnabled();
     await this.back();

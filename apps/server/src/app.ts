@@ -1,9 +1,10 @@
 import compress from '@fastify/compress';
+import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
-import { ApiError, PROTOCOL_HEADER, PROTOCOL_VERSION } from '@mill/core';
+import { ApiError, CODE_DELIVERY_HEADER, PROTOCOL_HEADER, PROTOCOL_VERSION } from '@mill/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
@@ -22,6 +23,8 @@ import { LIMITS, tooMany } from './limits';
 const PAGE_POLICY = {
   scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
   workerSrc: ["'self'", 'blob:'],
+  // A browser keeps the books at the address that first served the app, also after the server has moved to another.
+  connectSrc: ["'self'", 'https:', 'http:'],
   upgradeInsecureRequests: null,
 };
 
@@ -43,6 +46,12 @@ export async function buildApp(context: Context, webRoot?: string): Promise<Fast
   await app.register(helmet, {
     contentSecurityPolicy: { directives: PAGE_POLICY },
     strictTransportSecurity: { includeSubDomains: false },
+  });
+  // For that same move. It opens nothing: access goes by a token that the caller must hold, never by a cookie.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'DELETE'],
+    exposedHeaders: [PROTOCOL_HEADER, CODE_DELIVERY_HEADER],
+    maxAge: 7200,
   });
   await app.register(rateLimit, {
     ...perMinute(LIMITS.requestsAMinute).config.rateLimit,

@@ -9,7 +9,7 @@ const DAY_MS = 86_400_000;
 
 /** The same books, syncing as the app does, with this token. */
 function usingToken(phone, api) {
-  const engine = new core.SyncEngine(phone.books, core.withRecovery(phone.books, api));
+  const engine = new core.SyncEngine(phone.books, api);
   return Object.assign(phone, { api, sync: () => engine.flush() });
 }
 

@@ -60,7 +60,7 @@ export async function phoneFor(api, membership, device, file = ':memory:') {
     millId,
     actor: { id: row.id, role: row.role },
   });
-  const engine = new core.SyncEngine(books, core.withRecovery(books, api));
+  const engine = new core.SyncEngine(books, api);
   return { ...clerk(books), api, sync: () => engine.flush() };
 }
 

@@ -4,7 +4,6 @@ import { size, space } from './tokens';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
-  hidden: { display: 'none' },
   page: { width: '100%', maxWidth: size.page, alignSelf: 'center', padding: space.md, gap: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   /** Side by side while they fit, and one under another in large text. */

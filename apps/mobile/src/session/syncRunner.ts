@@ -2,7 +2,6 @@ import {
   ApiError,
   readSyncStanding,
   SyncEngine,
-  withRecovery,
   type Api,
   type Books,
   type Instant,
@@ -61,7 +60,7 @@ export class SyncRunner {
       hearServerTime(Date.parse(reply.serverTime));
       return reply;
     };
-    this.engine = new SyncEngine(books, withRecovery(books, { ...api, pull }), (progress) => {
+    this.engine = new SyncEngine(books, { ...api, pull }, (progress) => {
       this.publish({ progress });
       void this.publishStanding();
     });

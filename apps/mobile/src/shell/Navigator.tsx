@@ -82,7 +82,6 @@ export function Navigator() {
     params: { id?: string; title?: string; kind?: 'opening' } = {},
   ) {
     if (name === 'FigureEntries' || name === 'Dues') return params.title!;
-    if (name === 'Phones' || name === 'ServerAddress' || name === 'JoinMill') return t(`settings.titles.${name}`);
     if (params.id && name.endsWith('Form')) return t(name === 'CustomerForm' ? 'customers.edit' : 'entry.correct');
     return name === 'AdjustmentForm' ? t(`adjustments.${params.kind!}.action`) : t(`titles.${name}`);
   }

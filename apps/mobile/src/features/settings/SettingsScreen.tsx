@@ -55,16 +55,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           />
         )}
         <ListRow icon="lock-outline" title={t('titles.ChangePin')} onPress={() => navigation.navigate('ChangePin')} />
-        <ListRow icon="cellphone" title={t('settings.titles.Phones')} onPress={() => navigation.navigate('Phones')} />
-        <ListRow
-          icon="server"
-          title={t('settings.titles.ServerAddress')}
-          onPress={() => navigation.navigate('ServerAddress')}
-        />
+        <ListRow icon="cellphone" title={t('titles.Phones')} onPress={() => navigation.navigate('Phones')} />
+        <ListRow icon="server" title={t('titles.ServerAddress')} onPress={() => navigation.navigate('ServerAddress')} />
         {mayJoin && (
           <ListRow
             icon="account-key-outline"
-            title={t('settings.titles.JoinMill')}
+            title={t('titles.JoinMill')}
             onPress={() => navigation.navigate('JoinMill')}
           />
         )}

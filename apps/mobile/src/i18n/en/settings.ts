@@ -1,6 +1,5 @@
 export const settings = {
   settings: {
-    titles: { Phones: 'Your phones', ServerAddress: 'Server address', JoinMill: 'Join another mill' },
     serverBody: 'If your server has a new address, enter it here. Your books and unsent entries go with it.',
     joinBody: 'If you work at someone else’s mill, join it with their invite code. This empty mill is then closed.',
     signOut: 'Sign out',

@@ -1,7 +1,6 @@
 // Copies one person's earlier books into the mill that took their place. Rows keep their ids, so none counts twice.
 import { groupBy } from '../../groupBy';
 import { toIso } from '../../periods';
-import { valueAt, withRecords } from '../../rows/history';
 import { mergeRows } from '../../rows/merge';
 import { isEntryTable, isServerKept, TABLE_NAMES } from '../../rows/tableLists';
 import { fieldsOf, type Mill, type Rows, type TableName } from '../../rows/types';
@@ -10,8 +9,9 @@ import { mayWrite } from '../../rules/permissions';
 import { nowIn, type Books } from '../../store/books';
 import type { Sql, Transaction } from '../../store/database';
 import { addToDeviceList, DEVICE_LISTS, readDeviceList, writeDeviceState } from '../../store/deviceState';
+import { withMemberReplaced, withSettingsOf } from '../../store/formerMill';
 import { enqueue, enqueueStored, entriesAfter, startAction, type Batch } from '../../store/outbox';
-import { findRow, forEachBatch, rowsById, selectRows } from '../../store/readRows';
+import { findRow, forEachBatch, readMill, rowsById, selectRows } from '../../store/readRows';
 import { listRefusals, recordRefusal } from '../../store/refusals';
 import { saveRows } from '../../store/saveRows';
 import { DateDisputeError, hearServer, settleDateDispute } from '../../store/timekeeping';
@@ -62,13 +62,6 @@ class Carrier {
     return isServerKept(table) ? asNameOnly(row as Rows['members']) : this.underNewId(row);
   }
 
-  /** The new mill knows this person by another id, and takes from staff only what is theirs. */
-  private underNewId(row: Row): Row {
-    const { id } = this.books.actor;
-    const history = row.history?.map((record) => (record.by === this.earlierActorId ? { ...record, by: id } : record));
-    return authorOf(row) === this.earlierActorId ? ({ ...row, history, createdBy: id } as Row) : { ...row, history };
-  }
-
   private async queue(table: TableName, rows: Row[], batch: Batch): Promise<void> {
     const { actor } = this.books;
     if (isOwner(actor)) await enqueueStored(this.transaction, batch, table, rows);
@@ -78,13 +71,7 @@ class Carrier {
 
 /** The earlier settings, as the latest edit of the new mill's. */
 async function asNewMill(sql: Sql, books: Books, earlier: Mill): Promise<Mill> {
-  if (earlier.id === books.millId) return earlier;
-  const held = await findRow(sql, 'mills', books.millId);
-  const updatedAt = Math.max(nowIn(books), earlier.updatedAt, (held?.updatedAt ?? 0) + 1);
-  // Without its first rate on record, each earlier order that staff bring would be flagged as off the rate.
-  const [field, at] = ['defaultRateMilliPerKg', earlier.createdAt] as const;
-  const firstRate = { field, value: valueAt(earlier, field, at), at, by: null };
-  return withRecords({ ...earlier, id: books.millId, updatedAt, stamps: null }, [firstRate]);
+  return earlier.id === books.millId ? earlier : withSettingsOf(books, await readMill(sql), earlier);
 }
 
 /** The earlier books will never sync again, so their unsent entries take their dates from the new ones' clock. */

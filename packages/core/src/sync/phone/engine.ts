@@ -10,6 +10,7 @@ import { ApiError, isApiFailure, MAX_PULL_ROWS, type Api } from '../protocol';
 import { applyPulled } from './applyPull';
 import { applyPushResults } from './applyPushResults';
 import { recoverFromRollback } from './recovery';
+import { withRecovery } from './withRecovery';
 
 const MAX_BATCH_ROWS = 500;
 const MIN_BATCH_ROWS = 10;
@@ -31,6 +32,7 @@ export function readSyncStanding(books: Books) {
 
 /** Sends the outbox, then fetches what is new. One flush runs at a time. */
 export class SyncEngine {
+  private readonly api: Api;
   private running?: Promise<void>;
   private isAskedAgain = false;
   private progress: SyncProgress = { sentRows: 0, receivedRows: 0 };
@@ -39,9 +41,11 @@ export class SyncEngine {
 
   constructor(
     private readonly books: Books,
-    private readonly api: Api,
+    api: Api,
     private readonly onProgress?: (progress: SyncProgress) => void,
-  ) {}
+  ) {
+    this.api = withRecovery(books, api);
+  }
 
   /** Resolves once everything saved before the call is sent. A failure leaves the outbox as it was. */
   flush(): Promise<void> {

@@ -1,10 +1,8 @@
-// How a phone loses nothing when the server loses something. A caller does three things:
+// How a phone loses nothing when the server loses something. The engine sees to rollbacks. Its caller must:
 //
-// 1. Sync through `new SyncEngine(books, withRecovery(books, api))`. The `api` needs `repeatRevocations` and
-//    `removeMember` too. After a rollback the engine then repeats what was revoked, and sends everything again.
-// 2. Call `clearMillRows(books)` on `member_removed`, and when staff sign in as the same user and have no seat in that
+// 1. Call `clearMillRows(books)` on `member_removed`, and when staff sign in as the same user and have no seat in that
 //    mill. After a new invite to it, the same books sync as before.
-// 3. When a sign-in leads to another mill that takes the old one's place, open that mill's books in a new file, sync
+// 2. When a sign-in leads to another mill that takes the old one's place, open that mill's books in a new file, sync
 //    them, and call `carryIntoNewMill(earlier, books)`. Then discard `earlier`. The Owner and staff may do so in any order.
 import { TABLE_NAMES } from '../../rows/tableLists';
 import { asNameOnly, isOwner, wasRemoved } from '../../rules/members';
@@ -18,7 +16,6 @@ import { isApiFailure, type Api } from '../protocol';
 
 export { carryIntoNewMill, continuesMill } from './carry';
 export { clearMillRows } from './ownWork';
-export { withRecovery } from './withRecovery';
 
 /** Members go as names without access: only a new invite gives that back. */
 async function queueFormerMembers(transaction: Transaction, books: Books): Promise<void> {
