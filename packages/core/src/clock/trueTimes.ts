@@ -53,7 +53,9 @@ export function trueTimesOf(guesses: Guess[], before: ClockMemory, after: ClockM
     const earliest = (times[times.length - 1]?.at ?? (start || now)) + 1;
     const at = Math.min(Math.max(isGuessRight ? guessedAt : (fitting[0] ?? earliest), start), now);
 
-    const isCertain = inOrder.length > 0 && inOrder.every((each) => isSameDay(each, inOrder[0]!));
+    // With no start to the span, any past day would fit.
+    const isBounded = start > 0 || isSameDay(at, now);
+    const isCertain = isBounded && inOrder.length > 0 && inOrder.every((each) => isSameDay(each, inOrder[0]!));
     const survivesFall = isSameDay(at - fallMs, at + fallMs);
     times.push({ at, isDoubtful: !isOneDay && !(isCertain && survivesFall) });
     if (isCertain) lastCertain = at;
