@@ -59,7 +59,9 @@ class Carrier {
     // A change that cannot be sent would leave this phone different for good.
     if (held) return mayWrite(this.books.actor, table) ? mergeRows(table, held, withAuthorOf(held, row)) : held;
     // Members go as names without access: only a new invite gives that back.
-    return isServerKept(table) ? asNameOnly(row as Rows['members']) : this.underNewId(row);
+    if (isServerKept(table)) return asNameOnly(row as Rows['members']);
+    // The new mill knows this person by another id, and takes from staff only what is theirs.
+    return withMemberReplaced(row, this.earlierActorId, this.books.actor.id);
   }
 
   private async queue(table: TableName, rows: Row[], batch: Batch): Promise<void> {
