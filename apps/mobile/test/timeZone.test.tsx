@@ -3,6 +3,7 @@ import { afterEach, expect, jest, test } from '@jest/globals';
 import * as core from '@mill/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { clerk } from '../../../packages/core/test/testMill';
+import { formatWhen } from '../src/i18n/dates';
 import { books, press } from './ownersPhone';
 
 const { DateTimeFormat } = Intl;
@@ -47,6 +48,7 @@ test('after a change of zone, today and every earlier day are cut in the new one
   moveTo('America/Los_Angeles');
   await screen.findByLabelText(/^Cash collected: ₹321.00/);
   expect([await paidIn('01'), await paidIn('02')]).toEqual([321, 0]);
+  expect(formatWhen(Date.parse(`${year}-02-01T06:00:00Z`), `${year}-01-31`)).toMatch(/^10:00\spm$/i);
   await press('Reports', 'tab');
   await screen.findByText(/^Today.*31 Jan/);
 });

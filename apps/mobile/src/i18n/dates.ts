@@ -1,10 +1,10 @@
-import { BEFORE_ALL_ENTRIES, containsDay, dayOf, type Day, type Instant, type Period } from '@mill/core';
+import { BEFORE_ALL_ENTRIES, containsDay, dayOf, localTimeOf, type Day, type Instant, type Period } from '@mill/core';
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 import type { en } from './en';
 
 const as = (format: keyof typeof en.dateFormats) => (when: Instant | Day) =>
-  dayjs(when).format(t(`dateFormats.${format}`));
+  (typeof when === 'number' ? localTimeOf(when) : dayjs.utc(when)).format(t(`dateFormats.${format}`));
 
 export const formatDate = as('date');
 export const formatShortDate = as('shortDate');

@@ -31,3 +31,9 @@ export function withStamps<Row extends Stamped>(
 
 export const differ = (a: Stamped, b: Stamped, group: FieldGroup) =>
   group.some(({ name }) => fieldsOf(a)[name] !== fieldsOf(b)[name]);
+
+/** Each stamp in a row and its history, once, oldest first. */
+export function stampsIn(table: TableName, row: Stamped): Instant[] {
+  const all = [...FIELD_GROUPS[table].map((group) => stampOf(row, group)), ...(row.history ?? []).map(({ at }) => at)];
+  return [...new Set(all)].sort((a, b) => a - b);
+}

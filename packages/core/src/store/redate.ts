@@ -3,8 +3,8 @@ import type { TrueTime } from '../clock/trueTimes';
 import { groupBy } from '../groupBy';
 import type { Instant } from '../periods';
 import { restamped } from '../rows/merge';
-import { stampOf } from '../rows/stamps';
-import { eventTimeOf, FIELD_GROUPS, FIELD_LISTS, isEntry } from '../rows/tableLists';
+import { stampsIn } from '../rows/stamps';
+import { eventTimeOf, FIELD_LISTS, isEntry } from '../rows/tableLists';
 import { fieldsOf, type Rows, type TableName } from '../rows/types';
 import type { Action } from './action';
 import { raise, reviewArrivals } from './doubts/review';
@@ -22,10 +22,7 @@ function newStamps(entries: OutboxEntry[], times: TrueTimes): Map<Instant, Insta
   const stamps = new Map<Instant, Instant>();
   let last = 0;
   for (const { table, row, guess } of entries) {
-    const all = [
-      ...FIELD_GROUPS[table].map((group) => stampOf(row, group)),
-      ...(row.history ?? []).map(({ at }) => at),
-    ];
+    const all = stampsIn(table, row);
     // A stamp past the guess was put 1 ms after one that the edit replaced.
     if (row.updatedAt > guess!.guessedAt) all.push(row.updatedAt - 1);
     const seen = all.filter((stamp) => stamp < row.updatedAt).map((stamp) => stamps.get(stamp) ?? stamp);

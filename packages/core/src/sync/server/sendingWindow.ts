@@ -1,5 +1,6 @@
 import { MINUTE_MS, type Day, type Instant } from '../../periods';
 import { restamped } from '../../rows/merge';
+import { stampsIn } from '../../rows/stamps';
 import type { Stamped, TableName } from '../../rows/types';
 import { isOwner, type Actor } from '../../rules/members';
 import type { Occasion } from '../../rules/permissions';
@@ -44,10 +45,11 @@ export class SendingWindow {
   withoutFutureStamps<Row extends Stamped>(table: TableName, sent: Row, held: Stamped | undefined): Row {
     // An edit must be able to top the row's last stamp, wherever an earlier release let that be.
     const present = Math.max(this.latest, held ? held.updatedAt + 1 : 0);
-    const limit = this.latest + SLACK_MS;
-    if (sent.updatedAt <= Math.max(limit, present)) return sent;
-    const isBelievable = (stamp: Instant) => stamp <= limit || stamp <= present;
-    return restamped(table, sent, (stamp) => (isBelievable(stamp) ? stamp : present));
+    const limit = Math.max(this.latest + SLACK_MS, present);
+    if (sent.updatedAt <= limit) return sent;
+    // They keep their order, or the row's history would not.
+    const future = stampsIn(table, sent).filter((stamp) => stamp > limit);
+    return restamped(table, sent, (stamp) => (stamp > limit ? present + future.indexOf(stamp) : stamp));
   }
 
   /** Whether new work bears a date on which its sender cannot have entered it. */
