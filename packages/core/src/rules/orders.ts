@@ -32,8 +32,8 @@ function progressOf(order: Order, live: Delivery[], deliveredGrams: number): Pic
 export function withState(order: Order, deliveries: readonly Delivery[]): OrderWithState {
   const live = deliveries.filter((delivery) => !delivery.deleted);
   const flourDeliveredGrams = live.reduce((sum, delivery) => sum + delivery.flourGrams, 0);
-  const figures = { chargePaise: chargePaiseOf(order), flourDeliveredGrams };
-  return Object.assign({}, order, figures, progressOf(order, live, flourDeliveredGrams));
+  const { status, finishedAt } = progressOf(order, live, flourDeliveredGrams);
+  return Object.assign({}, order, { chargePaise: chargePaiseOf(order), flourDeliveredGrams, status, finishedAt });
 }
 
 export const isSameState = (a: OrderState, b: OrderState) =>

@@ -3,7 +3,7 @@ import { dayOf, type Instant } from '../periods';
 import type { ProblemCode } from '../problem';
 import { eventTimeOf, isEntry, type FieldGroup } from '../rows/tableLists';
 import { TABLES } from '../rows/tables';
-import type { Order, Stamped, TableName } from '../rows/types';
+import type { Order, Stamped, TableName, TableRow } from '../rows/types';
 import { deedOf, obstacleTo, type Deed, type Subject } from './deeds';
 import { isOwner, type Actor } from './members';
 
@@ -88,9 +88,10 @@ export function refusalOf(occasion: Occasion, deed: Deed, subject: Subject): Pro
 }
 
 /** Why a new row may not be added. */
-export function additionRefusal(occasion: Occasion, subject: Subject): ProblemCode | undefined {
-  const isDeletedCustomer = subject.table === 'customers' && subject.row.deleted;
-  return refusalOf(occasion, isDeletedCustomer ? 'delete' : 'add', subject);
+export function additionRefusal(occasion: Occasion, added: TableRow): ProblemCode | undefined {
+  const isDeletedCustomer = added.table === 'customers' && added.row.deleted;
+  // Adding asks nothing of an order's state, which a new one does not have yet.
+  return refusalOf(occasion, isDeletedCustomer ? 'delete' : 'add', added as Subject);
 }
 
 /** Why one group of a row's fields may not be set to `sent`'s values. */

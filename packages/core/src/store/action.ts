@@ -5,7 +5,7 @@ import { editRow } from '../rows/merge';
 import { differ } from '../rows/stamps';
 import { FIELD_GROUPS, FIELD_LISTS } from '../rows/tableLists';
 import { fieldsOf, tableRow, type EntryTable, type Rows, type TableName, type Values } from '../rows/types';
-import { subjectOf, type Deed, type Subject, type Subjects } from '../rules/deeds';
+import { subjectOf, type Deed, type Subjects } from '../rules/deeds';
 import { additionRefusal, editRefusal, onThisPhone, roleRefusal, whyNot, type Occasion } from '../rules/permissions';
 import { nowIn, type Books } from './books';
 import type { Transaction } from './database';
@@ -56,7 +56,7 @@ export class Action {
 
   add<Table extends TableName>(table: Table, id: string, values: Values<Rows[Table]>): Promise<void> {
     const row = { ...values, id, updatedAt: this.now, stamps: null, history: null } as Rows[Table];
-    const refusal = additionRefusal(this.occasion, tableRow(table, row) as Subject);
+    const refusal = additionRefusal(this.occasion, tableRow(table, row));
     return refusal ? refuse(refusal) : this.write(table, row);
   }
 

@@ -97,8 +97,8 @@ class Push {
     if (this.overfillsOrder(sent)) return 'too_many_deliveries';
 
     const verdict = held
-      ? judgeEdit(window, sender, working.subject(table, row.id)!, held, row)
-      : judgeNewRow(window, sender, working.asSubject(sent), row);
+      ? judgeEdit(window, sender, working.subject({ table, id: row.id }), held, row)
+      : judgeNewRow(window, sender, sent);
     if (typeof verdict === 'string') return verdict;
     if (verdict === held) return undefined;
     working.put(tableRow(table, verdict));
@@ -111,8 +111,9 @@ class Push {
   resultFor({ key, sent }: Reading, result: PushResult): PushResult {
     const held = key && mayRead(this.sender, key.table) ? this.working.get(key.table, key.id) : undefined;
     if (!key || !held) return result;
-    if (result.status === 200 && mergeRows(key.table, held, sent!.row) === held) return result;
-    return { ...result, row: toWire(this.working.subject(key.table, key.id)!, this.copy.millId) };
+    const isAllTaken = (row: typeof held) => row === held || mergeRows(key.table, held, row) === held;
+    if (result.status === 200 && isAllTaken(sent!.row)) return result;
+    return { ...result, row: toWire(this.working.subject(key), this.copy.millId) };
   }
 
   private overfillsOrder({ table, row }: TableRow): boolean {

@@ -3,7 +3,7 @@ import { MAX_HISTORY_RECORDS, recordKey, withRecords, withTrace } from '../../ro
 import { groupsWon, mergeRows, taking } from '../../rows/merge';
 import { baseStampOf, differ, stampOf } from '../../rows/stamps';
 import { groupOf, type FieldGroup } from '../../rows/tableLists';
-import { fieldsOf, type HistoryRecord, type Rows, type TableName } from '../../rows/types';
+import { fieldsOf, type HistoryRecord, type Rows, type TableName, type TableRow } from '../../rows/types';
 import type { Subject } from '../../rules/deeds';
 import { isOwner, type Actor } from '../../rules/members';
 import { additionRefusal, editRefusal, mayRead, mayWrite } from '../../rules/permissions';
@@ -18,7 +18,8 @@ export type Verdict = Row | ProblemCode;
 const isOverlong = (sender: Actor, { history }: Row) =>
   (history?.length ?? 0) > (isOwner(sender) ? MAX_HISTORY_RECORDS : MAX_HISTORY_RECORDS / 2);
 
-export function judgeNewRow(window: SendingWindow, sender: Actor, sent: Subject, row: Row): Verdict {
+export function judgeNewRow(window: SendingWindow, sender: Actor, sent: TableRow): Verdict {
+  const row: Row = sent.row;
   const refusal = additionRefusal(window.occasionOf(row.updatedAt), sent);
   if (refusal) return refusal;
   if (!row.history) return row;

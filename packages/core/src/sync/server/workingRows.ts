@@ -31,14 +31,10 @@ export class WorkingRows {
 
   countDeliveriesOf = (orderId: string) => this.deliveries.get(orderId)?.size ?? 0;
 
-  /** An order gets its state, which permissions and replies need. */
-  asSubject({ table, row }: TableRow): Subject {
-    return table === 'orders' ? subjectOf(table, withState(row, this.deliveriesOf(row.id))) : subjectOf(table, row);
-  }
-
-  subject(table: TableName, id: string): Subject | undefined {
-    const held = this.rows.get(keyOf(table, id));
-    return held && this.asSubject(held);
+  /** An order comes with its state, which permissions and replies need. */
+  subject({ table, id }: RowKey): Subject {
+    const held = this.rows.get(keyOf(table, id))!;
+    return held.table === 'orders' ? subjectOf('orders', withState(held.row, this.deliveriesOf(id))) : held;
   }
 
   put(each: TableRow): void {
