@@ -1,7 +1,15 @@
 import type { Instant } from '../../periods';
 import type { Change } from '../../rows/history';
 import { isEntryTable, TABLE_NAMES } from '../../rows/tableLists';
-import { fieldsOf, type Delivery, type Doubt, type Payment } from '../../rows/types';
+import {
+  DOUBT_KINDS,
+  fieldsOf,
+  type Delivery,
+  type Doubt,
+  type DoubtKind,
+  type Payment,
+  type TableName,
+} from '../../rows/types';
 import { subjectOf, type Subject } from '../../rules/deeds';
 import { conflictsOf, type OrderConflict, type OrderWithState } from '../../rules/orders';
 import { millRateFor } from '../../rules/rates';
@@ -37,15 +45,27 @@ export type ToCheck = Details & {
 /** More come into view as these are settled. */
 const ITEMS_SHOWN = 30;
 
-const HAS_SUBJECT = `CASE subjectTable ${TABLE_NAMES.filter((table) => isEntryTable(table) || table === 'customers')
-  .map(
-    (table) =>
-      `WHEN '${table}' THEN EXISTS (SELECT 1 FROM ${table} WHERE id = subjectId AND NOT (deleted AND doubts.kind = 'date'))`,
-  )
-  .join(' ')} END`;
+const hasSubject = (table: TableName, condition = 'true') =>
+  `subjectTable = '${table}' AND EXISTS (SELECT 1 FROM ${table} WHERE id = subjectId AND ${condition})`;
+const hasEntry = (condition?: string) =>
+  TABLE_NAMES.filter(isEntryTable)
+    .map((table) => hasSubject(table, condition))
+    .join(' OR ');
+const WITH_ORDER = 'orderId IN (SELECT id FROM orders)';
+
+/** The rows that each kind of doubt speaks of. It is listed once they have all reached this phone. */
+const NEEDS: Record<DoubtKind, string> = {
+  date: hasEntry('NOT deleted'),
+  refused: hasEntry(),
+  writeOff: hasSubject('customers'),
+  strayPayment: hasSubject('payments', WITH_ORDER),
+  sameFlour: hasSubject('deliveries', WITH_ORDER),
+  stepsOutOfOrder: hasSubject('orders'),
+};
+const HAS_ITS_ROWS = `CASE kind ${DOUBT_KINDS.map((kind) => `WHEN '${kind}' THEN ${NEEDS[kind]}`).join(' ')} END`;
 
 /** Two phones can raise the same doubt. The earliest stands for both. */
-const OPEN_DOUBTS = `SELECT id, min(at) FROM doubts WHERE settled = 0 AND ${HAS_SUBJECT} GROUP BY kind, subjectId, wanted`;
+const OPEN_DOUBTS = `SELECT id, min(at) FROM doubts WHERE settled = 0 AND ${HAS_ITS_ROWS} GROUP BY kind, subjectId, wanted`;
 
 async function conflictDetails(sql: Sql, order: OrderWithState, kind: OrderConflict): Promise<Details> {
   if (kind === 'offRate') return { kind, order, millRateMilliPerKg: millRateFor(order, await readMill(sql)) };
