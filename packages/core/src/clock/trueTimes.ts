@@ -17,10 +17,12 @@ const isSameDay = (a: Instant, b: Instant) => dayOf(a) === dayOf(b);
 
 /**
  * How far the clock went back between two syncs, beyond what their offsets show. It was then changed twice, and a
- * reading from between the changes can look true. A fall that is longer than the span gives readings that do not.
+ * reading from between the changes can look true. A fall so long that no offset brings it into the span does no harm.
  */
 function hiddenFallMs(before: ClockMemory, after: ClockMemory, spanMs: number): number {
-  const isShort = (fallMs: number) => fallMs > 0 && fallMs <= spanMs + CLOCK_SLACK_MS;
+  const offsetsMs = [before.offsetMs, after.offsetMs, 0];
+  const reachMs = spanMs + Math.max(...offsetsMs) - Math.min(...offsetsMs) + CLOCK_SLACK_MS;
+  const isShort = (fallMs: number) => fallMs > 0 && fallMs <= reachMs;
   const fallsMs = before.fallsMs.filter(isShort);
   const shownMs = [after.offsetMs - before.offsetMs].find(isShort) ?? 0;
   const totalMs = fallsMs.reduce((sum, fallMs) => sum + fallMs, 0);

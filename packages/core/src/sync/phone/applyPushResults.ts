@@ -1,8 +1,9 @@
 import { groupBy } from '../../groupBy';
+import { withRecords } from '../../rows/history';
 import { groupsWon, mergeRows, taking } from '../../rows/merge';
 import { differ, stampOf } from '../../rows/stamps';
 import { isEntry, isEntryTable, isServerKept } from '../../rows/tableLists';
-import { fieldsOf, type Rows, type TableName } from '../../rows/types';
+import { fieldsOf, type HistoryRecord, type Rows, type TableName } from '../../rows/types';
 import { fromWire } from '../../rows/wire';
 import { isOwner } from '../../rules/members';
 import type { Action } from '../../store/action';
@@ -36,7 +37,11 @@ function partsOf(table: TableName, serverRow: Row, refused: Row, isUnreadable: b
   const changed = groupsWon(table, serverRow, refused).filter((group) => differ(serverRow, refused, group));
   // A forbidden edit fails whole. Of a row that could not be read, only the one bad field need fail.
   const edits = groupBy(changed, (group) => (isUnreadable ? group : stampOf(refused, group)));
-  const parts = [...edits.values()].map((groups) => taking(table, serverRow, refused, groups));
+  const parts = [...edits.values()].map((groups) => {
+    // A server that loses the row in a rollback takes a part for the whole, so each keeps its own history.
+    const isOwn = ({ field }: HistoryRecord) => groups.flat().some(({ name }) => name === field);
+    return withRecords(taking(table, serverRow, refused, groups), refused.history?.filter(isOwn));
+  });
   return parts.sort((a, b) => a.updatedAt - b.updatedAt);
 }
 
