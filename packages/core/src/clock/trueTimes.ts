@@ -15,18 +15,23 @@ export interface TrueTime {
 
 const isSameDay = (a: Instant, b: Instant) => dayOf(a) === dayOf(b);
 
+/** The falls of up to `reachMs`, if they come to more than the two syncs' offsets show. */
+function unexplainedFallMs(before: ClockMemory, after: ClockMemory, reachMs: number): number {
+  const isInReach = (fallMs: number) => fallMs > 0 && fallMs <= reachMs + CLOCK_SLACK_MS;
+  const shownMs = [after.offsetMs - before.offsetMs].find(isInReach) ?? 0;
+  const totalMs = before.fallsMs.filter(isInReach).reduce((sum, fallMs) => sum + fallMs, 0);
+  return totalMs > shownMs + CLOCK_SLACK_MS ? totalMs : 0;
+}
+
 /**
  * How far the clock went back between two syncs, beyond what their offsets show. It was then changed twice, and a
- * reading from between the changes can look true. A fall so long that no offset brings it into the span does no harm.
+ * reading from between the changes can look true: as it stands if the fall is shorter than the span, or under the
+ * wrong offset if the offsets differ by the rest.
  */
 function hiddenFallMs(before: ClockMemory, after: ClockMemory, spanMs: number): number {
   const offsetsMs = [before.offsetMs, after.offsetMs, 0];
-  const reachMs = spanMs + Math.max(...offsetsMs) - Math.min(...offsetsMs) + CLOCK_SLACK_MS;
-  const isShort = (fallMs: number) => fallMs > 0 && fallMs <= reachMs;
-  const fallsMs = before.fallsMs.filter(isShort);
-  const shownMs = [after.offsetMs - before.offsetMs].find(isShort) ?? 0;
-  const totalMs = fallsMs.reduce((sum, fallMs) => sum + fallMs, 0);
-  return totalMs > shownMs + CLOCK_SLACK_MS ? totalMs : 0;
+  const spreadMs = Math.max(...offsetsMs) - Math.min(...offsetsMs);
+  return Math.max(...[spanMs, spanMs + spreadMs].map((reachMs) => unexplainedFallMs(before, after, reachMs)));
 }
 
 /**
