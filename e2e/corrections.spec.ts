@@ -228,3 +228,12 @@ test('the Owner sees what staff deleted and cut, and brings it back', async ({ o
   await owner.report('Day');
   await owner.shows('Payments: ₹530.00', 'Expenses: ₹40.00');
 });
+
+test('a row that a new entry pushes down is still the same row, so a tap on its way finds it', async ({ owner }) => {
+  await owner.pay('Ramu', 500);
+  const row = await owner.button(/−₹500/).elementHandle();
+  await owner.tap('Record payment');
+  await owner.save({ Amount: 300 });
+  await owner.button(/−₹300/).waitFor();
+  expect(await row.getAttribute('aria-label')).toContain('−₹500');
+});

@@ -176,7 +176,10 @@ export class Phone {
   }
 
   async home(tab = 'Home') {
-    while (!(await this.role('tab', tab).isVisible())) await this.back();
+    // A screen that is already closing takes its Back button with it, so a tap that misses is tried afresh.
+    await expect(async () => {
+      while (!(await this.role('tab', tab).isVisible())) await this.button('Back').click({ timeout: 2000 });
+    }).toPass({ timeout: 20_000 });
     await this.tab(tab);
   }
 
