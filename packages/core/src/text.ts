@@ -9,6 +9,7 @@ export const TEXT_LIMITS = {
   name: { maxCharacters: 100, required: true },
   village: { maxCharacters: 100 },
   phone: { maxCharacters: 100 },
+  upiId: { maxCharacters: 100 },
   note: { maxCharacters: 1000 },
   /** Room for every field of a row, with its note escaped as JSON. */
   refusedChange: { maxCharacters: 8000 },

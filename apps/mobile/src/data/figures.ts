@@ -1,7 +1,6 @@
 import {
   ENTRY_KINDS,
   formatCount,
-  formatKg,
   formatMoney,
   type EntryFilter,
   type EntryKind,
@@ -9,6 +8,7 @@ import {
   type Takings,
   type Totals,
 } from '@mill/core';
+import { formatKg } from '../i18n/weights';
 
 type Sum = { [Name in keyof Totals]: Totals[Name] extends number ? Name : never }[keyof Totals];
 

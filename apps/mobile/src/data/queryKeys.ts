@@ -1,15 +1,14 @@
 import type { CustomerFilter, Day, DuesSide, EntryTable, Instant, OrderFilter, Period } from '@mill/core';
 import type { Figure } from './figures';
+import { collectKeys } from './keys/collect';
+import { counterKeys } from './keys/counter';
+import { drawerKeys } from './keys/drawer';
+import { homeKeys } from './keys/home';
+import { peopleKeys } from './keys/people';
+import { reportsKeys } from './keys/reports';
+import { named } from './keys/named';
 
-declare const isNamed: unique symbol;
-
-/** Only this file makes one, so the compiler refuses a key that is written in place. */
-export type NamedKey = unknown[] & { [isNamed]: true };
-
-const named =
-  <Parts extends unknown[] = []>(name: string) =>
-  (...parts: Parts) =>
-    [name, ...parts] as unknown[] as NamedKey;
+export type { NamedKey } from './keys/named';
 
 /** Every query's key. Two queries under one name would be given each other's answers. */
 export const queryKeys = {
@@ -39,4 +38,10 @@ export const queryKeys = {
   takings: named<[period: Period]>('takings'),
   toCheck: named('toCheck'),
   toCheckCount: named('toCheckCount'),
+  ...collectKeys,
+  ...counterKeys,
+  ...drawerKeys,
+  ...homeKeys,
+  ...peopleKeys,
+  ...reportsKeys,
 };

@@ -13,7 +13,7 @@ import { describeBackupFault } from './describeBackup';
 import { formatDate } from './dates';
 
 export const describeProblem = ({ code, values }: Problem): string =>
-  t(`problems.${code}`, { replace: { ...values, day: values?.day && formatDate(values.day) } });
+  t(`problems.${code}`, { context: values?.unit, replace: { ...values, day: values?.day && formatDate(values.day) } });
 
 const isDiskFull = (error: unknown) => /disk is full|SQLITE_FULL|ENOSPC|no space|quota|disk I\/O/i.test(String(error));
 

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   ApiError,
-  CURRENCY,
-  DEFAULT_YIELD_BPS,
+  MILL_DEFAULTS,
   editRow,
   isOwner,
   isTimeZone,
@@ -76,8 +75,7 @@ export async function createMill(
   const mill: Mill = {
     ...details,
     id,
-    expectedYieldBps: DEFAULT_YIELD_BPS,
-    currency: CURRENCY,
+    ...MILL_DEFAULTS,
     createdAt: now,
     updatedAt: now,
     stamps: null,

@@ -19,7 +19,7 @@ async function missingCustomers(sql: Sql): Promise<Customer[]> {
     'SELECT customerId AS id FROM accounts WHERE customerId NOT IN (SELECT id FROM customers)',
   );
   const blank = { name: '?', phone: null, village: null, notes: '', archived: false, deleted: true, ordersSeen: null };
-  return missing.map(({ id }) => ({ ...blank, id, createdAt: 0, updatedAt: 0, stamps: null }));
+  return missing.map(({ id }) => ({ ...blank, id, mergedInto: null, createdAt: 0, updatedAt: 0, stamps: null }));
 }
 
 async function strayDeliveryIds(sql: Sql): Promise<Set<string>> {

@@ -11,8 +11,8 @@ export const formatMoney = (paise: number) => `${paise < 0 ? '−' : ''}₹${gro
 
 export const formatSignedMoney = (paise: number) => (paise > 0 ? '+' : '') + formatMoney(paise);
 
-/** The space does not break, so a weight stays on one line. */
-export const formatKg = (grams: number) => `${grouped(grams, 3, 0)}\u00a0kg`;
+/** The number of kg. The word for it is the app's, in the user's language. */
+export const formatKilos = (grams: number) => grouped(grams, 3, 0);
 
 export const formatRate = (milliPerKg: number) => `₹${grouped(milliPerKg, 3, 2)}`;
 

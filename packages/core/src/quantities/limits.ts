@@ -1,5 +1,5 @@
 import type { Problem } from '../problem';
-import { formatKg, formatMoney, formatPercent, formatRate } from './format';
+import { formatKilos, formatMoney, formatPercent, formatRate } from './format';
 
 export interface Unit {
   name: 'money' | 'kg' | 'rate' | 'percent';
@@ -11,7 +11,7 @@ export interface Unit {
 /** Paise. */
 export const MONEY: Unit = { name: 'money', decimals: 2, max: 999_999_999, format: formatMoney };
 /** Grams. */
-export const KG: Unit = { name: 'kg', decimals: 3, max: 5_000_000, format: formatKg };
+export const KG: Unit = { name: 'kg', decimals: 3, max: 5_000_000, format: formatKilos };
 /** Thousandths of a rupee for each kg. */
 const RATE: Unit = { name: 'rate', decimals: 3, max: 10_000_000, format: formatRate };
 /** Basis points: hundredths of a percent. */
@@ -36,6 +36,7 @@ export const QUANTITIES = {
 export function checkQuantity({ unit, sign }: Quantity, scaled: number): Problem | undefined {
   if (sign === 'positive' && scaled <= 0) return { code: 'not_above_zero' };
   if (sign === 'zeroOrMore' && scaled < 0) return { code: 'below_zero' };
-  if (Math.abs(scaled) > unit.max) return { code: 'too_large', values: { max: unit.format(unit.max) } };
+  if (Math.abs(scaled) > unit.max)
+    return { code: 'too_large', values: { max: unit.format(unit.max), unit: unit.name } };
   if (!Number.isInteger(scaled)) return { code: 'not_a_number' };
 }

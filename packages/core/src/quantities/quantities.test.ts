@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatCount, formatKg, formatMoney, formatPercent, formatRate, formatSignedMoney } from './format';
+import { formatCount, formatKilos, formatMoney, formatPercent, formatRate, formatSignedMoney } from './format';
 import { QUANTITIES } from './limits';
 import { readTyped, toTyped } from './typed';
 
@@ -93,5 +93,5 @@ test('figures are grouped the Indian way', () => {
     formatPercent(9700),
     formatCount(123_450),
   ]).toEqual(['+₹1.00', '₹2.50', '₹3.125', '97%', '1,23,450']);
-  expect([0, 38_800, 100_000_001].map(formatKg)).toEqual(['0\u00a0kg', '38.8\u00a0kg', '1,00,000.001\u00a0kg']);
+  expect([0, 38_800, 100_000_001].map(formatKilos)).toEqual(['0', '38.8', '1,00,000.001']);
 });

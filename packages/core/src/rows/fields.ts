@@ -30,7 +30,7 @@ function explain({ code, values }: Problem): string {
     too_many_decimals: `has more than ${values?.decimals} decimals`,
     not_above_zero: 'must be above 0',
     below_zero: 'must be 0 or more',
-    too_large: `is above the limit of ${values?.max}`,
+    too_large: `is above the limit of ${values?.max}${values?.unit === 'kg' ? ' kg' : ''}`,
     too_long: `is longer than ${values?.max} characters`,
     unreadable_text: 'holds a character that is not text',
   };

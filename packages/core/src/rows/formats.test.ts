@@ -24,10 +24,11 @@ const BROUGHT = {
     expenses: 'category(electricity,wages,repair,other) amount method(cash,upi,other) spentAt note createdBy deleted',
   },
   2: {
-    customers: 'ordersSeen',
-    orders: 'dayOnly groundDayOnly expectedYieldPct cancelsGrinding workSeen',
+    mills: 'roundOffLimit upiId',
+    customers: 'ordersSeen mergedInto',
+    orders: 'dayOnly groundDayOnly expectedYieldPct cancelsGrinding workSeen assumedFlourKg',
     deliveries: 'dayOnly',
-    payments: 'dayOnly',
+    payments: 'dayOnly roundOff',
     adjustments: 'dayOnly',
     expenses: 'dayOnly',
     doubts:

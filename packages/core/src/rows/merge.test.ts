@@ -26,6 +26,7 @@ const order = {
   expectedYieldBps: null,
   cancelsGrinding: false,
   workSeen: null,
+  assumedFlourGrams: null,
 };
 const edit = (row, changes, now) => editRow('orders', row, changes, now);
 const merge = (a, b) => mergeRows('orders', a, b);

@@ -29,8 +29,8 @@ import {
 /** The version of the tables and fields below. Backups, the sync protocol and the phone's database all carry it. */
 export const FORMAT_VERSION = 2;
 
-export const DEFAULT_YIELD_BPS = 9700;
-export const CURRENCY = 'INR';
+/** What a new mill starts with. */
+export const MILL_DEFAULTS = { expectedYieldBps: 9700, currency: 'INR', roundOffLimitPaise: 500, upiId: null };
 
 type Parent<Row> = Row extends { customerId: string }
   ? { field: 'customerId'; table: 'customers' }
@@ -72,10 +72,15 @@ export const TABLES: { [Table in TableName]: Description<Rows[Table]> } = {
     fields: {
       name,
       defaultRateMilliPerKg: traced(quantity('defaultRatePerKg', QUANTITIES.rate)),
-      expectedYieldBps: traced(withDefault(yieldBps, DEFAULT_YIELD_BPS)),
-      currency: withDefault(name, CURRENCY),
+      expectedYieldBps: traced(withDefault(yieldBps, MILL_DEFAULTS.expectedYieldBps)),
+      currency: withDefault(name, MILL_DEFAULTS.currency),
       timeZone: name,
       createdAt: instant,
+      roundOffLimitPaise: addedIn(
+        2,
+        traced(withDefault(quantity('roundOffLimit', QUANTITIES.optionalAmount), MILL_DEFAULTS.roundOffLimitPaise)),
+      ),
+      upiId: addedIn(2, nullable(text(TEXT_LIMITS.upiId))),
     },
   },
   members: {
@@ -109,6 +114,7 @@ export const TABLES: { [Table in TableName]: Description<Rows[Table]> } = {
       createdAt: instant,
       deleted: flag,
       ordersSeen: addedIn(2, nullable(count)),
+      mergedInto: addedIn(2, nullable(id)),
     },
   },
   orders: {
@@ -134,6 +140,7 @@ export const TABLES: { [Table in TableName]: Description<Rows[Table]> } = {
       expectedYieldBps: addedIn(2, nullable(yieldBps)),
       cancelsGrinding: addedIn(2, flag),
       workSeen: addedIn(2, nullable(count)),
+      assumedFlourGrams: addedIn(2, nullable(quantity('assumedFlourKg', QUANTITIES.weight))),
     },
   },
   deliveries: {
@@ -164,6 +171,7 @@ export const TABLES: { [Table in TableName]: Description<Rows[Table]> } = {
       paidAt: traced(instant),
       note,
       ...booked,
+      roundOffPaise: addedIn(2, traced(withDefault(quantity('roundOff', QUANTITIES.signedAmount), 0))),
     },
   },
   adjustments: {

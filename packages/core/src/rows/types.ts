@@ -44,6 +44,10 @@ export interface Mill extends Stamped {
   currency: string;
   timeZone: string;
   createdAt: Instant;
+  /** The most that staff may round a payment by, either way. */
+  roundOffLimitPaise: number;
+  /** Reminders ask customers to pay to it. */
+  upiId: string | null;
 }
 
 export interface Member extends Stamped {
@@ -70,6 +74,8 @@ export interface Customer extends Stamped {
   deleted: boolean;
   /** How many orders they had when they were archived or deleted. One more makes them active again. */
   ordersSeen: number | null;
+  /** The customer whom they turned out to be. Their entries count as that customer's. */
+  mergedInto: string | null;
 }
 
 /** What every line of the books has. `createdBy` is a member's id. */
@@ -98,6 +104,8 @@ export interface Order extends Booked {
   cancelsGrinding: boolean;
   /** How many grindings and deliveries its deletion knew of. One more brings it back. */
   workSeen: number | null;
+  /** The flour's weight, if it was worked out and not weighed. Any other weight on the order was weighed. */
+  assumedFlourGrams: number | null;
 }
 
 export interface Delivery extends Booked {
@@ -111,6 +119,8 @@ export interface Payment extends Booked {
   customerId: string;
   orderId: string | null;
   amountPaise: number;
+  /** Small change that was let go, or below 0, kept. It settles the balance with the amount, but is no money taken. */
+  roundOffPaise: number;
   method: Method;
   paidAt: Instant;
   note: string;

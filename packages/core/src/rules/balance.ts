@@ -7,7 +7,7 @@ const ADJUSTMENT_SIGNS: Record<AdjustmentKind, number> = { opening: 1, writeOff:
 /** What each kind of row adds to its customer's balance. A balance above 0 is owed to the mill. */
 export const BALANCE_CHANGE_PAISE = {
   orders: (order: OrderWithState) => (order.deleted || order.status === 'cancelled' ? 0 : order.chargePaise),
-  payments: (payment: Payment) => (payment.deleted ? 0 : -payment.amountPaise),
+  payments: (payment: Payment) => (payment.deleted ? 0 : -payment.amountPaise - payment.roundOffPaise),
   adjustments: (row: Adjustment) => (row.deleted ? 0 : ADJUSTMENT_SIGNS[row.kind] * row.amountPaise),
 };
 

@@ -4,6 +4,7 @@ import { TABLES } from '../rows/tables';
 import { fieldsOf, type Order, type Rows, type Stamped, type TableName } from '../rows/types';
 import { isWriteBack } from './balance';
 import type { OrderWithState } from './orders';
+import { isWalkIn } from './walkIn';
 
 /** Something that a person does to a row. A button names one, and a change that arrives is sorted into them. */
 export type Deed =
@@ -20,6 +21,8 @@ export type Deed =
   | 'archive'
   | 'bringBack'
   | 'settle'
+  | 'merge'
+  | 'nameWalkIn'
   | 'changeAuthor';
 
 /** An order comes with its state, and says whether it is on the Owner's list to check. */
@@ -42,6 +45,7 @@ function orderDeedOf(field: string, held: Order, sent: Order): Deed | undefined 
     case 'flourProducedGrams':
       return sent.groundAt === null ? 'cancelGround' : grindDeedFor(held);
     case 'expectedYieldBps':
+    case 'assumedFlourGrams':
       return grindDeedFor(held);
     case 'groundDayOnly':
       return 'redate';
@@ -62,6 +66,8 @@ export function deedOf(table: TableName, [{ name: field }]: FieldGroup, held: St
   if (field === 'createdBy') return 'changeAuthor';
   if (field === 'deleted') return value ? 'delete' : 'bringBack';
   if (field === 'archived') return value ? 'archive' : 'bringBack';
+  if (field === 'mergedInto') return 'merge';
+  if (field === 'customerId' && isWalkIn(fieldsOf(held).customerId)) return 'nameWalkIn';
   if (field === 'ordersSeen') return value === null ? 'bringBack' : 'archive';
   if (field === TABLES[table].eventTime || field === 'dayOnly') return 'redate';
   if (table === 'doubts') return 'settle';

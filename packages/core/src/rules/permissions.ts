@@ -6,6 +6,7 @@ import { TABLES } from '../rows/tables';
 import type { Order, Stamped, TableName, TableRow } from '../rows/types';
 import { deedOf, obstacleTo, type Deed, type Subject } from './deeds';
 import { isOwner, type Actor } from './members';
+import { isWalkIn } from './walkIn';
 
 /** Who does a deed, and when. A phone knows when from its clock, and the server from a stamp that it cannot fully trust. */
 export interface Occasion {
@@ -39,6 +40,7 @@ const STAFF_MAY: Record<Deed, 'always' | 'ownToday' | 'never'> = {
   deliver: 'always',
   cancel: 'always',
   archive: 'always',
+  nameWalkIn: 'always',
   change: 'ownToday',
   delete: 'ownToday',
   redate: 'never',
@@ -46,6 +48,7 @@ const STAFF_MAY: Record<Deed, 'always' | 'ownToday' | 'never'> = {
   cancelGround: 'never',
   bringBack: 'never',
   settle: 'never',
+  merge: 'never',
   changeAuthor: 'never',
 };
 
@@ -64,7 +67,7 @@ function staffRefusal({ actor, isToday }: Occasion, deed: Deed, subject: Subject
   if (!isToday(eventTimeOf(subject.table, subject.row))) return 'not_today';
 }
 
-const CORRECTIONS: Deed[] = ['change', 'redate', 'reprice', 'regrind'];
+const CORRECTIONS: Deed[] = ['change', 'nameWalkIn', 'redate', 'reprice', 'regrind'];
 
 /** A delivered or cancelled order is closed, except to the Owner on the day it was finished or while it waits to be checked. */
 function isClosed({ actor, isToday, isPast }: Occasion, { table, row }: Subject): boolean {
@@ -78,6 +81,7 @@ function isClosed({ actor, isToday, isPast }: Occasion, { table, row }: Subject)
 export function refusalOf(occasion: Occasion, deed: Deed, subject: Subject): ProblemCode | undefined {
   const { actor } = occasion;
   if (deed === 'changeAuthor') return 'fixed_field';
+  if (subject.table === 'customers' && isWalkIn(subject.row.id) && deed !== 'add') return 'walk_in_fixed';
   // Access is given by the server's own calls. A restore may add a name, and no more.
   const isNewName = deed === 'add' && subject.table === 'members' && !subject.row.active;
   if (isNewName && isOwner(actor)) return undefined;
@@ -87,11 +91,17 @@ export function refusalOf(occasion: Occasion, deed: Deed, subject: Subject): Pro
   if (CORRECTIONS.includes(deed) && isClosed(occasion, subject)) return 'order_finished';
 }
 
+/** A new row that is already deleted or merged has had that done to it. */
+function additionDeedOf({ table, row }: TableRow): Deed {
+  if (table !== 'customers') return 'add';
+  if (row.mergedInto) return 'merge';
+  return row.deleted ? 'delete' : 'add';
+}
+
 /** Why a new row may not be added. */
 export function additionRefusal(occasion: Occasion, added: TableRow): ProblemCode | undefined {
-  const isDeletedCustomer = added.table === 'customers' && added.row.deleted;
   // Adding asks nothing of an order's state, which a new one does not have yet.
-  return refusalOf(occasion, isDeletedCustomer ? 'delete' : 'add', added as Subject);
+  return refusalOf(occasion, additionDeedOf(added), added as Subject);
 }
 
 /** Why one group of a row's fields may not be set to `sent`'s values. */

@@ -3,6 +3,7 @@ import { FIELD_LISTS, perTable, TABLE_NAMES } from '../rows/tableLists';
 import type { Mill, Rows, TableName } from '../rows/types';
 import type { OrderWithState } from '../rules/orders';
 import { only, type Sql, type SqlValue } from './database';
+import { namedCustomerIn } from './merges';
 
 /** Rows as the store returns them: an order comes with its state. */
 export type StoredRows = Omit<Rows, 'orders'> & { orders: OrderWithState };
@@ -27,6 +28,10 @@ const ROW_OBJECTS = perTable((table) => {
   return `json_object(${pairs.join(', ')})`;
 });
 
+const SELECTED_COLUMNS = perTable((table) =>
+  ROW_COLUMNS[table].map((column) => (column === 'customerId' ? `${namedCustomerIn(table)} AS customerId` : column)),
+);
+
 const FLAG_COLUMNS = perTable((table) => FIELD_LISTS[table].filter(({ isFlag }) => isFlag).map(({ name }) => name));
 
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
@@ -42,7 +47,7 @@ export async function selectRows<Table extends TableName>(
 ): Promise<StoredRows[Table][]> {
   // One JSON value crosses from SQLite several times faster than its rows would, column by column.
   const statement = `SELECT json_group_array(${ROW_OBJECTS[table]}) AS rows
-    FROM (SELECT ${ROW_COLUMNS[table].join(', ')} FROM ${table} ${clauses})`;
+    FROM (SELECT ${SELECTED_COLUMNS[table].join(', ')} FROM ${table} ${clauses})`;
   const rows: Record<string, unknown>[] = JSON.parse((await only<{ rows: string }>(sql, statement, parameters)).rows);
   for (const column of FLAG_COLUMNS[table]) for (const row of rows) row[column] = row[column] === 1;
   return rows as unknown as StoredRows[Table][];

@@ -1,10 +1,11 @@
 import { groupBy } from '../groupBy';
-import { perTable } from '../rows/tableLists';
+import { ACCOUNT_TABLES, perTable } from '../rows/tableLists';
 import { fieldsOf, type Customer, type Delivery, type Order, type Rows, type TableName } from '../rows/types';
 import { BALANCE_CHANGE_PAISE } from '../rules/balance';
 import { conflictsOf, isSameState, withState, type OrderWithState } from '../rules/orders';
 import { customerSearchKey, fold } from '../search';
 import type { Sql, Transaction } from './database';
+import { followMerges, ifMerged, survivorOf } from './merges';
 import { idsOf, IN_LIST, ROW_COLUMNS, rowsById, selectRows, STATE_COLUMNS } from './readRows';
 
 /** A row as it was just saved, and as it was before. */
@@ -35,9 +36,14 @@ const EACH_ROW = '(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSE
 
 const UPSERTS = perTable((table) => {
   const columns = [...ROW_COLUMNS[table], ...Object.keys(QUERY_COLUMNS[table] ?? {})];
-  const statement = `INSERT INTO ${table} (${columns.join(', ')})
-    SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM ${EACH_ROW} WHERE true
-    ON CONFLICT (id) DO UPDATE SET ${columns
+  const values = Object.fromEntries(columns.map((column, index) => [column, `value ->> ${index}`]));
+  const { customerId } = values;
+  if (customerId) values.customerId = survivorOf(customerId);
+  if (ACCOUNT_TABLES.some((each) => each === table)) values.enteredFor = ifMerged(customerId!);
+  const names = Object.keys(values);
+  const statement = `INSERT INTO ${table} (${names.join(', ')})
+    SELECT ${Object.values(values).join(', ')} FROM ${EACH_ROW} WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${names
       .slice(1)
       .map((column) => `${column} = excluded.${column}`)
       .join(', ')}`;
@@ -86,4 +92,5 @@ export async function saveRows<Table extends TableName>(transaction: Transaction
   transaction.effects.rowsChanged = true;
   if (table === 'deliveries') await saveDeliveries(transaction, rows as Delivery[]);
   else await UPSERTS[table](transaction, table === 'orders' ? await withStates(transaction, rows as Order[]) : rows);
+  if (table === 'customers') await followMerges(transaction);
 }

@@ -1,7 +1,6 @@
 import {
   ALL_TIME,
   dayOf,
-  formatKg,
   formatSignedMoney,
   nowIn,
   rangeOf,
@@ -18,6 +17,7 @@ import { t } from 'i18next';
 import { ask, attempt } from '../../components/questions';
 import { formatDate, formatEntryDate, formatPeriod } from '../../i18n/dates';
 import { describeBalance, dotted } from '../../i18n/describe';
+import { formatKg } from '../../i18n/weights';
 import { shareText } from '../../native/shareText';
 
 function lineText({ at, kind, grams, method, changePaise, balancePaise }: LedgerLine): string {

@@ -1,4 +1,4 @@
-import { eventTimeOf, formatKg, formatMoney, kindOf, readRow, tableRow, type Books, type TableRow } from '@mill/core';
+import { eventTimeOf, formatMoney, kindOf, readRow, tableRow, type Books, type TableRow } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -13,6 +13,7 @@ import { useMembers, useRead, useWhyNot } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
 import { layout } from '../../design/layout';
 import { formatEntryTime } from '../../i18n/dates';
+import { formatKg } from '../../i18n/weights';
 import { useNavigator, type Routes, type ScreenProps } from '../../navigation/routes';
 import { confirmDelete } from '../../shared/entries/confirmDelete';
 import { DeletedNotice } from '../../shared/entries/DeletedNotice';

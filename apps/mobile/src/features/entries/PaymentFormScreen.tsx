@@ -2,7 +2,6 @@ import {
   addPayment,
   dayOf,
   editPayment,
-  formatKg,
   listOrders,
   METHODS,
   QUANTITIES,
@@ -21,6 +20,7 @@ import { useRead, useRowToCorrect } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
 import { formatShortDate } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
+import { formatKg } from '../../i18n/weights';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { CustomerFirstForm } from '../../shared/customers/CustomerFirstForm';
 import { DueChip } from '../../shared/customers/DueChip';

@@ -1,7 +1,6 @@
 import {
   countToCheck,
   formatCount,
-  formatKg,
   formatMoney,
   isOwner,
   listOrders,
@@ -27,6 +26,7 @@ import { queryKeys } from '../../data/queryKeys';
 import { useToday } from '../../data/today';
 import { layout } from '../../design/layout';
 import { formatPeriodFrom } from '../../i18n/dates';
+import { formatKg } from '../../i18n/weights';
 import { useNavigator } from '../../navigation/routes';
 import { TakeButtons } from '../../shared/customers/TakeButtons';
 import { OrderRow } from '../../shared/orders/OrderRow';

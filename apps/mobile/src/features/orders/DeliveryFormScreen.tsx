@@ -3,7 +3,6 @@ import {
   deliverOrder,
   editDelivery,
   flourHeldGrams,
-  formatKg,
   METHODS,
   QUANTITIES,
   readRow,
@@ -20,6 +19,7 @@ import { soFar, typedQuantity } from '../../components/form/schemas';
 import { Loaded } from '../../components/Loaded';
 import { useBooks } from '../../data/books';
 import { useFreshRead } from '../../data/queries';
+import { formatKg } from '../../i18n/weights';
 import type { ScreenProps } from '../../navigation/routes';
 import { DueChip } from '../../shared/customers/DueChip';
 import { DayField } from '../../shared/days/dayFields';

@@ -2,7 +2,6 @@ import {
   dayOf,
   expectedFlourGrams,
   expectedYieldBpsOf,
-  formatKg,
   grindOrder,
   QUANTITIES,
   readMillSettings,
@@ -24,6 +23,7 @@ import { Loaded } from '../../components/Loaded';
 import { useBooks } from '../../data/books';
 import { useFreshRead } from '../../data/queries';
 import { layout } from '../../design/layout';
+import { formatKg } from '../../i18n/weights';
 import type { ScreenProps } from '../../navigation/routes';
 import { DayField } from '../../shared/days/dayFields';
 import { useScreenForm } from '../../shared/useScreenForm';

@@ -1,6 +1,5 @@
 import {
   flourHeldGrams,
-  formatKg,
   formatMoney,
   formatRate,
   readOrder,
@@ -23,6 +22,7 @@ import { queryKeys } from '../../data/queryKeys';
 import { layout } from '../../design/layout';
 import { formatEntryTime } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
+import { formatKg } from '../../i18n/weights';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
 import { CustomerCard } from '../../shared/customers/CustomerRow';
 import { DeletedNotice } from '../../shared/entries/DeletedNotice';

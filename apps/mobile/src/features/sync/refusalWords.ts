@@ -1,6 +1,7 @@
-import { formatKg, formatMoney, formatRate, type Refusal } from '@mill/core';
+import { formatMoney, formatRate, type Refusal } from '@mill/core';
 import { t } from 'i18next';
 import { dotted } from '../../i18n/describe';
+import { formatKg } from '../../i18n/weights';
 
 function valuesOf({ table, row }: Refusal): (string | false | null)[] {
   switch (table) {

@@ -1,5 +1,4 @@
 import {
-  formatKg,
   formatMoney,
   formatRate,
   kindOf,
@@ -11,6 +10,7 @@ import {
 import { t } from 'i18next';
 import { formatEntryDate } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
+import { formatKg } from '../../i18n/weights';
 import { describeChange } from '../../shared/entries/changeWords';
 
 /** What happened, in a sentence, and the words on the buttons that settle it. */

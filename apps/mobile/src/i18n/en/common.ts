@@ -11,6 +11,8 @@ export const common = {
     edit: 'Edit',
     goBack: 'Go back',
     keepTyping: 'Stay here',
+    // The space does not break, so a weight stays on one line.
+    kg: '{{kilos}}\u00a0kg',
     leave: 'Leave without saving',
     leaveBody: 'What you typed here is not saved yet.',
     leaveTitle: 'Leave this form?',

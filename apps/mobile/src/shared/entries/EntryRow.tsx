@@ -1,8 +1,9 @@
-import { formatKg, formatMoney, formatSignedMoney, MONEY_DIRECTIONS, type Entry, type LedgerLine } from '@mill/core';
+import { formatMoney, formatSignedMoney, MONEY_DIRECTIONS, type Entry, type LedgerLine } from '@mill/core';
 import { t } from 'i18next';
 import { ListRow } from '../../components/ListRow';
 import { formatEntryTime, formatShortDate, formatShortDateTime, formatTime } from '../../i18n/dates';
 import { describeBalance, dotted } from '../../i18n/describe';
+import { formatKg } from '../../i18n/weights';
 import { useNavigator } from '../../navigation/routes';
 import { KIND_LOOKS } from './kindLooks';
 import { openEntry } from './openEntry';

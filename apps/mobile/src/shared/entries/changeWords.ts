@@ -1,14 +1,7 @@
-import {
-  dayOf,
-  formatKg,
-  formatMoney,
-  formatRate,
-  type AdjustmentKind,
-  type Method,
-  type NamedChange,
-} from '@mill/core';
+import { dayOf, formatMoney, formatRate, type AdjustmentKind, type Method, type NamedChange } from '@mill/core';
 import { t } from 'i18next';
 import { formatEntryDate } from '../../i18n/dates';
+import { formatKg } from '../../i18n/weights';
 
 type FieldChange = NamedChange['fields'][number];
 

@@ -1,4 +1,4 @@
-import { formatKg, formatMoney, type OrderLine, type OrderStatus } from '@mill/core';
+import { formatMoney, type OrderLine, type OrderStatus } from '@mill/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
@@ -7,6 +7,7 @@ import { useToday } from '../../data/today';
 import type { Tint } from '../../design/tokens';
 import { formatDate, formatWhen } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
+import { formatKg } from '../../i18n/weights';
 import { useNavigator } from '../../navigation/routes';
 
 export const STATUS_LOOKS: Record<OrderStatus, { icon: IconName; tint: Tint }> = {

@@ -4,6 +4,7 @@ import type { Customer } from '../../rows/types';
 import { roleRefusal } from '../../rules/permissions';
 import type { Action } from '../action';
 import type { Books } from '../books';
+import { survivorIdOf } from '../merges';
 import { balancePaiseOf, countOrdersOf } from '../queries/customers';
 import { requireRow } from '../readRows';
 import { act, actOnce } from './act';
@@ -14,7 +15,7 @@ const ACTIVE = { archived: false, deleted: false, ordersSeen: null };
 
 export function addCustomer(books: Books, id: string, input: CustomerInput) {
   return actOnce(books, 'customers', id, (action) =>
-    action.add('customers', id, { ...input, ...ACTIVE, createdAt: action.now }),
+    action.add('customers', id, { ...input, ...ACTIVE, mergedInto: null, createdAt: action.now }),
   );
 }
 
@@ -44,6 +45,6 @@ export const bringBackCustomer = (books: Books, id: string) =>
 
 /** New work makes a customer active again. Staff cannot clear the marks, but their order outranks them all the same. */
 export async function welcomeCustomer(action: Action, id: string): Promise<void> {
-  const customer = await requireRow(action.sql, 'customers', id, 'customerId');
+  const customer = await requireRow(action.sql, 'customers', await survivorIdOf(action.sql, id), 'customerId');
   if (!roleRefusal(action.books.actor, 'bringBack')) await action.edit('customers', customer, ACTIVE);
 }

@@ -1,6 +1,6 @@
 import { dayOf, type Day } from '../../periods';
 import { refuse } from '../../problem';
-import { formatKg } from '../../quantities/format';
+import { formatKilos } from '../../quantities/format';
 import type { Delivery, Payment } from '../../rows/types';
 import { flourHeldGrams, MAX_DELIVERIES_AN_ORDER, type OrderWithState } from '../../rules/orders';
 import type { Action } from '../action';
@@ -16,7 +16,7 @@ export interface DeliveryInput extends Pick<Delivery, 'flourGrams' | 'completes'
 
 function checkWeight({ flourGrams, completes }: DeliveryInput, availableGrams: number) {
   if (flourGrams === 0 && !completes) refuse('nothing_handed_over', 'flourGrams');
-  if (flourGrams > availableGrams) refuse('more_than_held', 'flourGrams', { held: formatKg(availableGrams) });
+  if (flourGrams > availableGrams) refuse('more_than_held', 'flourGrams', { held: formatKilos(availableGrams) });
 }
 
 const roomGramsOf = (order: OrderWithState) => Math.max(0, (order.flourProducedGrams ?? 0) - order.flourDeliveredGrams);

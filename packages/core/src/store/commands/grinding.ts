@@ -1,6 +1,6 @@
 import type { Day } from '../../periods';
 import { refuse } from '../../problem';
-import { formatKg } from '../../quantities/format';
+import { formatKilos } from '../../quantities/format';
 import { grindDeedFor } from '../../rules/deeds';
 import type { OrderWithState } from '../../rules/orders';
 import type { Action } from '../action';
@@ -17,10 +17,10 @@ export interface GrindingInput {
 
 function checkFlour(order: OrderWithState, flourGrams: number): void {
   if (flourGrams > order.wheatGrams) {
-    refuse('flour_above_wheat', 'flourProducedGrams', { wheat: formatKg(order.wheatGrams) });
+    refuse('flour_above_wheat', 'flourProducedGrams', { wheat: formatKilos(order.wheatGrams) });
   }
   if (flourGrams > 0 && flourGrams < order.flourDeliveredGrams) {
-    refuse('flour_below_delivered', 'flourProducedGrams', { delivered: formatKg(order.flourDeliveredGrams) });
+    refuse('flour_below_delivered', 'flourProducedGrams', { delivered: formatKilos(order.flourDeliveredGrams) });
   }
 }
 

@@ -3,7 +3,10 @@ import type { Books } from '../books';
 import { readMill } from '../readRows';
 import { act } from './act';
 
-export type MillInput = Pick<Mill, 'name' | 'defaultRateMilliPerKg' | 'expectedYieldBps' | 'timeZone'>;
+export type MillInput = Pick<
+  Mill,
+  'name' | 'defaultRateMilliPerKg' | 'expectedYieldBps' | 'timeZone' | 'roundOffLimitPaise' | 'upiId'
+>;
 
 export const editMill = (books: Books, changes: Partial<MillInput>) =>
   act(books, async (action) => action.edit('mills', await readMill(action.sql), changes));

@@ -1,6 +1,6 @@
 import type { Day } from '../../periods';
 import { refuse, RuleError } from '../../problem';
-import { formatKg, formatMoney } from '../../quantities/format';
+import { formatKilos, formatMoney } from '../../quantities/format';
 import { MONEY } from '../../quantities/limits';
 import type { Order, Values } from '../../rows/types';
 import { chargePaiseOf } from '../../rules/charge';
@@ -20,7 +20,13 @@ export interface OrderInput extends Pick<Order, 'customerId' | 'wheatGrams' | 'e
   day?: Day;
 }
 
-const NOT_GROUND = { flourProducedGrams: null, groundAt: null, groundDayOnly: false, expectedYieldBps: null };
+const NOT_GROUND = {
+  flourProducedGrams: null,
+  groundAt: null,
+  groundDayOnly: false,
+  expectedYieldBps: null,
+  assumedFlourGrams: null,
+};
 
 /** An order that nobody has removed or questioned. */
 const STANDING = { cancelledAt: null, cancelsGrinding: false, workSeen: null, rateFlagged: false };
@@ -48,7 +54,8 @@ export function addOrder(books: Books, id: string, { day, ...input }: OrderInput
 async function corrected(action: Action, order: OrderWithState, { day, ...changes }: Partial<OrderInput>) {
   const { wheatGrams, customerId = order.customerId, rateMilliPerKg = order.rateMilliPerKg } = changes;
   const flourGrams = order.flourProducedGrams ?? 0;
-  if (wheatGrams && wheatGrams < flourGrams) refuse('wheat_below_flour', 'wheatGrams', { flour: formatKg(flourGrams) });
+  if (wheatGrams && wheatGrams < flourGrams)
+    refuse('wheat_below_flour', 'wheatGrams', { flour: formatKilos(flourGrams) });
   if (customerId !== order.customerId) await welcomeCustomer(action, customerId);
 
   const held = { at: order.receivedAt, dayOnly: order.dayOnly };

@@ -3,25 +3,27 @@ import { refuse } from '../../problem';
 import type { Payment } from '../../rows/types';
 import type { Action } from '../action';
 import type { Books } from '../books';
+import { isSameCustomer } from '../merges';
 import { requireRow } from '../readRows';
 import { act, actOnce } from './act';
 import { dateEntry } from './dating';
 
 export interface PaymentInput extends Pick<Payment, 'customerId' | 'orderId' | 'amountPaise' | 'method' | 'note'> {
+  roundOffPaise?: number;
   day?: Day;
 }
 
 async function checkPayer({ sql }: Action, { customerId, orderId }: Pick<Payment, 'customerId' | 'orderId'>) {
   await requireRow(sql, 'customers', customerId, 'customerId');
-  if (orderId && (await requireRow(sql, 'orders', orderId, 'orderId')).customerId !== customerId) {
-    refuse('order_of_another_customer', 'orderId');
-  }
+  if (!orderId) return;
+  const order = await requireRow(sql, 'orders', orderId, 'orderId');
+  if (!(await isSameCustomer(sql, order.customerId, customerId))) refuse('order_of_another_customer', 'orderId');
 }
 
-export async function takePayment(action: Action, id: string, { day, ...input }: PaymentInput) {
+export async function takePayment(action: Action, id: string, { day, roundOffPaise = 0, ...input }: PaymentInput) {
   await checkPayer(action, input);
   const { at, dayOnly } = await dateEntry(action, { day, side: 'last', customerId: input.customerId });
-  await action.add('payments', id, { ...input, ...action.booked, paidAt: at, dayOnly });
+  await action.add('payments', id, { ...input, ...action.booked, roundOffPaise, paidAt: at, dayOnly });
 }
 
 export const addPayment = (books: Books, id: string, input: PaymentInput) =>

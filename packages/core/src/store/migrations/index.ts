@@ -1,10 +1,10 @@
 import { only, type Database } from '../database';
 import { recountTotals } from '../runningTotals';
 import { books } from './001-books';
-import { corrections } from './002-corrections';
+import { second } from './002';
 
 /** One for each format version. A released migration never changes. */
-export const MIGRATIONS = [books, corrections];
+export const MIGRATIONS = [books, second];
 
 export class NewerDatabaseError extends Error {
   constructor() {

@@ -1,6 +1,7 @@
 import type { Adjustment, Customer } from '../../rows/types';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
+import { survivorIdOf, survivorOf } from '../merges';
 import { requireRow, selectRows } from '../readRows';
 import { allOf, condition, IS_OPEN_ORDER, matching, PAGE_ROWS, pageOf, type Condition, type Page } from './conditions';
 
@@ -28,6 +29,7 @@ export const STANDING = `CASE WHEN NOT (c.deleted OR c.archived) THEN 'active' W
   WHEN c.deleted THEN 'deleted' WHEN c.archived THEN 'archived' ELSE 'active' END`;
 const IS_DELETED = `(c.deleted AND ${STANDING} = 'deleted')`;
 const IS_PUT_AWAY = `((c.deleted OR c.archived) AND ${STANDING} != 'active')`;
+const IS_NOT_MERGED = 'c.id NOT IN (SELECT customerId FROM merges)';
 const BALANCE = 'ifnull((SELECT balancePaise FROM accounts WHERE customerId = c.id), 0)';
 const HAS_OPEN_ORDER = `c.id IN (SELECT customerId FROM orders WHERE ${IS_OPEN_ORDER})`;
 const LINE = `c.id, c.name, c.village, ${BALANCE} AS balancePaise, ${STANDING} AS standing`;
@@ -42,7 +44,7 @@ const FILTERS: Record<CustomerFilter, string> = {
 
 async function linePage(sql: Sql, from: string, where: Condition, order: string, offset: number) {
   const found = await sql.all<CustomerLine>(
-    `SELECT ${LINE} FROM ${from} WHERE ${where.text} ORDER BY ${order} LIMIT ${PAGE_ROWS + 1} OFFSET ?`,
+    `SELECT ${LINE} FROM ${from} WHERE ${IS_NOT_MERGED} AND ${where.text} ORDER BY ${order} LIMIT ${PAGE_ROWS + 1} OFFSET ?`,
     [...where.parameters, offset],
   );
   return pageOf(found, () => offset + PAGE_ROWS);
@@ -68,9 +70,10 @@ export function listRecentCustomers(books: Books, search: string, offset = 0): P
 }
 
 export async function balancePaiseOf(sql: Sql, customerId: string): Promise<number> {
-  const [account] = await sql.all<{ balancePaise: number }>('SELECT balancePaise FROM accounts WHERE customerId = ?', [
-    customerId,
-  ]);
+  const [account] = await sql.all<{ balancePaise: number }>(
+    `SELECT balancePaise FROM accounts WHERE customerId = ${survivorOf('?1')}`,
+    [customerId],
+  );
   return account?.balancePaise ?? 0;
 }
 
@@ -79,7 +82,7 @@ export async function countOrdersOf(sql: Sql, customerId: string): Promise<numbe
 }
 
 export async function selectOpening(sql: Sql, customerId: string): Promise<Adjustment | undefined> {
-  const clauses = "WHERE customerId = ? AND deleted = 0 AND kind = 'opening' ORDER BY madeAt LIMIT 1";
+  const clauses = `WHERE customerId = ${survivorOf('?1')} AND deleted = 0 AND kind = 'opening' ORDER BY madeAt LIMIT 1`;
   return (await selectRows(sql, 'adjustments', clauses, [customerId]))[0];
 }
 
@@ -90,11 +93,15 @@ export const readOpening = (books: Books, customerId: string) =>
 /** Go by `standing`: new work outranks the `archived` and `deleted` marks. */
 export type CustomerAccount = Customer & CustomerLine;
 
-export function readCustomer(books: Books, id: string): Promise<CustomerAccount> {
-  return books.database.read(async (sql) => ({
-    ...(await requireRow(sql, 'customers', id)),
-    ...(await only<CustomerLine>(sql, `SELECT ${LINE} FROM customers c WHERE id = ?`, [id])),
-  }));
+/** For a merged customer, the one that they were merged into. */
+export function readCustomer(books: Books, namedId: string): Promise<CustomerAccount> {
+  return books.database.read(async (sql) => {
+    const id = await survivorIdOf(sql, namedId);
+    return {
+      ...(await requireRow(sql, 'customers', id)),
+      ...(await only<CustomerLine>(sql, `SELECT ${LINE} FROM customers c WHERE id = ?`, [id])),
+    };
+  });
 }
 
 export function readCustomerTotals(books: Books) {
@@ -103,7 +110,7 @@ export function readCustomerTotals(books: Books) {
       sql,
       `SELECT (SELECT ifnull(sum(balancePaise), 0) FROM accounts WHERE balancePaise > 0) AS owedPaise,
          EXISTS (SELECT 1 FROM customers) AS hasAny,
-         EXISTS (SELECT 1 FROM customers c WHERE ${FILTERS.putAway}) AS hasPutAway`,
+         EXISTS (SELECT 1 FROM customers c WHERE ${FILTERS.putAway} AND ${IS_NOT_MERGED}) AS hasPutAway`,
     ),
   );
 }

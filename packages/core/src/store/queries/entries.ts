@@ -4,6 +4,7 @@ import type { AdjustmentKind, Category, EntryTable, Method, TableRow } from '../
 import { isWriteBack } from '../../rules/balance';
 import type { Books } from '../books';
 import type { Sql } from '../database';
+import { survivorIdOf } from '../merges';
 import { allOf, condition, PAGE_ROWS, pageOf, type Page } from './conditions';
 
 /** In the order that entries of one instant are listed, the same on every phone. */
@@ -46,6 +47,12 @@ export interface Entry {
   customerName: string | null;
   grams: number | null;
   paise: number | null;
+  /** Of a payment: the small change that was let go, or below 0, kept. */
+  roundOffPaise: number | null;
+  /** Of an order. */
+  rateMilliPerKg: number | null;
+  extraPaise: number | null;
+  note: string | null;
   /** What it adds to the customer's balance. */
   changePaise: number;
   method: Method | null;
@@ -64,15 +71,34 @@ export function kindOf({ table, row }: TableRow<EntryTable>): EntryKind {
   return ({ orders: 'charge', deliveries: 'delivery', payments: 'payment', expenses: 'expense' } as const)[table];
 }
 
-const COLUMNS = ['customerId', 'grams', 'paise', 'changePaise', 'method', 'category', 'createdBy'] as const;
+const COLUMNS = [
+  'customerId',
+  'grams',
+  'paise',
+  'roundOffPaise',
+  'rateMilliPerKg',
+  'extraPaise',
+  'note',
+  'changePaise',
+  'method',
+  'category',
+  'createdBy',
+] as const;
 
 /** Where a kind's entries are, and the SQL for each column that it has. */
 type Source = { table: EntryTable; where?: string; at?: string; dayOnly?: string } & Partial<
   Record<(typeof COLUMNS)[number], string>
 >;
 
-const own = { customerId: 'customerId', changePaise: 'changePaise', createdBy: 'createdBy' };
-const intake = { ...own, table: 'orders', grams: 'wheatGrams', paise: 'chargePaise' } as const;
+const own = { customerId: 'customerId', changePaise: 'changePaise', createdBy: 'createdBy', note: 'note' };
+const intake = {
+  ...own,
+  table: 'orders',
+  grams: 'wheatGrams',
+  paise: 'chargePaise',
+  rateMilliPerKg: 'rateMilliPerKg',
+  extraPaise: 'extraPaise',
+} as const;
 const money = { ...own, paise: 'amountPaise', method: 'method' };
 const adjustment = (kind: AdjustmentKind): Source => ({ ...money, table: 'adjustments', where: `kind = '${kind}'` });
 
@@ -95,11 +121,18 @@ const SOURCES: Record<EntryKind, Source> = {
     createdBy: 'createdBy',
     grams: 'flourGrams',
   },
-  payment: { ...money, table: 'payments' },
+  payment: { ...money, table: 'payments', roundOffPaise: 'roundOffPaise' },
   writeBack: { ...adjustment('writeOff'), where: "kind = 'writeOff' AND amountPaise < 0" },
   writeOff: { ...adjustment('writeOff'), where: "kind = 'writeOff' AND amountPaise > 0" },
   refund: adjustment('refund'),
-  expense: { table: 'expenses', paise: 'amountPaise', method: 'method', category: 'category', createdBy: 'createdBy' },
+  expense: {
+    table: 'expenses',
+    paise: 'amountPaise',
+    method: 'method',
+    category: 'category',
+    createdBy: 'createdBy',
+    note: 'note',
+  },
 };
 
 export interface EntryFilter {
@@ -161,7 +194,8 @@ function branchFor(kind: EntryKind, deleted: 0 | 1, filter: EntryFilter, { order
   );
 }
 
-export async function selectEntries(sql: Sql, filter: EntryFilter, walk: Walk): Promise<Entry[]> {
+export async function selectEntries(sql: Sql, given: EntryFilter, walk: Walk): Promise<Entry[]> {
+  const filter = { ...given, customerId: given.customerId && (await survivorIdOf(sql, given.customerId)) };
   const live = filter.deleted === 'only' ? [] : filter.kinds;
   // A write-back comes and goes with its payment. Nobody deleted it.
   const deleted = filter.deleted ? filter.kinds.filter((kind) => kind !== 'writeBack') : [];
@@ -173,7 +207,8 @@ export async function selectEntries(sql: Sql, filter: EntryFilter, walk: Walk): 
     .map((column) => `${column} ${walk.order === 'oldestFirst' ? 'ASC' : 'DESC'}`)
     .join(', ');
   const found = await sql.all<Entry>(
-    `SELECT kind, "table", id, at, customerId, grams, paise, ifnull(changePaise, 0) AS changePaise, method, category,
+    `SELECT kind, "table", id, at, customerId, grams, paise, roundOffPaise, rateMilliPerKg, extraPaise, note,
+       ifnull(changePaise, 0) AS changePaise, method, category,
        dayOnly, isDeleted, ${IS_CHANGED} AS isChanged,
        (SELECT name FROM customers WHERE id = e.customerId) AS customerName,
        (SELECT displayName FROM members WHERE id = e.createdBy) AS memberName

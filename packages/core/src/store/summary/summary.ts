@@ -85,7 +85,11 @@ async function selectDues(sql: Sql, takings: Takings): Promise<Dues> {
   const { owedPaise, advancePaise, customers } = await selectBalances(sql, takings.range.until, 'owed', LARGEST_DEBTS);
   const closingPaise = owedPaise - advancePaise;
   const risePaise =
-    takings.broughtForwardPaise + takings.chargesPaise - takings.paymentsPaise - takings.writtenOffPaise;
+    takings.broughtForwardPaise +
+    takings.chargesPaise -
+    takings.paymentsPaise -
+    takings.writtenOffPaise -
+    takings.roundedOffPaise;
   return { openingPaise: closingPaise - risePaise, closingPaise, owedPaise, advancePaise, largestDebts: customers };
 }
 

@@ -26,7 +26,7 @@ const SUMS = [
     },
   },
   { from: 'deliveries', at: 'deliveredAt', figures: { flourDeliveredGrams: 'iif(customerId IS NULL, 0, flourGrams)' } },
-  { from: 'payments', at: 'paidAt', figures: { takenPaise: 'amountPaise' } },
+  { from: 'payments', at: 'paidAt', figures: { takenPaise: 'amountPaise', roundedOffPaise: 'roundOffPaise' } },
   {
     from: 'adjustments',
     at: 'madeAt',

@@ -5,6 +5,7 @@ import type { TableName } from '../../rows/types';
 import type { Books } from '../../store/books';
 import { only, type Transaction } from '../../store/database';
 import { addToDeviceList, readDeviceList, resetDeviceState, writeDeviceState } from '../../store/deviceState';
+import { followMerges } from '../../store/merges';
 import { enqueue, startAction } from '../../store/outbox';
 import { forEachBatch, IN_LIST } from '../../store/readRows';
 import { recountTotals, RUNNING_TOTALS } from '../../store/runningTotals';
@@ -36,6 +37,7 @@ async function deleteOthersRows(transaction: Transaction, { actor }: Books): Pro
   for (const copies of ['outbox', 'refusals']) {
     await deleteFrom(copies, "tableName || ' ' || rowId", "payload ->> 'createdBy'");
   }
+  await followMerges(transaction);
   for (const totals of RUNNING_TOTALS) await transaction.run(`DELETE FROM ${totals}`);
   await recountTotals(transaction);
 }

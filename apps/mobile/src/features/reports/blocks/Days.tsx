@@ -1,9 +1,10 @@
-import { formatKg, formatMoney, type Day, type DayTotals, type Summary } from '@mill/core';
+import { formatMoney, type Day, type DayTotals, type Summary } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '../../../components/Card';
 import { FigureLine } from '../../../components/FigureLine';
 import { formatWeekday } from '../../../i18n/dates';
 import { dotted } from '../../../i18n/describe';
+import { formatKg } from '../../../i18n/weights';
 import { DaysChart } from './DaysChart';
 
 export function Days({ summary, onOpenDay }: { summary: Summary; onOpenDay(day: Day): void }) {

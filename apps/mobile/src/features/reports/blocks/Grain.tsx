@@ -1,7 +1,8 @@
-import { formatKg, formatPercent, isYieldUnusual, type Summary } from '@mill/core';
+import { formatPercent, isYieldUnusual, type Summary } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '../../../components/Card';
 import { FigureLine } from '../../../components/FigureLine';
+import { formatKg } from '../../../i18n/weights';
 import { useFigure } from '../useFigure';
 
 export function Grain({ summary }: { summary: Summary }) {

@@ -21,9 +21,6 @@ export const corrections = `
       OR flourDeliveredGrams > ifnull(flourProducedGrams, 0));
   DROP INDEX orders_flagged;
   CREATE INDEX orders_in_conflict ON orders (receivedAt, conflicts) WHERE conflicts > 0;
-  DROP INDEX orders_by_grinding;
-  CREATE INDEX orders_by_grinding ON orders (groundAt, flourProducedGrams, wheatGrams, expectedYieldBps)
-    WHERE deleted = 0 AND cancelled = 0;
 
   CREATE INDEX orders_deleted ON orders (customerId, receivedAt) WHERE deleted = 1;
   CREATE INDEX deliveries_deleted ON deliveries (customerId, deliveredAt) WHERE deleted = 1;

@@ -1,0 +1,6 @@
+import type { StackScreens } from '../../navigation/stackScreen';
+import { BackupScreen } from './BackupScreen';
+
+export const backupScreens: StackScreens = {
+  Backup: { component: BackupScreen, title: (t) => t('titles.Backup'), isOwners: true },
+};

@@ -1,0 +1,15 @@
+import type { StackScreens } from '../../navigation/stackScreen';
+import { DeliveryFormScreen } from './DeliveryFormScreen';
+import { GrindFormScreen } from './GrindFormScreen';
+import { IntakeFormScreen } from './IntakeFormScreen';
+import { OrderScreen } from './OrderScreen';
+
+export const ordersScreens: StackScreens = {
+  Order: { component: OrderScreen, title: (t) => t('titles.Order') },
+  IntakeForm: { component: IntakeFormScreen, title: (t, { id }) => t(id ? 'entry.correct' : 'titles.IntakeForm') },
+  GrindForm: { component: GrindFormScreen, title: (t) => t('titles.GrindForm') },
+  DeliveryForm: {
+    component: DeliveryFormScreen,
+    title: (t, { id }) => t(id ? 'entry.correct' : 'titles.DeliveryForm'),
+  },
+};

@@ -1,0 +1,3 @@
+import type { StackScreens } from '../../../navigation/stackScreen';
+
+export const drawerScreens: StackScreens = {};

@@ -1,0 +1,8 @@
+import type { StackScreens } from '../../navigation/stackScreen';
+import { DuesScreen } from './DuesScreen';
+import { FigureEntriesScreen } from './FigureEntriesScreen';
+
+export const reportsScreens: StackScreens = {
+  FigureEntries: { component: FigureEntriesScreen, title: (_, { title }) => title, isOwners: true },
+  Dues: { component: DuesScreen, title: (_, { title }) => title, isOwners: true },
+};

@@ -1,0 +1,6 @@
+import type { StackScreens } from '../../navigation/stackScreen';
+import { SyncScreen } from './SyncScreen';
+
+export const syncScreens: StackScreens = {
+  Sync: { component: SyncScreen, title: (t) => t('titles.Sync') },
+};

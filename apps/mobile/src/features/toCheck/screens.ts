@@ -1,0 +1,6 @@
+import type { StackScreens } from '../../navigation/stackScreen';
+import { ToCheckScreen } from './ToCheckScreen';
+
+export const toCheckScreens: StackScreens = {
+  ToCheck: { component: ToCheckScreen, title: (t) => t('titles.ToCheck'), isOwners: true },
+};

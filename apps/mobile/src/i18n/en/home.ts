@@ -1,0 +1,30 @@
+export const home = {
+  home: {
+    collected: 'Cash collected',
+    inCash: '{{amount}} in cash',
+    atTheMill: 'At the mill',
+    openOrders: 'Open orders',
+    wheatWaiting: 'Wheat awaiting grinding',
+    flourHeld: 'Flour held for customers',
+    viewAll: 'View all',
+    backupNone: 'You have no backup yet. Export one now.',
+    backupOld: 'It is time for a backup. Export a new one.',
+  },
+  statuses: {
+    all: 'All',
+    open: 'Open',
+    received: 'Received',
+    ground: 'Ground',
+    delivered: 'Delivered',
+    cancelled: 'Cancelled',
+  },
+  orders: {
+    search: 'Customer or note',
+    from: 'From date',
+    to: 'To date',
+    anyDate: 'Any date',
+    none: 'No orders yet',
+    noneBody: 'Tap New intake when a customer brings wheat.',
+    noMatch: 'No order found',
+  },
+} as const;

@@ -1,0 +1,3 @@
+export type CollectRoutes = {
+  ToCollect: undefined;
+};

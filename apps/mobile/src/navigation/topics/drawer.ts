@@ -1,0 +1,5 @@
+import type { Day } from '@mill/core';
+
+export type DrawerRoutes = {
+  CloseDay: { day: Day };
+};

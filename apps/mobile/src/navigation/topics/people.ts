@@ -1,0 +1,5 @@
+export type PeopleRoutes = {
+  Customer: { id: string };
+  CustomerForm: { id?: string; newId?: string; name?: string };
+  PutAwayCustomers: undefined;
+};
