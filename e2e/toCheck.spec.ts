@@ -114,7 +114,7 @@ test('old rates, a paid write-off, unfit weights and a refused correction are ea
   await settle(owner, /Geeta took Ramu’s 10\skg at ₹2.50, when the mill’s rate was ₹3.00/, 'Charge ₹3.00');
   await settle(owner, /Geeta took Ramu’s 20\skg/, 'Keep ₹2.50');
   await settle(owner, /₹100.00 that you wrote off for Sita/, 'Take back ₹100.00');
-  await settle(owner, /Geeta made this correction/, 'Make this change');
+  await settle(owner, /Geeta asked for this change/, 'Make this change');
   await owner.tap('Correct wheat');
   await owner.save({ Wheat: 40 });
   await expect(owner.role('heading', 'Nothing to check')).toBeVisible();

@@ -3,9 +3,16 @@ import { FIELD_LISTS } from '../src/rows/tableLists';
 
 const ENTRY_TABLES = ['orders', 'deliveries', 'payments', 'adjustments', 'expenses'];
 
+const survivorOn = async (phone) => {
+  const survivors = new Map();
+  for (const { id } of await phone.rows('customers')) survivors.set(id, (await core.readCustomer(phone.books, id)).id);
+  return (id) => survivors.get(id) ?? id;
+};
+
 /** Each rule of true books that these break, with the row that the Owner's list must then name. */
 export async function brokenRules(phone) {
   const broken = [];
+  const survivorOf = await survivorOn(phone);
   const live = async (table) => (await phone.rows(table)).filter((row) => !row.deleted);
   const [orders, deliveries, payments, adjustments] = await Promise.all(ENTRY_TABLES.map(live));
 
@@ -30,7 +37,7 @@ export async function brokenRules(phone) {
       broken.push(['weights', order.id]);
   }
   for (const { id, orderId, customerId } of payments) {
-    if (orders.some((order) => order.id === orderId && order.customerId !== customerId))
+    if (orders.some((order) => order.id === orderId && survivorOf(order.customerId) !== survivorOf(customerId)))
       broken.push(['strayPayment', id]);
   }
   for (const table of ENTRY_TABLES) {
@@ -50,9 +57,10 @@ export async function brokenRules(phone) {
 export async function unlistedFaults(owner) {
   const doubts = (await owner.rows('doubts')).filter(({ settled }) => !settled);
   const inConflict = (await owner.rows('orders')).filter((order) => core.conflictsOf(order).length);
+  const survivorOf = await survivorOn(owner);
   const isListed = ([rule, id]) =>
     rule === 'weights'
       ? inConflict.some((order) => order.id === id)
-      : doubts.some(({ kind, subjectId }) => kind === rule && subjectId === id);
+      : doubts.some(({ kind, subjectId }) => kind === rule && survivorOf(subjectId) === survivorOf(id));
   return (await brokenRules(owner)).filter((fault) => !isListed(fault));
 }

@@ -59,7 +59,7 @@ export const corrections = {
       mend: 'Put it right',
     },
     refused: {
-      says: '{{member}} made this correction, but only you may make it now.',
+      says: '{{member}} asked for this change, but only you may make it.',
       mend: 'Make this change',
     },
     date: {

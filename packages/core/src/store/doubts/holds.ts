@@ -4,6 +4,7 @@ import { eventTimeOf, groupOf, isEntry } from '../../rows/tableLists';
 import { fieldsOf, tableRow, type Doubt, type DoubtKind, type TableRow } from '../../rows/types';
 import { conflictsOf } from '../../rules/orders';
 import type { Sql } from '../database';
+import { isSameCustomer } from '../merges';
 import { findRow, liveDeliveriesOf } from '../readRows';
 import { wantedValues } from './refusedChange';
 import { correctionsFor } from './writeOffs';
@@ -31,7 +32,8 @@ const TESTS: Record<DoubtKind, Test> = {
   async strayPayment(sql, { table, row }) {
     if (table !== 'payments' || row.deleted || !row.orderId) return false;
     const order = await findRow(sql, 'orders', row.orderId);
-    return !!order && (order.deleted || order.customerId !== row.customerId);
+    if (!order) return false;
+    return order.deleted || !(await isSameCustomer(sql, order.customerId, row.customerId));
   },
 
   /** Two people handed over the same weight of one order on one day. */

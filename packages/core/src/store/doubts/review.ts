@@ -2,9 +2,11 @@
 import { fieldsOf } from '../../rows/types';
 import { isOwner } from '../../rules/members';
 import type { Action } from '../action';
+import { survivorOf } from '../merges';
 import { IN_LIST, selectRows } from '../readRows';
 import type { RowChange } from '../saveRows';
 import { holds, type Suspicion } from './holds';
+import { regroupedIn, suspectsOfRegrouping } from './merges';
 import { suspectsIn } from './suspects';
 import { correctWriteOffs, touchedAccounts } from './writeOffs';
 
@@ -27,6 +29,10 @@ async function raiseWriteOffs(action: Action, changes: RowChange[]): Promise<voi
   }
 }
 
+async function raiseRegrouped(action: Action, changes: RowChange[]): Promise<void> {
+  for (const suspect of await suspectsOfRegrouping(action.sql, regroupedIn(changes))) await raise(action, suspect);
+}
+
 /** Settles each doubt that these changes have answered, so the list can be counted without testing it. */
 async function dropAnswered(action: Action, changes: RowChange[]): Promise<void> {
   const { sql } = action;
@@ -36,9 +42,10 @@ async function dropAnswered(action: Action, changes: RowChange[]): Promise<void>
   const touched = await selectRows(
     sql,
     'doubts',
-    `WHERE settled = 0 AND (subjectId ${IN_LIST}
+    `WHERE settled = 0 AND (? OR ${survivorOf('subjectId')} IN (SELECT ${survivorOf('value')} FROM json_each(?))
        OR coalesce((SELECT orderId FROM deliveries WHERE id = subjectId), (SELECT orderId FROM payments WHERE id = subjectId)) ${IN_LIST})`,
-    [list, list],
+    // A merge can answer a doubt about any entry of either customer.
+    [regroupedIn(changes).length, list, list],
   );
   for (const doubt of touched) if (!(await holds(sql, doubt))) await action.edit('doubts', doubt, { settled: true });
 }
@@ -53,6 +60,7 @@ export async function reviewOwnChanges(action: Action): Promise<void> {
   // Today's work is never refused, even when a wrong clock has dated the step before it tomorrow.
   const suspects = await suspectsIn(action.sql, action.changes);
   for (const suspect of suspects.filter(({ kind }) => kind === 'stepsOutOfOrder')) await raise(action, suspect);
+  await raiseRegrouped(action, action.changes);
   await dropAnswered(action, action.changes);
 }
 
@@ -61,5 +69,6 @@ export async function reviewArrivals(action: Action, changes: RowChange[]): Prom
   if (!changes.length || !isOwner(action.books.actor)) return;
   await raiseWriteOffs(action, changes);
   for (const suspect of await suspectsIn(action.sql, changes)) await raise(action, suspect);
+  await raiseRegrouped(action, changes);
   await dropAnswered(action, changes);
 }

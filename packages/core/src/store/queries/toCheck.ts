@@ -10,13 +10,14 @@ import {
   type Payment,
   type TableName,
 } from '../../rows/types';
-import { subjectOf, type Subject } from '../../rules/deeds';
+import { subjectOf, type Subject, type Subjects } from '../../rules/deeds';
 import { conflictsOf, type OrderConflict, type OrderWithState } from '../../rules/orders';
 import { millRateFor } from '../../rules/rates';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
 import { wantedValues } from '../doubts/refusedChange';
 import { correctionsFor } from '../doubts/writeOffs';
+import { survivorIdOf } from '../merges';
 import { findRow, liveDeliveriesOf, readMill, requireRow, selectRows } from '../readRows';
 import { namesFor, type NamedChange } from './history';
 
@@ -45,24 +46,57 @@ export type ToCheck = Details & {
 /** More come into view as these are settled. */
 const ITEMS_SHOWN = 30;
 
-const hasSubject = (table: TableName, condition = 'true') =>
-  `subjectTable = '${table}' AND EXISTS (SELECT 1 FROM ${table} WHERE id = subjectId AND ${condition})`;
-const hasEntry = (condition?: string) =>
-  TABLE_NAMES.filter(isEntryTable)
-    .map((table) => hasSubject(table, condition))
-    .join(' OR ');
+const customerNameOf = async (sql: Sql, id: unknown) =>
+  (typeof id === 'string' && (await findRow(sql, 'customers', await survivorIdOf(sql, id)))?.name) || null;
+
+/** How one kind of doubt is listed. `isHere` is SQL: a doubt waits until the rows that it speaks of have reached this phone. */
+interface Listing {
+  isHere: string;
+  details(sql: Sql, row: never, doubt: Doubt): Promise<Details>;
+}
+
+function about<Table extends TableName>(
+  tables: readonly Table[],
+  condition: string,
+  details: (sql: Sql, row: Subjects[Table], doubt: Doubt) => Promise<Details>,
+): Listing {
+  const isIn = (table: Table) =>
+    `subjectTable = '${table}' AND EXISTS (SELECT 1 FROM ${table} WHERE id = subjectId AND ${condition})`;
+  return { isHere: tables.map(isIn).join(' OR '), details };
+}
+
+const ENTRY_TABLES = TABLE_NAMES.filter(isEntryTable);
 const WITH_ORDER = 'orderId IN (SELECT id FROM orders)';
 
-/** The rows that each kind of doubt speaks of. It is listed once they have all reached this phone. */
-const NEEDS: Record<DoubtKind, string> = {
-  date: hasEntry('NOT deleted'),
-  refused: hasEntry(),
-  writeOff: hasSubject('customers'),
-  strayPayment: hasSubject('payments', WITH_ORDER),
-  sameFlour: hasSubject('deliveries', WITH_ORDER),
-  stepsOutOfOrder: hasSubject('orders'),
+const LISTINGS: Record<DoubtKind, Listing> = {
+  date: about(ENTRY_TABLES, 'NOT deleted', async () => ({ kind: 'date' })),
+  refused: about(ENTRY_TABLES, 'true', async (sql, row, doubt) => {
+    const fields = Object.entries(wantedValues(doubt))
+      .map(([field, after]) => ({ field, before: fieldsOf(row)[field], after }))
+      .filter(({ before, after }) => before !== after);
+    const change: Change = { at: doubt.at, by: doubt.createdBy, fields };
+    return { kind: 'refused', change: (await namesFor(sql, [change]))[0]! };
+  }),
+  writeOff: about(['customers'], 'true', async (sql, customer, { at }) => {
+    let paise = 0;
+    for (const { id, kind, paise: wantedPaise } of await correctionsFor(sql, customer.id, at)) {
+      const held = await findRow(sql, 'adjustments', id);
+      paise += (held && !held.deleted ? held.amountPaise : 0) - (kind === 'writeOff' ? wantedPaise : -wantedPaise);
+    }
+    return { kind: 'writeOff', paise };
+  }),
+  strayPayment: about(['payments'], WITH_ORDER, async (sql, payment) => {
+    const order = await requireRow(sql, 'orders', payment.orderId!);
+    return { kind: 'strayPayment', payment, order, orderCustomerName: await customerNameOf(sql, order.customerId) };
+  }),
+  sameFlour: about(['deliveries'], WITH_ORDER, async (sql, delivery) => ({
+    kind: 'sameFlour',
+    delivery,
+    order: await requireRow(sql, 'orders', delivery.orderId),
+  })),
+  stepsOutOfOrder: about(['orders'], 'true', async (_, order) => ({ kind: 'stepsOutOfOrder', order })),
 };
-const HAS_ITS_ROWS = `CASE kind ${DOUBT_KINDS.map((kind) => `WHEN '${kind}' THEN ${NEEDS[kind]}`).join(' ')} END`;
+const HAS_ITS_ROWS = `CASE kind ${DOUBT_KINDS.map((kind) => `WHEN '${kind}' THEN ${LISTINGS[kind].isHere}`).join(' ')} END`;
 
 /** Two phones can raise the same doubt. The earliest stands for both. */
 const OPEN_DOUBTS = `SELECT id, min(at) FROM doubts WHERE settled = 0 AND ${HAS_ITS_ROWS} GROUP BY kind, subjectId, wanted`;
@@ -74,35 +108,6 @@ async function conflictDetails(sql: Sql, order: OrderWithState, kind: OrderConfl
   const delivery = deliveries.filter(({ flourGrams }) => flourGrams > 0).pop()!;
   const isTwice = deliveries.length > 1 && order.flourProducedGrams !== null;
   return isTwice ? { kind: 'deliveredTwice', order, delivery } : { kind, order };
-}
-
-const customerNameOf = async (sql: Sql, id: unknown) =>
-  (typeof id === 'string' && (await findRow(sql, 'customers', id))?.name) || null;
-
-async function doubtDetails(sql: Sql, doubt: Doubt, { table, row }: Subject): Promise<Details> {
-  const { kind, at, createdBy } = doubt;
-  if (kind === 'stepsOutOfOrder' && table === 'orders') return { kind, order: row };
-  if (kind === 'sameFlour' && table === 'deliveries') {
-    return { kind, delivery: row, order: await requireRow(sql, 'orders', row.orderId) };
-  }
-  if (kind === 'strayPayment' && table === 'payments') {
-    const order = await requireRow(sql, 'orders', row.orderId!);
-    return { kind, payment: row, order, orderCustomerName: await customerNameOf(sql, order.customerId) };
-  }
-  if (kind === 'writeOff') {
-    let paise = 0;
-    for (const { id, kind, paise: wantedPaise } of await correctionsFor(sql, row.id, at)) {
-      const held = await findRow(sql, 'adjustments', id);
-      paise += (held && !held.deleted ? held.amountPaise : 0) - (kind === 'writeOff' ? wantedPaise : -wantedPaise);
-    }
-    return { kind, paise };
-  }
-  if (kind !== 'refused') return { kind: 'date' };
-  const fields = Object.entries(wantedValues(doubt))
-    .map(([field, after]) => ({ field, before: fieldsOf(row)[field], after }))
-    .filter(({ before, after }) => before !== after);
-  const change: Change = { at, by: createdBy, fields };
-  return { kind, change: (await namesFor(sql, [change]))[0]! };
 }
 
 async function namesOf(sql: Sql, { table, row }: Subject, memberId: unknown) {
@@ -132,7 +137,7 @@ export function listToCheck(books: Books): Promise<ToCheck[]> {
       const subject = subjectOf(doubt.subjectTable, await requireRow(sql, doubt.subjectTable, doubt.subjectId));
       const memberId = doubt.kind === 'refused' ? doubt.createdBy : fieldsOf(subject.row).createdBy;
       const shared = { id: doubt.id, at: doubt.at, subject, doubt, ...(await namesOf(sql, subject, memberId)) };
-      items.push({ ...shared, ...(await doubtDetails(sql, doubt, subject)) });
+      items.push({ ...shared, ...(await LISTINGS[doubt.kind].details(sql, subject.row as never, doubt)) });
     }
     return items.sort((a, b) => a.at - b.at).slice(0, ITEMS_SHOWN);
   });

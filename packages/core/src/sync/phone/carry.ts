@@ -6,6 +6,7 @@ import { isEntryTable, isServerKept, TABLE_NAMES } from '../../rows/tableLists';
 import { fieldsOf, type Mill, type Rows, type TableName } from '../../rows/types';
 import { asNameOnly, isOwner } from '../../rules/members';
 import { mayWrite } from '../../rules/permissions';
+import { isWalkIn } from '../../rules/walkIn';
 import { nowIn, type Books } from '../../store/books';
 import type { Sql, Transaction } from '../../store/database';
 import { addToDeviceList, DEVICE_LISTS, readDeviceList, writeDeviceState } from '../../store/deviceState';
@@ -117,7 +118,8 @@ export async function continuesMill(earlier: Books, books: Books): Promise<boole
   const accounts = await earlier.database.read((sql) =>
     sql.all<{ id: string }>('SELECT customerId AS id FROM accounts'),
   );
-  const customerIds = accounts.map(({ id }) => id);
+  // Every mill has the same walk-in customer.
+  const customerIds = accounts.map(({ id }) => id).filter((id) => !isWalkIn(id));
   return books.database.read(async (sql) => {
     if (await findRow(sql, 'members', earlier.actor.id)) return true;
     return (await rowsById(sql, 'customers', customerIds)).size > 0;

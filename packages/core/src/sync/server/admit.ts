@@ -4,15 +4,18 @@ import { id as idField } from '../../rows/fields';
 import { editRow, mergeRows } from '../../rows/merge';
 import { stampOf } from '../../rows/stamps';
 import { eventTimeOf, groupOf, isEntry, isTableName } from '../../rows/tableLists';
-import { tableRow, type Order, type Rows, type TableName, type TableRow } from '../../rows/types';
+import { tableRow, type Order, type Payment, type Rows, type TableName, type TableRow } from '../../rows/types';
 import { fromWire, toWire, WireError } from '../../rows/wire';
 import { isOwner } from '../../rules/members';
 import { isDeletionOutranked, MAX_DELIVERIES_AN_ORDER } from '../../rules/orders';
 import { mayRead } from '../../rules/permissions';
+import type { Suspicion } from '../../store/doubts/holds';
+import { wantedText } from '../../store/doubts/refusedChange';
 import type { PushResult } from '../protocol';
 import { judgeEdit, judgeNewRow } from './judgeRow';
 import type { MillCopy, RowKey } from './millCopy';
 import { flagAfterRateChange, withServersFlag } from './rateFlags';
+import { isRoundedTooFar } from './roundOffs';
 import { SendingWindow, type Sender } from './sendingWindow';
 import { dayInZone, isTimeZone } from './timeZones';
 import { WorkingRows } from './workingRows';
@@ -28,6 +31,7 @@ const REASONS: Partial<Record<ProblemCode, string>> = {
   not_today: 'Staff may change an entry only on the day it was made.',
   order_finished: 'This order is already delivered or cancelled.',
   fixed_field: 'Members, invites and the author of an entry cannot be changed by a sync.',
+  walk_in_fixed: 'The walk-in customer cannot be changed.',
   other_mill: 'This row belongs to another mill.',
   too_many_deliveries: `An order has at most ${MAX_DELIVERIES_AN_ORDER} deliveries.`,
   too_many_changes: 'This row has been changed too many times.',
@@ -103,6 +107,7 @@ class Push {
     if (verdict === held) return undefined;
     working.put(tableRow(table, verdict));
     this.doubtDates(sent, newDatesIn(sent, held));
+    if (sent.table === 'payments') this.limitRoundOff(verdict as Payment, held as Payment | undefined);
     if (sent.table === 'orders') this.keepIfWorkedOn(sent.row.id);
     if (sent.table === 'deliveries') this.keepIfWorkedOn(sent.row.orderId);
   }
@@ -126,7 +131,25 @@ class Push {
   private doubtDates(sent: TableRow, dates: Instant[]): void {
     const at = dates.find((date) => this.window.isDoubtful(date));
     if (at === undefined || !isEntry(sent)) return;
-    const about = { kind: 'date', subjectTable: sent.table, subjectId: sent.row.id, at, wanted: '' } as const;
+    this.askOwner({ kind: 'date', subjectTable: sent.table, subjectId: sent.row.id, at, wanted: '' });
+  }
+
+  /** The money was taken, so the payment is kept. What it let go stays owed, unless the Owner agrees. */
+  private limitRoundOff(payment: Payment, held: Payment | undefined): void {
+    if (!isRoundedTooFar(this.sender, this.mill, this.window.earliest, payment, held)) return;
+    const kept = editRow('payments', payment, { roundOffPaise: 0 }, 0);
+    this.working.put(tableRow('payments', kept));
+    // Dated after the server's own edit, which would otherwise count as the Owner's answer.
+    const at = kept.updatedAt + 1;
+    const wanted = wantedText(
+      'payments',
+      kept,
+      editRow('payments', kept, { roundOffPaise: payment.roundOffPaise }, at),
+    );
+    this.askOwner({ kind: 'refused', subjectTable: 'payments', subjectId: kept.id, at, wanted });
+  }
+
+  private askOwner(about: Suspicion): void {
     const stamped = { id: this.copy.newId(), updatedAt: this.now, stamps: null };
     this.working.put(tableRow('doubts', { ...stamped, ...about, createdBy: this.sender.id, settled: false }));
   }

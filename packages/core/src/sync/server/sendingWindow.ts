@@ -18,7 +18,7 @@ const SLACK_MS = 10 * MINUTE_MS;
  * now. Stamps and dates are only the sender's word, and are held to this.
  */
 export class SendingWindow {
-  private readonly earliest: Instant;
+  readonly earliest: Instant;
   private readonly latest: Instant;
 
   constructor(
