@@ -1,1 +1,5 @@
-export const peopleKeys = {};
+import { named } from './named';
+
+export const peopleKeys = {
+  walkInJobs: named('walkInJobs'),
+};

@@ -24,6 +24,7 @@ import { layout } from '../../design/layout';
 import { describeBalance } from '../../i18n/describe';
 import { showToast } from '../../native/toast';
 import { useNavigator, type Routes, type ScreenProps } from '../../navigation/routes';
+import { handBackCustomer } from '../../shared/customers/chosenCustomer';
 import { useNewId, useScreenForm } from '../../shared/useScreenForm';
 
 const schema = z.object({
@@ -95,13 +96,16 @@ function CustomerForm({ customer, params }: { customer: CustomerAccount | null; 
   const entryForm = useScreenForm({
     schema,
     initial: {
-      name: customer?.name ?? params.name ?? '',
+      name: customer?.name ?? params.search ?? '',
       phone: customer?.phone ?? '',
       village: customer?.village ?? '',
       notes: customer?.notes ?? '',
     },
-    save: (values, changes) =>
-      customer ? editCustomer(books, customer.id, changes) : addCustomer(books, params.newId ?? newId, values),
+    async save(values, changes) {
+      if (customer) return editCustomer(books, customer.id, changes);
+      await addCustomer(books, newId, values);
+      if (params.askerId) handBackCustomer(params.askerId, newId);
+    },
   });
   return (
     <Form {...entryForm}>

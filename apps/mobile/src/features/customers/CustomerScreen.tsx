@@ -2,6 +2,7 @@ import {
   ADJUSTMENT_KINDS,
   bringBackCustomer,
   formatMoney,
+  isWalkIn,
   listLedger,
   listOrders,
   mayWrite,
@@ -34,6 +35,7 @@ import { KIND_LOOKS } from '../../shared/entries/kindLooks';
 import { OrderRow } from '../../shared/orders/OrderRow';
 import { PagedList } from '../../shared/PagedList';
 import { shareStatement } from './statement';
+import { WalkInJobs } from './WalkInJobs';
 
 /** A second balance from the paper book would double the first. */
 const confirmChange = (name: string, opening: Adjustment) =>
@@ -158,6 +160,10 @@ function Account({ customer }: { customer: CustomerAccount }) {
 const ledgerRow = (line: LedgerLine) => <LedgerRow line={line} />;
 
 export function CustomerScreen({ route: { params } }: ScreenProps<'Customer'>) {
+  return isWalkIn(params.id) ? <WalkInJobs /> : <Ledger params={params} />;
+}
+
+function Ledger({ params }: { params: { id: string } }) {
   const { t } = useTranslation();
   const ledger = usePages(queryKeys.ledger(params.id), (books, after: Parameters<typeof listLedger>[2]) =>
     listLedger(books, params.id, after),

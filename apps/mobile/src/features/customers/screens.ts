@@ -1,13 +1,19 @@
+import { isWalkIn } from '@mill/core';
 import type { StackScreens } from '../../navigation/stackScreen';
 import { CustomerScreen } from './CustomerScreen';
 import { CustomerFormScreen } from './CustomerFormScreen';
+import { PickCustomerScreen } from './PickCustomerScreen';
 import { PutAwayCustomersScreen } from './PutAwayCustomersScreen';
 
 export const customersScreens: StackScreens = {
-  Customer: { component: CustomerScreen, title: (t) => t('titles.Customer') },
+  Customer: {
+    component: CustomerScreen,
+    title: (t, { id }) => t(isWalkIn(id) ? 'customers.walkIn' : 'titles.Customer'),
+  },
   CustomerForm: {
     component: CustomerFormScreen,
     title: (t, { id }) => t(id ? 'customers.edit' : 'titles.CustomerForm'),
   },
+  PickCustomer: { component: PickCustomerScreen, title: (t) => t('customers.pickAnother') },
   PutAwayCustomers: { component: PutAwayCustomersScreen, title: (t) => t('titles.PutAwayCustomers') },
 };

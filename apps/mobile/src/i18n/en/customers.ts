@@ -30,8 +30,12 @@ export const customers = {
     noneBody: 'Each customer gets a ledger of their wheat, flour and payments.',
     owedInAll: 'Owed in all: {{amount}}',
     pick: 'Which customer?',
+    pickAnother: 'Change customer',
     search: 'Name, phone or village',
     walkIn: 'Walk-in',
+    walkInHint: 'A stranger, with no account',
+    walkInBody: 'These are strangers’ jobs. Each is paid for by itself, so there is no balance.',
+    walkInSides: { owes: 'unpaid jobs', advance: 'to hand back' },
     unknown: 'Unknown customer',
   },
 } as const;

@@ -1,5 +1,7 @@
 export type PeopleRoutes = {
   Customer: { id: string };
-  CustomerForm: { id?: string; newId?: string; name?: string };
+  /** With an `askerId`, the customer is handed back to the picker whose `search` did not find them. */
+  CustomerForm: { id?: string; askerId?: string; search?: string };
+  PickCustomer: { askerId: string; withoutWalkIn?: boolean };
   PutAwayCustomers: undefined;
 };

@@ -1,33 +1,39 @@
-import { useCallback, useState, type ComponentProps } from 'react';
+import { useCallback, type ComponentProps } from 'react';
 import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Form } from '../../components/form/Form';
+import { useNavigator } from '../../navigation/routes';
+import { useChosenCustomer } from './chosenCustomer';
 import { CustomerPicker } from './CustomerPicker';
 import { CustomerCard } from './CustomerRow';
 
 /** A form with a `customerId`. It starts as the picker until it has one. */
 export function CustomerFirstForm<Typed extends FieldValues, Values extends FieldValues>({
   children,
+  withoutWalkIn,
   ...props
-}: ComponentProps<typeof Form<Typed, Values>>) {
+}: ComponentProps<typeof Form<Typed, Values>> & { withoutWalkIn?: boolean }) {
+  const navigator = useNavigator();
   const { control, setValue, getValues } = props.form as unknown as UseFormReturn<{
     customerId: string;
     orderId?: string | null;
   }>;
   const customerId = useWatch({ control, name: 'customerId' });
-  const [isPicking, setIsPicking] = useState(!customerId);
   const pick = useCallback(
     (id: string) => {
-      if (id !== getValues('customerId') && getValues('orderId')) setValue('orderId', null);
-      setValue('customerId', id);
-      setIsPicking(false);
+      const lastId = getValues('customerId');
+      if (id === lastId) return;
+      if (getValues('orderId')) setValue('orderId', null);
+      // The first pick only opens the form, so there is nothing yet to lose by leaving.
+      setValue('customerId', id, { shouldDirty: !!lastId });
     },
     [getValues, setValue],
   );
+  const askerId = useChosenCustomer(pick);
 
-  if (isPicking) return <CustomerPicker onPick={pick} />;
+  if (!customerId) return <CustomerPicker onPick={pick} withoutWalkIn={withoutWalkIn} />;
   return (
     <Form {...props}>
-      <CustomerCard id={customerId} onPress={() => setIsPicking(true)} />
+      <CustomerCard id={customerId} onPress={() => navigator.navigate('PickCustomer', { askerId, withoutWalkIn })} />
       {children}
     </Form>
   );

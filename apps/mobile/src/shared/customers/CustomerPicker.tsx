@@ -1,37 +1,32 @@
-import { listRecentCustomers, readCustomer, type CustomerLine } from '@mill/core';
-import { useFocusEffect } from '@react-navigation/native';
+import { listRecentCustomers, WALK_IN_ID, type CustomerLine } from '@mill/core';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchBox } from '../../components/Input';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { useBooks } from '../../data/books';
 import { usePages } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
 import { useNavigator } from '../../navigation/routes';
 import { PagedList } from '../PagedList';
-import { useNewId } from '../useScreenForm';
-import { CustomerRow } from './CustomerRow';
+import { useChosenCustomer } from './chosenCustomer';
+import { CustomerCard, CustomerRow } from './CustomerRow';
 
-export function CustomerPicker({ onPick }: { onPick(customerId: string): void }) {
+interface CustomerPickerProps {
+  onPick(customerId: string): void;
+  withoutWalkIn?: boolean;
+}
+
+export function CustomerPicker({ onPick, withoutWalkIn }: CustomerPickerProps) {
   const { t } = useTranslation();
-  const books = useBooks();
   const navigator = useNavigator();
   const [search, setSearch] = useState('');
   const pages = usePages(queryKeys.recentCustomers(search), (books, offset?: number) =>
     listRecentCustomers(books, search, offset),
   );
 
-  // A customer who is added from here gets this id, and is picked on the way back.
-  const newId = useNewId();
-  useFocusEffect(
-    useCallback(() => {
-      readCustomer(books, newId).then(
-        () => onPick(newId),
-        () => undefined,
-      );
-    }, [books, newId, onPick]),
-  );
+  const askerId = useChosenCustomer(onPick);
+  // Above a name that was found, Walk-in would catch the tap that was meant for it.
+  const showsWalkIn = !withoutWalkIn && (!search.trim() || pages.data?.length === 0);
 
   const row = useCallback(
     (customer: CustomerLine) => <CustomerRow customer={customer} onPress={() => onPick(customer.id)} />,
@@ -48,6 +43,7 @@ export function CustomerPicker({ onPick }: { onPick(customerId: string): void })
             {t('customers.pick')}
           </Text>
           <SearchBox label={t('customers.search')} value={search} onChangeText={setSearch} autoFocus />
+          {showsWalkIn && <CustomerCard id={WALK_IN_ID} onPress={() => onPick(WALK_IN_ID)} />}
         </>
       }
       empty={
@@ -59,7 +55,7 @@ export function CustomerPicker({ onPick }: { onPick(customerId: string): void })
       }
       add={{
         label: t('customers.add'),
-        onPress: () => navigator.navigate('CustomerForm', { newId, name: search.trim() }),
+        onPress: () => navigator.navigate('CustomerForm', { askerId, search: search.trim() }),
       }}
     />
   );

@@ -1,10 +1,11 @@
-import { formatMoney, type CustomerLine } from '@mill/core';
+import { formatMoney, isWalkIn, type CustomerLine } from '@mill/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useCustomer } from '../../data/queries';
 import { size } from '../../design/tokens';
+import { customerNameOf } from '../../i18n/customerName';
 import { dotted } from '../../i18n/describe';
 import { useNavigator } from '../../navigation/routes';
 
@@ -19,15 +20,17 @@ export const CustomerRow = memo(function CustomerRow({
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { id, name, village, balancePaise, standing } = customer;
+  const side = balancePaise > 0 ? 'owes' : 'advance';
+  const sideWords = t(isWalkIn(id) ? `customers.walkInSides.${side}` : `balance.${side}`);
   return (
     <ListRow
-      icon="account-outline"
+      icon={isWalkIn(id) ? 'walk' : 'account-outline'}
       tint={standing === 'active' ? 'primary' : 'muted'}
-      title={name || t('customers.unknown')}
+      title={customerNameOf(id, name)}
       subtitle={dotted(village, standing !== 'active' && t(`standings.${standing}`))}
       figure={formatMoney(Math.abs(balancePaise))}
       figureTone={balancePaise > 0 ? 'accent' : balancePaise < 0 ? 'primary' : 'muted'}
-      underFigure={balancePaise ? t(balancePaise > 0 ? 'balance.owes' : 'balance.advance') : undefined}
+      underFigure={balancePaise ? sideWords : undefined}
       onPress={onPress ?? (() => navigator.push('Customer', { id }))}
     />
   );
@@ -35,17 +38,36 @@ export const CustomerRow = memo(function CustomerRow({
 
 export const customerRow = (customer: CustomerLine) => <CustomerRow customer={customer} />;
 
-/** One customer's row by itself, with their balance as it stands. */
-export function CustomerCard({ id, onPress }: { id: string; onPress?(): void }) {
+interface CustomerCardProps {
+  id: string;
+  onPress?(): void;
+}
+
+/** With no figure: that would be other strangers' money. */
+function WalkInRow({ id, onPress }: CustomerCardProps) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  return (
+    <ListRow
+      icon="walk"
+      title={t('customers.walkIn')}
+      subtitle={t('customers.walkInHint')}
+      onPress={onPress ?? (() => navigator.push('Customer', { id }))}
+    />
+  );
+}
+
+function NamedRow({ id, onPress }: CustomerCardProps) {
   const { data, isPending } = useCustomer(id);
+  const unknown = { id, name: '', village: null, balancePaise: 0, standing: 'active' } as const;
+  return !isPending && <CustomerRow customer={data ?? unknown} onPress={onPress} />;
+}
+
+/** One customer's row by itself, with their balance as it stands. */
+export function CustomerCard(props: CustomerCardProps) {
   return (
     <Card style={{ minHeight: size.row }}>
-      {!isPending && (
-        <CustomerRow
-          customer={{ id, name: '', village: null, balancePaise: 0, standing: 'active', ...data }}
-          onPress={onPress}
-        />
-      )}
+      {isWalkIn(props.id) ? <WalkInRow {...props} /> : <NamedRow {...props} />}
     </Card>
   );
 }

@@ -3,9 +3,10 @@ import { refuse } from '../../problem';
 import { formatMoney } from '../../quantities/format';
 import type { Adjustment } from '../../rows/types';
 import { BEFORE_ALL_ENTRIES } from '../../rules/balance';
+import { isWalkIn, WALK_IN_ID } from '../../rules/walkIn';
 import type { Action } from '../action';
 import type { Books } from '../books';
-import type { Sql } from '../database';
+import { only, type Sql } from '../database';
 import { selectOpening } from '../queries/customers';
 import { selectAccountLines } from '../queries/ledger';
 import { findRow, requireRow } from '../readRows';
@@ -37,10 +38,29 @@ export async function checkWriteOff(sql: Sql, writeOff: Checked, held?: Checked)
   if ((isRaised || isMoved) && writeOff.amountPaise > thenPaise) refuse('not_owed_then', 'day', owed(thenPaise));
 }
 
+/** What strangers paid beyond their own jobs and have not had back. One's unpaid bag takes nothing from another's refund. */
+async function walkInAdvancePaise(sql: Sql, refundId: string): Promise<number> {
+  const live = 'customerId = ?1 AND deleted = 0';
+  const { paise } = await only<{ paise: number }>(
+    sql,
+    `SELECT ifnull(sum(max(0, -owedPaise)), 0)
+       - (SELECT ifnull(sum(changePaise), 0) FROM adjustments WHERE ${live} AND id != ?2) AS paise
+     FROM (SELECT sum(changePaise) AS owedPaise
+       FROM (SELECT id AS orderId, changePaise FROM orders WHERE ${live}
+         UNION ALL SELECT orderId, changePaise FROM payments WHERE ${live})
+       GROUP BY orderId)`,
+    [WALK_IN_ID, refundId],
+  );
+  return paise;
+}
+
 /** Money that was handed back must be recorded. But so large a refund is more often a slip of the thumb. */
 async function checkRefund(sql: Sql, refund: Checked, held?: Checked): Promise<void> {
   if (refund.amountPaise <= (held?.amountPaise ?? 0)) return;
-  const advancePaise = Math.max(0, -(await balancesWithout(sql, refund)).nowPaise);
+  const overpaidPaise = isWalkIn(refund.customerId)
+    ? await walkInAdvancePaise(sql, refund.id)
+    : -(await balancesWithout(sql, refund)).nowPaise;
+  const advancePaise = Math.max(0, overpaidPaise);
   if (refund.amountPaise > advancePaise)
     refuse('more_than_advance', 'amountPaise', { advance: formatMoney(advancePaise) });
 }
@@ -52,6 +72,7 @@ export async function refuseSecondOpening(sql: Sql, customerId: string): Promise
 /** The checked values of a new adjustment, or of a corrected one. */
 async function valuesFor(action: Action, id: string, input: AdjustmentInput, held?: Adjustment) {
   const { customerId, kind, amountPaise, note, day } = input;
+  if (isWalkIn(customerId) && kind !== 'refund') refuse('walk_in_fixed');
   if (kind === 'opening' && amountPaise === 0) refuse('is_zero', 'amountPaise');
   if (kind !== 'opening' && amountPaise <= 0) refuse('not_above_zero', 'amountPaise');
   const heldDating = held && { at: held.madeAt, dayOnly: held.dayOnly };

@@ -2,11 +2,13 @@ import { refuse } from '../../problem';
 import { formatMoney } from '../../quantities/format';
 import type { Customer } from '../../rows/types';
 import { roleRefusal } from '../../rules/permissions';
+import { isWalkIn } from '../../rules/walkIn';
 import type { Action } from '../action';
 import type { Books } from '../books';
 import { survivorIdOf } from '../merges';
 import { balancePaiseOf, countOrdersOf } from '../queries/customers';
-import { requireRow } from '../readRows';
+import { findRow, requireRow } from '../readRows';
+import { WALK_IN_VALUES } from '../walkInRow';
 import { act, actOnce } from './act';
 
 export type CustomerInput = Pick<Customer, 'name' | 'phone' | 'village' | 'notes'>;
@@ -43,8 +45,12 @@ export function deleteCustomer(books: Books, id: string) {
 export const bringBackCustomer = (books: Books, id: string) =>
   act(books, async (action) => action.edit('customers', await action.rowFor('bringBack', 'customers', id), ACTIVE));
 
-/** New work makes a customer active again. Staff cannot clear the marks, but their order outranks them all the same. */
+/**
+ * New work makes a customer active again. Staff cannot clear the marks, but their order outranks them all the same.
+ * The first stranger's job adds Walk-in.
+ */
 export async function welcomeCustomer(action: Action, id: string): Promise<void> {
+  if (isWalkIn(id) && !(await findRow(action.sql, 'customers', id))) await action.add('customers', id, WALK_IN_VALUES);
   const customer = await requireRow(action.sql, 'customers', await survivorIdOf(action.sql, id), 'customerId');
   if (!roleRefusal(action.books.actor, 'bringBack')) await action.edit('customers', customer, ACTIVE);
 }

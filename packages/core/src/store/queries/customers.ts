@@ -1,8 +1,10 @@
 import type { Adjustment, Customer } from '../../rows/types';
+import { isWalkIn, WALK_IN_ID } from '../../rules/walkIn';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
 import { survivorIdOf, survivorOf } from '../merges';
 import { requireRow, selectRows } from '../readRows';
+import { WALK_IN_VALUES } from '../walkInRow';
 import { allOf, condition, IS_OPEN_ORDER, matching, PAGE_ROWS, pageOf, type Condition, type Page } from './conditions';
 
 export type CustomerFilter = 'all' | 'owing' | 'openOrders' | 'putAway';
@@ -30,6 +32,7 @@ export const STANDING = `CASE WHEN NOT (c.deleted OR c.archived) THEN 'active' W
 const IS_DELETED = `(c.deleted AND ${STANDING} = 'deleted')`;
 const IS_PUT_AWAY = `((c.deleted OR c.archived) AND ${STANDING} != 'active')`;
 const IS_NOT_MERGED = 'c.id NOT IN (SELECT customerId FROM merges)';
+const IS_NAMED = `c.id != '${WALK_IN_ID}'`;
 const BALANCE = 'ifnull((SELECT balancePaise FROM accounts WHERE customerId = c.id), 0)';
 const HAS_OPEN_ORDER = `c.id IN (SELECT customerId FROM orders WHERE ${IS_OPEN_ORDER})`;
 const LINE = `c.id, c.name, c.village, ${BALANCE} AS balancePaise, ${STANDING} AS standing`;
@@ -59,9 +62,13 @@ export function listCustomers(
   return books.database.read((sql) => linePage(sql, 'customers c', where, 'c.searchKey, c.id', offset));
 }
 
-/** For pickers: the most recent first. A search also finds archived customers, who may have come back. */
+/** For pickers: the most recent first, without Walk-in. A search also finds archived customers, who may have come back. */
 export function listRecentCustomers(books: Books, search: string, offset = 0): Promise<Page<CustomerLine, number>> {
-  const where = allOf(matching('c.searchKey', search), condition(search.trim() ? `NOT ${IS_DELETED}` : FILTERS.all));
+  const where = allOf(
+    matching('c.searchKey', search),
+    condition(IS_NAMED),
+    condition(search.trim() ? `NOT ${IS_DELETED}` : FILTERS.all),
+  );
   // The table named first is read first: the matches when searching, or else the latest accounts until the page is full.
   const tables = search.trim() ? 'customers c CROSS JOIN accounts a' : 'accounts a CROSS JOIN customers c';
   return books.database.read((sql) =>
@@ -93,9 +100,12 @@ export const readOpening = (books: Books, customerId: string) =>
 /** Go by `standing`: new work outranks the `archived` and `deleted` marks. */
 export type CustomerAccount = Customer & CustomerLine;
 
-/** For a merged customer, the one that they were merged into. */
+const WALK_IN = { ...WALK_IN_VALUES, id: WALK_IN_ID, updatedAt: 0, stamps: null, standing: 'active' } as const;
+
+/** For a merged customer, the one that they were merged into. Walk-in is there before its first job adds its row. */
 export function readCustomer(books: Books, namedId: string): Promise<CustomerAccount> {
   return books.database.read(async (sql) => {
+    if (isWalkIn(namedId)) return { ...WALK_IN, balancePaise: await balancePaiseOf(sql, namedId) };
     const id = await survivorIdOf(sql, namedId);
     return {
       ...(await requireRow(sql, 'customers', id)),
@@ -109,7 +119,7 @@ export function readCustomerTotals(books: Books) {
     only<{ owedPaise: number; hasAny: number; hasPutAway: number }>(
       sql,
       `SELECT (SELECT ifnull(sum(balancePaise), 0) FROM accounts WHERE balancePaise > 0) AS owedPaise,
-         EXISTS (SELECT 1 FROM customers) AS hasAny,
+         EXISTS (SELECT 1 FROM customers c WHERE ${IS_NAMED}) AS hasAny,
          EXISTS (SELECT 1 FROM customers c WHERE ${FILTERS.putAway} AND ${IS_NOT_MERGED}) AS hasPutAway`,
     ),
   );
