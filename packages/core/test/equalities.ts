@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import * as core from '../src';
+import { accountOf } from './recount';
 import { allPages } from './testMill';
 
 const sum = (rows, valueOf) => rows.reduce((total, row) => total + valueOf(row), 0);
@@ -18,9 +19,10 @@ async function recounter(phone) {
   const orders = everyOrder.filter((order) => !isCancelled(order));
   const charge = (order) => Math.floor((order.wheatGrams * order.rateMilliPerKg + 5000) / 10_000) + order.extraPaise;
   const amount = (row) => row.amountPaise;
+  const pointers = new Map((await phone.rows('customers')).map(({ id, mergedInto }) => [id, mergedInto]));
   const changes = [
     ...orders.map((row) => [row.customerId, row.receivedAt, charge(row)]),
-    ...payments.map((row) => [row.customerId, row.paidAt, -row.amountPaise]),
+    ...payments.map((row) => [row.customerId, row.paidAt, -row.amountPaise - row.roundOffPaise]),
     ...adjustments.map((row) => [
       row.customerId,
       row.madeAt,
@@ -31,7 +33,7 @@ async function recounter(phone) {
     [
       ...core.groupBy(
         changes.filter(([, time]) => time < instant),
-        ([id]) => id,
+        ([id]) => accountOf(pointers, id),
       ),
     ].map(([id, own]) => ({ id, balancePaise: sum(own, (change) => change[2]) }));
 
@@ -49,12 +51,20 @@ async function recounter(phone) {
       sum(within(adjustments, 'madeAt', { kind: 'refund', ...wanted }), amount);
     const spent = (wanted) => sum(within(expenses, 'spentAt', wanted), amount);
     const closing = balancesAt(until).map((each) => each.balancePaise);
+    const ground = within(orders, 'groundAt');
+    const weighed = ground.filter((row) => row.assumedFlourGrams !== row.flourProducedGrams);
+    const weighedFlourGrams = sum(weighed, (row) => row.flourProducedGrams);
+    const weighedWheatGrams = sum(weighed, (row) => row.wheatGrams);
     return {
       orders: within(orders, 'receivedAt').length,
       cancelledOrders: within(everyOrder.filter(isCancelled), 'receivedAt').length,
       wheatGrams: sum(within(orders, 'receivedAt'), (row) => row.wheatGrams),
       chargesPaise: sum(within(orders, 'receivedAt'), charge),
-      flourProducedGrams: sum(within(orders, 'groundAt'), (row) => row.flourProducedGrams),
+      flourProducedGrams: sum(ground, (row) => row.flourProducedGrams),
+      wheatGroundGrams: sum(ground, (row) => row.wheatGrams),
+      weighedFlourGrams,
+      weighedWheatGrams,
+      yieldBps: weighed.length ? Math.round((10_000 * weighedFlourGrams) / weighedWheatGrams) : null,
       flourDeliveredGrams: sum(
         within(deliveries, 'deliveredAt').filter((row) => orders.some(({ id }) => id === row.orderId)),
         (row) => row.flourGrams,
@@ -64,6 +74,7 @@ async function recounter(phone) {
       netPaise: paid() - spent(),
       broughtForwardPaise: sum(within(adjustments, 'madeAt', { kind: 'opening' }), amount),
       writtenOffPaise: sum(within(adjustments, 'madeAt', { kind: 'writeOff' }), amount),
+      roundedOffPaise: sum(within(payments, 'paidAt'), (row) => row.roundOffPaise),
       byMethod: Object.fromEntries(
         core.METHODS.map((method) => [
           method,
@@ -94,6 +105,7 @@ const BEHIND = [
   ['flourProducedGrams', ['ground'], (entry) => entry.grams],
   ['flourDeliveredGrams', ['delivery'], (entry) => entry.grams],
   ['netPaise', ['payment', 'refund', 'expense'], (entry) => (entry.kind === 'payment' ? entry.paise : -entry.paise)],
+  ['roundedOffPaise', ['payment'], (entry) => entry.roundOffPaise],
   ['broughtForwardPaise', ['opening'], (entry) => entry.paise],
   ['writtenOffPaise', ['writeOff', 'writeBack'], (entry) => entry.paise],
 ];

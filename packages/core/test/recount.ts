@@ -1,4 +1,4 @@
-// Adds up the JSON of a version 1 backup the slow and obvious way, from docs/reports.md and docs/formats.md.
+// Adds up the JSON of a backup the slow and obvious way, from docs/reports.md and docs/formats.md.
 // It imports nothing, so that a mistake in core cannot also be a mistake here. It trusts no stored charge or status.
 
 const METHODS = ['cash', 'upi', 'other'];
@@ -27,6 +27,20 @@ const moneyBy = (names, paiseOf) => Object.fromEntries(names.map((name) => [name
 const chargeOf = (order) =>
   divideHalfUp(parse(order.wheatKg, 3) * parse(order.ratePerKg, 3) + parse(order.extraCharge, 6), 10_000n);
 
+/** Whose account a customer's entries count in. `pointers` holds each customer's `mergedInto`, by id. */
+export function accountOf(pointers, customerId) {
+  const visited = [];
+  let id = customerId;
+  while (!visited.includes(id)) {
+    visited.push(id);
+    if (!pointers.has(pointers.get(id))) return id;
+    id = pointers.get(id);
+  }
+  return visited.slice(visited.indexOf(id)).sort()[0];
+}
+
+const pointersIn = (tables) => new Map(tables.customers.map(({ id, mergedInto }) => [id, mergedInto]));
+
 /** Everything that happened and still stands. `owed` is what an event adds to its customer's balance. */
 function eventsOf(tables) {
   const live = (table) => tables[table].filter((row) => !row.deleted);
@@ -34,18 +48,27 @@ function eventsOf(tables) {
   const deliveries = live('deliveries').filter(({ orderId }) => liveOrderIds.has(orderId));
   const deliveredOrderIds = new Set(deliveries.map(({ orderId }) => orderId));
   const events = [];
-  const add = (type, time, { id, customerId, method, category }, figures) =>
-    events.push({ type, at: Date.parse(time), id, customerId, method, category, ...figures });
+  const pointers = pointersIn(tables);
+  function add(type, time, { id, customerId, method, category }, figures) {
+    const account = accountOf(pointers, customerId);
+    events.push({ type, at: Date.parse(time), id, customerId: account, method, category, ...figures });
+  }
 
   for (const order of live('orders')) {
     const wheat = parse(order.wheatKg, 3);
     const wasWorkedOn = order.groundAt || deliveredOrderIds.has(order.id);
     if (order.cancelledAt && !wasWorkedOn) add('cancelled', order.receivedAt, order, {});
     else add('charge', order.receivedAt, order, { wheat, owed: chargeOf(order) });
-    if (order.groundAt) add('grinding', order.groundAt, order, { wheat, flour: parse(order.flourProducedKg, 3) });
+    if (!order.groundAt) continue;
+    const flour = parse(order.flourProducedKg, 3);
+    const isWeighed = !order.assumedFlourKg || parse(order.assumedFlourKg, 3) !== flour;
+    add('grinding', order.groundAt, order, { wheat, flour, isWeighed });
   }
   for (const row of deliveries) add('delivery', row.deliveredAt, row, { flour: parse(row.kg, 3) });
-  for (const row of live('payments')) add('payment', row.paidAt, row, { owed: -parse(row.amount, 2) });
+  for (const row of live('payments')) {
+    const [taken, rounded] = [parse(row.amount, 2), parse(row.roundOff ?? '0', 2)];
+    add('payment', row.paidAt, row, { taken, rounded, owed: -taken - rounded });
+  }
   for (const row of live('adjustments')) {
     add(row.kind, row.madeAt, row, { owed: parse(row.amount, 2) * (row.kind === 'writeOff' ? -1n : 1n) });
   }
@@ -71,8 +94,8 @@ function periodLine(events, period) {
     sum(all(type).filter(isCounted), (event) => event[figure]);
   const paidBy = (method) => (event) => event.method === method;
   const takenLessRefunds = (isCounted = undefined) =>
-    -total('payment', 'owed', isCounted) - total('refund', 'owed', isCounted);
-  const wheatGround = total('grinding', 'wheat');
+    total('payment', 'taken', isCounted) - total('refund', 'owed', isCounted);
+  const weighed = (figure) => total('grinding', figure, ({ isWeighed }) => isWeighed);
   const closing = balancesAfter([...before, ...during]);
 
   return {
@@ -81,7 +104,7 @@ function periodLine(events, period) {
     cancelledJobs: all('cancelled').length,
     wheatKg: kg(total('charge', 'wheat')),
     flourProducedKg: kg(total('grinding', 'flour')),
-    yieldPct: wheatGround ? print(divideHalfUp(total('grinding', 'flour') * 10_000n, wheatGround), 2) : null,
+    yieldPct: weighed('wheat') ? print(divideHalfUp(weighed('flour') * 10_000n, weighed('wheat')), 2) : null,
     flourDeliveredKg: kg(total('delivery', 'flour')),
     charges: money(total('charge', 'owed')),
     payments: money(takenLessRefunds()),
@@ -94,6 +117,7 @@ function periodLine(events, period) {
     duesOpening: money(sum(balancesAfter(before), (paise) => paise)),
     broughtForward: money(total('opening', 'owed')),
     writtenOff: money(-total('writeOff', 'owed')),
+    roundedOff: money(total('payment', 'rounded')),
     duesClosing: money(sum(closing, (paise) => paise)),
     owedClosing: money(sum(closing, (paise) => (paise > 0n ? paise : 0n))),
     advanceClosing: money(sum(closing, (paise) => (paise < 0n ? -paise : 0n))),
@@ -107,7 +131,7 @@ function methodTotals(events, period, method) {
       (event) => event[figure],
     );
   return {
-    taken: money(-total('payment', 'owed')),
+    taken: money(total('payment', 'taken')),
     refunded: money(total('refund', 'owed')),
     spent: money(total('expense', 'spent')),
   };
@@ -134,6 +158,6 @@ export function recount(backup, timeZone = 'Asia/Kolkata') {
   return {
     period: (period) => periodLine(events, period),
     method: (period, method) => methodTotals(events, period, method),
-    ledger: (customerId) => ledgerLines(events, customerId),
+    ledger: (customerId) => ledgerLines(events, accountOf(pointersIn(backup.tables), customerId)),
   };
 }

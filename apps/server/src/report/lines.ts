@@ -27,6 +27,7 @@ export function summaryLine(period: string, summary: Summary) {
     duesOpening: money(dues.openingPaise),
     broughtForward: money(summary.broughtForwardPaise),
     writtenOff: money(summary.writtenOffPaise),
+    roundedOff: money(summary.roundedOffPaise),
     duesClosing: money(dues.closingPaise),
     owedClosing: money(dues.owedPaise),
     advanceClosing: money(dues.advancePaise),

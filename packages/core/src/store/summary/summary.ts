@@ -28,7 +28,7 @@ export interface Takings extends Totals, Breakdown {
   range: TimeRange;
   /** Every day of the period. They add up to it. */
   days: DayTotals[];
-  /** Null when nothing was ground. */
+  /** Of the flour that was weighed. Null when none was. */
   yieldBps: number | null;
 }
 
@@ -48,7 +48,7 @@ export interface Comparison extends ReturnType<typeof earlierDays> {
 }
 
 export interface Summary extends Takings {
-  /** What was expected of the period's grindings when they were done. Null when nothing was ground. */
+  /** What was expected of the weighed grindings when they were done. Null when there are none. */
   expectedYieldBps: number | null;
   dues: Dues;
   /** Null when those days have no entries. */
@@ -70,15 +70,15 @@ async function selectTakings(sql: Sql, period: Period): Promise<Takings> {
     period,
     range,
     days: perDay.map((each, index) => ({ ...each, day: dayNames[index]! })),
-    yieldBps: totals.wheatGroundGrams ? shareBpsOf(totals.flourProducedGrams, totals.wheatGroundGrams) : null,
+    yieldBps: totals.weighedWheatGrams ? shareBpsOf(totals.weighedFlourGrams, totals.weighedWheatGrams) : null,
   };
 }
 
 async function selectExpectedYield(sql: Sql, takings: Takings): Promise<number | null> {
-  const { wheatGroundGrams, wheatWithYieldGrams, expectedFlourGramBps, range } = takings;
-  if (!wheatGroundGrams) return null;
+  const { weighedWheatGrams, wheatWithYieldGrams, expectedFlourGramBps, range } = takings;
+  if (!weighedWheatGrams) return null;
   const usualBps = valueAt(await readMill(sql), 'expectedYieldBps', range.from);
-  return scaleHalfUp(expectedFlourGramBps + (wheatGroundGrams - wheatWithYieldGrams) * usualBps, 1, wheatGroundGrams);
+  return scaleHalfUp(expectedFlourGramBps + (weighedWheatGrams - wheatWithYieldGrams) * usualBps, 1, weighedWheatGrams);
 }
 
 async function selectDues(sql: Sql, takings: Takings): Promise<Dues> {

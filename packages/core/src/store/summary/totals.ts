@@ -1,6 +1,9 @@
 import type { TimeRange } from '../../periods';
 import type { Sql } from '../database';
 
+/** Flour that was only worked out from the expected yield says nothing about the real yield. */
+export const IS_WEIGHED = 'assumedFlourGrams IS NOT flourProducedGrams';
+
 /** Each figure is a sum over the live rows of one table, by one event time. */
 const SUMS = [
   {
@@ -20,9 +23,11 @@ const SUMS = [
     figures: {
       flourProducedGrams: 'flourProducedGrams',
       wheatGroundGrams: 'wheatGrams',
-      // Of the grindings that kept their expected yield: their wheat, and that wheat times the yield.
-      wheatWithYieldGrams: 'iif(expectedYieldBps IS NULL, 0, wheatGrams)',
-      expectedFlourGramBps: 'wheatGrams * expectedYieldBps',
+      weighedFlourGrams: `iif(${IS_WEIGHED}, flourProducedGrams, 0)`,
+      weighedWheatGrams: `iif(${IS_WEIGHED}, wheatGrams, 0)`,
+      // Of the weighed grindings that kept their expected yield: their wheat, and that wheat times the yield.
+      wheatWithYieldGrams: `iif(${IS_WEIGHED} AND expectedYieldBps IS NOT NULL, wheatGrams, 0)`,
+      expectedFlourGramBps: `iif(${IS_WEIGHED}, wheatGrams * expectedYieldBps, 0)`,
     },
   },
   { from: 'deliveries', at: 'deliveredAt', figures: { flourDeliveredGrams: 'iif(customerId IS NULL, 0, flourGrams)' } },
