@@ -1,43 +1,23 @@
 import {
   ALL_TIME,
   dayOf,
-  formatSignedMoney,
+  daysOf,
   nowIn,
   rangeOf,
+  readCustomer,
   readMillSettings,
   readStatement,
   stepPeriod,
   type Books,
   type Customer,
-  type LedgerLine,
   type Period,
-  type Statement,
 } from '@mill/core';
 import { t } from 'i18next';
 import { ask, attempt } from '../../components/questions';
-import { formatDate, formatEntryDate, formatPeriod } from '../../i18n/dates';
-import { describeBalance, dotted } from '../../i18n/describe';
-import { formatKg } from '../../i18n/weights';
+import { customerNameOf } from '../../i18n/customerName';
+import { formatDate, formatPeriod } from '../../i18n/dates';
 import { shareText } from '../../native/shareText';
-
-function lineText({ at, kind, grams, method, changePaise, balancePaise }: LedgerLine): string {
-  const what = dotted(
-    formatEntryDate(at),
-    t(`kinds.${kind}`),
-    grams !== null && formatKg(grams),
-    method && t(`methods.${method}`),
-  );
-  return changePaise ? `${what}\n   ${formatSignedMoney(changePaise)} → ${describeBalance(balancePaise)}` : what;
-}
-
-function statementText(heading: string[], { openingPaise, lines, closingPaise }: Statement): string {
-  return [
-    heading.join('\n'),
-    `${t('statement.opening')}: ${describeBalance(openingPaise)}`,
-    lines.map(lineText).join('\n') || t('statement.noEntries'),
-    `${t('statement.closing')}: ${describeBalance(closingPaise)}`,
-  ].join('\n\n');
-}
+import { statementText } from './statementText';
 
 const SPANS = ['thisMonth', 'lastMonth', 'everything'] as const;
 
@@ -55,13 +35,15 @@ export function shareStatement(books: Books, customer: Customer): Promise<void> 
     const thisMonth: Period = { unit: 'month', day: today };
     const month = span === 'lastMonth' ? stepPeriod(thisMonth, -1, today) : thisMonth;
     const isEverything = span === 'everything';
-    const heading = [
-      (await readMillSettings(books)).name,
-      t('statement.title', { customer: dotted(customer.name, customer.village) }),
-      isEverything ? t('statement.upTo', { date: formatDate(today) }) : formatPeriod(month),
-    ];
-    await shareText(
-      statementText(heading, await readStatement(books, customer.id, isEverything ? ALL_TIME : rangeOf(month))),
-    );
+    const heading = {
+      mill: (await readMillSettings(books)).name,
+      customer: customerNameOf(customer.id, customer.name),
+      village: customer.village,
+      span: isEverything ? t('statement.upTo', { date: formatDate(today) }) : formatPeriod(month),
+      lastDay: span === 'lastMonth' ? daysOf(month).pop() : undefined,
+    };
+    const statement = await readStatement(books, customer.id, isEverything ? ALL_TIME : rangeOf(month));
+    const { balancePaise } = await readCustomer(books, customer.id);
+    await shareText(statementText(heading, statement, balancePaise));
   });
 }
