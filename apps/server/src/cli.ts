@@ -1,5 +1,6 @@
 #!/usr/bin/env node
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
+import type { ReportOptions } from './report/report';
 
 // Each command loads its own code, so a report does not wait for the web server's.
 const program = new Command('flour-mill-ledger')
@@ -14,16 +15,18 @@ Settings: PORT, HOST, DATA_DIR, DATABASE_URL, SMTP_URL, MAIL_FROM, SMS_URL,
 
 program
   .command('report')
-  .description("print a backup's summaries, or one customer's ledger, as JSON lines")
+  .description(
+    "print a backup's summaries, its debts by age or one customer's ledger as JSON lines, or its entries as CSV",
+  )
   .argument('<file>', 'a backup exported from the app')
   .argument('[periods...]', "months (YYYY-MM) or days (YYYY-MM-DD), in this machine's time zone")
-  .option('--ledger <customer-id>', "print this customer's ledger instead")
-  .action(async (file: string, periods: string[], { ledger }: { ledger?: string }) => {
-    if (!ledger === !periods.length)
-      throw new Error('Give either periods or --ledger, such as: report backup.json 2026-01');
-    const { reportLedger, reportPeriods } = await import('./report/report');
-    await (ledger ? reportLedger(file, ledger) : reportPeriods(file, periods));
-  });
+  .addOption(new Option('--ledger <customer-id>', "print this customer's ledger instead").conflicts(['ageing', 'csv']))
+  .addOption(new Option('--ageing', "print what is owed at each period's end, by the age of the debt").conflicts('csv'))
+  .option('--csv', 'print the entries of one period, which may also be an April to March year (2025-2026)')
+  .option('--balances', "with --csv: print customers' balances at the period's end instead")
+  .action(async (file: string, periods: string[], options: ReportOptions) =>
+    (await import('./report/report')).report(file, periods, options),
+  );
 
 program
   .command('sign-in-code')

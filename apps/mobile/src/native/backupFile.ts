@@ -1,36 +1,13 @@
 import { BACKUP_CHUNK_BYTES, checkBackupSize, type BackupSource } from '@mill/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-
-export type FileWriter = (write: (text: string) => void) => Promise<void>;
+import { fileInEmptied, removeFolder } from './folders';
 
 export interface PickedFile {
   open(): Promise<BackupSource>;
   /** Removes any copy that was made to read it. A backup has no PIN, so none may stay on the phone. */
   discard(): void;
-}
-
-function remove(folder: Directory): void {
-  if (folder.exists) folder.delete();
-}
-
-function fileInEmptied(folder: Directory, name: string): File {
-  remove(folder);
-  folder.create();
-  return new File(folder, name);
-}
-
-/** Writes the file a piece at a time, then offers it in the share sheet. */
-export async function shareBackupFile(name: string, writeAll: FileWriter): Promise<void> {
-  // The last export is cleared only now, because another app may read it long after the sheet has closed.
-  const file = fileInEmptied(new Directory(Paths.cache, 'backups'), name);
-  file.create();
-  const handle = file.open(FileMode.WriteOnly);
-  const encoder = new TextEncoder();
-  await writeAll((text) => handle.writeBytes(encoder.encode(text))).finally(() => handle.close());
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
 }
 
 function sourceOf(file: File): BackupSource {
@@ -70,6 +47,6 @@ export async function pickBackupFile(): Promise<PickedFile | undefined> {
       }
       return sourceOf(copy);
     },
-    discard: () => remove(folder),
+    discard: () => removeFolder(folder),
   };
 }

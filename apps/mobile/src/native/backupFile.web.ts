@@ -1,20 +1,6 @@
 import { BACKUP_CHUNK_BYTES, type BackupSource } from '@mill/core';
 import { getDocumentAsync } from 'expo-document-picker';
-import type { FileWriter, PickedFile } from './backupFile';
-
-let lastAddress = '';
-
-/** A download. Each piece becomes a blob at once, which the browser keeps outside the page's memory. */
-export async function shareBackupFile(name: string, writeAll: FileWriter): Promise<void> {
-  URL.revokeObjectURL(lastAddress);
-  const pieces: Blob[] = [];
-  await writeAll((text) => pieces.push(new Blob([text])));
-  const file = new Blob(pieces, { type: 'application/json' });
-  // A blob that found no room fails only when it is read.
-  await file.slice(-1).text();
-  lastAddress = URL.createObjectURL(file);
-  Object.assign(document.createElement('a'), { href: lastAddress, download: name }).click();
-}
+import type { PickedFile } from './backupFile';
 
 function sourceOf(file: File): BackupSource {
   return {

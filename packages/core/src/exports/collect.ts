@@ -1,1 +1,4 @@
-export {};
+export * from '../accountant/files';
+export * from '../accountant/spans';
+export * from '../dialNumber';
+export * from '../store/summary/ageing';

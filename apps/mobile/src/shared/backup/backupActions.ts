@@ -15,14 +15,15 @@ import { withProgress } from '../../components/progress';
 import { attempt, confirm, tell } from '../../components/questions';
 import { formatDateTime } from '../../i18n/dates';
 import { describeRestore } from '../../i18n/describeBackup';
-import { pickBackupFile, shareBackupFile, type PickedFile } from '../../native/backupFile';
+import { pickBackupFile, type PickedFile } from '../../native/backupFile';
+import { shareFile } from '../../native/shareFile';
 import { showToast } from '../../native/toast';
 
 export function exportAndShare(books: Books): Promise<void> {
   return attempt(async () => {
     const name = `flour-mill-backup-${dayOf(nowIn(books))}.json`;
     await withProgress(t('backup.exporting'), (report) =>
-      shareBackupFile(name, (write) => exportBackup(books, write, report)),
+      shareFile('backups', name, (write) => exportBackup(books, write, report)),
     );
     // Neither a share sheet nor a download tells the app whether it was cancelled.
     const isSaved = await confirm({

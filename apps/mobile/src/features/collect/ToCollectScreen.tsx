@@ -1,0 +1,113 @@
+import {
+  DEBT_AGES,
+  DEBTOR_ORDERS,
+  formatCount,
+  formatMoney,
+  listDebtors,
+  readAgeing,
+  type Ageing,
+  type DebtAge,
+  type Debtor,
+  type DebtorOrder,
+} from '@mill/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Rule } from '../../components/Card';
+import { Toggle } from '../../components/Choices';
+import { Loaded } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
+import { Stat, StatRow } from '../../components/Stat';
+import { usePages, useRead } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
+import { useToday } from '../../data/today';
+import { useNavigator, type ScreenProps } from '../../navigation/routes';
+import { PagedList } from '../../shared/PagedList';
+import { DebtorRow } from './DebtorRow';
+
+const debtorRow = (debtor: Debtor) => <DebtorRow debtor={debtor} />;
+
+function DebtorList({ age, totals }: { age?: DebtAge; totals(ageing: Ageing): ReactNode }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [order, setOrder] = useState<DebtorOrder>('largest');
+  const ageing = useRead(queryKeys.ageing(today), (books) => readAgeing(books, today), { keepsLast: true });
+  const pages = usePages(queryKeys.debtors(today, { order, age }), (books, offset?: number) =>
+    listDebtors(books, today, { order, age }, offset),
+  );
+  return (
+    <Loaded query={ageing}>
+      {(figures) => (
+        <PagedList
+          pages={pages}
+          row={debtorRow}
+          header={
+            pages.data?.length !== 0 && (
+              <>
+                <Card>{totals(figures)}</Card>
+                <Toggle<DebtorOrder>
+                  label={t('collect.sort')}
+                  value={order}
+                  onChange={setOrder}
+                  options={DEBTOR_ORDERS.map((value) => ({ value, label: t(`collect.orders.${value}`) }))}
+                />
+              </>
+            )
+          }
+          empty={<Notice icon="check" title={t(age ? 'collect.nobodyOfAge' : 'collect.nobody')} />}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+function Totals({ debtors, owedPaise, paiseByAge }: Ageing) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  return (
+    <>
+      <StatRow>
+        <Stat
+          isLarge
+          tone="accent"
+          label={t('collect.owed', { count: debtors, customers: formatCount(debtors) })}
+          value={formatMoney(owedPaise)}
+        />
+      </StatRow>
+      <Rule />
+      <StatRow>
+        {DEBT_AGES.map((age) => (
+          <Stat
+            key={age}
+            label={t(`collect.ages.${age}`)}
+            value={formatMoney(paiseByAge[age])}
+            tone={paiseByAge[age] ? 'text' : 'muted'}
+            onPress={() => navigator.navigate('DebtsOfAge', { age })}
+          />
+        ))}
+      </StatRow>
+    </>
+  );
+}
+
+export const ToCollectScreen = () => <DebtorList totals={(ageing) => <Totals {...ageing} />} />;
+
+/** The customers behind one age's total, each with their part of it. */
+export function DebtsOfAgeScreen({ route: { params } }: ScreenProps<'DebtsOfAge'>) {
+  const { t } = useTranslation();
+  return (
+    <DebtorList
+      age={params.age}
+      totals={({ paiseByAge }) => (
+        <StatRow>
+          <Stat
+            isLarge
+            tone="accent"
+            label={t('collect.owedOfAge')}
+            value={formatMoney(paiseByAge[params.age])}
+            note={t('collect.oldestFirst')}
+          />
+        </StatRow>
+      )}
+    />
+  );
+}
