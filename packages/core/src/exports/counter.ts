@@ -1,1 +1,5 @@
-export {};
+export * from '../rules/tender';
+export { nameWalkIn } from '../store/commands/orders';
+export * from '../store/commands/visits';
+export { duesForBags, readOpenBags, readPayersDues, type Bag, type OpenBags, type Payer } from '../store/queries/bags';
+export { readVisit, type Visit, type VisitOutcome } from '../store/queries/visits';

@@ -4,8 +4,18 @@ import type { Mill, Order } from '../rows/types';
 
 const TOLERANCE_BPS = 500;
 
-export const expectedFlourGrams = (wheatGrams: number, expectedYieldBps: number) =>
-  Math.max(1, scaleHalfUp(wheatGrams, expectedYieldBps, WHOLE_BPS));
+const FLOUR_STEP_GRAMS = 50;
+
+/** To the nearest 50 g, unless that would be nothing at all or more than the wheat. */
+export function expectedFlourGrams(wheatGrams: number, expectedYieldBps: number): number {
+  const steppedGrams = scaleHalfUp(wheatGrams, expectedYieldBps, WHOLE_BPS * FLOUR_STEP_GRAMS) * FLOUR_STEP_GRAMS;
+  if (steppedGrams > 0 && steppedGrams <= wheatGrams) return steppedGrams;
+  return Math.max(1, scaleHalfUp(wheatGrams, expectedYieldBps, WHOLE_BPS));
+}
+
+/** Nobody weighed this order's flour: its weight is the expected one. */
+export const isFlourAssumed = (order: Pick<Order, 'flourProducedGrams' | 'assumedFlourGrams'>) =>
+  order.flourProducedGrams !== null && order.flourProducedGrams === order.assumedFlourGrams;
 
 /** More than five points from the expected yield. Compared without dividing, so the edge is exact. */
 export function isYieldUnusual(flourGrams: number, wheatGrams: number, expectedYieldBps: number): boolean {

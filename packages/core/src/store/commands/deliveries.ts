@@ -1,14 +1,16 @@
 import { dayOf, type Day } from '../../periods';
 import { refuse } from '../../problem';
 import { formatKilos } from '../../quantities/format';
-import type { Delivery, Payment } from '../../rows/types';
+import type { Delivery } from '../../rows/types';
 import { flourHeldGrams, MAX_DELIVERIES_AN_ORDER, type OrderWithState } from '../../rules/orders';
 import type { Action } from '../action';
 import type { Books } from '../books';
 import { deliveriesOf, requireRow } from '../readRows';
 import { act, actOnce } from './act';
 import { dateEntry, keepInOrder, type Dating } from './dating';
-import { takePayment } from './payments';
+import { moveWalkIn } from './orders';
+import { takePayment, type PaymentInput } from './payments';
+import { refuseWalkInDebt } from './walkIns';
 
 export interface DeliveryInput extends Pick<Delivery, 'flourGrams' | 'completes'> {
   day?: Day;
@@ -45,20 +47,30 @@ export async function checkRoomFor(action: Action, delivery: Delivery): Promise<
   keepAfterGrinding(dayOf(delivery.deliveredAt), order);
 }
 
-interface NewDelivery extends DeliveryInput {
-  orderId: string;
-  payment?: Pick<Payment, 'amountPaise' | 'method'>;
+/** Resolves to the order, as it was before. */
+export async function handOver(action: Action, id: string, orderId: string, { day, ...input }: DeliveryInput) {
+  const order = await action.rowFor('deliver', 'orders', orderId);
+  checkWeight(input, flourHeldGrams(order));
+  if ((await deliveriesOf(action.sql, orderId)).length >= MAX_DELIVERIES_AN_ORDER) refuse('too_many_deliveries');
+  const dating = await dateDelivery(action, order, day);
+  await action.add('deliveries', id, { ...input, ...action.booked, ...dating, orderId });
+  return order;
 }
 
-export function deliverOrder(books: Books, id: string, { orderId, payment, day, ...input }: NewDelivery) {
+interface NewDelivery extends DeliveryInput {
+  orderId: string;
+  payment?: Pick<PaymentInput, 'amountPaise' | 'roundOffPaise' | 'method'>;
+  /** Whom a walk-in job that is not paid in full belongs to. */
+  namedCustomerId?: string;
+}
+
+export function deliverOrder(books: Books, id: string, { orderId, payment, namedCustomerId, ...input }: NewDelivery) {
   return actOnce(books, 'deliveries', id, async (action) => {
-    const order = await action.rowFor('deliver', 'orders', orderId);
-    checkWeight(input, flourHeldGrams(order));
-    if ((await deliveriesOf(action.sql, orderId)).length >= MAX_DELIVERIES_AN_ORDER) refuse('too_many_deliveries');
-    const dating = await dateDelivery(action, order, day);
-    await action.add('deliveries', id, { ...input, ...action.booked, ...dating, orderId });
-    if (!payment) return;
-    await takePayment(action, books.newId(), { ...payment, customerId: order.customerId, orderId, note: '', day });
+    if (namedCustomerId) await moveWalkIn(action, orderId, namedCustomerId);
+    const { customerId } = await handOver(action, id, orderId, input);
+    const { day } = input;
+    if (payment) await takePayment(action, books.newId(), { ...payment, customerId, orderId, note: '', day });
+    await refuseWalkInDebt(action, orderId);
   });
 }
 

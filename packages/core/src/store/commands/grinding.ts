@@ -3,24 +3,27 @@ import { refuse } from '../../problem';
 import { formatKilos } from '../../quantities/format';
 import { grindDeedFor } from '../../rules/deeds';
 import type { OrderWithState } from '../../rules/orders';
+import { expectedFlourGrams, expectedYieldBpsOf, isFlourAssumed } from '../../rules/yield';
 import type { Action } from '../action';
 import type { Books } from '../books';
 import { liveDeliveriesOf, readMill } from '../readRows';
 import { act } from './act';
+import { isFlourFreeToFollow, reweighHandOver } from './assumedFlour';
 import { dateEntry, keepInOrder } from './dating';
 
 export interface GrindingInput {
-  flourProducedGrams: number;
+  /** As it was weighed. Left out, the flour is assumed to be the expected weight. */
+  flourProducedGrams?: number;
   /** Today, or the day that the grinding already has, unless given. */
   day?: Day;
 }
 
-function checkFlour(order: OrderWithState, flourGrams: number): void {
+function checkFlour(order: OrderWithState, flourGrams: number, deliveredGrams: number): void {
   if (flourGrams > order.wheatGrams) {
     refuse('flour_above_wheat', 'flourProducedGrams', { wheat: formatKilos(order.wheatGrams) });
   }
-  if (flourGrams > 0 && flourGrams < order.flourDeliveredGrams) {
-    refuse('flour_below_delivered', 'flourProducedGrams', { delivered: formatKilos(order.flourDeliveredGrams) });
+  if (flourGrams > 0 && flourGrams < deliveredGrams) {
+    refuse('flour_below_delivered', 'flourProducedGrams', { delivered: formatKilos(deliveredGrams) });
   }
 }
 
@@ -37,10 +40,20 @@ async function dateGrinding(action: Action, order: OrderWithState, day: Day | un
 /** Marks an order ground, or corrects its grinding. */
 export async function recordGrinding(action: Action, id: string, { flourProducedGrams, day }: GrindingInput) {
   const order = await action.rowFor(grindDeedFor, 'orders', id);
-  if (flourProducedGrams !== order.flourProducedGrams) checkFlour(order, flourProducedGrams);
+  const yieldBps = expectedYieldBpsOf(order, await readMill(action.sql));
+  const guessGrams = isFlourAssumed(order) ? order.flourProducedGrams! : expectedFlourGrams(order.wheatGrams, yieldBps);
+  const flourGrams = flourProducedGrams ?? guessGrams;
+  const follows = await isFlourFreeToFollow(action, order);
+  if (flourGrams !== order.flourProducedGrams) checkFlour(order, flourGrams, follows ? 0 : order.flourDeliveredGrams);
   const { at, dayOnly } = await dateGrinding(action, order, day);
-  const expectedYieldBps = order.groundAt === null ? (await readMill(action.sql)).expectedYieldBps : undefined;
-  await action.edit('orders', order, { flourProducedGrams, groundAt: at, groundDayOnly: dayOnly, expectedYieldBps });
+  await action.edit('orders', order, {
+    flourProducedGrams: flourGrams,
+    assumedFlourGrams: flourProducedGrams === undefined ? flourGrams : null,
+    groundAt: at,
+    groundDayOnly: dayOnly,
+    expectedYieldBps: order.groundAt === null ? yieldBps : undefined,
+  });
+  if (follows) await reweighHandOver(action, id, flourGrams);
 }
 
 export const grindOrder = (books: Books, id: string, input: GrindingInput) =>

@@ -1,17 +1,24 @@
 import type { Day } from '../../periods';
-import { refuse, RuleError } from '../../problem';
+import { refuse } from '../../problem';
 import { formatKilos, formatMoney } from '../../quantities/format';
 import { MONEY } from '../../quantities/limits';
 import type { Order, Values } from '../../rows/types';
 import { chargePaiseOf } from '../../rules/charge';
 import type { OrderWithState } from '../../rules/orders';
+import { isWalkIn } from '../../rules/walkIn';
+import { expectedFlourGrams, expectedYieldBpsOf } from '../../rules/yield';
 import type { Action } from '../action';
 import type { Books } from '../books';
+import { refundFor } from '../queries/bags';
 import { liveDeliveriesOf, livePaymentsFor, readMill, requireRow } from '../readRows';
 import { act, actOnce } from './act';
+import { isFlourFreeToFollow, reweighHandOver } from './assumedFlour';
 import { welcomeCustomer } from './customers';
 import { dateEntry, keepInOrder } from './dating';
-import { deleteOrder } from './removal';
+import { markDeleted } from './deleteOrder';
+import { refusingAs } from './refusingAs';
+import { dropRoundOffsFor } from './roundOffs';
+import { refuseWalkInAdvance, refuseWalkInDebt } from './walkIns';
 
 export interface OrderInput extends Pick<Order, 'customerId' | 'wheatGrams' | 'extraPaise' | 'note'> {
   /** The mill's default rate, unless given. */
@@ -37,25 +44,36 @@ async function checkCharge(action: Action, id: string) {
   if (chargePaise > MONEY.max) refuse('charge_too_large', 'wheatGrams', { max: formatMoney(MONEY.max) });
 }
 
-export function addOrder(books: Books, id: string, { day, ...input }: OrderInput) {
-  return actOnce(books, 'orders', id, async (action) => {
-    const { defaultRateMilliPerKg } = await readMill(action.sql);
-    const rateMilliPerKg = input.rateMilliPerKg ?? defaultRateMilliPerKg;
-    if (rateMilliPerKg !== defaultRateMilliPerKg) action.allow('reprice', 'rateMilliPerKg');
-    await welcomeCustomer(action, input.customerId);
-    const { at, dayOnly } = await dateEntry(action, { day, side: 'first', customerId: input.customerId });
-    const values = { ...input, ...action.booked, ...NOT_GROUND, ...STANDING, rateMilliPerKg, receivedAt: at, dayOnly };
-    await action.add('orders', id, values);
-    await checkCharge(action, id);
-  });
+export async function receiveWheat(action: Action, id: string, { day, ...input }: OrderInput): Promise<void> {
+  const { defaultRateMilliPerKg } = await readMill(action.sql);
+  const rateMilliPerKg = input.rateMilliPerKg ?? defaultRateMilliPerKg;
+  if (rateMilliPerKg !== defaultRateMilliPerKg) action.allow('reprice', 'rateMilliPerKg');
+  await welcomeCustomer(action, input.customerId);
+  const { at, dayOnly } = await dateEntry(action, { day, side: 'first', customerId: input.customerId });
+  const values = { ...input, ...action.booked, ...NOT_GROUND, ...STANDING, rateMilliPerKg, receivedAt: at, dayOnly };
+  await action.add('orders', id, values);
+  await checkCharge(action, id);
+}
+
+export const addOrder = (books: Books, id: string, input: OrderInput) =>
+  actOnce(books, 'orders', id, (action) => receiveWheat(action, id, input));
+
+/** The flour of an order whose wheat is corrected. Flour that was only assumed is worked out again. */
+async function flourFor(action: Action, order: OrderWithState, wheatGrams = order.wheatGrams) {
+  if (wheatGrams <= 0 || wheatGrams === order.wheatGrams) return {};
+  if (await isFlourFreeToFollow(action, order)) {
+    const flourGrams = expectedFlourGrams(wheatGrams, expectedYieldBpsOf(order, await readMill(action.sql)));
+    return { flourProducedGrams: flourGrams, assumedFlourGrams: flourGrams };
+  }
+  const flourGrams = order.flourProducedGrams ?? 0;
+  if (wheatGrams < flourGrams) refuse('wheat_below_flour', 'wheatGrams', { flour: formatKilos(flourGrams) });
+  return {};
 }
 
 /** The fields that a correction of the intake sets, once they are known to fit the rest of the order. */
 async function corrected(action: Action, order: OrderWithState, { day, ...changes }: Partial<OrderInput>) {
   const { wheatGrams, customerId = order.customerId, rateMilliPerKg = order.rateMilliPerKg } = changes;
-  const flourGrams = order.flourProducedGrams ?? 0;
-  if (wheatGrams && wheatGrams < flourGrams)
-    refuse('wheat_below_flour', 'wheatGrams', { flour: formatKilos(flourGrams) });
+  const flour = await flourFor(action, order, wheatGrams);
   if (customerId !== order.customerId) await welcomeCustomer(action, customerId);
 
   const held = { at: order.receivedAt, dayOnly: order.dayOnly };
@@ -63,26 +81,56 @@ async function corrected(action: Action, order: OrderWithState, { day, ...change
   if (dating !== held) keepInOrder(day, 'after_grinding', order.groundAt);
   const receivedAt = dating === held ? dating.at : Math.min(dating.at, order.groundAt ?? Infinity);
   const rateFlagged = order.rateFlagged && rateMilliPerKg === order.rateMilliPerKg;
-  return { ...changes, customerId, rateMilliPerKg, receivedAt, dayOnly: dating.dayOnly, rateFlagged };
+  return { ...changes, ...flour, customerId, rateMilliPerKg, receivedAt, dayOnly: dating.dayOnly, rateFlagged };
 }
 
 /** Money that was paid for an order stays with it, or one customer would owe what the other had paid. */
-async function movePayments(action: Action, fromOrderId: string, to: { orderId: string; customerId: string }) {
+async function moveMoney(action: Action, fromOrderId: string, to: { orderId: string; customerId: string }) {
   for (const payment of await livePaymentsFor(action.sql, fromOrderId)) {
-    await action.edit('payments', payment, to).catch((error: unknown) => {
-      throw error instanceof RuleError ? new RuleError({ code: 'payment_not_yours' }) : error;
-    });
+    await refusingAs('payment_not_yours', action.edit('payments', payment, to));
   }
+  const refund = await refundFor(action.sql, fromOrderId);
+  if (!refund) return;
+  const { orderId, customerId } = to;
+  if (orderId === fromOrderId)
+    return refusingAs('payment_not_yours', action.edit('adjustments', refund, { customerId }));
+  await action.add('adjustments', orderId, { ...refund, customerId });
+  await action.edit('adjustments', refund, { deleted: true });
+}
+
+/** What must follow once the order `id` holds the corrected values of `before`, which may be the same row. */
+async function followCorrection(action: Action, before: OrderWithState, id: string): Promise<void> {
+  await checkCharge(action, id);
+  const order = await requireRow(action.sql, 'orders', id);
+  const payer = { orderId: id, customerId: order.customerId };
+  const isMoved = order.customerId !== before.customerId;
+  if (isMoved || id !== before.id) await moveMoney(action, before.id, payer);
+  if (order.flourProducedGrams !== before.flourProducedGrams)
+    await reweighHandOver(action, id, order.flourProducedGrams!);
+  if (order.chargePaise !== before.chargePaise) await dropRoundOffsFor(action, order);
+  if (!isMoved) return;
+  await refuseWalkInAdvance(action, payer);
+  await refuseWalkInDebt(action, id);
 }
 
 export async function correctOrder(action: Action, id: string, changes: Partial<OrderInput>): Promise<void> {
   const order = await action.rowFor('change', 'orders', id);
-  const values = await corrected(action, order, changes);
-  await action.edit('orders', order, values);
-  await checkCharge(action, id);
-  const { customerId } = values;
-  if (customerId !== order.customerId) await movePayments(action, id, { orderId: id, customerId });
+  await action.edit('orders', order, await corrected(action, order, changes));
+  await followCorrection(action, order, id);
 }
+
+export async function moveWalkIn(action: Action, id: string, customerId: string): Promise<void> {
+  const order = await action.rowFor('nameWalkIn', 'orders', id);
+  if (order.customerId === customerId) return;
+  if (!isWalkIn(order.customerId)) refuse('already_named');
+  await welcomeCustomer(action, customerId);
+  await action.edit('orders', order, { customerId });
+  await moveMoney(action, id, { orderId: id, customerId });
+}
+
+/** Moves an open walk-in job, and what was paid for it, to a named customer. Any staff may. */
+export const nameWalkIn = (books: Books, id: string, customerId: string) =>
+  act(books, (action) => moveWalkIn(action, id, customerId));
 
 export const editOrder = (books: Books, id: string, changes: Partial<OrderInput>) =>
   act(books, (action) => correctOrder(action, id, changes));
@@ -94,11 +142,10 @@ export function enterOrderAgain(books: Books, id: string, closedId: string, chan
     const closed = await action.rowFor('delete', 'orders', closedId);
     const values: Values<Order> = { ...closed, ...(await corrected(action, closed, changes)), ...STANDING };
     await action.add('orders', id, values);
-    await checkCharge(action, id);
     for (const delivery of await liveDeliveriesOf(action.sql, closedId)) {
       await action.add('deliveries', books.newId(), { ...delivery, orderId: id });
     }
-    await movePayments(action, closedId, { orderId: id, customerId: values.customerId });
-    await deleteOrder(action, closed);
+    await followCorrection(action, closed, id);
+    await markDeleted(action, closed);
   });
 }

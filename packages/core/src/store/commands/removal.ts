@@ -1,27 +1,35 @@
-import { tableRow, type Booked, type EntryTable, type TableRow } from '../../rows/types';
+import { tableRow, type Booked, type EntryTable, type Payment, type TableRow } from '../../rows/types';
 import { cancelDeedFor } from '../../rules/deeds';
-import { workDoneOn, type OrderWithState } from '../../rules/orders';
+import { isRoundOffUnfounded } from '../../rules/tender';
+import { isWalkIn } from '../../rules/walkIn';
 import type { Action } from '../action';
 import type { Books } from '../books';
+import { selectDues } from '../queries/bags';
 import { readCustomer } from '../queries/customers';
 import { readOrder } from '../queries/orders';
-import { deliveriesOf, findRow, requireRow } from '../readRows';
+import { findRow, requireRow } from '../readRows';
 import { act } from './act';
 import { checkWriteOff, refuseSecondOpening } from './adjustments';
+import { deleteOrder } from './deleteOrder';
 import { checkRoomFor } from './deliveries';
+import { dropRoundOffsFor } from './roundOffs';
+import { handBackMoneyFor, refuseWalkInAdvance } from './walkIns';
 
-export async function deleteOrder(action: Action, order: OrderWithState): Promise<void> {
-  const workSeen = workDoneOn(order, await deliveriesOf(action.sql, order.id));
-  await action.edit('orders', order, { deleted: true, workSeen });
+export async function deleteIfLive(action: Action, table: EntryTable, id: string): Promise<void> {
+  if ((await requireRow(action.sql, table, id)).deleted) return;
+  if (table === 'orders') await deleteOrder(action, await action.rowFor('delete', table, id));
+  else await action.edit(table, await action.rowFor('delete', table, id), { deleted: true });
 }
 
 /** The row stays, marked deleted, so that the deletion reaches the other phones and can be undone. */
-export function deleteEntry(books: Books, table: EntryTable, id: string) {
-  return act(books, async (action) => {
-    if ((await requireRow(action.sql, table, id)).deleted) return;
-    if (table === 'orders') await deleteOrder(action, await action.rowFor('delete', table, id));
-    else await action.edit(table, await action.rowFor('delete', table, id), { deleted: true });
-  });
+export const deleteEntry = (books: Books, table: EntryTable, id: string) =>
+  act(books, (action) => deleteIfLive(action, table, id));
+
+async function paymentToFit({ sql }: Action, payment: Payment): Promise<Partial<Payment>> {
+  const order = payment.orderId ? await findRow(sql, 'orders', payment.orderId) : undefined;
+  const { customerId } = order ?? payment;
+  const dues = await selectDues(sql, { customerId, orderId: order?.id ?? null });
+  return { customerId, roundOffPaise: isRoundOffUnfounded(payment, dues) ? 0 : payment.roundOffPaise };
 }
 
 /** The books have moved on since the deletion. Refuses an entry that no longer fits, and says what else must change. */
@@ -30,8 +38,7 @@ async function changesToFit(action: Action, { table, row }: TableRow<EntryTable>
   if (table === 'deliveries') await checkRoomFor(action, row);
   if (table === 'adjustments' && row.kind === 'opening') await refuseSecondOpening(action.sql, row.customerId);
   if (table === 'adjustments' && row.kind === 'writeOff') await checkWriteOff(action.sql, row);
-  if (table !== 'payments' || !row.orderId) return {};
-  return { customerId: (await findRow(action.sql, 'orders', row.orderId))?.customerId };
+  return table === 'payments' ? paymentToFit(action, row) : {};
 }
 
 export async function bringBack(action: Action, table: EntryTable, id: string): Promise<void> {
@@ -39,20 +46,24 @@ export async function bringBack(action: Action, table: EntryTable, id: string): 
   const row = await action.rowFor('bringBack', table, id);
   const changes: Partial<Booked> = await changesToFit(action, tableRow(table, row) as TableRow<EntryTable>);
   await action.edit(table, row, { ...changes, deleted: false });
+  if (table === 'payments') await refuseWalkInAdvance(action, await requireRow(action.sql, table, id));
 }
 
 export const bringBackEntry = (books: Books, table: EntryTable, id: string) =>
   act(books, (action) => bringBack(action, table, id));
 
-/** Returns how much of the customer's advance was paid for this order, and can now be refunded. */
+/** Returns how much of the customer's advance was paid for this order, and can now be refunded. A walk-in's money goes back at once. */
 export async function cancelOrder(books: Books, id: string): Promise<{ refundablePaise: number }> {
   await act(books, async (action) => {
     if ((await requireRow(action.sql, 'orders', id)).status === 'cancelled') return;
     const open = await action.rowFor(cancelDeedFor, 'orders', id);
     // The flour's weight stays. If another phone has delivered it meanwhile, the order stands, and needs it.
     await action.edit('orders', open, { cancelledAt: action.now, cancelsGrinding: open.groundAt !== null });
+    if (isWalkIn(open.customerId)) await handBackMoneyFor(action, open);
+    await dropRoundOffsFor(action, open);
   });
   const { order, paidPaise } = await readOrder(books, id);
+  if (isWalkIn(order.customerId)) return { refundablePaise: 0 };
   const advancePaise = Math.max(0, -(await readCustomer(books, order.customerId)).balancePaise);
   return { refundablePaise: Math.min(advancePaise, Math.max(paidPaise, order.chargePaise)) };
 }
