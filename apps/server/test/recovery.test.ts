@@ -250,3 +250,15 @@ test("a removed member's books continue only in the mill that the Owner carried 
   await syncAll(newStaff, newOwner);
   expect(await newOwner.balance(ramu)).toBe(-60);
 });
+
+test("walk-in jobs in two mills do not make one the other's continuation", async () => {
+  const { server, staff } = await millOn('SQLite');
+  await staff.intake(core.WALK_IN_ID, 10);
+  await core.clearMillRows(staff.books);
+  await server.replaceData();
+  const otherOwner = await newPhone(server, 'Salim', creating);
+  await otherOwner.intake(core.WALK_IN_ID, 5);
+  await otherOwner.sync();
+  const newStaff = await newPhone(server, 'Geeta', invitedBy(otherOwner, 'Geeta'));
+  expect(await core.continuesMill(staff.books, newStaff.books)).toBe(false);
+});
