@@ -33,13 +33,15 @@ function effectOf(
   return differsFrom(inFile) ? 'keptNewer' : null;
 }
 
-/** Only customers and entries are counted, since those are what the Owner can look for afterwards. */
+/** What the Owner can look for afterwards. The drawer's records are told as entries. */
+const isCounted = (table: TableName) => table === 'customers' || table === 'drawerRecords' || isEntryTable(table);
+
 export function countEffect(
   { effects }: RestoreOutcome,
   table: TableName,
   { inFile, before, after }: { inFile: Stamped; before: Stamped | undefined; after: Stamped },
 ): void {
-  if (table !== 'customers' && !isEntryTable(table)) return;
+  if (!isCounted(table)) return;
   const effect = effectOf(table, inFile, before, after);
   if (!effect) return;
   effects[effect] ??= { customers: 0, entries: 0 };

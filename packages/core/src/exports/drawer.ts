@@ -1,1 +1,10 @@
-export {};
+export { isCashMove, type CashFlow } from '../rules/drawer';
+export type { EntryFacts } from '../store/changes/facts';
+export type { ChangeKind } from '../store/changes/replay';
+export * from '../store/commands/drawer';
+export { expectedAtNewCount, type DayCount, type DrawerDay, type Flows } from '../store/drawer/day';
+export type { DrawerMonth, UnevenDay } from '../store/drawer/month';
+export * from '../store/queries/changes';
+export * from '../store/queries/drawer';
+export type { Changes, ChangeTotals, PersonChanges } from '../store/summary/changes';
+export type { Drawer } from '../store/summary/drawer';

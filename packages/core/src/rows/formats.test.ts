@@ -31,6 +31,7 @@ const BROUGHT = {
     payments: 'dayOnly roundOff',
     adjustments: 'dayOnly',
     expenses: 'dayOnly',
+    drawerRecords: 'kind(morning,count,takenHome,putIn) amount madeAt note createdBy deleted dayOnly expected seen',
     doubts:
       'kind(date,refused,writeOff,strayPayment,sameFlour,stepsOutOfOrder) subjectTable(customers,orders,deliveries,payments,adjustments,expenses) subjectId at wanted createdBy settled',
   },

@@ -1,4 +1,4 @@
-import { QUANTITIES } from '../quantities/limits';
+import { MONEY, QUANTITIES, type Quantity } from '../quantities/limits';
 import { TEXT_LIMITS } from '../text';
 import {
   addedIn,
@@ -18,9 +18,10 @@ import {
   ADJUSTMENT_KINDS,
   CATEGORIES,
   DOUBT_KINDS,
+  DRAWER_KINDS,
   METHODS,
   ROLES,
-  type Booked,
+  type EntryTable,
   type Rows,
   type TableName,
   type Values,
@@ -46,7 +47,7 @@ export interface Description<Row> {
   /** 'server' tables change only through the server's own calls, so its copy replaces a phone's. */
   writtenBy: 'everyone' | 'owner' | 'server';
   /** When an entry happened. Summaries go by this, never by `updatedAt`. */
-  eventTime: Row extends Booked ? keyof Row : null;
+  eventTime: Row extends Rows[EntryTable] ? keyof Row : null;
   /** The row that it cannot be without. */
   parent: Parent<Row>;
   /** Fields that only make sense together, so a merge takes all of them from one side. Never an added field. */
@@ -60,6 +61,12 @@ const amountPaise = traced(quantity('amount', QUANTITIES.amount));
 const yieldBps = quantity('expectedYieldPct', QUANTITIES.yield);
 const booked = { createdBy: id, deleted: traced(flag), dayOnly: addedIn(2, flag) };
 const ofCustomer = { field: 'customerId', table: 'customers' } as const;
+
+/** A sum of any number of entries, so it can pass the limit of one. */
+const TOTAL: Quantity = { unit: { ...MONEY, max: 10 ** 15 - 1 }, sign: 'any' };
+
+/** Room for the longest list that a count keeps. */
+const SEEN_LIMIT = { maxCharacters: 32_000 };
 
 /** Parents come before the rows that point to them. */
 export const TABLES: { [Table in TableName]: Description<Rows[Table]> } = {
@@ -204,6 +211,23 @@ export const TABLES: { [Table in TableName]: Description<Rows[Table]> } = {
       spentAt: traced(instant),
       note,
       ...booked,
+    },
+  },
+  drawerRecords: {
+    since: 2,
+    readBy: 'owner',
+    writtenBy: 'owner',
+    eventTime: null,
+    parent: null,
+    fields: {
+      kind: choice(DRAWER_KINDS),
+      amountPaise: traced(quantity('amount', QUANTITIES.optionalAmount)),
+      madeAt: instant,
+      note,
+      ...booked,
+      dayOnly: flag,
+      expectedPaise: nullable(quantity('expected', TOTAL)),
+      seen: withDefault(text(SEEN_LIMIT), ''),
     },
   },
   doubts: {

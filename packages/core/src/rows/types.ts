@@ -6,6 +6,7 @@ export const CATEGORIES = ['electricity', 'wages', 'repair', 'other'] as const;
 export const ADJUSTMENT_KINDS = ['opening', 'writeOff', 'refund'] as const;
 export const ORDER_STATUSES = ['received', 'ground', 'delivered', 'cancelled'] as const;
 export const DOUBT_KINDS = ['date', 'refused', 'writeOff', 'strayPayment', 'sameFlour', 'stepsOutOfOrder'] as const;
+export const DRAWER_KINDS = ['morning', 'count', 'takenHome', 'putIn'] as const;
 
 export type Role = (typeof ROLES)[number];
 export type Method = (typeof METHODS)[number];
@@ -13,6 +14,7 @@ export type Category = (typeof CATEGORIES)[number];
 export type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number];
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 export type DoubtKind = (typeof DOUBT_KINDS)[number];
+export type DrawerKind = (typeof DRAWER_KINDS)[number];
 
 /** When each field was last set: at `base`, unless it is listed. */
 export type Stamps = { base: Instant } & Partial<Record<string, Instant>>;
@@ -144,6 +146,18 @@ export interface Expense extends Booked {
   note: string;
 }
 
+/** What the cash drawer held, or money that the Owner moved in or out of it. It is in no total and no balance. */
+export interface DrawerRecord extends Booked {
+  kind: DrawerKind;
+  amountPaise: number;
+  madeAt: Instant;
+  note: string;
+  /** Of a count: what should have been there, by the books on that phone. Null if the morning's cash was not known. */
+  expectedPaise: number | null;
+  /** Of a count: the cash entries that its phone held, as JSON. No stamp can tell, since an earlier entry may arrive later. */
+  seen: string;
+}
+
 /** Something for the Owner to check, about one row: its subject. */
 export interface Doubt extends Stamped {
   kind: DoubtKind;
@@ -167,6 +181,7 @@ export interface Rows {
   payments: Payment;
   adjustments: Adjustment;
   expenses: Expense;
+  drawerRecords: DrawerRecord;
   doubts: Doubt;
 }
 

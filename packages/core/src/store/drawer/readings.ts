@@ -1,0 +1,40 @@
+// A reading says what the drawer held: a count, or a morning's cash that the Owner typed. Cash is carried from the last.
+import { dayOf, rangeOfDays, type Day, type TimeRange } from '../../periods';
+import type { Cut } from '../../rules/drawer';
+import type { Sql } from '../database';
+
+export interface Reading extends Cut {
+  id: string;
+  kind: 'morning' | 'count';
+  day: Day;
+  paise: number;
+  /** What should have been there, as the books stood when it was counted. */
+  expectedThenPaise: number | null;
+}
+
+const READINGS = "FROM drawerRecords WHERE deleted = 0 AND kind IN ('morning', 'count')";
+
+// Two phones that each close one past day give it the same time. The later word then stands.
+const SELECT_READINGS = `
+  SELECT id, kind, madeAt AS at, amountPaise AS paise, expectedPaise AS expectedThenPaise ${READINGS}
+    AND madeAt >= ifnull((SELECT madeAt ${READINGS} AND madeAt < ?1 ORDER BY madeAt DESC LIMIT 1), ?1) AND madeAt < ?2
+  ORDER BY madeAt, kind = 'count', updatedAt, id`;
+
+/** The last reading before the range, then those in it, oldest first. Of a day's counts only the last stands. */
+export async function selectReadings(sql: Sql, { from, until }: TimeRange): Promise<Reading[]> {
+  const found = await sql.all<Omit<Reading, 'day' | 'anyTimeUntil'>>(SELECT_READINGS, [from, until]);
+  const readings = found.map((reading): Reading => {
+    const day = dayOf(reading.at);
+    const anyTimeUntil = reading.kind === 'count' ? rangeOfDays(day, day).until : reading.at;
+    return { ...reading, day, anyTimeUntil };
+  });
+  const lastCounts = new Map(readings.filter(({ kind }) => kind === 'count').map((count) => [count.day, count]));
+  return readings.filter((reading) => reading.kind === 'morning' || reading === lastCounts.get(reading.day));
+}
+
+/** A day's count, and the reading that its cash is carried from. */
+export async function selectDayReadings(sql: Sql, range: TimeRange): Promise<{ base?: Reading; count?: Reading }> {
+  const readings = await selectReadings(sql, range);
+  const count = readings.find(({ kind, at }) => kind === 'count' && at >= range.from);
+  return { count, base: readings[(count ? readings.indexOf(count) : readings.length) - 1] };
+}
