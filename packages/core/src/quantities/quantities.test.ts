@@ -53,6 +53,25 @@ test.each([
   ['amount', '99,99,999.99', 999_999_999],
   ['amount', '1,00,00,000', 'too_large'],
   ['amount', '9'.repeat(400), 'too_large'],
+  ['amount', '5,0000', 'not_a_number'],
+  ['amount', '1000,000', 'not_a_number'],
+  ['amount', '12,34,5000', 'not_a_number'],
+  ['amount', '05,000', 'not_a_number'],
+  ['weight', '4,5000', 'not_a_number'],
+  ['rate', '1000,500', 'not_a_number'],
+  ['amount', '1000,5', 100_050],
+  ['amount', '5²', 'not_a_number'],
+  ['amount', '5₂', 'not_a_number'],
+  ['amount', '1⑩', 'not_a_number'],
+  ['amount', '⒈5', 'not_a_number'],
+  ['weight', '2½', 'not_a_number'],
+  ['amount', '29 000', 2_900_000],
+  ['amount', '₹ 1\u202f23\u00a0456.50', 12_345_650],
+  ['amount', '1 234,567', 'not_a_number'],
+  ['amount', '10 50', 'not_a_number'],
+  ['amount', '5 0000', 'not_a_number'],
+  ['weight', '2 500', 'ambiguous_comma'],
+  ['rate', '2 500', 'ambiguous_comma'],
   ['optionalAmount', '', 0],
   ['signedAmount', '-50', -5000],
   ['signedAmount', '−₹50', -5000],
@@ -64,7 +83,8 @@ test.each([
   expect(read.code ?? read).toBe(expected);
 });
 
-test('an ambiguous comma names both readings', () => {
+test('an ambiguous comma or space names both readings', () => {
+  expect(readTyped(QUANTITIES.weight, '2 500').values).toEqual({ whole: '2500', fraction: '2.5' });
   expect(readTyped(QUANTITIES.weight, '1,250').values).toEqual({ whole: '1250', fraction: '1.25' });
 });
 
