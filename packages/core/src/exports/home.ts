@@ -1,1 +1,1 @@
-export {};
+export { readUpiId } from '../rules/upiId';

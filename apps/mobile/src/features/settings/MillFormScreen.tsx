@@ -1,4 +1,5 @@
-import { editMill, QUANTITIES, readMillSettings, toTyped, type Mill } from '@mill/core';
+import { editMill, QUANTITIES, readMillSettings, readUpiId, toTyped, type Mill } from '@mill/core';
+import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -13,10 +14,18 @@ import { layout } from '../../design/layout';
 import { deviceTimeZone } from '../../native/device';
 import { useScreenForm } from '../../shared/useScreenForm';
 
+const typedUpiId = z.string().transform((input, context) => {
+  const upiId = readUpiId(input);
+  if (input.trim() && !upiId) context.issues.push({ code: 'custom', input, message: t('settings.notUpiId') });
+  return upiId;
+});
+
 const schema = z.object({
   name: typedName,
   defaultRateMilliPerKg: typedQuantity(QUANTITIES.rate),
   expectedYieldBps: typedQuantity(QUANTITIES.yield),
+  roundOffLimitPaise: typedQuantity(QUANTITIES.optionalAmount),
+  upiId: typedUpiId,
   timeZone: z.string(),
 });
 
@@ -29,6 +38,8 @@ function MillForm({ mill }: { mill: Mill }) {
       name: mill.name,
       defaultRateMilliPerKg: toTyped(QUANTITIES.rate, mill.defaultRateMilliPerKg),
       expectedYieldBps: toTyped(QUANTITIES.yield, mill.expectedYieldBps),
+      roundOffLimitPaise: toTyped(QUANTITIES.optionalAmount, mill.roundOffLimitPaise),
+      upiId: mill.upiId ?? '',
       timeZone: mill.timeZone,
     },
     save: (_, changes) => editMill(books, changes),
@@ -48,6 +59,20 @@ function MillForm({ mill }: { mill: Mill }) {
         label={t('fields.expectedYield')}
         hint={t('settings.yieldHint')}
         quantity={QUANTITIES.yield}
+      />
+      <QuantityField
+        name="roundOffLimitPaise"
+        label={t('settings.roundOffLimit')}
+        hint={t('settings.roundOffLimitHint')}
+        quantity={QUANTITIES.optionalAmount}
+      />
+      <TextField
+        name="upiId"
+        label={t('settings.upiId')}
+        hint={t('settings.upiIdHint')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
       />
       {zones.length > 1 && (
         <View style={layout.tight}>

@@ -10,6 +10,11 @@ export const settings = {
       '{{count}} entries are not sent yet. They stay on this phone, and are sent when you sign in again.',
     signedInAs: 'Signed in as {{contact}} ({{role}}) at {{server}}',
     rateHint: 'New intakes start at this rate. Earlier orders keep theirs.',
+    roundOffLimit: 'Most that staff may round off',
+    roundOffLimitHint: 'On one payment, up or down. At 0, only the Owner can round off.',
+    upiId: 'The mill’s UPI ID (optional)',
+    upiIdHint: 'Reminders ask customers to pay to this ID.',
+    notUpiId: 'This is not a UPI ID. Copy it from your UPI app. It looks like 9876543210@ybl or name@okaxis.',
     yieldHint: 'The app warns when a job is more than 5 points away from this.',
   },
 } as const;
