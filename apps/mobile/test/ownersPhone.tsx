@@ -7,7 +7,7 @@ import { afterEach, beforeEach, jest } from '@jest/globals';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import SecureStore from 'expo-secure-store/build/ExpoSecureStore';
 import Sharing from 'expo-sharing/build/SharingNativeModule';
-import { DeviceEventEmitter, ToastAndroid } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { MemoryBackend } from '../../../packages/core/test/memoryBackend';
 import { resumeSession, signOut } from '../src/session/session';
 import { useSessionState } from '../src/session/sessionState';
@@ -69,7 +69,6 @@ beforeEach(async () => {
   SecureStore.items.clear();
   globalThis.booksFolder = mkdtempSync(join(tmpdir(), 'books-'));
   Sharing.shareAsync.mockClear();
-  jest.spyOn(ToastAndroid, 'show').mockImplementation(() => undefined);
 
   // The app's own timers and lists update between a test's steps, which React would warn of.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

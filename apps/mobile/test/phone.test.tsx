@@ -7,7 +7,7 @@ import DocumentPicker from 'expo-document-picker/build/ExpoDocumentPicker';
 import { File } from 'expo-file-system';
 import SecureStore from 'expo-secure-store/build/ExpoSecureStore';
 import Sharing from 'expo-sharing/build/SharingNativeModule';
-import { BackHandler, DeviceEventEmitter, Platform, Share, ToastAndroid } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Platform, Share } from 'react-native';
 import { clerk } from '../../../packages/core/test/testMill';
 import appConfig from '../app.json';
 import { signOut } from '../src/session/session';
@@ -106,8 +106,7 @@ test('a save is confirmed by a toast', async () => {
   await press('Add your first customer');
   await type('Name', 'Ramu');
   await press('Save');
-  if (isAndroid) await waitFor(() => expect(ToastAndroid.show.mock.calls.at(-1)[0]).toBe('Saved'));
-  else expect(await screen.findByText('Saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
 });
 
 test('returning after two minutes asks for the PIN, and sooner does not', async () => {

@@ -4,9 +4,8 @@ import { layout } from '../design/layout';
 import { NewVersionBar } from './NewVersionBar';
 import { ProgressDialog, useProgress } from './progress';
 import { QuestionDialog, useQuestion } from './questions';
-import { Toast } from './Toast';
 
-/** Draws dialogs and toasts over the screens, which are out of reach while a dialog is up. */
+/** Draws dialogs over the screens, which are out of reach while a dialog is up. */
 export function Overlays({ children }: { children: ReactNode }) {
   const isAsking = useQuestion(Boolean);
   const isWorking = useProgress(Boolean);
@@ -18,7 +17,6 @@ export function Overlays({ children }: { children: ReactNode }) {
         <NewVersionBar />
         {children}
       </View>
-      <Toast />
       <QuestionDialog />
       <ProgressDialog />
     </>

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../design/theme';
-import { radius, size, space } from '../design/tokens';
+import { space } from '../design/tokens';
 import { useToastMessage } from '../native/toast';
 import { Text } from './Text';
 
+/** Goes under whatever scrolls, and takes its room from that. So it covers nothing, and no button moves under a thumb. */
 export function Toast() {
   const { colors } = useTheme();
   const message = useToastMessage();
@@ -17,15 +18,4 @@ export function Toast() {
   );
 }
 
-const styles = StyleSheet.create({
-  toast: {
-    position: 'absolute',
-    bottom: size.tabBar + size.header + space.md,
-    alignSelf: 'center',
-    maxWidth: '90%',
-    paddingVertical: space.sm,
-    paddingHorizontal: space.lg,
-    borderRadius: radius.large,
-    pointerEvents: 'none',
-  },
-});
+const styles = StyleSheet.create({ toast: { paddingVertical: space.xs, paddingHorizontal: space.md } });

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-// The app draws its own toast here: react-native-simple-toast throws on import in a browser, and in Expo Go on iOS.
+// The app draws its own toast. Android's floats over the buttons at the bottom, and cannot be moved.
 
 const SHOWN_MS = 2500;
 

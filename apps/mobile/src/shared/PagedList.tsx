@@ -4,6 +4,7 @@ import { shallow } from 'zustand/shallow';
 import { Button, type ButtonProps } from '../components/Button';
 import { Rule } from '../components/Card';
 import { Loaded } from '../components/Loaded';
+import { Toast } from '../components/Toast';
 import type { Pages } from '../data/queries';
 import { layout } from '../design/layout';
 import { size, space } from '../design/tokens';
@@ -17,7 +18,7 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   empty: ReactNode;
   footer?: ReactNode;
-  /** Floats over the end of the list. */
+  /** Stays in view under the list. */
   add?: Pick<ButtonProps, 'label' | 'onPress'> | false;
 }
 
@@ -56,17 +57,22 @@ export function PagedList<Item extends { id: string }>({
         ListFooterComponent={
           <>
             {!!items?.length && <Rule />}
-            <View style={[layout.page, add && styles.clearOfButton]}>{footer}</View>
+            <View style={layout.page}>{footer}</View>
           </>
         }
       />
-      {add && <Button icon="plus" {...add} style={styles.floating} />}
+      <Toast />
+      {add && (
+        <>
+          <Rule />
+          <Button icon="plus" {...add} style={styles.add} />
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1, width: '100%', maxWidth: size.page, alignSelf: 'center' },
-  clearOfButton: { paddingBottom: size.button + 2 * space.lg },
-  floating: { position: 'absolute', right: space.md, bottom: space.md, maxWidth: '90%', paddingHorizontal: space.lg },
+  add: { minHeight: size.target, marginVertical: space.xs, marginHorizontal: space.md },
 });
