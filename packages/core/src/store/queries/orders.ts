@@ -4,20 +4,25 @@ import type { Subjects } from '../../rules/deeds';
 import { flourHeldGrams, type OrderWithState } from '../../rules/orders';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
-import { liveDeliveriesOf, livePaymentsFor, rowsById, selectRows } from '../readRows';
+import { survivorIdOf } from '../merges';
+import { idsOf, IN_LIST, liveDeliveriesOf, livePaymentsFor, selectRows } from '../readRows';
 import { readSubject } from '../readSubject';
 import { allOf, condition, IS_OPEN_ORDER, matching, PAGE_ROWS, pageOf, type Condition, type Page } from './conditions';
+import { selectUnpaid, type JobPayment } from './unpaid';
 
-export type OrderLine = OrderWithState & { customerName: string | null };
+/** After a merge, the customer's id, name and village are those of the one who remains. */
+export type OrderLine = OrderWithState & JobPayment & { customerName: string | null; village: string | null };
 
 export interface OrderFilter {
   status?: OrderStatus | 'open';
   range?: TimeRange;
   search?: string;
   customerId?: string;
+  isOldestFirst?: boolean;
+  pageRows?: number;
 }
 
-type OrderPlace = { receivedAt: Instant; id: string };
+export type OrderPlace = { receivedAt: Instant; id: string };
 
 /** Few customers are quickest to look up one by one. The orders of many turn up at once by reading back in time. */
 const FEW_CUSTOMERS = 150;
@@ -37,59 +42,91 @@ const STATUS_INDEXES = {
   delivered: undefined,
 };
 
+/** A longer search is matched whole. Each word costs a pass over the customers. */
+const MAX_WORDS_SPLIT = 6;
+
+function customersMatching(search: string): Condition {
+  const { text, parameters } = matching('searchKey', search);
+  return condition(`SELECT id FROM customers WHERE ${text}`, ...parameters);
+}
+
+const ofCustomers = ({ text, parameters }: Condition) => condition(`customerId IN (${text})`, ...parameters);
+
+function inNoteOrOfCustomer(word: string): Condition {
+  const [inNote, ofCustomer] = [matching('searchKey', word), ofCustomers(customersMatching(word))];
+  return condition(`(${inNote.text} OR ${ofCustomer.text})`, ...inNote.parameters, ...ofCustomer.parameters);
+}
+
+/** "ramu blue" finds Ramu's blue bag: each word may be the note's or the customer's. */
+function withNoteMatching(search: string): Condition {
+  const words = search.trim().split(/\s+/);
+  const isSplit = words.length > 1 && words.length <= MAX_WORDS_SPLIT;
+  const match = isSplit ? allOf(...words.map(inNoteOrOfCustomer)) : matching('searchKey', search);
+  return allOf(condition("searchKey != ''"), match);
+}
+
 /** The ways that an order can match, each with the index that finds it fastest. */
 async function routesTo(sql: Sql, { status, search = '', customerId }: OrderFilter): Promise<[string, Condition][]> {
   const byStatus = status && STATUS_INDEXES[status];
-  if (customerId) return [[byStatus ?? 'orders_by_customer', condition('customerId = ?', customerId)]];
+  if (customerId) {
+    return [[byStatus ?? 'orders_by_customer', condition('customerId = ?', await survivorIdOf(sql, customerId))]];
+  }
   if (!search.trim()) return [[byStatus ?? 'orders_by_time', allOf()]];
 
-  const { text, parameters } = matching('searchKey', search);
-  const customers = `SELECT id FROM customers WHERE ${text}`;
+  const customers = customersMatching(search);
   const { count } = await only<{ count: number }>(
     sql,
-    `SELECT count(*) AS count FROM (${customers} LIMIT ${FEW_CUSTOMERS})`,
-    parameters,
+    `SELECT count(*) AS count FROM (${customers.text} LIMIT ${FEW_CUSTOMERS})`,
+    customers.parameters,
   );
   return [
-    [
-      byStatus ?? (count < FEW_CUSTOMERS ? 'orders_by_customer' : 'orders_by_time'),
-      condition(`customerId IN (${customers})`, ...parameters),
-    ],
-    ['orders_by_note', condition(`searchKey != '' AND ${text}`, ...parameters)],
+    [byStatus ?? (count < FEW_CUSTOMERS ? 'orders_by_customer' : 'orders_by_time'), ofCustomers(customers)],
+    [byStatus ?? 'orders_by_note', withNoteMatching(search)],
   ];
 }
 
-/** Newest first. */
+async function linesOf(sql: Sql, orders: OrderWithState[]): Promise<OrderLine[]> {
+  const customers = await sql.all<Pick<OrderLine, 'id' | 'customerId' | 'customerName' | 'village'>>(
+    `SELECT o.id, customerId, name AS customerName, village
+     FROM orders o LEFT JOIN customers c ON c.id = customerId WHERE o.id ${IN_LIST}`,
+    [idsOf(orders)],
+  );
+  const customerOf = new Map(customers.map((customer) => [customer.id, customer]));
+  const paymentOf = await selectUnpaid(sql, [...customerOf.keys()]);
+  return orders.map((order) => ({ ...order, ...customerOf.get(order.id)!, ...paymentOf.get(order.id)! }));
+}
+
+/** The orders that follow a place in the list. Its time narrows the range too, which is all that an index can use. */
+function within({ from, until }: TimeRange, after: OrderPlace | undefined, isOldestFirst: boolean): Condition {
+  const between = (since: Instant, before: Instant) => condition('receivedAt >= ? AND receivedAt < ?', since, before);
+  if (!after) return between(from, until);
+  const { receivedAt, id } = after;
+  return isOldestFirst
+    ? allOf(between(receivedAt, until), condition('(receivedAt, id) > (?, ?)', receivedAt, id))
+    : allOf(between(from, receivedAt + 1), condition('(receivedAt, id) < (?, ?)', receivedAt, id));
+}
+
 export function listOrders(
   books: Books,
   filter: OrderFilter,
   after?: OrderPlace,
 ): Promise<Page<OrderLine, OrderPlace>> {
-  const { from, until } = filter.range ?? ALL_TIME;
-  const common = allOf(
-    ofStatus(filter.status),
-    condition('receivedAt >= ? AND receivedAt < ?', from, after ? after.receivedAt + 1 : until),
-    after && condition('(receivedAt, id) < (?, ?)', after.receivedAt, after.id),
-  );
-  const newest = `ORDER BY receivedAt DESC, id DESC LIMIT ${PAGE_ROWS + 1}`;
+  const { status, range = ALL_TIME, isOldestFirst = false, pageRows = PAGE_ROWS } = filter;
+  const common = allOf(ofStatus(status), within(range, after, isOldestFirst));
+  const direction = isOldestFirst ? 'ASC' : 'DESC';
+  const firstRows = `ORDER BY receivedAt ${direction}, id ${direction} LIMIT ${pageRows + 1}`;
   return books.database.read(async (sql) => {
     const routes = (await routesTo(sql, filter)).map(([index, match]) => ({ index, ...allOf(common, match) }));
     const found = routes.map(
-      ({ index, text }) => `rowid IN (SELECT rowid FROM orders INDEXED BY ${index} WHERE ${text} ${newest})`,
+      ({ index, text }) => `rowid IN (SELECT rowid FROM orders INDEXED BY ${index} WHERE ${text} ${firstRows})`,
     );
     const orders = await selectRows(
       sql,
       'orders',
-      `WHERE ${found.join(' OR ')} ${newest}`,
+      `WHERE ${found.join(' OR ')} ${firstRows}`,
       routes.flatMap((route) => route.parameters),
     );
-    const customers = await rowsById(
-      sql,
-      'customers',
-      orders.map((order) => order.customerId),
-    );
-    const lines = orders.map((order) => ({ ...order, customerName: customers.get(order.customerId)?.name ?? null }));
-    return pageOf(lines, ({ receivedAt, id }) => ({ receivedAt, id }));
+    return pageOf(await linesOf(sql, orders), ({ receivedAt, id }) => ({ receivedAt, id }), pageRows);
   });
 }
 
