@@ -111,9 +111,13 @@ for (const [width, colorScheme] of [
       await phone.tap('Deliver');
       await check('deliver', phone.row('All due'));
       await phone.home('Orders');
-      await check('orders', phone.role('radio', 'Cancelled'));
+      await check('orders', phone.button('Filter'));
+      await phone.tap('Filter');
+      await check('order-filters', phone.role('radio', 'Cancelled'));
       await phone.settings();
       await check('settings', phone.row('Mill name'));
+      await phone.row('Mill name').click();
+      await check('mill', phone.button('Save'));
     }
   });
 }

@@ -35,4 +35,6 @@ export function Banner({ text, tint = 'accent', icon = 'alert-circle-outline', o
   );
 }
 
-const styles = StyleSheet.create({ banner: { ...layout.row, padding: space.sm, borderRadius: radius.small } });
+const styles = StyleSheet.create({
+  banner: { ...layout.row, paddingVertical: space.xs, paddingHorizontal: space.sm, borderRadius: radius.small },
+});

@@ -48,6 +48,32 @@ export function Button({ icon, label, onPress, kind = 'main', disabled, isPaired
   );
 }
 
+/** A lesser action, with its word under its icon so that three share a line. */
+export function TileButton({
+  icon,
+  label,
+  onPress,
+  isPaired,
+}: Pick<ButtonProps, 'icon' | 'label' | 'onPress' | 'isPaired'>) {
+  const { colors } = useTheme();
+  return (
+    <Tappable
+      onPress={() => onPress()}
+      style={[
+        styles.tile,
+        styles.outlined,
+        isPaired && styles.paired,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
+    >
+      <Icon name={icon} tone="primary" />
+      <Text variant="caption" tone="primary" isCentered>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
 export function IconButton({
   icon,
   label,
@@ -70,6 +96,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.medium,
   },
+  tile: { ...layout.centered, minWidth: size.button, padding: space.xxs, borderRadius: radius.medium },
   outlined: { minHeight: size.target, borderWidth: size.line },
   paired: { flexGrow: 1, maxWidth: '100%' },
 });

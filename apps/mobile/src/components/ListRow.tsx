@@ -14,9 +14,13 @@ interface ListRowProps {
   tint?: Tint;
   title: string;
   subtitle?: string;
+  /** The user's own words, cut to two lines. */
+  note?: string;
   figure?: string;
   figureTone?: Tone;
   underFigure?: string;
+  /** A word or two on how the row stands, under its figures. */
+  mark?: { text: string; tone: Tone };
   isStruck?: boolean;
   onPress(): unknown;
 }
@@ -26,16 +30,18 @@ export function ListRow({
   tint = 'primary',
   title,
   subtitle,
+  note,
   figure,
   figureTone,
   underFigure,
+  mark,
   isStruck,
   onPress,
 }: ListRowProps) {
   const { colors, pageWidth, textScale } = useTheme();
   return (
     <Tappable
-      label={[title, subtitle, figure, underFigure].filter(Boolean).join(', ')}
+      label={[title, subtitle, note, figure, underFigure, mark?.text].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
@@ -50,6 +56,11 @@ export function ListRow({
               {subtitle}
             </Text>
           )}
+          {!!note && (
+            <Text variant="caption" numberOfLines={2}>
+              {note}
+            </Text>
+          )}
         </View>
         <View style={layout.end}>
           {!!figure && (
@@ -60,6 +71,11 @@ export function ListRow({
           {!!underFigure && (
             <Text variant="caption" tone="muted" fit>
               {underFigure}
+            </Text>
+          )}
+          {mark && (
+            <Text variant="caption" tone={mark.tone} fit>
+              {mark.text}
             </Text>
           )}
         </View>

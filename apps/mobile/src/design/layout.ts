@@ -5,6 +5,8 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   page: { width: '100%', maxWidth: size.page, alignSelf: 'center', padding: space.md, gap: space.md },
+  /** For a page whose first screenful must hold more. */
+  closeSet: { paddingTop: space.xs, gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   /** Side by side while they fit, and one under another in large text. */
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },

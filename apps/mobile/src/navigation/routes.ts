@@ -4,6 +4,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { CollectRoutes } from './topics/collect';
 import type { CounterRoutes } from './topics/counter';
 import type { DrawerRoutes } from './topics/drawer';
+import type { HomeRoutes } from './topics/home';
 import type { PeopleRoutes } from './topics/people';
 import type { ReportsRoutes } from './topics/reports';
 
@@ -18,6 +19,7 @@ export type TabRoutes = {
 export type Routes = CollectRoutes &
   CounterRoutes &
   DrawerRoutes &
+  HomeRoutes &
   PeopleRoutes &
   ReportsRoutes & {
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;

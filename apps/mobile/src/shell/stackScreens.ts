@@ -4,6 +4,7 @@ import { backupScreens } from '../features/backup/screens';
 import { collectScreens } from '../features/collect/screens';
 import { customersScreens } from '../features/customers/screens';
 import { entriesScreens } from '../features/entries/screens';
+import { homeScreens } from '../features/home/screens';
 import { ordersScreens } from '../features/orders/screens';
 import { pinScreens } from '../features/pin/screens';
 import { reportsScreens } from '../features/reports/screens';
@@ -26,6 +27,7 @@ export const STACK_SCREENS = Object.entries({
   ...collectScreens,
   ...customersScreens,
   ...entriesScreens,
+  ...homeScreens,
   ...ordersScreens,
   ...pinScreens,
   ...reportsScreens,

@@ -1,1 +1,5 @@
-export const homeKeys = {};
+import { named } from './named';
+
+export const homeKeys = {
+  waitingBags: named<[search: string]>('waitingBags'),
+};

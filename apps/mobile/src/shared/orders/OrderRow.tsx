@@ -1,11 +1,12 @@
-import { formatMoney, type OrderLine, type OrderStatus } from '@mill/core';
+import { dayOf, formatMoney, type OrderLine, type OrderStatus } from '@mill/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useToday } from '../../data/today';
 import type { Tint } from '../../design/tokens';
-import { formatDate, formatWhen } from '../../i18n/dates';
+import { customerNameOf } from '../../i18n/customerName';
+import { formatDate, formatTime } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { formatKg } from '../../i18n/weights';
 import { useNavigator } from '../../navigation/routes';
@@ -17,29 +18,35 @@ export const STATUS_LOOKS: Record<OrderStatus, { icon: IconName; tint: Tint }> =
   cancelled: { icon: 'cancel', tint: 'muted' },
 };
 
-export const OrderRow = memo(function OrderRow({
-  order,
-  isCustomerKnown,
-}: {
+interface OrderRowProps {
   order: OrderLine;
   isCustomerKnown?: boolean;
-}) {
+  /** Opens Give flour, and not the order. */
+  givesFlour?: boolean;
+}
+
+export const OrderRow = memo(function OrderRow({ order, isCustomerKnown, givesFlour }: OrderRowProps) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const today = useToday();
+  const { id, customerId, payment, unpaidPaise } = order;
   const status = t(`statuses.${order.status}`);
+  const isTimeShown = !order.dayOnly && dayOf(order.receivedAt) === today;
+  const when = (isTimeShown ? formatTime : formatDate)(order.receivedAt);
+  const paymentText = payment && t(`jobPayments.${payment}`, { amount: formatMoney(unpaidPaise) });
   return (
     <ListRow
       {...STATUS_LOOKS[order.status]}
-      title={isCustomerKnown ? status : (order.customerName ?? t('customers.unknown'))}
-      subtitle={dotted(
-        !isCustomerKnown && status,
-        order.dayOnly ? formatDate(order.receivedAt) : formatWhen(order.receivedAt, today),
-      )}
+      title={isCustomerKnown ? status : customerNameOf(customerId, order.customerName)}
+      subtitle={dotted(!isCustomerKnown && status, when)}
+      note={dotted(!isCustomerKnown && order.village, order.note)}
       figure={formatKg(order.wheatGrams)}
       underFigure={formatMoney(order.chargePaise)}
+      mark={paymentText ? { text: paymentText, tone: unpaidPaise ? 'accent' : 'primary' } : undefined}
       isStruck={order.status === 'cancelled'}
-      onPress={() => navigator.push('Order', { id: order.id })}
+      onPress={() =>
+        givesFlour ? navigator.navigate('GiveFlour', { customerId, orderId: id }) : navigator.push('Order', { id })
+      }
     />
   );
 });

@@ -1,0 +1,6 @@
+import type { StackScreens } from '../../navigation/stackScreen';
+import { WaitingBagsScreen } from './WaitingBagsScreen';
+
+export const homeScreens: StackScreens = {
+  WaitingBags: { component: WaitingBagsScreen, title: (t) => t('home.waitingBags') },
+};
