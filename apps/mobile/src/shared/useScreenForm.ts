@@ -13,7 +13,8 @@ type Options<Typed extends FieldValues, Values extends FieldValues> = Parameters
 >[0] & {
   /** Where to go once it is saved, if not back. */
   onSaved?(): void;
-  savedMessage?(values: Values): string | false;
+  /** False for the usual words, and null for none, where the next screen says what was saved. */
+  savedMessage?(values: Values): string | false | null;
 };
 
 /** A form that is a whole screen: it leaves when saved, and asks before it loses what was typed. */
@@ -32,7 +33,8 @@ export function useScreenForm<Typed extends FieldValues, Values extends FieldVal
     async save(values, changes) {
       if (isSaved) return;
       await saveAndStopReading(route.key, () => save(values, changes));
-      showToast(savedMessage?.(values) || t('common.saved'));
+      const message = savedMessage?.(values);
+      if (message !== null) showToast(message || t('common.saved'));
       setIsSaved(true);
     },
   });

@@ -1,21 +1,24 @@
-import { METHODS, type Quantity } from '@mill/core';
+import { METHODS, type Method, type Quantity } from '@mill/core';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chips, type ChoicesProps } from '../Choices';
 import { Input, Labelled, type InputProps } from '../Input';
 import { Text } from '../Text';
 
-type TextFieldProps = InputProps & { name: string; hint?: string | false };
+type TextFieldProps = InputProps & { name: string; hint?: string | false; onType?(): void };
 
-export function TextField({ name, hint, ...input }: TextFieldProps) {
+export function TextField({ name, hint, onType, ...input }: TextFieldProps) {
   const { field, fieldState } = useController({ name });
   const { ref, value, onChange, onBlur } = field;
   return (
     <Labelled label={input.label} error={fieldState.error?.message} hint={hint}>
       <Input
         ref={ref}
-        value={value}
-        onChangeText={onChange}
+        value={value ?? ''}
+        onChangeText={(text) => {
+          onChange(text);
+          onType?.();
+        }}
         onBlur={onBlur}
         isInvalid={fieldState.invalid}
         {...input}
@@ -48,20 +51,30 @@ export function ChoiceField<Value>({
   name,
   label,
   options,
-}: Pick<ChoicesProps<Value>, 'label' | 'options'> & { name: string }) {
+  onChoose,
+}: Pick<ChoicesProps<Value>, 'label' | 'options'> & { name: string; onChoose?(value: Value): void }) {
   const { field, fieldState } = useController({ name });
   return (
     <Labelled label={label} error={fieldState.error?.message}>
-      <Chips label={label} options={options} value={field.value} onChange={field.onChange} />
+      <Chips
+        label={label}
+        options={options}
+        value={field.value}
+        onChange={(value) => {
+          field.onChange(value);
+          onChoose?.(value);
+        }}
+      />
     </Labelled>
   );
 }
 
-export function MethodField() {
+export function MethodField({ onChoose }: { onChoose?(method: Method): void }) {
   const { t } = useTranslation();
   return (
     <ChoiceField
       name="method"
+      onChoose={onChoose}
       label={t('fields.method')}
       options={METHODS.map((value) => ({ value, label: t(`methods.${value}`) }))}
     />

@@ -14,6 +14,13 @@ export const typedQuantity = (quantity: Quantity) =>
     return z.NEVER;
   });
 
+/** Blank is no answer at all, which is not the same as 0. */
+export const optionalQuantity = (quantity: Quantity) =>
+  z
+    .string()
+    .transform((input) => input.trim() || undefined)
+    .pipe(typedQuantity(quantity).optional());
+
 export const typedText = (limit: TextLimit) =>
   z
     .string()

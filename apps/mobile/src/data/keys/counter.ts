@@ -1,1 +1,7 @@
-export const counterKeys = {};
+import type { Payer, Visit } from '@mill/core';
+import { named } from './named';
+
+export const counterKeys = {
+  payersDues: named<[payer: Payer, paymentId?: string]>('payersDues'),
+  visit: named<[visit: Visit]>('visit'),
+};

@@ -20,6 +20,7 @@ import { confirm } from '../../components/questions';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
 import { useCustomer, useRowToCorrect } from '../../data/queries';
+import { customerNameOf } from '../../i18n/customerName';
 import { describeProblem } from '../../i18n/describe';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { DueChip } from '../../shared/customers/DueChip';
@@ -64,6 +65,7 @@ function AdjustmentForm({
   const { t } = useTranslation();
   const books = useBooks();
   const newId = useNewId();
+  const customer = useCustomer(customerId).data;
   const entryForm = useScreenForm({
     schema,
     initial: {
@@ -86,7 +88,7 @@ function AdjustmentForm({
   }));
   return (
     <Form {...entryForm}>
-      <Text>{t(`adjustments.${kind}.body`, { name: useCustomer(customerId).data?.name ?? '' })}</Text>
+      <Text>{t(`adjustments.${kind}.body`, { name: customer ? customerNameOf(customer.id, customer.name) : '' })}</Text>
       <QuantityField name="amountPaise" label={t('fields.amount')} quantity={QUANTITIES.signedAmount} autoFocus />
       {kind === 'opening' && <ChoiceField name="isAdvance" label={t('adjustments.side')} options={sides} />}
       {kind !== 'opening' && !adjustment && (

@@ -1,4 +1,14 @@
-import { eventTimeOf, formatMoney, kindOf, readRow, tableRow, type Books, type TableRow } from '@mill/core';
+import {
+  eventTimeOf,
+  formatMoney,
+  isFlourAssumed,
+  kindOf,
+  readCustomer,
+  readRow,
+  tableRow,
+  type Books,
+  type TableRow,
+} from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -12,6 +22,7 @@ import { useBooks } from '../../data/books';
 import { useMembers, useRead, useWhyNot } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
 import { layout } from '../../design/layout';
+import { customerNameOf } from '../../i18n/customerName';
 import { formatEntryTime } from '../../i18n/dates';
 import { formatKg } from '../../i18n/weights';
 import { useNavigator, type Routes, type ScreenProps } from '../../navigation/routes';
@@ -20,13 +31,18 @@ import { DeletedNotice } from '../../shared/entries/DeletedNotice';
 import { EntryHistory } from '../../shared/entries/EntryHistory';
 import { KIND_LOOKS } from '../../shared/entries/kindLooks';
 import { openCorrection } from '../../shared/entries/openEntry';
+import { describeRoundOff } from '../../shared/tender/tender';
 
 type ShownEntry = TableRow<Routes['Entry']['table']>;
 
 async function readEntry(books: Books, { table, id }: Routes['Entry']) {
   const entry = tableRow(table, await readRow(books, table, id)) as ShownEntry;
   const owned = entry.table === 'deliveries' ? await readRow(books, 'orders', entry.row.orderId) : entry.row;
-  return { entry, customer: 'customerId' in owned ? await readRow(books, 'customers', owned.customerId) : null };
+  return {
+    entry,
+    customer: 'customerId' in owned ? await readCustomer(books, owned.customerId) : null,
+    isAssumed: 'assumedFlourGrams' in owned && isFlourAssumed(owned),
+  };
 }
 
 function Actions({ entry }: { entry: ShownEntry }) {
@@ -60,7 +76,7 @@ export function EntryScreen({ route: { params }, navigation }: ScreenProps<'Entr
   const members = useMembers().data;
   return (
     <Loaded query={useRead(queryKeys.entry(params.table, params.id), (books) => readEntry(books, params))}>
-      {({ entry, customer }) => {
+      {({ entry, customer, isAssumed }) => {
         const { table, row } = entry;
         const author = members?.find(({ id }) => id === row.createdBy);
         const orderId = 'orderId' in row && row.orderId;
@@ -75,9 +91,13 @@ export function EntryScreen({ route: { params }, navigation }: ScreenProps<'Entr
               {customer && (
                 <FigureLine
                   label={t('fields.customer')}
-                  value={customer.name}
+                  value={customerNameOf(customer.id, customer.name)}
                   onPress={() => navigation.push('Customer', { id: customer.id })}
                 />
+              )}
+              {isAssumed && <FigureLine label={t('order.weight')} value={t('order.notWeighed')} />}
+              {table === 'payments' && row.roundOffPaise !== 0 && (
+                <FigureLine label={t('tender.roundOff')} value={describeRoundOff(row.roundOffPaise) || ''} />
               )}
               {table === 'expenses' && (
                 <FigureLine label={t('fields.category')} value={t(`categories.${row.category}`)} />

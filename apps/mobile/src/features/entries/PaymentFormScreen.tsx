@@ -2,29 +2,36 @@ import {
   addPayment,
   dayOf,
   editPayment,
+  isWalkIn,
   listOrders,
   METHODS,
   QUANTITIES,
+  readMillSettings,
   readRow,
+  settledPaiseOf,
   toTyped,
+  type AmountsDue,
+  type Mill,
   type Payment,
+  type Rounder,
 } from '@mill/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ChoiceField, MethodField, NoteField, QuantityField } from '../../components/form/fields';
+import { ChoiceField, NoteField } from '../../components/form/fields';
 import { typedNote, typedQuantity } from '../../components/form/schemas';
 import { Loaded } from '../../components/Loaded';
 import { useBooks } from '../../data/books';
-import { useRead, useRowToCorrect } from '../../data/queries';
+import { useFreshRead, useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
 import { formatShortDate } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { formatKg } from '../../i18n/weights';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { CustomerFirstForm } from '../../shared/customers/CustomerFirstForm';
-import { DueChip } from '../../shared/customers/DueChip';
 import { DayField } from '../../shared/days/dayFields';
+import { PaymentFields } from '../../shared/tender/PaymentFields';
+import { rounderFor, roundsToSchema, typedTender, usePayersDues, type Till } from '../../shared/tender/tender';
 import { useNewId, useScreenForm } from '../../shared/useScreenForm';
 
 const ORDERS_OFFERED = 3;
@@ -32,21 +39,21 @@ const ORDERS_OFFERED = 3;
 const schema = z.object({
   customerId: z.string(),
   amountPaise: typedQuantity(QUANTITIES.amount),
+  roundsTo: roundsToSchema,
   method: z.enum(METHODS),
   orderId: z.string().nullable(),
   day: z.string().optional(),
   note: typedNote,
 });
 
-/** The customer's latest orders, and the linked one however old it is. */
+/** The customer's latest orders that are charged for, and the linked one however old it is. */
 function OrderField({ customerId, linkedId }: { customerId: string; linkedId: string | null }) {
   const { t } = useTranslation();
   const { data: orders } = useRead(queryKeys.linkableOrders(customerId, linkedId), async (books) => {
-    const latest = (await listOrders(books, { customerId })).items.slice(0, ORDERS_OFFERED);
+    const { items } = await listOrders(books, { customerId });
+    const latest = items.filter(({ status }) => status !== 'cancelled').slice(0, ORDERS_OFFERED);
     const isMissing = linkedId && !latest.some(({ id }) => id === linkedId);
-    return isMissing
-      ? [...latest, await readRow(books, 'orders', linkedId)].filter((order) => order.customerId === customerId)
-      : latest;
+    return isMissing ? [...latest, await readRow(books, 'orders', linkedId)] : latest;
   });
   if (!orders?.length) return null;
   const options = orders.map((order) => ({
@@ -62,30 +69,51 @@ function OrderField({ customerId, linkedId }: { customerId: string; linkedId: st
   );
 }
 
-function PaymentForm({ payment, params }: { payment: Payment | null; params: Routes['PaymentForm'] }) {
+/** A payment that was rounded is measured against what it settled then, whatever has been charged since. */
+function tillFor(dues: AmountsDue, rounder: Rounder, held: Payment | null): Till {
+  if (!held?.roundOffPaise) return { dues, rounder };
+  const limitPaise = Math.max(rounder.limitPaise, Math.abs(held.roundOffPaise));
+  return { dues: { ...dues, job: settledPaiseOf(held) }, rounder: { ...rounder, limitPaise } };
+}
+
+interface PaymentFormProps {
+  payment: Payment | null;
+  mill: Mill;
+  params: Routes['PaymentForm'];
+}
+
+function PaymentForm({ payment, mill, params }: PaymentFormProps) {
   const { t } = useTranslation();
   const books = useBooks();
   const newId = useNewId();
-  const linkedId = payment?.orderId ?? params.orderId ?? null;
+  const first = {
+    customerId: payment?.customerId ?? params.customerId ?? '',
+    orderId: payment?.orderId ?? params.orderId ?? null,
+  };
   const entryForm = useScreenForm({
     schema,
     initial: {
-      customerId: payment?.customerId ?? params.customerId ?? '',
+      ...first,
       amountPaise: payment ? toTyped(QUANTITIES.amount, payment.amountPaise) : '',
+      roundsTo: payment?.roundOffPaise ? ('job' as const) : null,
       method: payment?.method ?? 'cash',
-      orderId: linkedId,
       day: payment ? dayOf(payment.paidAt) : undefined,
       note: payment?.note ?? '',
     },
-    save: (values, changes) => (payment ? editPayment(books, payment.id, changes) : addPayment(books, newId, values)),
+    save({ roundsTo, ...values }, changes): Promise<void> {
+      const { roundOffPaise } = typedTender(values.amountPaise, roundsTo, till);
+      if (payment) return editPayment(books, payment.id, { ...changes, roundOffPaise });
+      return addPayment(books, newId, { ...values, roundOffPaise });
+    },
   });
-  const customerId = useWatch({ control: entryForm.form.control, name: 'customerId' });
+  const [customerId, orderId] = useWatch({ control: entryForm.form.control, name: ['customerId', 'orderId'] });
+  const isSamePayer = customerId === first.customerId;
+  const dues = usePayersDues({ customerId, orderId }, payment?.id);
+  const till: Till | undefined = dues && tillFor(dues, rounderFor(books, mill), isSamePayer ? payment : null);
   return (
-    <CustomerFirstForm {...entryForm}>
-      <QuantityField name="amountPaise" label={t('fields.amount')} quantity={QUANTITIES.amount} autoFocus />
-      {!payment && <DueChip customerId={customerId} />}
-      <MethodField />
-      <OrderField customerId={customerId} linkedId={linkedId} />
+    <CustomerFirstForm {...entryForm} withoutWalkIn isDisabled={!till}>
+      <PaymentFields label={t('fields.amount')} till={till} withoutChips={!!payment} />
+      {!isWalkIn(customerId) && <OrderField customerId={customerId} linkedId={isSamePayer ? first.orderId : null} />}
       <DayField />
       <NoteField />
     </CustomerFirstForm>
@@ -93,9 +121,9 @@ function PaymentForm({ payment, params }: { payment: Payment | null; params: Rou
 }
 
 export function PaymentFormScreen({ route: { params } }: ScreenProps<'PaymentForm'>) {
-  return (
-    <Loaded query={useRowToCorrect('payments', params.id)}>
-      {(payment) => <PaymentForm payment={payment} params={params} />}
-    </Loaded>
-  );
+  const start = useFreshRead(async (books) => ({
+    payment: params.id ? await readRow(books, 'payments', params.id) : null,
+    mill: await readMillSettings(books),
+  }));
+  return <Loaded query={start}>{(found) => <PaymentForm {...found} params={params} />}</Loaded>;
 }

@@ -3,17 +3,22 @@ import {
   deliverOrder,
   editDelivery,
   flourHeldGrams,
+  isFlourAssumed,
   METHODS,
   QUANTITIES,
+  readMillSettings,
+  readPayersDues,
   readRow,
   toTyped,
+  type AmountsDue,
   type Delivery,
+  type Mill,
   type OrderWithState,
 } from '@mill/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ChoiceField, MethodField, QuantityField } from '../../components/form/fields';
+import { ChoiceField, QuantityField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { soFar, typedQuantity } from '../../components/form/schemas';
 import { Loaded } from '../../components/Loaded';
@@ -21,22 +26,36 @@ import { useBooks } from '../../data/books';
 import { useFreshRead } from '../../data/queries';
 import { formatKg } from '../../i18n/weights';
 import type { ScreenProps } from '../../navigation/routes';
-import { DueChip } from '../../shared/customers/DueChip';
+import { CustomerCard } from '../../shared/customers/CustomerRow';
 import { DayField } from '../../shared/days/dayFields';
+import { PaymentFields } from '../../shared/tender/PaymentFields';
+import { rounderFor, roundsToSchema, typedTender } from '../../shared/tender/tender';
 import { useNewId, useScreenForm } from '../../shared/useScreenForm';
+import { needsName } from './finishing';
+import { useRequireName } from './useAskForName';
 
 const schema = z.object({
   flourGrams: typedQuantity(QUANTITIES.deliveredWeight),
   completes: z.boolean(),
   amountPaise: typedQuantity(QUANTITIES.optionalAmount),
+  roundsTo: roundsToSchema,
   method: z.enum(METHODS),
   day: z.string().optional(),
 });
 
-function DeliveryForm({ order, delivery }: { order: OrderWithState; delivery: Delivery | null }) {
+interface DeliveryFormProps {
+  order: OrderWithState;
+  delivery: Delivery | null;
+  dues: AmountsDue;
+  mill: Mill;
+}
+
+function DeliveryForm({ order, delivery, dues, mill }: DeliveryFormProps) {
   const { t } = useTranslation();
   const books = useBooks();
   const newId = useNewId();
+  const requireName = useRequireName();
+  const till = { dues, rounder: rounderFor(books, mill) };
   const heldGrams = flourHeldGrams(order);
   const entryForm = useScreenForm({
     schema,
@@ -44,47 +63,50 @@ function DeliveryForm({ order, delivery }: { order: OrderWithState; delivery: De
       flourGrams: toTyped(QUANTITIES.deliveredWeight, delivery?.flourGrams ?? heldGrams),
       completes: delivery?.completes ?? false,
       amountPaise: '',
+      roundsTo: null,
       method: 'cash' as const,
       day: delivery ? dayOf(delivery.deliveredAt) : undefined,
     },
-    save: ({ amountPaise, method, ...values }, changes) =>
-      delivery
-        ? editDelivery(books, delivery.id, changes)
-        : deliverOrder(books, newId, {
-            ...values,
-            orderId: order.id,
-            payment: amountPaise ? { amountPaise, method } : undefined,
-          }),
+    async save({ amountPaise, roundsTo, method, ...values }, changes) {
+      if (delivery) return editDelivery(books, delivery.id, changes);
+      const payment = amountPaise ? { ...typedTender(amountPaise, roundsTo, till), method } : undefined;
+      const namedCustomerId = needsName(order.customerId, dues, payment) ? await requireName() : undefined;
+      return deliverOrder(books, newId, { ...values, orderId: order.id, payment, namedCustomerId });
+    },
   });
-  const [flour, amount] = useWatch({ control: entryForm.form.control, name: ['flourGrams', 'amountPaise'] });
+  const flour = useWatch({ control: entryForm.form.control, name: 'flourGrams' });
   const leavesFlour = !!delivery || (soFar(QUANTITIES.deliveredWeight, flour) ?? heldGrams) < heldGrams;
   const endings = [false, true].map((value) => ({ value, label: t(value ? 'delivery.complete' : 'delivery.later') }));
   return (
     <Form {...entryForm}>
+      <CustomerCard id={order.customerId} />
       <QuantityField
         name="flourGrams"
         label={t('fields.flourHandedOver')}
-        hint={!delivery && t('delivery.held', { flour: formatKg(heldGrams) })}
+        hint={
+          !delivery &&
+          t(isFlourAssumed(order) ? 'delivery.heldAssumed' : 'delivery.held', { flour: formatKg(heldGrams) })
+        }
         quantity={QUANTITIES.deliveredWeight}
-        autoFocus
+        autoFocus={!!delivery}
       />
       {leavesFlour && <ChoiceField name="completes" label={t('delivery.rest')} options={endings} />}
-      {!delivery && (
-        <>
-          <QuantityField name="amountPaise" label={t('delivery.payment')} quantity={QUANTITIES.optionalAmount} />
-          <DueChip customerId={order.customerId} />
-          {!!amount && <MethodField />}
-        </>
-      )}
+      {!delivery && <PaymentFields label={t('delivery.payment')} till={till} />}
       <DayField />
     </Form>
   );
 }
 
 export function DeliveryFormScreen({ route: { params } }: ScreenProps<'DeliveryForm'>) {
-  const start = useFreshRead(async (books) => ({
-    order: await readRow(books, 'orders', params.orderId),
-    delivery: params.id ? await readRow(books, 'deliveries', params.id) : null,
-  }));
+  const { id, orderId } = params;
+  const start = useFreshRead(async (books) => {
+    const order = await readRow(books, 'orders', orderId);
+    return {
+      order,
+      delivery: id ? await readRow(books, 'deliveries', id) : null,
+      dues: await readPayersDues(books, { customerId: order.customerId, orderId }),
+      mill: await readMillSettings(books),
+    };
+  });
   return <Loaded query={start}>{(found) => <DeliveryForm {...found} />}</Loaded>;
 }

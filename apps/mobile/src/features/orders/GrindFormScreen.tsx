@@ -3,6 +3,7 @@ import {
   expectedFlourGrams,
   expectedYieldBpsOf,
   grindOrder,
+  isFlourAssumed,
   QUANTITIES,
   readMillSettings,
   readRow,
@@ -25,44 +26,54 @@ import { useFreshRead } from '../../data/queries';
 import { layout } from '../../design/layout';
 import { formatKg } from '../../i18n/weights';
 import type { ScreenProps } from '../../navigation/routes';
+import { CustomerCard } from '../../shared/customers/CustomerRow';
 import { DayField } from '../../shared/days/dayFields';
 import { useScreenForm } from '../../shared/useScreenForm';
 import { yieldWarning } from './yieldWarning';
 
-const schema = z.object({ flourProducedGrams: typedQuantity(QUANTITIES.weight), day: z.string().optional() });
+const schema = z.object({
+  flourProducedGrams: typedQuantity(QUANTITIES.weight),
+  /** The weight in the field is the expected one, and nobody has typed over it. */
+  isAssumed: z.boolean(),
+  day: z.string().optional(),
+});
 
 function GrindForm({ order, mill }: { order: Order; mill: Mill }) {
   const { t } = useTranslation();
   const books = useBooks();
+  const yieldBps = expectedYieldBpsOf(order, mill);
+  const warningFor = (flourGrams: number | undefined, isAssumed: boolean) =>
+    !isAssumed && yieldWarning(flourGrams, order.wheatGrams, yieldBps);
   const entryForm = useScreenForm({
     schema,
     initial: {
       flourProducedGrams: order.flourProducedGrams ? toTyped(QUANTITIES.weight, order.flourProducedGrams) : '',
+      isAssumed: isFlourAssumed(order),
       day: order.groundAt === null ? undefined : dayOf(order.groundAt),
     },
-    save: ({ flourProducedGrams }, { day }) => grindOrder(books, order.id, { flourProducedGrams, day }),
-    savedMessage: ({ flourProducedGrams }) =>
-      !!yieldWarning(flourProducedGrams, order, mill) && t('order.savedUnusual'),
+    save: ({ flourProducedGrams, isAssumed }, { day }) =>
+      grindOrder(books, order.id, { flourProducedGrams: isAssumed ? undefined : flourProducedGrams, day }),
+    savedMessage: ({ flourProducedGrams, isAssumed }) =>
+      !!warningFor(flourProducedGrams, isAssumed) && t('order.savedUnusual'),
   });
   const { control, setValue } = entryForm.form;
-  const warning = yieldWarning(
-    soFar(QUANTITIES.weight, useWatch({ control, name: 'flourProducedGrams' })),
-    order,
-    mill,
-  );
-  const expectedGrams = expectedFlourGrams(order.wheatGrams, expectedYieldBpsOf(order, mill));
-  const fill = () =>
-    setValue('flourProducedGrams', toTyped(QUANTITIES.weight, expectedGrams), {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
+  const [flour, isAssumed] = useWatch({ control, name: ['flourProducedGrams', 'isAssumed'] });
+  const warning = warningFor(soFar(QUANTITIES.weight, flour), isAssumed);
+  const expectedGrams = expectedFlourGrams(order.wheatGrams, yieldBps);
+  function fill() {
+    const typed = toTyped(QUANTITIES.weight, expectedGrams);
+    setValue('flourProducedGrams', typed, { shouldDirty: true, shouldValidate: true });
+    setValue('isAssumed', true);
+  }
   return (
     <Form {...entryForm}>
+      <CustomerCard id={order.customerId} />
       <QuantityField
         name="flourProducedGrams"
         label={t('fields.flourProduced')}
-        hint={t('order.fromWheat', { wheat: formatKg(order.wheatGrams) })}
+        hint={t(isAssumed ? 'order.assumedFromWheat' : 'order.fromWheat', { wheat: formatKg(order.wheatGrams) })}
         quantity={QUANTITIES.weight}
+        onType={() => setValue('isAssumed', false)}
         autoFocus
       />
       <View style={layout.wrap}>

@@ -1,36 +1,59 @@
-import { cancelDeedFor, subjectOf, type Subjects } from '@mill/core';
+import { cancelDeedFor, isWalkIn, nameWalkIn, subjectOf, type Subjects } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { attempt } from '../../components/questions';
 import { useBooks } from '../../data/books';
 import { useWhyNot } from '../../data/queries';
 import { layout } from '../../design/layout';
 import { useNavigator } from '../../navigation/routes';
 import { confirmDelete } from '../../shared/entries/confirmDelete';
 import { confirmCancel } from './confirmCancel';
+import { useAskForName } from './useAskForName';
 
 type Props = { order: Subjects['orders'] };
 
-export function NextStepButton({ order }: Props) {
+/** The short way, and beside it the next of the separate steps. */
+export function NextSteps({ order }: Props) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const whyNot = useWhyNot(subjectOf('orders', order));
-  const open = (form: 'GrindForm' | 'DeliveryForm') => ({
-    label: t(`titles.${form}`),
-    onPress: () => navigator.navigate(form, { orderId: order.id }),
-  });
-  if (order.groundAt === null && !whyNot('grind')) return <Button icon="grain" {...open('GrindForm')} />;
-  if (!whyNot('deliver')) return <Button icon="sack-outline" {...open('DeliveryForm')} />;
-  return null;
+  const { id: orderId, customerId } = order;
+  const isToGrind = order.groundAt === null && !whyNot('grind');
+  if (!isToGrind && whyNot('deliver')) return null;
+  const step = isToGrind ? 'GrindForm' : 'DeliveryForm';
+  return (
+    <View style={layout.wrap}>
+      <Button
+        isPaired
+        icon="hand-extended-outline"
+        label={t('giveFlour.title')}
+        onPress={() => navigator.navigate('GiveFlour', { customerId, orderId })}
+      />
+      <Button
+        isPaired
+        kind="tinted"
+        icon={isToGrind ? 'grain' : 'sack-outline'}
+        label={t(`titles.${step}`)}
+        onPress={() => navigator.navigate(step, { orderId })}
+      />
+    </View>
+  );
 }
 
-export function OtherActions({ order }: Props) {
+export function OtherActions({ order, paidPaise }: Props & { paidPaise: number }) {
   const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
   const whyNot = useWhyNot(subjectOf('orders', order));
   const { id, customerId, status } = order;
+  const isStranger = isWalkIn(customerId);
+  const askForName = useAskForName();
+  async function name() {
+    const namedId = await askForName();
+    if (namedId) await attempt(() => nameWalkIn(books, id, namedId));
+  }
   const isLocked = !!whyNot('change');
   // Entering it again gives it its old dates, which only the Owner may do.
   const mayEnterAgain = whyNot('redate') === 'order_finished';
@@ -53,6 +76,9 @@ export function OtherActions({ order }: Props) {
             label={t('titles.PaymentForm')}
             onPress={() => navigator.navigate('PaymentForm', { customerId, orderId: id })}
           />
+        )}
+        {isStranger && !whyNot('nameWalkIn') && (
+          <Button isPaired kind="tinted" icon="account-edit-outline" label={t('walkIn.name')} onPress={name} />
         )}
         {(!isLocked || mayEnterAgain) && (
           <Button
@@ -78,7 +104,7 @@ export function OtherActions({ order }: Props) {
             kind="danger"
             icon="cancel"
             label={t('order.cancel')}
-            onPress={() => confirmCancel(books, order)}
+            onPress={() => confirmCancel(books, order, paidPaise)}
           />
         )}
         {!whyNot('delete') && (
@@ -87,7 +113,15 @@ export function OtherActions({ order }: Props) {
             kind="danger"
             icon="delete-outline"
             label={t('common.delete')}
-            onPress={() => confirmDelete(books, 'orders', id, navigator.goBack)}
+            onPress={() =>
+              confirmDelete(
+                books,
+                'orders',
+                id,
+                navigator.goBack,
+                t(isStranger ? 'walkIn.deleteBody' : 'order.deleteBody'),
+              )
+            }
           />
         )}
       </View>

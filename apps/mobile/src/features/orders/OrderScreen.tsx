@@ -1,7 +1,10 @@
 import {
+  expectedYieldBpsOf,
   flourHeldGrams,
   formatMoney,
   formatRate,
+  isFlourAssumed,
+  isWalkIn,
   readOrder,
   subjectOf,
   type OrderWithState,
@@ -29,7 +32,9 @@ import { DeletedNotice } from '../../shared/entries/DeletedNotice';
 import { EntryHistory } from '../../shared/entries/EntryHistory';
 import { KIND_LOOKS } from '../../shared/entries/kindLooks';
 import { STATUS_LOOKS } from '../../shared/orders/OrderRow';
-import { NextStepButton, OtherActions } from './OrderActions';
+import { describeRoundOff } from '../../shared/tender/tender';
+import { NextSteps, OtherActions } from './OrderActions';
+import { WalkInDue } from './WalkInDue';
 import { yieldWarning } from './yieldWarning';
 
 function Warnings({ order }: Pick<OrderDetail, 'order'>) {
@@ -37,7 +42,10 @@ function Warnings({ order }: Pick<OrderDetail, 'order'>) {
   const navigator = useNavigator();
   const mill = useMill().data;
   const whyNot = useWhyNot(subjectOf('orders', order));
-  const unusualYield = mill && yieldWarning(order.flourProducedGrams, order, mill);
+  const unusualYield =
+    mill &&
+    !isFlourAssumed(order) &&
+    yieldWarning(order.flourProducedGrams, order.wheatGrams, expectedYieldBpsOf(order, mill));
   if (order.deleted) return <DeletedNotice entry={{ table: 'orders', row: order }} />;
   return (
     <>
@@ -52,6 +60,8 @@ function Warnings({ order }: Pick<OrderDetail, 'order'>) {
 function Facts({ order }: { order: OrderWithState }) {
   const { t } = useTranslation();
   const author = useMembers().data?.find(({ id }) => id === order.createdBy);
+  const isAssumed = isFlourAssumed(order);
+  const flourOf = (grams: number) => (isAssumed ? t('order.about', { weight: formatKg(grams) }) : formatKg(grams));
   const received = dotted(
     formatEntryTime(order.receivedAt, order.dayOnly),
     author && t('entry.by', { name: author.displayName }),
@@ -69,20 +79,20 @@ function Facts({ order }: { order: OrderWithState }) {
       {order.groundAt !== null && (
         <FigureLine
           label={t('fields.flourProduced')}
-          value={formatKg(order.flourProducedGrams ?? 0)}
-          note={formatEntryTime(order.groundAt, order.groundDayOnly)}
+          value={flourOf(order.flourProducedGrams ?? 0)}
+          note={dotted(isAssumed && t('order.notWeighed'), formatEntryTime(order.groundAt, order.groundDayOnly))}
         />
       )}
       {order.flourDeliveredGrams > 0 && (
-        <FigureLine label={t('fields.flourHandedOver')} value={formatKg(order.flourDeliveredGrams)} />
+        <FigureLine label={t('fields.flourHandedOver')} value={flourOf(order.flourDeliveredGrams)} />
       )}
-      {order.status === 'ground' && <FigureLine label={t('order.stillHere')} value={formatKg(flourHeldGrams(order))} />}
+      {order.status === 'ground' && <FigureLine label={t('order.stillHere')} value={flourOf(flourHeldGrams(order))} />}
       {!!order.note && <FigureLine label={t('entry.note')} value={order.note} />}
     </Card>
   );
 }
 
-function DeliveriesAndPayments({ deliveries, payments }: OrderDetail) {
+function DeliveriesAndPayments({ order, deliveries, payments }: OrderDetail) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   if (!deliveries.length && !payments.length) return null;
@@ -96,15 +106,16 @@ function DeliveriesAndPayments({ deliveries, payments }: OrderDetail) {
             title={t('kinds.delivery')}
             subtitle={formatEntryTime(deliveredAt, dayOnly)}
             figure={formatKg(flourGrams)}
+            underFigure={isFlourAssumed(order) ? t('order.notWeighed') : undefined}
             onPress={() => navigator.push('Entry', { table: 'deliveries', id })}
           />
         ))}
-        {payments.map(({ id, paidAt, dayOnly, amountPaise, method }) => (
+        {payments.map(({ id, paidAt, dayOnly, amountPaise, roundOffPaise, method }) => (
           <ListRow
             key={id}
             {...KIND_LOOKS.payment}
             title={t('kinds.payment')}
-            subtitle={formatEntryTime(paidAt, dayOnly)}
+            subtitle={dotted(formatEntryTime(paidAt, dayOnly), describeRoundOff(roundOffPaise))}
             figure={formatMoney(amountPaise)}
             underFigure={t(`methods.${method}`)}
             onPress={() => navigator.push('Entry', { table: 'payments', id })}
@@ -132,10 +143,11 @@ export function OrderScreen({ route: { params } }: ScreenProps<'Order'>) {
             </View>
             <CustomerCard id={order.customerId} />
             <Warnings order={order} />
-            <NextStepButton order={order} />
+            {isWalkIn(order.customerId) && !order.deleted && <WalkInDue order={order} />}
+            <NextSteps order={order} />
             <Facts order={order} />
             <DeliveriesAndPayments {...detail} />
-            {!order.deleted && <OtherActions order={order} />}
+            {!order.deleted && <OtherActions order={order} paidPaise={detail.paidPaise} />}
             <EntryHistory table="orders" id={order.id} />
           </Page>
         );

@@ -1,4 +1,12 @@
-import { addAdjustment, cancelOrder, formatMoney, mayWrite, type Books, type OrderWithState } from '@mill/core';
+import {
+  addAdjustment,
+  cancelOrder,
+  formatMoney,
+  isWalkIn,
+  mayWrite,
+  type Books,
+  type OrderWithState,
+} from '@mill/core';
 import { t } from 'i18next';
 import { ask, attempt, confirm, tell } from '../../components/questions';
 import { showToast } from '../../native/toast';
@@ -26,8 +34,10 @@ async function offerRefund(books: Books, customerId: string, amountPaise: number
 }
 
 /** Cancels an order, then deals with the money that was paid for it while the customer is still at the counter. */
-export async function confirmCancel(books: Books, order: OrderWithState): Promise<void> {
-  const body = t(order.status === 'ground' ? 'order.cancelGroundBody' : 'order.cancelBody');
+export async function confirmCancel(books: Books, order: OrderWithState, paidPaise: number): Promise<void> {
+  const handsBack = isWalkIn(order.customerId) && paidPaise > 0;
+  const dropped = t(order.status === 'ground' ? 'order.cancelGroundBody' : 'order.cancelBody');
+  const body = handsBack ? t('walkIn.cancelBody', { amount: formatMoney(paidPaise) }) : dropped;
   const question = { title: t('order.cancelTitle'), body, label: t('order.cancel') };
   if (!(await confirm({ ...question, icon: 'cancel', kind: 'danger' }))) return;
   await attempt(async () => {

@@ -1,5 +1,6 @@
 import type { StackScreens } from '../../navigation/stackScreen';
 import { DeliveryFormScreen } from './DeliveryFormScreen';
+import { GiveFlourScreen } from './GiveFlourScreen';
 import { GrindFormScreen } from './GrindFormScreen';
 import { IntakeFormScreen } from './IntakeFormScreen';
 import { OrderScreen } from './OrderScreen';
@@ -7,6 +8,7 @@ import { OrderScreen } from './OrderScreen';
 export const ordersScreens: StackScreens = {
   Order: { component: OrderScreen, title: (t) => t('titles.Order') },
   IntakeForm: { component: IntakeFormScreen, title: (t, { id }) => t(id ? 'entry.correct' : 'titles.IntakeForm') },
+  GiveFlour: { component: GiveFlourScreen, title: (t) => t('giveFlour.title') },
   GrindForm: { component: GrindFormScreen, title: (t) => t('titles.GrindForm') },
   DeliveryForm: {
     component: DeliveryFormScreen,

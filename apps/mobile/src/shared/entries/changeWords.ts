@@ -2,6 +2,7 @@ import { dayOf, formatMoney, formatRate, type AdjustmentKind, type Method, type 
 import { t } from 'i18next';
 import { formatEntryDate } from '../../i18n/dates';
 import { formatKg } from '../../i18n/weights';
+import { describeRoundOff } from '../tender/tender';
 
 type FieldChange = NamedChange['fields'][number];
 
@@ -26,6 +27,8 @@ function lineFor(change: FieldChange): string | undefined {
       return fromTo(t('entry.note'), change, (note: string) => note || t('history.none'));
     case 'amountPaise':
       return fromTo(t('fields.amount'), change, formatMoney);
+    case 'roundOffPaise':
+      return fromTo(t('tender.roundOff'), change, (paise: number) => describeRoundOff(paise) || t('history.none'));
     case 'extraPaise':
       return fromTo(t('fields.extra'), change, formatMoney);
     case 'rateMilliPerKg':

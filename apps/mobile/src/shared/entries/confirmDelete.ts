@@ -3,8 +3,13 @@ import { t } from 'i18next';
 import { attempt, confirm } from '../../components/questions';
 import { showToast } from '../../native/toast';
 
-export async function confirmDelete(books: Books, table: EntryTable, id: string, onDeleted: () => void): Promise<void> {
-  const body = t(table === 'orders' ? 'order.deleteBody' : 'entry.deleteBody');
+export async function confirmDelete(
+  books: Books,
+  table: EntryTable,
+  id: string,
+  onDeleted: () => void,
+  body: string = t('entry.deleteBody'),
+): Promise<void> {
   if (
     !(await confirm({
       title: t('entry.deleteTitle'),

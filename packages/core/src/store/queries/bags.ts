@@ -3,6 +3,7 @@ import type { Payment } from '../../rows/types';
 import { BALANCE_CHANGE_PAISE } from '../../rules/balance';
 import type { OrderWithState } from '../../rules/orders';
 import { duesOf, settledPaiseOf, type AmountsDue } from '../../rules/tender';
+import { isWalkIn } from '../../rules/walkIn';
 import type { Books } from '../books';
 import type { Sql } from '../database';
 import { isSameCustomer, survivorIdOf } from '../merges';
@@ -60,14 +61,14 @@ export interface OpenBags {
   balancePaise: number;
 }
 
-/** `orderId` is among the bags, if it is open, however many come before it. */
+/** `orderId` is among the bags, if it is open, however many come before it. A walk-in has that one bag alone. */
 export function readOpenBags(books: Books, customerId: string, orderId = ''): Promise<OpenBags> {
   return books.database.read(async (sql) => {
     const orders = await selectRows(
       sql,
       'orders',
-      `INDEXED BY orders_by_status WHERE ${IS_OPEN_ORDER} AND orders.customerId = ?
-       ORDER BY id != ?, receivedAt LIMIT ${MAX_BAGS}`,
+      `INDEXED BY orders_by_status WHERE ${IS_OPEN_ORDER} AND orders.customerId = ?1 ${isWalkIn(customerId) ? 'AND id = ?2' : ''}
+       ORDER BY id != ?2, receivedAt LIMIT ${MAX_BAGS}`,
       [await survivorIdOf(sql, customerId), orderId],
     );
     const bags: Bag[] = [];

@@ -1,0 +1,105 @@
+import { DUE_NAMES, formatMoney, QUANTITIES, settledPaiseOf, toTyped, type DueName } from '@mill/core';
+import type { ReactNode } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '../../components/Button';
+import { Chips } from '../../components/Choices';
+import { Text } from '../../components/Text';
+import { layout } from '../../design/layout';
+import { dotted } from '../../i18n/describe';
+import { AmountField } from '../../shared/tender/AmountField';
+import { describeRoundOff, formatRupees, type Till } from '../../shared/tender/tender';
+import { useTenders, type Ending } from './finishing';
+
+type TillProps = { till: Till | undefined };
+
+/** This job alone, or with all that was owed before. Absent when those are the same. */
+export function DueChips({ till }: TillProps) {
+  const { t } = useTranslation();
+  const { setValue } = useFormContext();
+  const [pays, typed] = useWatch({ name: ['pays', 'amountPaise'] });
+  if (!till || till.dues.all <= till.dues.job) return null;
+  function choose(due: DueName | null) {
+    setValue('pays', due);
+    setValue('roundsTo', null);
+    setValue('amountPaise', '', { shouldValidate: true });
+  }
+  const options = DUE_NAMES.map((value) => ({
+    value,
+    label: t(`tender.dues.${value}`, { amount: formatMoney(till.dues[value]) }),
+  }));
+  return <Chips label={t('finish.paysFor')} options={options} value={typed ? null : pays} onChange={choose} />;
+}
+
+/** What the app proposes is only a placeholder, so a typed digit can never join it. */
+export function OtherAmountField({ till, autoFocus }: TillProps & { autoFocus?: boolean }) {
+  const { t } = useTranslation();
+  const cashPaise = useTenders(till)?.cash.amountPaise;
+  const placeholder = cashPaise ? toTyped(QUANTITIES.amount, cashPaise) : undefined;
+  return <AmountField label={t('finish.otherAmount')} {...{ till, placeholder, autoFocus }} />;
+}
+
+/** Says what is rounded, and what will be owed, before the tap. */
+export function FinishNote({ till }: TillProps) {
+  const { t } = useTranslation();
+  const tenders = useTenders(till);
+  if (!till || !tenders) return null;
+  const { cash, upi } = tenders;
+  const afterPaise = till.dues.all - settledPaiseOf(cash);
+  const after = afterPaise > 0 ? 'owes' : afterPaise < 0 ? 'advance' : 'nothing';
+  return (
+    <Text variant="caption" tone="muted" aria-live="polite">
+      {dotted(
+        describeRoundOff(cash.roundOffPaise),
+        upi.amountPaise !== cash.amountPaise && t('finish.byUpi', { amount: formatMoney(upi.amountPaise) }),
+        t(`finish.after.${after}`, { amount: formatMoney(Math.abs(afterPaise)) }),
+      )}
+    </Text>
+  );
+}
+
+type Submit = { submit(): unknown };
+
+export function EndingButton({
+  ending,
+  submit,
+  ...button
+}: Submit & Omit<ButtonProps, 'onPress'> & { ending: Ending }) {
+  const { setValue } = useFormContext();
+  const { isSubmitting } = useFormState();
+  function finish() {
+    setValue('ending', ending);
+    submit();
+  }
+  return <Button isPaired {...button} disabled={isSubmitting || button.disabled} onPress={finish} />;
+}
+
+type ButtonsProps = TillProps & Submit & { disabled?: boolean };
+
+export function PaidButtons({ till, ...shared }: ButtonsProps) {
+  const { t } = useTranslation();
+  const cashPaise = useTenders(till)?.cash.amountPaise;
+  if (cashPaise === 0) return <EndingButton {...shared} ending="later" icon="check" label={t('finish.nothingPaid')} />;
+  const label = cashPaise ? t('finish.paidAmount', { amount: formatRupees(cashPaise) }) : t('finish.paid');
+  return (
+    <View style={layout.wrap}>
+      <EndingButton {...shared} ending="cash" icon="cash" label={label} />
+      <EndingButton {...shared} ending="upi" kind="tinted" icon="qrcode" label={t('methods.upi')} />
+    </View>
+  );
+}
+
+export function UnpaidButtons({ till, children, ...shared }: ButtonsProps & { children?: ReactNode }) {
+  const { t } = useTranslation();
+  const hasMoney = useTenders(till)?.cash.amountPaise !== 0;
+  if (!hasMoney && !children) return null;
+  return (
+    <View style={layout.wrap}>
+      {hasMoney && (
+        <EndingButton {...shared} ending="later" kind="outlined" icon="clock-outline" label={t('finish.later')} />
+      )}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import { chargePaiseOf, doWholeJob, duesOf, leaveBag, QUANTITIES, RuleError, type Mill } from '@mill/core';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { optionalQuantity, soFar } from '../../components/form/schemas';
+import { FormMessage } from '../../components/form/useEntryForm';
+import { useBooks } from '../../data/books';
+import { useNavigator } from '../../navigation/routes';
+import { CustomerFirstForm } from '../../shared/customers/CustomerFirstForm';
+import { showLastJob } from '../../shared/orders/LastJob';
+import { rounderFor, usePayersDues, type Till } from '../../shared/tender/tender';
+import { useNewId, useScreenForm } from '../../shared/useScreenForm';
+import { FINISHING_START, finishingSchema, goHome, needsName, paymentFor } from './finishing';
+import { DueChips, EndingButton, FinishNote, OtherAmountField, PaidButtons, UnpaidButtons } from './FinishParts';
+import { IntakeDetails, intakeSchema, intakeStart, LiveCharge, useTypedChargePaise, WheatField } from './intakeFields';
+import { useRequireName } from './useAskForName';
+import { WeighedFlourField } from './WeighedFlourField';
+
+const schema = intakeSchema.extend({ ...finishingSchema.shape, flourGrams: optionalQuantity(QUANTITIES.weight) });
+
+interface WithTillProps {
+  tillFor(chargePaise: number): Till;
+  children(till: Till | undefined): ReactNode;
+}
+
+/** Draws only its children again as the weight is typed, and not the whole form. */
+function WithTill({ tillFor, children }: WithTillProps) {
+  const chargePaise = useTypedChargePaise();
+  return children(chargePaise === undefined ? undefined : tillFor(chargePaise));
+}
+
+function FlourField({ yieldBps }: { yieldBps: number }) {
+  const { t } = useTranslation();
+  const wheatGrams = soFar(QUANTITIES.weight, useWatch({ name: 'wheatGrams' }));
+  return <WeighedFlourField name="flourGrams" label={t('finish.flour')} {...{ wheatGrams, yieldBps }} />;
+}
+
+/** Save leaves the wheat at the mill. The other buttons do the whole job. `fromCustomerId` is the screen that opened it. */
+export function NewIntakeForm({ mill, fromCustomerId }: { mill: Mill; fromCustomerId?: string }) {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const navigator = useNavigator();
+  const newId = useNewId();
+  const requireName = useRequireName();
+  const start = intakeStart(mill, undefined, fromCustomerId);
+  const entryForm = useScreenForm({
+    schema,
+    initial: { ...start, ...FINISHING_START, flourGrams: '' },
+    async save(values) {
+      const { customerId, wheatGrams, rateMilliPerKg, extraPaise, day, note, flourGrams } = values;
+      const intake = { customerId, wheatGrams, rateMilliPerKg, extraPaise, day, note };
+      const till = tillFor(chargePaiseOf(intake));
+      const payment = paymentFor(values, till);
+      if (values.ending === 'left') {
+        if (flourGrams) throw new FormMessage('flourGrams', t('finish.flourUnused'));
+        return showLastJob(books, await leaveBag(books, newId, intake));
+      }
+      if (needsName(customerId, till.dues, payment)) intake.customerId = await requireName();
+      showLastJob(books, await doWholeJob(books, newId, { ...intake, flourGrams, payment }));
+    },
+    fieldFor: (error) =>
+      error instanceof RuleError && error.field === 'flourProducedGrams' ? 'flourGrams' : undefined,
+    savedMessage: () => (opensOrder() ? false : null),
+    onSaved: () => (opensOrder() ? navigator.replace('Order', { id: newId }) : goHome(navigator)),
+  });
+  const { form, submit } = entryForm;
+  const opensOrder = (): boolean => !!fromCustomerId && form.getValues('ending') === 'left';
+
+  const customerId: string = useWatch({ control: form.control, name: 'customerId' });
+  const earlier = usePayersDues({ customerId, orderId: null });
+  const tillFor = (chargePaise: number): Till => ({
+    dues: duesOf(customerId, (earlier?.all ?? 0) + chargePaise, chargePaise),
+    rounder: rounderFor(books, mill),
+  });
+  const withTill = (part: WithTillProps['children']) => <WithTill tillFor={tillFor}>{part}</WithTill>;
+  const shared = { submit, disabled: !earlier };
+
+  return (
+    <CustomerFirstForm
+      {...entryForm}
+      pinned={<LiveCharge />}
+      note={withTill((till) => (
+        <FinishNote till={till} />
+      ))}
+      buttons={withTill((till) => (
+        <PaidButtons {...shared} till={till} />
+      ))}
+      moreButtons={withTill((till) => (
+        <UnpaidButtons {...shared} till={till}>
+          <EndingButton submit={submit} ending="left" kind="outlined" icon="barley" label={t('common.save')} />
+        </UnpaidButtons>
+      ))}
+    >
+      <WheatField />
+      {withTill((till) => (
+        <>
+          <DueChips till={till} />
+          <OtherAmountField till={till} />
+        </>
+      ))}
+      <FlourField yieldBps={mill.expectedYieldBps} />
+      <IntakeDetails rate={start.rateMilliPerKg} />
+    </CustomerFirstForm>
+  );
+}
