@@ -214,12 +214,17 @@ export class Phone {
     await this.row(name).click();
   }
 
-  /** Ends on the new order's screen. */
-  async intake(customer, wheatKg, more = {}) {
-    await this.home();
+  /** From Home. */
+  async startIntake(customer) {
     await this.tap('New intake');
     await this.role('heading', 'Which customer?').waitFor();
     await this.row(customer).click();
+  }
+
+  /** Ends on the new order's screen. */
+  async intake(customer, wheatKg, more = {}) {
+    await this.openCustomer(customer);
+    await this.tap('New intake');
     await this.save({ Wheat: wheatKg, ...more });
   }
 

@@ -100,10 +100,11 @@ function PaymentForm({ payment, mill, params }: PaymentFormProps) {
       day: payment ? dayOf(payment.paidAt) : undefined,
       note: payment?.note ?? '',
     },
-    save({ roundsTo, ...values }, changes): Promise<void> {
+    save({ roundsTo, ...values }, { roundsTo: newDue, ...changes }): Promise<void> {
       const { roundOffPaise } = typedTender(values.amountPaise, roundsTo, till);
-      if (payment) return editPayment(books, payment.id, { ...changes, roundOffPaise });
-      return addPayment(books, newId, { ...values, roundOffPaise });
+      if (!payment) return addPayment(books, newId, { ...values, roundOffPaise });
+      const isRoundedAfresh = [newDue, changes.amountPaise, changes.customerId].some((value) => value !== undefined);
+      return editPayment(books, payment.id, isRoundedAfresh ? { ...changes, roundOffPaise } : changes);
     },
   });
   const [customerId, orderId] = useWatch({ control: entryForm.form.control, name: ['customerId', 'orderId'] });
