@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { columnSum, readCsv } from '../../../packages/core/test/debtBooks';
 import { exported, playMonthEnd, signIn, testMill } from '../../../packages/core/test/testMill';
 import { folderForTest, processForTest } from './support/forTest';
 import { ownerOn } from './support/rows';
@@ -58,6 +59,21 @@ test('report --ledger prints the money entries', async () => {
   ]);
 });
 
+test("report --ageing prints what is owed at each period's end", async () => {
+  const { file } = await monthEndFile();
+  expect(run(['report', file, '--ageing', '2026-01', '2026-01-29']).stdout).toBe(
+    '{"period":"2026-01","upTo30Days":"50.00","upTo60Days":"0.00","upTo90Days":"0.00","older":"0.00"}\n' +
+      '{"period":"2026-01-29","upTo30Days":"0.00","upTo60Days":"0.00","upTo90Days":"0.00","older":"0.00"}\n',
+  );
+});
+
+test('report --csv prints the entries of a period, or the balances at its end', async () => {
+  const { file } = await monthEndFile();
+  const csv = (...options) => readCsv(run(['report', file, '--csv', ...options]).stdout);
+  expect([csv('2026-01'), csv('2025-2026')].map((rows) => columnSum(rows, 'Payment'))).toEqual([28_500, 31_000]);
+  expect(csv('2026-02-01', '--balances')).toMatchObject([{ Customer: 'Sita', Advance: '150.00' }]);
+});
+
 test('a bad file, period or setting is named on standard error, with exit code 1', async () => {
   const { file } = await monthEndFile();
   const folder = folderForTest();
@@ -74,6 +90,12 @@ test('a bad file, period or setting is named on standard error, with exit code 1
     [['report', file, '2026-02-30'], {}, /"2026-02-30" is not a period/],
     [['report', file], {}, /either periods or --ledger/],
     [['report', file, '--ledger', 'nobody'], {}, /no customer with the id nobody/],
+    [['report', file, '--ageing'], {}, /Give --ageing a period/],
+    [['report', file, '--ageing', '--csv', '2026-01'], {}, /'--ageing' cannot be used with option '--csv'/],
+    [['report', file, '--ledger', 'id', '--csv', '2026-01'], {}, /'--ledger <customer-id>' cannot be used with/],
+    [['report', file, '--csv', '2026-01', '2026-02'], {}, /Give --csv one period/],
+    [['report', file, '--csv', '2026'], {}, /"2026" is not a period.*April to March year/],
+    [['report', file, '--balances', '2026-01'], {}, /Give --balances with --csv/],
     [['reprot'], {}, /too many arguments/],
     [[], { PORT: 'eighty' }, /PORT must be a number/],
     [[], { TRUST_PROXY: '1' }, /TRUST_PROXY must be loopback, or the proxy's addresses/],

@@ -4,7 +4,7 @@ import { doSomething, seeded } from './randomWork';
 import { scaled, sum } from './recountDebts';
 import { at, testMill } from './testMill';
 
-/** About eight months of random work by a dozen customers, with round-offs, a merge and write-offs taken back. */
+/** About eight months of random work by a dozen customers, with round-offs, strangers, a merge and write-offs taken back. */
 export async function randomDebts(seed) {
   const random = seeded(seed);
   let now = at('2026-01-10 10:00');
@@ -24,9 +24,17 @@ export async function randomDebts(seed) {
     if (random.chance(0.3)) await owner.intake(random.pick(ids), 1 + random.below(40)).catch(unlessRefused);
     if (random.chance(0.1))
       await owner.pay(random.pick(ids), 40, { roundOffPaise: random.pick([75, -25]) }).catch(unlessRefused);
+    if (random.chance(0.1)) await serveStranger(owner, random);
     if (step === 150) await core.mergeCustomer(owner.books, ids[2], ids[3]).catch(unlessRefused);
   }
   return { owner, random, today: core.dayOf(now) };
+}
+
+/** The bag may be paid for in part or in full, and may be cancelled, which hands the money back. */
+async function serveStranger(owner, random) {
+  const orderId = await owner.intake(core.WALK_IN_ID, 20);
+  if (random.chance(0.8)) await owner.pay(core.WALK_IN_ID, random.pick([15, 40]), { orderId });
+  if (random.chance(0.3)) await core.cancelOrder(owner.books, orderId);
 }
 
 function unlessRefused(error) {

@@ -46,35 +46,45 @@ function entriesOf({ customers, orders, deliveries, payments, adjustments, expen
     if (row.kind === 'writeOff') add(row.madeAt, row, -amount, { 'Written off': amount });
   }
   for (const row of live(expenses)) add(row.spentAt, row, 0, { Expense: scaled(row.amount, 2) });
-  return entries.sort((a, b) => a.at - b.at || b.change - a.change);
+  return entries.sort((a, b) => a.at - b.at);
 }
 
-function accountsAfter(entries) {
-  const accounts = new Map();
-  for (const entry of entries.filter(({ change }) => change)) {
-    const { customerId, change } = entry;
-    if (!accounts.has(customerId)) accounts.set(customerId, { balance: 0, unspent: 0, debts: [], lastPaidAt: null });
-    const account = accounts.get(customerId);
-    account.balance += change;
-    if (entry.isPayment) account.lastPaidAt = entry.at;
-    if (change > 0) account.debts.push({ ...entry, left: change });
-    else account.unspent -= change;
-
-    const strangersJobs = account.debts.filter(({ id }) => customerId === WALK_IN && id === entry.orderId);
-    for (const debt of [...strangersJobs, ...account.debts]) {
-      const paid = Math.min(debt.left, account.unspent);
-      debt.left -= paid;
-      account.unspent -= paid;
-    }
-    account.debts = account.debts.filter(({ left }) => left);
-  }
-  return accounts;
+/** The debts that are left when money has paid off the oldest. */
+function unpaidOf(entries) {
+  let money = -sum(entries, ({ change }) => Math.min(0, change));
+  return entries.flatMap((debt) => {
+    const paid = Math.max(0, Math.min(debt.change, money));
+    money -= paid;
+    return debt.change > paid ? [{ ...debt, change: debt.change - paid }] : [];
+  });
 }
 
-function debtorOf([id, { balance, debts, lastPaidAt }], today) {
+function groupsOf(entries, keyOf) {
+  const groups = new Map();
+  for (const entry of entries) groups.set(keyOf(entry), [...(groups.get(keyOf(entry)) ?? []), entry]);
+  return [...groups.values()];
+}
+
+function accountOf(entries) {
+  const id = entries[0].customerId;
+  // Each stranger's job is an account of its own. Its refund has the job's id.
+  const purses = groupsOf(entries, (entry) => id === WALK_IN && (entry.orderId ?? entry.id));
+  const balanceOf = (purse) => sum(purse, ({ change }) => change);
+  const debts = purses.flatMap(unpaidOf).sort((a, b) => a.at - b.at);
+  // Money that is left over in one, as when a paid job is deleted, still lowers what is owed in all.
+  const leftOver = { change: sum(purses, (purse) => Math.min(0, balanceOf(purse))) };
+  return {
+    id,
+    balance: balanceOf(entries),
+    debts: unpaidOf([...debts, leftOver]),
+    lastPaidAt: entries.findLast(({ isPayment }) => isPayment)?.at ?? null,
+  };
+}
+
+function debtorOf({ id, balance, debts, lastPaidAt }, today) {
   const ageOf = ({ day }) =>
     Object.keys(AGES).find((age) => (Date.parse(today) - Date.parse(day)) / 864e5 <= AGES[age]);
-  const owedOfAge = (age) => sum(debts, (debt) => (ageOf(debt) === age ? debt.left : 0));
+  const owedOfAge = (age) => sum(debts, (debt) => (ageOf(debt) === age ? debt.change : 0));
   const byAge = Object.fromEntries(Object.keys(AGES).map((age) => [age, owedOfAge(age)]));
   return { id, balance, byAge, owingSince: debts[0].at, lastPaidAt };
 }
@@ -85,10 +95,14 @@ export function recountDebts(backup, timeZone = 'Asia/Kolkata') {
   const localDate = new Intl.DateTimeFormat('sv', { timeZone });
   const entries = entriesOf(backup.tables).map((entry) => ({ ...entry, day: localDate.format(entry.at) }));
   const between = (first, last) => entries.filter(({ day }) => first <= day && day <= last);
-  const accountsOn = (day) => [...accountsAfter(between('', day))];
+  const accountsOn = (day) =>
+    groupsOf(
+      between('', day).filter(({ change }) => change),
+      ({ customerId }) => customerId,
+    ).map(accountOf);
   const debtors = (day) =>
     accountsOn(day)
-      .filter(([, { balance }]) => balance > 0)
+      .filter(({ balance }) => balance > 0)
       .map((account) => debtorOf(account, day));
   return {
     debtors,
@@ -97,7 +111,7 @@ export function recountDebts(backup, timeZone = 'Asia/Kolkata') {
       return Object.fromEntries(Object.keys(AGES).map((age) => [age, sum(owing, ({ byAge }) => byAge[age])]));
     },
     balances: (day) =>
-      Object.fromEntries(accountsOn(day).flatMap(([id, { balance }]) => (balance ? [[id, balance]] : []))),
+      Object.fromEntries(accountsOn(day).flatMap(({ id, balance }) => (balance ? [[id, balance]] : []))),
     rows: (first, last) => between(first, last).length,
     column: (name, first, last) => sum(between(first, last), ({ columns }) => columns[name] ?? 0),
   };

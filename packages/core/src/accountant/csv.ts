@@ -13,15 +13,18 @@ const LINE_END = '\r\n';
 const OTHER_SEPARATORS = /[;\t]/;
 
 const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n]/;
-/** Such as 007, 12/3 or 1e5, which would come out as 7, a date and 100000. */
-const NUMBER_OR_DATE = /^(?=\D*\d)[\d\s.,:/()%$₹e+-]+$/i;
+// June's e is left to VALUE's own. With two ways to match it, a long note of Junes would take for ever.
+const MONTH =
+  'jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|jun|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|nov(ember)?|dec(ember)?';
+/** Such as 007, 1e5, 12/3, 3 Mar or true, which would come out as 7, 100000, dates and a truth value. */
+const VALUE = new RegExp(`^(?=\\D*\\d)([\\d\\s.,:/()%$₹e+-]|[ap]m|${MONTH})+$|^(true|false)$`, 'i');
 
 /**
  * For what users typed: an apostrophe keeps a spreadsheet from working it out. Papa's own `escapeFormulae` would turn
  * our negative amounts into text too, and lets through a formula that has a space before it or a second line.
  */
 export const asText = (typed: string | null | undefined) =>
-  typed && (FORMULA.test(typed) || NUMBER_OR_DATE.test(typed)) ? `'${typed}` : (typed ?? null);
+  typed && (FORMULA.test(typed) || VALUE.test(typed)) ? `'${typed}` : (typed ?? null);
 
 const linesOf = (cells: (string | null)[][]) =>
   Papa.unparse(cells, { newline: LINE_END, quotes: (cell: string) => OTHER_SEPARATORS.test(cell) }) + LINE_END;

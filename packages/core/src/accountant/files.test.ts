@@ -50,8 +50,8 @@ test('a month end, a day at a time', async () => {
 test('what users typed stays text', async () => {
   const { owner } = await testMill();
   const ramu = await owner.customer('=1+1', { village: '@Pali', phone: '+91 98765 43210' });
-  const marked = ['=1+1', '=1+1\nmore', '+1', '-2+3', '＝1+1', '007', '12/3', '1e5', '50%'];
-  const plain = ['सुनीता शर्मा', 'He said "no", twice\nand left', '2 bags', 'a;=1+1', 'a\t=1+1'];
+  const marked = ['=1+1', '=1+1\nmore', '+1', '-2+3', '＝1+1', '007', '12/3', '1e5', '50%', '3 Mar', 'March 3', 'true'];
+  const plain = ['सुनीता शर्मा', 'He said "no", twice\nand left', '2 bags', 'March', '5 marbles', 'a;=1+1', 'a\t=1+1'];
   for (const note of [...marked, ...plain]) await owner.pay(ramu, 1, { note });
   // Commands trim a note, but a backup or another phone may bring any text.
   const padded = await owner.pay(ramu, 1);
@@ -65,7 +65,7 @@ test('what users typed stays text', async () => {
   for (const note of ['a;=1+1', 'a\t=1+1']) expect(text).toContain(`,"${note}",`);
   expect(readCsv(text)[0]).toMatchObject({ Customer: "'=1+1", Village: "'@Pali" });
   expect(readCsv(await balancesText(owner, '2026-01'))).toMatchObject([
-    { Customer: "'=1+1", Village: "'@Pali", Phone: "'+91 98765 43210", Balance: '-15.00' },
+    { Customer: "'=1+1", Village: "'@Pali", Phone: "'+91 98765 43210", Balance: '-20.00' },
   ]);
 });
 

@@ -1,6 +1,7 @@
 // Money settles the oldest debt first, so what a customer still owes is their newest debts. A debt is any entry that
 // raises a balance: a charge, a balance from the paper book, a refund, or a write-off that was taken back.
 // Every argument and result here is SQL.
+import { TABLES } from '../../rows/tables';
 import { BEFORE_ALL_ENTRIES } from '../../rules/balance';
 import { WALK_IN_ID } from '../../rules/walkIn';
 
@@ -11,26 +12,26 @@ export interface AccountAt {
   until: string;
 }
 
-/** Walk-in is many strangers, and one's money never settles another's job. So a job's debt is less its own payments. */
-const jobDebtPaise = (until: string) => `debt.changePaise + iif(debt.customerId = '${WALK_IN_ID}',
+/**
+ * Walk-in is many strangers, and one's money never settles another's job. So there a debt is less its job's own
+ * payments. That holds for a cancelled job's refund too, which has the job's id.
+ */
+const debtPaise = (until: string) => `debt.changePaise + iif(debt.customerId = '${WALK_IN_ID}',
   (SELECT ifnull(sum(own.changePaise), 0) FROM payments own INDEXED BY payments_by_order
     WHERE own.orderId = debt.id AND own.deleted = 0 AND own.customerId = '${WALK_IN_ID}' AND own.paidAt < ${until}), 0)`;
 
-/** Each table of debts: its time, its amount, and the clauses that find the account's debts in it. */
+/** For each table of debts: their time, and the clauses that find the account's. */
 const debtsOf = ({ customerId, until }: AccountAt) =>
-  [
-    { table: 'orders', at: 'debt.receivedAt', paise: jobDebtPaise(until) },
-    { table: 'adjustments', at: 'debt.madeAt', paise: 'debt.changePaise' },
-  ].map(({ table, at, paise }) => ({
-    at,
-    paise,
-    rows: `FROM ${table} debt WHERE debt.customerId = ${customerId} AND debt.deleted = 0 AND ${paise} > 0`,
+  (['orders', 'adjustments'] as const).map((table) => ({
+    at: `debt.${TABLES[table].eventTime}`,
+    rows: `FROM ${table} debt WHERE debt.customerId = ${customerId} AND debt.deleted = 0 AND ${debtPaise(until)} > 0`,
   }));
 
 /** The sum of the debts that arose from `from` up to, but without, `until`. */
 export function debtPaiseBetween(account: AccountAt, from: string, until: string): string {
   const sums = debtsOf(account).map(
-    ({ at, paise, rows }) => `(SELECT ifnull(sum(${paise}), 0) ${rows} AND ${at} >= ${from} AND ${at} < ${until})`,
+    ({ at, rows }) =>
+      `(SELECT ifnull(sum(${debtPaise(account.until)}), 0) ${rows} AND ${at} >= ${from} AND ${at} < ${until})`,
   );
   return `(${sums.join(' + ')})`;
 }

@@ -46,6 +46,9 @@ test('a stranger’s waiting bag grows old, however many other strangers pay', a
   await owner.pay(core.WALK_IN_ID, 30, { orderId: waiting });
   setTime('2026-02-10 10:00');
   await owner.pay(core.WALK_IN_ID, 125, { orderId: await owner.intake(core.WALK_IN_ID, 50) });
+  const cancelled = await owner.intake(core.WALK_IN_ID, 10);
+  await owner.pay(core.WALK_IN_ID, 25, { orderId: cancelled });
+  await core.cancelOrder(owner.books, cancelled);
   expect(rupeesByAge(await core.readAgeing(owner.books, '2026-02-10'))).toEqual([0, 70, 0, 0]);
   expect(await debtorsOf(owner, '2026-02-10')).toMatchObject([{ owingSince: at('2026-01-01 10:00') }]);
 });

@@ -1,6 +1,7 @@
 import { ALL_TIME, daysOf, rangeOf, startOfDay, stepPeriod, type Day, type Instant, type Period } from '../../periods';
 import type { Books } from '../books';
 import { only, type Sql, type SqlValue } from '../database';
+import { stillOwed } from '../oldestFirst';
 import { PAGE_ROWS, pageOf, type Page } from '../queries/conditions';
 import { STANDING, type CustomerLine } from '../queries/customers';
 import { debtPaiseBetween, owingSince, type AccountAt } from '../queries/debts';
@@ -38,7 +39,7 @@ const ACCOUNT: AccountAt = { customerId: 'd.customerId', balancePaise: 'd.balanc
 function owedUpToEachAge(day: Day): string[] {
   const owedUpTo = (days: number) => {
     const from = String(startOfDay(stepPeriod({ unit: 'day', day }, -days, day).day));
-    const owed = `min(d.balancePaise, ${debtPaiseBetween(ACCOUNT, from, ACCOUNT.until)})`;
+    const owed = stillOwed(debtPaiseBetween(ACCOUNT, from, ACCOUNT.until), ACCOUNT.balancePaise, '0');
     // Most old debtors have had no entry since, which spares the search.
     return `iif(d.lastEntryAt < ${from}, 0, ${owed})`;
   };
