@@ -1,9 +1,10 @@
 import { ACCOUNT_TABLES } from '../rows/tableLists';
 import { TABLES } from '../rows/tables';
 import { only, type Transaction } from './database';
+import { recountCashDays } from './drawer/cashDays';
 
 /** The tables that triggers keep. They hold nothing that the rows do not. */
-export const RUNNING_TOTALS = ['accounts', 'account_months'];
+export const RUNNING_TOTALS = ['accounts', 'account_months', 'cash_days', 'former_dates'];
 
 const POSTINGS = ACCOUNT_TABLES.map(
   (table) => `SELECT customerId, ${TABLES[table].eventTime} AS at, changePaise FROM ${table}`,
@@ -47,7 +48,8 @@ export async function recountTotals(transaction: Transaction): Promise<boolean> 
   await transaction.script(RECOUNT);
   const { differs } = await only<{ differs: number }>(transaction, DIFFERS);
   if (differs) await transaction.script(REBUILD);
-  transaction.effects.rowsChanged ||= !!differs;
   await transaction.script('DROP TABLE true_months; DROP TABLE true_accounts');
-  return !!differs;
+  const wasWrong = (await recountCashDays(transaction)) || !!differs;
+  transaction.effects.rowsChanged ||= wasWrong;
+  return wasWrong;
 }
