@@ -76,6 +76,7 @@ test('flour goes out in parts, no payment is recorded unchosen, and an order can
   await owner.save({ 'Flour handed over': 38 });
   await owner.home();
   await owner.shows('Flour held for customers: 0.4 kg', 'Cash collected: ₹0.00');
+  await owner.tab('Orders');
   await owner.row('Ramu, Ground').click();
   await owner.tap('Deliver');
   await owner.fill({ 'Flour handed over': 0 });
@@ -103,6 +104,7 @@ test('orders are corrected, cancelled, filtered and searched', async ({ owner })
   const expectListed = (...names) =>
     expect(owner.role('button', /kg, ₹/)).toHaveText(names.map((name) => new RegExp(name)));
   await expectListed('Sita', 'Ramu');
+  await owner.tap('Filter');
   await owner.choose('Cancelled');
   await expectListed('Sita');
   await owner.choose('All');

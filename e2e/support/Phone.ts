@@ -223,9 +223,10 @@ export class Phone {
 
   /** Ends on the new order's screen. */
   async intake(customer, wheatKg, more = {}) {
-    await this.openCustomer(customer);
-    await this.tap('New intake');
+    await this.home();
+    await this.startIntake(customer);
     await this.save({ Wheat: wheatKg, ...more });
+    await this.row('Took in').click();
   }
 
   async grind(flourKg) {

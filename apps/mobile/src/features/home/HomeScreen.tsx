@@ -10,6 +10,7 @@ import { useToday } from '../../data/today';
 import { layout } from '../../design/layout';
 import { formatPeriodFrom } from '../../i18n/dates';
 import { TakeButtons } from '../../shared/customers/TakeButtons';
+import { LastJob } from '../../shared/orders/LastJob';
 import { DateQuestion } from '../../shared/sync/DateQuestion';
 import { usePullToSync } from '../../shared/sync/usePullToSync';
 import { AtTheMill } from './AtTheMill';
@@ -25,6 +26,7 @@ export function HomeScreen() {
   const query = useRead(queryKeys.home(today), (books) => readHome(books, today));
   return (
     <Page refreshControl={usePullToSync()} contentContainerStyle={[layout.page, layout.closeSet]}>
+      <LastJob />
       <DateQuestion />
       <View style={layout.spread}>
         <Text role="heading" variant="strong" style={layout.shrink} fit>

@@ -1,5 +1,6 @@
 import { refuse } from '../../problem';
 import { formatMoney } from '../../quantities/format';
+import { baseStampOf } from '../../rows/stamps';
 import type { Order } from '../../rows/types';
 import { mayRoundOff } from '../../rules/roundOffLimit';
 import { isRoundOffUnfounded, type AmountsDue, type Tender } from '../../rules/tender';
@@ -17,13 +18,13 @@ export async function checkRoundOff({ sql, books }: Action, tender: Tender, dues
     refuse('round_off_not_due', 'amountPaise', { owed: formatMoney(Math.max(0, dues.all)) });
 }
 
-/** Payments that named no order, but may have been rounded to a balance with this one in it. */
-const roundedSince = ({ sql }: Action, { customerId, receivedAt }: Order) =>
+/** Payments that named no order, but came after this one was entered, and so were rounded to a balance with it in. */
+const roundedSince = ({ sql }: Action, order: Order) =>
   selectRows(
     sql,
     'payments',
     `WHERE payments.customerId = ${survivorOf('?1')} AND deleted = 0 AND paidAt >= ?2 AND orderId IS NULL AND roundOffPaise != 0`,
-    [customerId, receivedAt],
+    [order.customerId, baseStampOf(order)],
   );
 
 /** Once a charge has changed or gone, the change that was rounded off it would be an advance or a debt from nowhere. */

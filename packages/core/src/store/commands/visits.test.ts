@@ -163,6 +163,14 @@ describe('Give flour', () => {
     expect(await owner.balance(ramu)).toBe(1356.75);
   });
 
+  test('asks nothing for an older bag that a payment with no order has covered', async () => {
+    const older = await owner.intake(ramu, 20);
+    setTime('2026-01-31 10:00');
+    await owner.intake(ramu, 24);
+    await owner.pay(ramu, 50);
+    expect(await core.readPayersDues(owner.books, { customerId: ramu, orderId: older })).toEqual({ job: 0, all: 6000 });
+  });
+
   test('refuses no bags, and the bags of two customers', async () => {
     const bags = [await owner.intake(ramu, 10), await owner.intake(await owner.customer('Sita'), 10)];
     expect(await refusalOn(owner, () => give(owner, []))).toBe('no_bag_chosen');
@@ -228,6 +236,15 @@ describe('round-offs', () => {
       await change(id);
       expect(await owner.balance(customer)).toBe(balance);
     }
+  });
+
+  test('stay when a forgotten job from before them is entered and undone', async () => {
+    await owner.intake(ramu, 40.5);
+    await owner.pay(ramu, 101, { roundOffPaise: 25 });
+    await owner.pay(ramu, 500);
+    setTime('2026-01-31 10:00');
+    await core.undoVisit(owner.books, await job(owner, ramu, undefined, { day: '2026-01-20' }));
+    expect(await owner.balance(ramu)).toBe(-500);
   });
 
   test('stay out of a payment that is brought back after its debt was paid again', async () => {

@@ -10,6 +10,7 @@ import { isSameCustomer, survivorIdOf } from '../merges';
 import { findRow, livePaymentsFor, requireRow, selectRows } from '../readRows';
 import { IS_OPEN_ORDER } from './conditions';
 import { balancePaiseOf } from './customers';
+import { selectUnpaid } from './unpaid';
 
 /** What was handed back for a cancelled walk-in job. It has its order's id, which is all that links the two. */
 export async function refundFor(sql: Sql, orderId: string) {
@@ -17,8 +18,9 @@ export async function refundFor(sql: Sql, orderId: string) {
   return refund?.deleted ? undefined : refund;
 }
 
-/** An order's charge less its own payments and round-offs. Below 0 if more than that was paid for it. */
+/** What is left to pay for a job. A walk-in's is its charge less its own money, and is below 0 if too much was paid. */
 export async function unpaidPaiseOf(sql: Sql, order: OrderWithState): Promise<number> {
+  if (!isWalkIn(order.customerId)) return (await selectUnpaid(sql, [order.id])).get(order.id)!.unpaidPaise;
   const payments = await livePaymentsFor(sql, order.id);
   const settledPaise = payments.reduce((sum, payment) => sum + settledPaiseOf(payment), 0);
   return BALANCE_CHANGE_PAISE.orders(order) - settledPaise + ((await refundFor(sql, order.id))?.amountPaise ?? 0);
