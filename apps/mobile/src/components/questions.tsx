@@ -1,8 +1,11 @@
 import { t } from 'i18next';
+import type { ComponentProps } from 'react';
 import { create } from 'zustand';
 import { describeError } from '../i18n/describe';
 import { Button, type ButtonProps } from './Button';
+import { Card } from './Card';
 import { Dialog } from './Dialog';
+import { ListRow } from './ListRow';
 import { Text } from './Text';
 
 // Our own dialog everywhere: Alert.alert does nothing in a browser.
@@ -12,6 +15,8 @@ type Answer<Value> = Omit<ButtonProps, 'onPress'> & { value: Value };
 interface Question<Value> {
   title: string;
   body?: string;
+  /** Answers that need more than a button's few words, such as customers. */
+  rows?: (Omit<ComponentProps<typeof ListRow>, 'onPress'> & { value: Value })[];
   answers: Answer<Value>[];
   closeLabel?: string;
 }
@@ -51,13 +56,20 @@ export async function attempt(work: () => Promise<unknown>): Promise<void> {
 export function QuestionDialog() {
   const question = useQuestion();
   if (!question) return null;
-  const { title, body, answers, closeLabel = t('common.goBack'), settle } = question;
+  const { title, body, rows, answers, closeLabel = t('common.goBack'), settle } = question;
   return (
     <Dialog label={title} onClose={dismissQuestion}>
       <Text role="heading" variant="section" fit>
         {title}
       </Text>
       {!!body && <Text>{body}</Text>}
+      {rows && (
+        <Card>
+          {rows.map(({ value, ...row }, index) => (
+            <ListRow key={index} {...row} onPress={() => settle(value)} />
+          ))}
+        </Card>
+      )}
       {answers.map(({ value, ...button }) => (
         <Button key={button.label} {...button} onPress={() => settle(value)} />
       ))}

@@ -1,1 +1,3 @@
-export {};
+export { isPhoneLike } from '../search/keys';
+export { addToCustomer, type NewCustomerInput } from '../store/commands/customers';
+export { listPossibleDoubles } from '../store/queries/namesakes';

@@ -3,17 +3,21 @@ import { ACCOUNT_TABLES, perTable } from '../rows/tableLists';
 import { fieldsOf, type Customer, type Delivery, type Order, type Rows, type TableName } from '../rows/types';
 import { BALANCE_CHANGE_PAISE } from '../rules/balance';
 import { conflictsOf, isSameState, withState, type OrderWithState } from '../rules/orders';
-import { customerSearchKey, fold } from '../search';
+import { customerKeysOf } from '../search/keys';
+import { fold } from '../search/letters';
 import type { Sql, Transaction } from './database';
 import { followMerges, ifMerged, survivorOf } from './merges';
-import { idsOf, IN_LIST, ROW_COLUMNS, rowsById, selectRows, STATE_COLUMNS } from './readRows';
+import { forEachBatch, idsOf, IN_LIST, ROW_COLUMNS, rowsById, selectRows, STATE_COLUMNS } from './readRows';
 
 /** A row as it was just saved, and as it was before. */
 export type RowChange = { [Table in TableName]: { table: Table; row: Rows[Table]; held?: Rows[Table] } }[TableName];
 
+type CustomerKeys = ReturnType<typeof customerKeysOf>;
+const CUSTOMER_KEYS: (keyof CustomerKeys)[] = ['searchKey', 'outlines', 'nameSound', 'nameWords'];
+
 /** Columns that exist for queries alone, each worked out from its row. */
 const QUERY_COLUMNS: Partial<Record<TableName, Record<string, (row: never) => unknown>>> = {
-  customers: { searchKey: (customer: Customer) => customerSearchKey(customer) },
+  customers: Object.fromEntries(CUSTOMER_KEYS.map((key) => [key, (customer: CustomerKeys) => customer[key]])),
   orders: {
     changePaise: BALANCE_CHANGE_PAISE.orders,
     cancelled: (order: OrderWithState) => order.status === 'cancelled',
@@ -86,11 +90,20 @@ async function saveDeliveries(sql: Sql, deliveries: Delivery[]): Promise<void> {
   await restate(sql, [...orders.values()]);
 }
 
+function upsertCustomers(sql: Sql, customers: Customer[]): Promise<void> {
+  const withKeys = customers.map((customer) => ({ ...customer, ...customerKeysOf(customer) }));
+  return UPSERTS.customers(sql, withKeys);
+}
+
+/** Works out every customer's search keys again, for books that an earlier release keyed. */
+export const rekeyCustomers = (sql: Sql) => forEachBatch(sql, 'customers', (rows) => upsertCustomers(sql, rows));
+
 /** The one way into the tables. It keeps orders' states and the query columns in step with the rows. */
 export async function saveRows<Table extends TableName>(transaction: Transaction, table: Table, rows: Rows[Table][]) {
   if (!rows.length) return;
   transaction.effects.rowsChanged = true;
   if (table === 'deliveries') await saveDeliveries(transaction, rows as Delivery[]);
+  else if (table === 'customers') await upsertCustomers(transaction, rows as Customer[]);
   else await UPSERTS[table](transaction, table === 'orders' ? await withStates(transaction, rows as Order[]) : rows);
   if (table === 'customers') await followMerges(transaction);
 }

@@ -1,5 +1,6 @@
 import { named } from './named';
 
 export const peopleKeys = {
+  otherCustomers: named<[search: string, leftOutId: string]>('otherCustomers'),
   walkInJobs: named('walkInJobs'),
 };

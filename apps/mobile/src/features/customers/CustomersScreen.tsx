@@ -11,6 +11,7 @@ import { useCustomerPages, useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
 import { useNavigator } from '../../navigation/routes';
 import { customerRow } from '../../shared/customers/CustomerRow';
+import { RoughMatchNote } from '../../shared/customers/RoughMatchNote';
 import { PagedList } from '../../shared/PagedList';
 
 const FILTERS = ['all', 'owing', 'openOrders'] as const;
@@ -49,6 +50,7 @@ export function CustomersScreen() {
           {filter === 'owing' && totals && (
             <Text variant="strong">{t('customers.owedInAll', { amount: formatMoney(totals.owedPaise) })}</Text>
           )}
+          <RoughMatchNote found={pages.data} />
         </>
       }
       empty={<Notice icon="account-search-outline" title={t('customers.noMatch')} body={t('common.tryOtherSearch')} />}

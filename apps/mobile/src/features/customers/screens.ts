@@ -1,7 +1,9 @@
 import { isWalkIn } from '@mill/core';
 import type { StackScreens } from '../../navigation/stackScreen';
+import { ConfirmMergeScreen } from './ConfirmMergeScreen';
 import { CustomerScreen } from './CustomerScreen';
 import { CustomerFormScreen } from './CustomerFormScreen';
+import { MergeCustomerScreen } from './MergeCustomerScreen';
 import { PickCustomerScreen } from './PickCustomerScreen';
 import { PutAwayCustomersScreen } from './PutAwayCustomersScreen';
 
@@ -14,6 +16,8 @@ export const customersScreens: StackScreens = {
     component: CustomerFormScreen,
     title: (t, { id }) => t(id ? 'customers.edit' : 'titles.CustomerForm'),
   },
-  PickCustomer: { component: PickCustomerScreen, title: (t) => t('customers.pickAnother') },
+  PickCustomer: { component: PickCustomerScreen, title: (t) => t('customers.pickTitle') },
+  MergeCustomer: { component: MergeCustomerScreen, title: (t) => t('merge.title'), isOwners: true },
+  ConfirmMerge: { component: ConfirmMergeScreen, title: (t) => t('merge.title'), isOwners: true },
   PutAwayCustomers: { component: PutAwayCustomersScreen, title: (t) => t('titles.PutAwayCustomers') },
 };

@@ -10,20 +10,22 @@ import { useNavigator } from '../../navigation/routes';
 import { PagedList } from '../PagedList';
 import { useChosenCustomer } from './chosenCustomer';
 import { CustomerCard, CustomerRow } from './CustomerRow';
+import { RoughMatchNote } from './RoughMatchNote';
 
 interface CustomerPickerProps {
   onPick(customerId: string): void;
+  title?: string;
   withoutWalkIn?: boolean;
+  /** Looks for this customer's double: it starts from their name, leaves them out, and adds nobody. */
+  otherThan?: Pick<CustomerLine, 'id' | 'name'>;
 }
 
-export function CustomerPicker({ onPick, withoutWalkIn }: CustomerPickerProps) {
+export function CustomerPicker({ onPick, title, withoutWalkIn, otherThan }: CustomerPickerProps) {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const [search, setSearch] = useState('');
-  const pages = usePages(queryKeys.recentCustomers(search), (books, offset?: number) =>
-    listRecentCustomers(books, search, offset),
-  );
-
+  const [search, setSearch] = useState(otherThan?.name ?? '');
+  const key = otherThan ? queryKeys.otherCustomers(search, otherThan.id) : queryKeys.recentCustomers(search);
+  const pages = usePages(key, (books, offset?: number) => listRecentCustomers(books, search, offset, otherThan?.id));
   const askerId = useChosenCustomer(onPick);
   // Above a name that was found, Walk-in would catch the tap that was meant for it.
   const showsWalkIn = !withoutWalkIn && (!search.trim() || pages.data?.length === 0);
@@ -40,23 +42,26 @@ export function CustomerPicker({ onPick, withoutWalkIn }: CustomerPickerProps) {
       header={
         <>
           <Text role="heading" variant="section">
-            {t('customers.pick')}
+            {title ?? t('customers.pick')}
           </Text>
           <SearchBox label={t('customers.search')} value={search} onChangeText={setSearch} autoFocus />
           {showsWalkIn && <CustomerCard id={WALK_IN_ID} onPress={() => onPick(WALK_IN_ID)} />}
+          <RoughMatchNote found={pages.data} />
         </>
       }
       empty={
         <Notice
           icon="account-search-outline"
-          title={t(search ? 'customers.noMatch' : 'customers.noneTitle')}
-          body={t('customers.addHere')}
+          title={t(search || otherThan ? 'customers.noMatch' : 'customers.noneTitle')}
+          body={t(otherThan ? 'merge.searchAgain' : 'customers.addHere')}
         />
       }
-      add={{
-        label: t('customers.add'),
-        onPress: () => navigator.navigate('CustomerForm', { askerId, search: search.trim() }),
-      }}
+      add={
+        !otherThan && {
+          label: t('customers.add'),
+          onPress: () => navigator.navigate('CustomerForm', { askerId, search: search.trim() }),
+        }
+      }
     />
   );
 }

@@ -1,4 +1,5 @@
 import { formatMoney, isWalkIn, type CustomerLine } from '@mill/core';
+import { t as translate } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -7,7 +8,24 @@ import { useCustomer } from '../../data/queries';
 import { size } from '../../design/tokens';
 import { customerNameOf } from '../../i18n/customerName';
 import { dotted } from '../../i18n/describe';
+import { tellApart } from '../../i18n/namesakes';
 import { useNavigator } from '../../navigation/routes';
+
+/** What a customer's row shows, wherever it stands. */
+export function customerLooks(customer: CustomerLine) {
+  const { id, name, balancePaise, standing } = customer;
+  const side = balancePaise > 0 ? 'owes' : 'advance';
+  const sideWords = translate(isWalkIn(id) ? `customers.walkInSides.${side}` : `balance.${side}`);
+  return {
+    icon: isWalkIn(id) ? 'walk' : 'account-outline',
+    tint: standing === 'active' ? 'primary' : 'muted',
+    title: customerNameOf(id, name),
+    subtitle: dotted(tellApart(customer), standing !== 'active' && translate(`standings.${standing}`)),
+    figure: formatMoney(Math.abs(balancePaise)),
+    figureTone: balancePaise > 0 ? 'accent' : balancePaise < 0 ? 'primary' : 'muted',
+    underFigure: balancePaise ? sideWords : undefined,
+  } as const;
+}
 
 /** Opens the customer, unless it is told what else to do. */
 export const CustomerRow = memo(function CustomerRow({
@@ -17,21 +35,13 @@ export const CustomerRow = memo(function CustomerRow({
   customer: CustomerLine;
   onPress?(): void;
 }) {
-  const { t } = useTranslation();
+  // Draws the row again when the language changes.
+  useTranslation();
   const navigator = useNavigator();
-  const { id, name, village, balancePaise, standing } = customer;
-  const side = balancePaise > 0 ? 'owes' : 'advance';
-  const sideWords = t(isWalkIn(id) ? `customers.walkInSides.${side}` : `balance.${side}`);
   return (
     <ListRow
-      icon={isWalkIn(id) ? 'walk' : 'account-outline'}
-      tint={standing === 'active' ? 'primary' : 'muted'}
-      title={customerNameOf(id, name)}
-      subtitle={dotted(village, standing !== 'active' && t(`standings.${standing}`))}
-      figure={formatMoney(Math.abs(balancePaise))}
-      figureTone={balancePaise > 0 ? 'accent' : balancePaise < 0 ? 'primary' : 'muted'}
-      underFigure={balancePaise ? sideWords : undefined}
-      onPress={onPress ?? (() => navigator.push('Customer', { id }))}
+      {...customerLooks(customer)}
+      onPress={onPress ?? (() => navigator.push('Customer', { id: customer.id }))}
     />
   );
 });

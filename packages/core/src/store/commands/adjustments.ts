@@ -7,7 +7,7 @@ import { isWalkIn, WALK_IN_ID } from '../../rules/walkIn';
 import type { Action } from '../action';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
-import { selectOpening } from '../queries/customers';
+import { selectOpenings } from '../queries/customers';
 import { selectAccountLines } from '../queries/ledger';
 import { findRow, requireRow } from '../readRows';
 import { act, actOnce } from './act';
@@ -65,8 +65,10 @@ async function checkRefund(sql: Sql, refund: Checked, held?: Checked): Promise<v
     refuse('more_than_advance', 'amountPaise', { advance: formatMoney(advancePaise) });
 }
 
+/** For one that is brought back. Customers who were merged each keep their own, so one account can hold several. */
 export async function refuseSecondOpening(sql: Sql, customerId: string): Promise<void> {
-  if (await selectOpening(sql, customerId)) refuse('has_opening');
+  const openings = await selectOpenings(sql, customerId);
+  if (openings.some((opening) => opening.customerId === customerId)) refuse('has_opening');
 }
 
 /** The checked values of a new adjustment, or of a corrected one. */
@@ -88,9 +90,9 @@ async function valuesFor(action: Action, id: string, input: AdjustmentInput, hel
 }
 
 /** It takes its customer's id, so two phones that each enter it make one row and not two. */
-async function addOpening(action: Action, input: AdjustmentInput): Promise<void> {
+export async function addOpening(action: Action, input: AdjustmentInput): Promise<void> {
   const id = input.customerId;
-  await refuseSecondOpening(action.sql, id);
+  if ((await selectOpenings(action.sql, id)).length) refuse('has_opening');
   const values = await valuesFor(action, id, input);
   const deleted = await findRow(action.sql, 'adjustments', id);
   if (deleted) await action.edit('adjustments', deleted, { ...values, deleted: false });

@@ -1,6 +1,7 @@
 import { refuse } from '../../problem';
 import { formatMoney } from '../../quantities/format';
 import type { Customer } from '../../rows/types';
+import type { Deed } from '../../rules/deeds';
 import { roleRefusal } from '../../rules/permissions';
 import { isWalkIn } from '../../rules/walkIn';
 import type { Action } from '../action';
@@ -10,19 +11,56 @@ import { balancePaiseOf, countOrdersOf } from '../queries/customers';
 import { findRow, requireRow } from '../readRows';
 import { WALK_IN_VALUES } from '../walkInRow';
 import { act, actOnce } from './act';
+import { addOpening } from './adjustments';
 
 export type CustomerInput = Pick<Customer, 'name' | 'phone' | 'village' | 'notes'>;
 
+export interface NewCustomerInput extends CustomerInput {
+  /** What the paper book says that they owe. An advance is below 0. */
+  openingPaise?: number;
+}
+
 const ACTIVE = { archived: false, deleted: false, ordersSeen: null };
 
-export function addCustomer(books: Books, id: string, input: CustomerInput) {
-  return actOnce(books, 'customers', id, (action) =>
-    action.add('customers', id, { ...input, ...ACTIVE, mergedInto: null, createdAt: action.now }),
-  );
+/** Another phone may have merged the customer since the screen was drawn. The deed is then done to the survivor. */
+const survivorFor = async (action: Action, deed: Deed, id: string) =>
+  action.rowFor(deed, 'customers', await survivorIdOf(action.sql, id));
+
+/** The details of one customer, with those that they lack taken from another. */
+export const withLackingDetails = (own: CustomerInput, other: CustomerInput) => ({
+  phone: own.phone ?? other.phone,
+  village: own.village ?? other.village,
+  notes: own.notes || other.notes,
+});
+
+async function bringOver(action: Action, customerId: string, amountPaise = 0): Promise<void> {
+  if (amountPaise) await addOpening(action, { customerId, kind: 'opening', amountPaise, method: null, note: '' });
+}
+
+export function addCustomer(books: Books, id: string, { openingPaise, ...details }: NewCustomerInput) {
+  return actOnce(books, 'customers', id, async (action) => {
+    await action.add('customers', id, { ...details, ...ACTIVE, mergedInto: null, createdAt: action.now });
+    await bringOver(action, id, openingPaise);
+  });
+}
+
+/** For someone who turns out to be a customer already. They gain the details that they lack, and the paper-book balance. */
+export function addToCustomer(books: Books, id: string, { openingPaise, ...details }: NewCustomerInput) {
+  return act(books, async (action) => {
+    const customer = await survivorFor(action, 'change', id);
+    await action.edit('customers', customer, withLackingDetails(customer, details));
+    await welcomeCustomer(action, customer.id);
+    await bringOver(action, customer.id, openingPaise);
+  });
 }
 
 export const editCustomer = (books: Books, id: string, changes: Partial<CustomerInput>) =>
-  act(books, async (action) => action.edit('customers', await action.rowFor('change', 'customers', id), changes));
+  act(books, async (action) => action.edit('customers', await survivorFor(action, 'change', id), changes));
+
+async function putAway(action: Action, deed: Deed, id: string, marks: Partial<Pick<Customer, 'archived' | 'deleted'>>) {
+  const customer = await survivorFor(action, deed, id);
+  await action.edit('customers', customer, { ...marks, ordersSeen: await countOrdersOf(action.sql, customer.id) });
+}
 
 export function archiveCustomer(books: Books, id: string) {
   return act(books, async (action) => {
@@ -30,20 +68,15 @@ export function archiveCustomer(books: Books, id: string) {
     if (balancePaise) refuse('balance_not_zero', undefined, { balance: formatMoney(Math.abs(balancePaise)) });
     // A deletion that new work has outranked would come back into force with the new count.
     await welcomeCustomer(action, id);
-    const ordersSeen = await countOrdersOf(action.sql, id);
-    await action.edit('customers', await action.rowFor('archive', 'customers', id), { archived: true, ordersSeen });
+    await putAway(action, 'archive', id, { archived: true });
   });
 }
 
-export function deleteCustomer(books: Books, id: string) {
-  return act(books, async (action) => {
-    const customer = await action.rowFor('delete', 'customers', id);
-    await action.edit('customers', customer, { deleted: true, ordersSeen: await countOrdersOf(action.sql, id) });
-  });
-}
+export const deleteCustomer = (books: Books, id: string) =>
+  act(books, (action) => putAway(action, 'delete', id, { deleted: true }));
 
 export const bringBackCustomer = (books: Books, id: string) =>
-  act(books, async (action) => action.edit('customers', await action.rowFor('bringBack', 'customers', id), ACTIVE));
+  act(books, async (action) => action.edit('customers', await survivorFor(action, 'bringBack', id), ACTIVE));
 
 /**
  * New work makes a customer active again. Staff cannot clear the marks, but their order outranks them all the same.

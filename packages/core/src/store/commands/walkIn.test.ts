@@ -43,11 +43,13 @@ test('Walk-in takes no paper-book balance or write-off, and cannot be changed or
   }
 });
 
-test("a cancelled job is refunded in full, whatever another stranger's bag will cost", async () => {
+test("a cancelled job's refund may be all that was paid for it, whatever another stranger's bag will cost", async () => {
   const orderId = await owner.intake(WALK_IN_ID, 10);
   await owner.pay(WALK_IN_ID, 25, { orderId });
   await owner.intake(WALK_IN_ID, 40);
   await core.cancelOrder(owner.books, orderId);
-  await owner.adjust(WALK_IN_ID, 'refund', 25);
-  expect(await refusalOn(owner, () => owner.adjust(WALK_IN_ID, 'refund', 1))).toBe('more_than_advance at amountPaise');
+  const refund = (amountPaise) => core.editAdjustment(owner.books, orderId, { amountPaise });
+  await refund(2000);
+  await refund(2500);
+  expect(await refusalOn(owner, () => refund(2501))).toBe('more_than_advance at amountPaise');
 });

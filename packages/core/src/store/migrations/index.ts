@@ -1,5 +1,6 @@
 import { only, type Database } from '../database';
 import { recountTotals } from '../runningTotals';
+import { rekeyCustomers } from '../saveRows';
 import { books } from './001-books';
 import { second } from './002';
 
@@ -21,6 +22,7 @@ export async function migrate(database: Database): Promise<void> {
   if (version === MIGRATIONS.length) return;
   await database.write(async (transaction) => {
     await transaction.script([...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length}`].join(';'));
+    await rekeyCustomers(transaction);
     await recountTotals(transaction);
   });
 }

@@ -1,4 +1,4 @@
-import { searchReadings } from '../../search';
+import { searchTermsOf } from '../../search/keys';
 import type { SqlValue } from '../database';
 
 /** A piece of a WHERE clause, with its parameters. */
@@ -21,15 +21,15 @@ function joined(word: 'AND' | 'OR', parts: Optional[]): Condition {
 
 export const allOf = (...parts: Optional[]) => joined('AND', parts);
 
-/** Past this many words a search is a pasted paragraph, and SQLite limits an expression's depth. */
-const MAX_SEARCH_WORDS = 20;
+export const anyOf = (...parts: Optional[]) => joined('OR', parts);
 
 /** `instr`, not LIKE, so that % and _ are text. */
-export function matching(column: string, search: string): Condition {
-  const holdsAll = (words: string[]) =>
-    allOf(...words.slice(0, MAX_SEARCH_WORDS).map((word) => condition(`instr(${column}, ?)`, word)));
-  return joined('OR', searchReadings(search).map(holdsAll));
-}
+export const holdsAny = (column: string, texts: string[]) =>
+  anyOf(...[...new Set(texts)].map((text) => condition(`instr(${column}, ?)`, text)));
+
+/** A search key holds every word of the search, by its letters or its sound. */
+export const matching = (column: string, search: string) =>
+  allOf(...searchTermsOf(search).map(({ close }) => holdsAny(column, close)));
 
 export const PAGE_ROWS = 40;
 

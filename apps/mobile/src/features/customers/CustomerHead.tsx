@@ -1,0 +1,144 @@
+import { bringBackCustomer, formatMoney, isOwner, listOrders, type CustomerAccount } from '@mill/core';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card, Heading } from '../../components/Card';
+import { attempt } from '../../components/questions';
+import { Stat } from '../../components/Stat';
+import { Text } from '../../components/Text';
+import { useBooks } from '../../data/books';
+import { useRead, useWhyNot } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
+import { layout } from '../../design/layout';
+import { dotted } from '../../i18n/describe';
+import { useNavigator } from '../../navigation/routes';
+import { TakeButtons } from '../../shared/customers/TakeButtons';
+import { OrderRow } from '../../shared/orders/OrderRow';
+import { offerMore } from './moreActions';
+import { shareStatement } from './statement';
+
+type Props = { customer: CustomerAccount };
+
+function BalanceCard({ customer: { id, village, phone, notes, balancePaise, standing } }: Props) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const side = balancePaise > 0 ? 'owed' : balancePaise < 0 ? 'advance' : 'settled';
+  return (
+    <Card style={[layout.padded, layout.tight]}>
+      <View style={layout.spread}>
+        <Stat
+          isLarge
+          label={t('balance.label')}
+          value={formatMoney(Math.abs(balancePaise))}
+          note={t(`balance.notes.${side}`)}
+          tone={side === 'owed' ? 'accent' : 'primary'}
+        />
+        {standing !== 'deleted' && (
+          <Button
+            kind="plain"
+            icon="pencil-outline"
+            label={t('common.edit')}
+            style={styles.edit}
+            onPress={() => navigator.navigate('CustomerForm', { id })}
+          />
+        )}
+      </View>
+      {!!(village || phone || notes) && <Text tone="muted">{dotted(village, phone, notes)}</Text>}
+    </Card>
+  );
+}
+
+function PutAwayNotice({ customer }: Props) {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const whyNot = useWhyNot({ table: 'customers', row: customer });
+  const text = t(customer.standing === 'deleted' ? 'customers.isDeleted' : 'customers.isArchived');
+  return (
+    <>
+      <Banner tint="muted" icon="archive-outline" text={text} />
+      {!whyNot('bringBack') && (
+        <Button
+          icon="restore"
+          label={t('customers.bringBack')}
+          onPress={() => attempt(() => bringBackCustomer(books, customer.id))}
+        />
+      )}
+    </>
+  );
+}
+
+/** Of several only the latest shows at first, which leaves room for the ledger's start. */
+function OpenOrders({ customerId }: { customerId: string }) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const [showsAll, setShowsAll] = useState(false);
+  const orders = useRead(queryKeys.openOrders(customerId), (books) => listOrders(books, { customerId, status: 'open' }))
+    .data?.items;
+  if (!orders?.length) return null;
+  const shown = showsAll ? orders : orders.slice(0, 1);
+  return (
+    <View role="region" aria-label={t('home.openOrders')}>
+      <Card>
+        {shown.map((order) => (
+          <OrderRow key={order.id} order={order} isCustomerKnown />
+        ))}
+        <View style={layout.wrap}>
+          <Button
+            isPaired
+            kind="plain"
+            icon="sack-outline"
+            label={t('customers.giveFlour')}
+            onPress={() => navigator.navigate('GiveFlour', { customerId })}
+          />
+          {shown.length < orders.length && (
+            <Button
+              isPaired
+              kind="plain"
+              icon="chevron-down"
+              label={t('customers.allOpenOrders', { count: orders.length })}
+              onPress={() => setShowsAll(true)}
+            />
+          )}
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+/** All that stands above a customer's ledger. */
+export const CustomerHead = memo(function CustomerHead({ customer }: Props) {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const navigator = useNavigator();
+  return (
+    <View style={layout.stack}>
+      <BalanceCard customer={customer} />
+      {customer.standing !== 'active' && <PutAwayNotice customer={customer} />}
+      {customer.standing !== 'deleted' && <TakeButtons customerId={customer.id} />}
+      <View style={layout.wrap}>
+        <Button
+          isPaired
+          kind="outlined"
+          icon="share-variant-outline"
+          label={t('statement.share')}
+          onPress={() => shareStatement(books, customer)}
+        />
+        {isOwner(books.actor) && (
+          <Button
+            isPaired
+            kind="outlined"
+            icon="dots-horizontal"
+            label={t('customers.more')}
+            onPress={() => attempt(() => offerMore({ books, navigator, customer }))}
+          />
+        )}
+      </View>
+      <OpenOrders customerId={customer.id} />
+      <Heading>{t('customers.ledger')}</Heading>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ edit: { marginLeft: 'auto', paddingHorizontal: 0 } });
