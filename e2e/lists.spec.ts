@@ -12,8 +12,9 @@ const rowsOf = (phone) =>
     })),
   );
 
+/** Only rows that are whole, as Playwright scrolls to a row that is cut off before it taps. */
 const inView = async (phone) =>
-  (await rowsOf(phone)).filter(({ top }) => top > 100 && top < 550).sort((a, b) => a.top - b.top);
+  (await rowsOf(phone)).filter(({ top }) => top > 100 && top < 540).sort((a, b) => a.top - b.top);
 
 async function expectHeardAsShown(phone) {
   const heard = await rowsOf(phone);
