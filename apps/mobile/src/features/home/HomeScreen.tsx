@@ -1,5 +1,7 @@
 import { isOwner } from '@mill/core';
-import { View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
@@ -15,7 +17,7 @@ import { DateQuestion } from '../../shared/sync/DateQuestion';
 import { usePullToSync } from '../../shared/sync/usePullToSync';
 import { AtTheMill } from './AtTheMill';
 import { OwnersBanners } from './OwnersBanners';
-import { OwnersButtons } from './OwnersButtons';
+import { AddCustomerButton, OwnersButtons } from './OwnersButtons';
 import { readHome } from './readHome';
 import { TodaysMoney, TodaysWork } from './TodaysFigures';
 
@@ -24,8 +26,11 @@ export function HomeScreen() {
   const owns = isOwner(useBooks().actor);
   const today = useToday();
   const query = useRead(queryKeys.home(today), (books) => readHome(books, today));
+  const page = useRef<ScrollView>(null);
+  // Back from a form, what was just saved and its Undo are at the top.
+  useFocusEffect(useCallback(() => page.current?.scrollTo({ y: 0, animated: false }), []));
   return (
-    <Page refreshControl={usePullToSync()} contentContainerStyle={[layout.page, layout.closeSet]}>
+    <Page ref={page} refreshControl={usePullToSync()} contentContainerStyle={[layout.page, layout.closeSet]}>
       <LastJob />
       <DateQuestion />
       <View style={layout.spread}>
@@ -45,6 +50,7 @@ export function HomeScreen() {
             {owns && <OwnersBanners />}
             <AtTheMill home={home} />
             <TodaysWork takings={home.takings} />
+            {owns && <AddCustomerButton />}
           </>
         )}
       </Loaded>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TileButton } from '../../components/Button';
+import { Button, TileButton } from '../../components/Button';
 import { useToday } from '../../data/today';
 import { layout } from '../../design/layout';
 import { useNavigator } from '../../navigation/routes';
@@ -33,3 +33,17 @@ export const OwnersButtons = memo(function OwnersButtons() {
     </View>
   );
 });
+
+/** The paper book is brought over a customer at a time, for weeks after Home has stopped being empty. */
+export function AddCustomerButton() {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  return (
+    <Button
+      kind="outlined"
+      icon="account-plus-outline"
+      label={t('customers.add')}
+      onPress={() => navigator.navigate('CustomerForm', {})}
+    />
+  );
+}
