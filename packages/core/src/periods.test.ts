@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { daysOf, earlierDays, parsePeriod, rangeOf, stepPeriod, toIso } from './periods';
+import { daysOf, earlierPeriod, parsePeriod, rangeOf, rangeOfCut, stepPeriod, toIso } from './periods';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -26,13 +26,31 @@ test('a step never passes today', () => {
   expect(stepPeriod({ unit: 'month', day: '2026-02-25' }, 1, '2026-03-04').day).toBe('2026-03-04');
 });
 
+test('a month lands on the wanted date, after a short or running month too', () => {
+  const stepBack = (day, wantedDate) => stepPeriod({ unit: 'month', day }, -1, '2027-01-06', wantedDate).day;
+  expect([stepBack('2027-01-06', 20), stepBack('2026-02-28', 31), stepBack('2026-05-31', 31)]).toEqual([
+    '2026-12-20',
+    '2026-01-31',
+    '2026-04-30',
+  ]);
+});
+
 test.each([
-  ['2026-03-01', '2026-03-18', '2026-02-28', '2026-02-28', false],
-  ['2026-02', '2026-03-18', '2026-01-01', '2026-01-31', false],
-  ['2026-03', '2026-03-18', '2026-02-01', '2026-02-18', true],
-  ['2026-03', '2026-03-31', '2026-02-01', '2026-02-28', true],
-])('%s, seen on %s, is compared with %s to %s', (period, today, first, last, isPartOfMonth) => {
-  expect(earlierDays(parsePeriod(period), today)).toEqual({ first, last, isPartOfMonth });
+  ['2026-03-01', 1, '2026-03-18T10:30', '2026-02-28T00:00', '2026-03-01T00:00'],
+  ['2026-03-18', 1, '2026-03-18T10:30', '2026-03-17T00:00', '2026-03-17T10:31'],
+  ['2026-03-18', 1, '2026-03-18T23:59', '2026-03-17T00:00', '2026-03-18T00:00'],
+  // The clocks went forward on the night before the 8th.
+  ['2026-03-08', 1, '2026-03-08T10:30', '2026-03-07T00:00', '2026-03-07T10:31'],
+  ['2026-03-09', 1, '2026-03-09T10:30', '2026-03-08T00:00', '2026-03-08T10:31'],
+  ['2026-02', 1, '2026-03-18T10:30', '2026-01-01T00:00', '2026-02-01T00:00'],
+  ['2026-03', 1, '2026-03-18T10:30', '2026-02-01T00:00', '2026-02-18T10:31'],
+  ['2026-03', 1, '2026-03-29T10:30', '2026-02-01T00:00', '2026-03-01T00:00'],
+  ['2026-03', 12, '2026-03-29T10:30', '2025-03-01T00:00', '2025-03-29T10:31'],
+  ['2028-02', 12, '2028-02-29T10:30', '2027-02-01T00:00', '2027-03-01T00:00'],
+])('in New York, %s less %i, seen at %s, runs from %s to %s', (period, stepsBack, now, from, until) => {
+  vi.stubEnv('TZ', 'America/New_York');
+  const earlier = earlierPeriod(parsePeriod(period), stepsBack, Date.parse(`${now}:45`));
+  expect(rangeOfCut(earlier)).toEqual({ from: Date.parse(from), until: Date.parse(until) });
 });
 
 test('only real days and months are periods', () => {

@@ -47,16 +47,20 @@ export const localTimeOf = (instant: Instant) => dayjs.utc(instant + offsetMsAt(
 
 export const dayOf = (instant: Instant): Day => localTimeOf(instant).format(DAY_FORMAT);
 
-/** A clock change can repeat a midnight, and the first counts. If it skips one, the day starts with the change. */
-export function startOfDay(day: Day): Instant {
-  const utcMidnight = dayjs.utc(day).valueOf();
-  const byOldClock = utcMidnight - offsetMsAt(utcMidnight - DAY_MS);
-  const byNewClock = utcMidnight - offsetMsAt(utcMidnight + DAY_MS);
-  const isMidnight = (instant: Instant) => instant + offsetMsAt(instant) === utcMidnight;
-  return [byOldClock, byNewClock].find(isMidnight) ?? byOldClock;
+/**
+ * The instant at which the device's calendar and clock show `localMs`, which is read as UTC. A clock change can repeat a
+ * time, and the first counts. If it skips one, the old clock decides, so a day with no midnight starts with the change.
+ */
+function instantShowing(localMs: number): Instant {
+  const byOldClock = localMs - offsetMsAt(localMs - DAY_MS);
+  const byNewClock = localMs - offsetMsAt(localMs + DAY_MS);
+  const showsIt = (instant: Instant) => instant + offsetMsAt(instant) === localMs;
+  return [byOldClock, byNewClock].find(showsIt) ?? byOldClock;
 }
 
-const firstDay = ({ unit, day }: Period): Day => (unit === 'day' ? day : `${day.slice(0, 7)}-01`);
+export const startOfDay = (day: Day): Instant => instantShowing(Date.parse(day));
+
+export const firstDayOf = ({ unit, day }: Period): Day => (unit === 'day' ? day : `${day.slice(0, 7)}-01`);
 
 /** Both days included, in the device's zone. */
 export const rangeOfDays = (first: Day, last: Day): TimeRange => ({
@@ -65,7 +69,7 @@ export const rangeOfDays = (first: Day, last: Day): TimeRange => ({
 });
 
 export function rangeOf(period: Period): TimeRange {
-  const first = firstDay(period);
+  const first = firstDayOf(period);
   return { from: startOfDay(first), until: startOfDay(shifted(first, 1, period.unit)) };
 }
 
@@ -77,23 +81,39 @@ export function daysOf(period: Period): Day[] {
   );
 }
 
-export const containsDay = (period: Period, day: Day) => firstDay(period) === firstDay({ ...period, day });
+export const containsDay = (period: Period, day: Day) => firstDayOf(period) === firstDayOf({ ...period, day });
 
-/** The next or previous period, never past today. */
-export function stepPeriod(period: Period, count: number, today: Day): Period {
-  const day = shifted(period.day, count, period.unit);
-  return { unit: period.unit, day: day > today ? today : day };
+export const dateOf = (day: Day) => Number(day.slice(8));
+
+/**
+ * The next or previous period, never past today. A month lands on `wantedDate` if it can, so that passing through
+ * February or the running month does not lose the user's day.
+ */
+export function stepPeriod(period: Period, count: number, today: Day, wantedDate = dateOf(period.day)): Period {
+  const { unit } = period;
+  const days = daysOf({ unit, day: shifted(period.day, count, unit) });
+  const day = days[Math.min(wantedDate, days.length) - 1]!;
+  return { unit, day: day > today ? today : day };
 }
 
-/** The days that a period is fairly compared with: a running month meets only as much of the month before. */
-export function earlierDays(period: Period, today: Day): { first: Day; last: Day; isPartOfMonth: boolean } {
-  const isPartOfMonth = period.unit === 'month' && containsDay(period, today);
-  const first = firstDay(period);
-  return {
-    first: shifted(first, -1, period.unit),
-    last: isPartOfMonth ? shifted(today, -1, 'month') : shifted(first, -1, 'day'),
-    isPartOfMonth,
-  };
+/** A period, or its part before `cutAt`. */
+export type CutPeriod = Period & { cutAt?: Instant };
+
+export function rangeOfCut(span: CutPeriod): TimeRange {
+  const { from, until } = rangeOf(span);
+  return { from, until: span.cutAt ?? until };
+}
+
+/** What a period is fairly compared with. One that is still running meets the earlier one only up to the same minute. */
+export function earlierPeriod(period: Period, stepsBack: number, now: Instant): CutPeriod {
+  const { unit } = period;
+  const whole = { unit, day: shifted(firstDayOf(period), -stepsBack, unit) };
+  if (!containsDay(period, dayOf(now))) return whole;
+  const present = localTimeOf(now).startOf('minute');
+  const then = present.subtract(stepsBack, unit);
+  // On 30 March all of February has gone by.
+  const isTooShort = unit === 'month' && then.date() !== present.date();
+  return isTooShort ? whole : { ...whole, cutAt: instantShowing(then.valueOf()) + MINUTE_MS };
 }
 
 /** Reads YYYY-MM or YYYY-MM-DD. */

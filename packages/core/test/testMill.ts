@@ -45,7 +45,7 @@ export function clerk(books) {
     row: (table, id) => core.readRow(books, table, id),
     rows: (table) => books.database.read((sql) => selectRows(sql, table, 'ORDER BY id')),
     balance: async (customerId) => (await core.readCustomer(books, customerId)).balancePaise / 100,
-    summary: (period) => core.readSummary(books, core.parsePeriod(period), core.dayOf(core.nowIn(books))),
+    summary: (period) => core.readSummary(books, core.parsePeriod(period)),
     toCheck: async () => (await core.listToCheck(books)).map(({ kind }) => kind),
     pending: async () => (await core.readSyncStanding(books)).pending,
   };

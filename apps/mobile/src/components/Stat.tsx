@@ -1,47 +1,65 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { layout } from '../design/layout';
+import { sized } from '../design/textStyles';
 import { size, space, type Tone } from '../design/tokens';
+import { dotted } from '../i18n/describe';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-interface StatProps {
+export interface StatProps {
   label: string;
   value: string;
   note?: string | false;
+  /** Its part of a whole, such as 12%. */
+  share?: string;
   tone?: Tone;
+  noteTone?: Tone;
   isLarge?: boolean;
   onPress?(): unknown;
+  /** Drawn under the figure, such as a bar. */
+  children?: ReactNode;
+}
+
+/** Set by whatever lays several out. */
+interface Placing {
+  fontSize?: number;
+  /** Its name needs the arrow's room. */
+  isNarrow?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A figure under its name. */
-export function Stat({ label, value, note, tone, isLarge, onPress }: StatProps) {
-  const spoken = [`${label}: ${value}`, note].filter(Boolean).join(', ');
+export function Stat(props: StatProps & Placing) {
+  const { label, value, note, share, tone, noteTone = 'muted', isLarge, onPress, children } = props;
+  const { fontSize, isNarrow, style = styles.stat } = props;
+  const spoken = [`${label}: ${value}`, share, note].filter(Boolean).join(', ');
   const content = (
     <>
       <View style={styles.name}>
         <Text variant="caption" tone="muted" style={layout.shrink}>
-          {label}
+          {dotted(label, share)}
         </Text>
-        {onPress && <Icon name="chevron-right" dp={size.smallIcon} />}
+        {onPress && !isNarrow && <Icon name="chevron-right" dp={size.smallIcon} />}
       </View>
-      <Text variant={isLarge ? 'amount' : 'section'} tone={tone} fit>
+      <Text variant={isLarge ? 'amount' : 'section'} tone={tone} fit style={!!fontSize && sized(fontSize)}>
         {value}
       </Text>
+      {children && <View style={styles.under}>{children}</View>}
       {!!note && (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone={noteTone}>
           {note}
         </Text>
       )}
     </>
   );
   return onPress ? (
-    <Tappable label={spoken} onPress={() => onPress()} style={styles.stat}>
+    <Tappable label={spoken} onPress={() => onPress()} style={style}>
       {content}
     </Tappable>
   ) : (
-    <View accessible role="group" aria-label={spoken} style={styles.stat}>
+    <View accessible role="group" aria-label={spoken} style={style}>
       {content}
     </View>
   );
@@ -62,5 +80,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   stat: { minWidth: '50%', maxWidth: '100%', paddingRight: space.sm },
+  under: { marginTop: size.thickLine, marginRight: space.xs },
   name: { flexDirection: 'row', alignItems: 'center' },
 });

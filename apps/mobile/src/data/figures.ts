@@ -12,9 +12,35 @@ import { formatKg } from '../i18n/weights';
 
 type Sum = { [Name in keyof Totals]: Totals[Name] extends number ? Name : never }[keyof Totals];
 
-const money = (sum: Sum, ...kinds: EntryKind[]) => ({ sum, kinds, format: formatMoney });
-const weight = (sum: Sum, ...kinds: EntryKind[]) => ({ sum, kinds, format: formatKg });
-const count = (sum: Sum, ...kinds: EntryKind[]) => ({ sum, kinds, format: formatCount });
+interface Definition {
+  sum: Sum;
+  format(amount: number): string;
+  /** What the rows of its entries put first, where that is not their money. */
+  lead?: EntryLead;
+  filter: Pick<EntryFilter, 'kinds' | 'only'>;
+  /** A sum below 0 is shown above 0, under a name that says which way it went. */
+  isReversed?: boolean;
+}
+
+export type EntryLead = 'weight' | 'roundOff' | 'charge';
+
+const money = (sum: Sum, ...kinds: EntryKind[]): Definition => ({ sum, filter: { kinds }, format: formatMoney });
+const weight = (sum: Sum, ...kinds: EntryKind[]): Definition => ({
+  sum,
+  filter: { kinds },
+  format: formatKg,
+  lead: 'weight',
+});
+const count = (sum: Sum, ...kinds: EntryKind[]): Definition => ({ sum, filter: { kinds }, format: formatCount });
+const reversed = (definition: Definition): Definition => ({ ...definition, isReversed: true });
+
+const broughtForward = money('broughtForwardPaise', 'opening');
+const writtenOff = money('writtenOffPaise', 'writeOff', 'writeBack');
+const roundedOff: Definition = {
+  ...money('roundedOffPaise'),
+  filter: { kinds: ['payment'], only: 'rounded' },
+  lead: 'roundOff',
+};
 
 /** Each figure in Reports: which total it shows, and which entries add up to it. */
 const FIGURES = {
@@ -24,14 +50,20 @@ const FIGURES = {
   refunds: money('refundsPaise', 'refund'),
   expenses: money('expensesPaise', 'expense'),
   charges: money('chargesPaise', 'charge'),
-  broughtForward: money('broughtForwardPaise', 'opening'),
-  writtenOff: money('writtenOffPaise', 'writeOff', 'writeBack'),
+  groundCharges: { ...money('groundChargesPaise', 'ground'), lead: 'charge' },
+  broughtForward,
+  advancesBroughtForward: reversed(broughtForward),
+  writtenOff,
+  writtenBack: reversed(writtenOff),
+  roundedOff,
+  roundedUp: reversed(roundedOff),
   wheat: weight('wheatGrams', 'charge'),
   flourOut: weight('flourDeliveredGrams', 'delivery'),
   flourProduced: weight('flourProducedGrams', 'ground'),
+  flourWeighed: { ...weight('weighedFlourGrams'), filter: { kinds: ['ground'], only: 'weighed' } },
   orders: count('orders', 'charge'),
   cancelledOrders: count('cancelledOrders', 'cancelled'),
-};
+} satisfies Record<string, Definition>;
 
 export type FigureName = keyof typeof FIGURES;
 
@@ -47,17 +79,21 @@ export function amountOf(
   takings: Takings,
   { name, method, category, createdBy }: Figure & { name: FigureName },
 ): number {
-  const { sum } = FIGURES[name];
+  const { sum, isReversed }: Definition = FIGURES[name];
   if (method) return takings.byMethod[method][sum as keyof MethodTotals];
   if (category) return takings.expensesByCategory[category];
   if (createdBy) return takings.takers.find(({ memberId }) => memberId === createdBy)?.takenPaise ?? 0;
-  return takings[sum];
+  return isReversed ? -takings[sum] : takings[sum];
 }
 
+export const formatFigure = (name: FigureName, amount: number) => FIGURES[name].format(amount);
+
 export const textOf = (takings: Takings, figure: Figure & { name: FigureName }) =>
-  FIGURES[figure.name].format(amountOf(takings, figure));
+  formatFigure(figure.name, amountOf(takings, figure));
 
 export const entriesBehind = ({ name, ...narrowing }: Figure): EntryFilter => ({
   ...narrowing,
-  kinds: name === 'everything' ? DAY_BOOK_KINDS : FIGURES[name].kinds,
+  ...(name === 'everything' ? { kinds: DAY_BOOK_KINDS } : FIGURES[name].filter),
 });
+
+export const leadOf = ({ name }: Figure) => (name === 'everything' ? undefined : (FIGURES[name] as Definition).lead);

@@ -1,5 +1,4 @@
 import type { CustomerFilter, Day, DuesSide, EntryTable, Instant, OrderFilter, Period } from '@mill/core';
-import type { Figure } from './figures';
 import { collectKeys } from './keys/collect';
 import { counterKeys } from './keys/counter';
 import { drawerKeys } from './keys/drawer';
@@ -18,7 +17,6 @@ export const queryKeys = {
   customerTotals: named('customerTotals'),
   dues: named<[at: Instant, side: DuesSide]>('dues'),
   duesTotal: named<[at: Instant, side: DuesSide]>('duesTotal'),
-  entries: named<[period: Period, figure: Figure]>('entries'),
   entry: named<[table: EntryTable, id: string]>('entry'),
   fresh: named<[readerId: string]>('fresh'),
   history: named<[table: EntryTable, id: string]>('history'),

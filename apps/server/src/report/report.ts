@@ -1,5 +1,4 @@
 import {
-  dayOf,
   DEBT_AGES,
   MONEY,
   MONEY_KINDS,
@@ -37,8 +36,7 @@ const load = (file: string) => loadBackup(file, readInWorker(file));
 
 type LineReader = (books: Books, name: string, period: Period) => Promise<object>;
 
-const readSummaryLine: LineReader = async (books, name, period) =>
-  summaryLine(name, await readSummary(books, period, dayOf(Date.now())));
+const readSummaryLine: LineReader = async (books, name, period) => summaryLine(name, await readSummary(books, period));
 
 const readAgeingLine: LineReader = async (books, name, period) => {
   const { paiseByAge } = await readClosingAgeing(books, period);

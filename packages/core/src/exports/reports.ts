@@ -1,1 +1,3 @@
-export {};
+export type { EntrySearch } from '../store/queries/entrySearch';
+export type { Comparison } from '../store/summary/comparison';
+export type { ComparedTotals } from '../store/summary/totals';

@@ -1,4 +1,4 @@
-import { toDecimal } from './decimal';
+import { scaleHalfUp, toDecimal } from './decimal';
 
 // Not Intl: on a phone it comes from the system, and many lack Indian grouping.
 function grouped(scaled: number, decimals: number, shownDecimals: number): string {
@@ -17,5 +17,12 @@ export const formatKilos = (grams: number) => grouped(grams, 3, 0);
 export const formatRate = (milliPerKg: number) => `₹${grouped(milliPerKg, 3, 2)}`;
 
 export const formatPercent = (basisPoints: number) => `${grouped(basisPoints, 2, 0)}%`;
+
+/** A part of a whole, in whole per cent. Only nothing reads 0%, and only all of it 100%. */
+export function formatShare(part: number, whole: number): string {
+  const percent = scaleHalfUp(part, 100, whole);
+  if (percent === 0 && part > 0) return '<1%';
+  return percent === 100 && part < whole ? '>99%' : `${percent}%`;
+}
 
 export const formatCount = (count: number) => grouped(count * 10, 1, 0);

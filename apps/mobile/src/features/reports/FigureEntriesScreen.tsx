@@ -1,38 +1,72 @@
-import { listEntries, rangeOf, readTakings, type Entry, type EntryPlace } from '@mill/core';
-import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
+import {
+  CATEGORIES,
+  ENTRY_KINDS,
+  listEntries,
+  METHODS,
+  rangeOfCut,
+  readTakings,
+  WALK_IN_ID,
+  type Entry,
+  type EntryPlace,
+  type EntrySearch,
+} from '@mill/core';
+import { t } from 'i18next';
+import { useCallback, useState } from 'react';
+import { SearchBox } from '../../components/Input';
 import { Notice } from '../../components/Notice';
-import { entriesBehind, textOf } from '../../data/figures';
+import { entriesBehind, leadOf, textOf } from '../../data/figures';
 import { usePages, useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
-import { formatPeriod } from '../../i18n/dates';
+import { customerNameOf } from '../../i18n/customerName';
 import type { ScreenProps } from '../../navigation/routes';
 import { EntryRow } from '../../shared/entries/EntryRow';
 import { PagedList } from '../../shared/PagedList';
 import { ListTotal } from './ListTotal';
+import { describeCut } from './periodWords';
+
+const searchFor = (text: string): EntrySearch => ({
+  text,
+  labels: Object.fromEntries([
+    ...ENTRY_KINDS.map((kind) => [kind, t(`kinds.${kind}`)]),
+    ...METHODS.map((method) => [method, t(`methods.${method}`)]),
+    ...CATEGORIES.map((category) => [category, t(`categories.${category}`)]),
+    [WALK_IN_ID, customerNameOf(WALK_IN_ID, null)],
+  ]),
+});
 
 /** The entries behind one figure, under that figure as it stands now. */
 export function FigureEntriesScreen({ route: { params } }: ScreenProps<'FigureEntries'>) {
-  const { t } = useTranslation();
   const { period, figure } = params;
   const { name } = figure;
+  const [typed, setTyped] = useState('');
+  const text = typed.trim();
   const takings = useRead(queryKeys.takings(period), (books) => readTakings(books, period)).data;
-  const pages = usePages(queryKeys.entries(period, figure), (books, after?: EntryPlace) =>
-    listEntries(books, { ...entriesBehind(figure), range: rangeOf(period) }, after),
-  );
+  const pages = usePages(queryKeys.entries(period, figure, text), (books, after?: EntryPlace) => {
+    const search = text ? searchFor(text) : undefined;
+    return listEntries(books, { ...entriesBehind(figure), range: rangeOfCut(period), search }, after);
+  });
   const showsDate = period.unit === 'month';
-  const row = useCallback((entry: Entry) => <EntryRow entry={entry} showsDate={showsDate} />, [showsDate]);
+  const lead = leadOf(figure);
+  const row = useCallback((entry: Entry) => <EntryRow {...{ entry, showsDate, lead }} />, [showsDate, lead]);
+  const total = name === 'everything' ? undefined : takings && textOf(takings, { ...figure, name });
   return (
     <PagedList
       pages={pages}
       row={row}
       header={
-        <ListTotal
-          label={formatPeriod(period)}
-          value={name === 'everything' ? undefined : takings && textOf(takings, { ...figure, name })}
-        />
+        <>
+          <SearchBox label={t('reports.search')} value={typed} onChangeText={setTyped} />
+          {/* Over the few rows that a search finds, the whole figure would read as their sum. */}
+          <ListTotal label={describeCut(period)} value={text ? undefined : total} />
+        </>
       }
-      empty={<Notice icon="book-open-variant" title={t('reports.nothingBehind')} />}
+      empty={
+        text ? (
+          <Notice icon="magnify" title={t('reports.nothingFound')} body={t('reports.searchHint')} />
+        ) : (
+          <Notice icon="book-open-variant" title={t('reports.nothingBehind')} />
+        )
+      }
     />
   );
 }

@@ -1,4 +1,4 @@
-import { containsDay, stepPeriod, type Day, type Period } from '@mill/core';
+import { containsDay, type Day, type Period } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
@@ -16,45 +16,40 @@ interface PeriodBarProps {
   /** The period whose figures are on screen. It trails `period` until the new figures are read. */
   shown: Period;
   today: Day;
-  onChange(period: Period): void;
+  onShow(period: Period): void;
+  onStep(count: number): void;
+  onUnit(unit: Period['unit']): void;
 }
 
-export function PeriodBar({ period, shown, today, onChange }: PeriodBarProps) {
+export function PeriodBar({ period, shown, today, onShow, onStep, onUnit }: PeriodBarProps) {
   const { t } = useTranslation();
-  const { pageWidth, textScale } = useTheme();
+  const { colors, pageWidth, textScale } = useTheme();
   const { unit } = period;
   const isCurrent = containsDay(period, today);
   const title = formatPeriodFrom(today, shown);
   const units = (['day', 'month'] as const).map((value) => ({ value, label: t(`reports.${value}.name`) }));
+  // In large text its word would push the toggle onto two lines, and this bar never scrolls away.
+  const toToday = {
+    icon: 'calendar-today',
+    label: t('reports.today'),
+    disabled: isCurrent,
+    onPress: () => onShow({ unit, day: today }),
+  } as const;
   return (
-    <View style={styles.bar}>
-      <View style={layout.wrap}>
-        <View style={[layout.start, { flexBasis: size.column * textScale }]}>
-          <Toggle
-            label={t('reports.unit')}
-            options={units}
-            value={unit}
-            onChange={(chosen) => onChange({ ...period, unit: chosen })}
-          />
+    <View style={[styles.bar, { borderColor: colors.border }]}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Toggle label={t('reports.unit')} options={units} value={unit} onChange={onUnit} />
         </View>
-        <Chip
-          icon="calendar-today"
-          label={t('reports.today')}
-          disabled={isCurrent}
-          onPress={() => onChange({ unit, day: today })}
-        />
+        {textScale > 1 ? <IconButton {...toToday} /> : <Chip {...toToday} />}
       </View>
       <View style={styles.stepper}>
-        <IconButton
-          icon="chevron-left"
-          label={t(`reports.${unit}.previous`)}
-          onPress={() => onChange(stepPeriod(period, -1, today))}
-        />
+        <IconButton icon="chevron-left" label={t(`reports.${unit}.previous`)} onPress={() => onStep(-1)} />
         <DayPicker
           label={t('reports.pickDate', { period: title })}
           day={period.day}
           latest={today}
-          onPick={(day) => onChange({ unit, day })}
+          onPick={(day) => onShow({ unit, day })}
           style={styles.picker}
         >
           <Icon name="calendar-month-outline" tone="primary" />
@@ -72,7 +67,7 @@ export function PeriodBar({ period, shown, today, onChange }: PeriodBarProps) {
           icon="chevron-right"
           label={t(`reports.${unit}.next`)}
           disabled={isCurrent}
-          onPress={() => onChange(stepPeriod(period, 1, today))}
+          onPress={() => onStep(1)}
         />
       </View>
     </View>
@@ -80,7 +75,7 @@ export function PeriodBar({ period, shown, today, onChange }: PeriodBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: space.xxs, marginBottom: -space.xs },
+  bar: { ...layout.page, gap: 0, paddingTop: space.xxs, paddingBottom: 0, borderBottomWidth: size.line },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   picker: { ...layout.row, flex: 1, justifyContent: 'center' },
 });

@@ -1,21 +1,23 @@
-import type { Takings } from '@mill/core';
+import type { CutPeriod, Takings } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { textOf, type Figure, type FigureName } from '../../data/figures';
 import { useNavigator } from '../../navigation/routes';
 
+/** Gives the tap that opens a figure's entries. */
+export function useOpenEntries(period: CutPeriod) {
+  const navigator = useNavigator();
+  return (figure: Figure, title: string) => () => navigator.push('FigureEntries', { period, figure, title });
+}
+
 /** Gives a figure's label, its value and the tap that opens its entries, so the three cannot disagree. */
 export function useFigure(takings: Takings) {
   const { t } = useTranslation();
-  const navigator = useNavigator();
+  const open = useOpenEntries(takings.period);
   return (
     name: FigureName,
     { label = t(`figures.${name}`), ...narrowing }: Omit<Figure, 'name'> & { label?: string } = {},
   ) => {
     const figure = { name, ...narrowing };
-    return {
-      label,
-      value: textOf(takings, figure),
-      onPress: () => navigator.push('FigureEntries', { period: takings.period, figure, title: label }),
-    };
+    return { label, value: textOf(takings, figure), onPress: open(figure, label) };
   };
 }

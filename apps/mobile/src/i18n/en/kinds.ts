@@ -11,4 +11,18 @@ export const kinds = {
     refund: 'Refund',
     expense: 'Expense',
   },
+  /** Words, since a plus for the mill is a minus for the customer. */
+  entryAmounts: {
+    opening: 'Owed {{amount}}',
+    advance: 'Paid ahead {{amount}}',
+    charge: 'Charged {{amount}}',
+    writeBack: 'Owed again {{amount}}',
+    payment: 'Paid {{amount}}',
+    writeOff: 'Let off {{amount}}',
+    refund: 'Refunded {{amount}}',
+    expense: 'Spent {{amount}}',
+    roundedOff: 'Rounded off {{amount}}',
+    roundedUp: 'Rounded up {{amount}}',
+  },
+  entryNotes: { notWeighed: 'Not weighed' },
 } as const;

@@ -6,6 +6,7 @@ import type { Books } from '../books';
 import type { Sql } from '../database';
 import { survivorIdOf } from '../merges';
 import { allOf, condition, PAGE_ROWS, pageOf, type Page } from './conditions';
+import { entryMatching, type EntrySearch } from './entrySearch';
 
 /** In the order that entries of one instant are listed, the same on every phone. */
 export const ENTRY_KINDS = [
@@ -52,6 +53,10 @@ export interface Entry {
   /** Of an order. */
   rateMilliPerKg: number | null;
   extraPaise: number | null;
+  /** Of a grinding, whose `grams` are its flour and whose `paise` are its order's charge. */
+  groundWheatGrams: number | null;
+  /** Of a grinding or a delivery: its order's flour was worked out, and not weighed. */
+  isAssumed: boolean;
   note: string | null;
   /** What it adds to the customer's balance. */
   changePaise: number;
@@ -78,6 +83,8 @@ const COLUMNS = [
   'roundOffPaise',
   'rateMilliPerKg',
   'extraPaise',
+  'groundWheatGrams',
+  'isAssumed',
   'note',
   'changePaise',
   'method',
@@ -85,10 +92,13 @@ const COLUMNS = [
   'createdBy',
 ] as const;
 
+type Columns = Record<(typeof COLUMNS)[number], string>;
+
 /** Where a kind's entries are, and the SQL for each column that it has. */
-type Source = { table: EntryTable; where?: string; at?: string; dayOnly?: string } & Partial<
-  Record<(typeof COLUMNS)[number], string>
->;
+type Source = { table: EntryTable; where?: string; at?: string; dayOnly?: string } & Partial<Columns>;
+
+/** Flour that was only worked out from the expected yield says nothing about the real yield. */
+export const IS_WEIGHED = 'assumedFlourGrams IS NOT flourProducedGrams';
 
 const own = { customerId: 'customerId', changePaise: 'changePaise', createdBy: 'createdBy', note: 'note' };
 const intake = {
@@ -113,6 +123,9 @@ const SOURCES: Record<EntryKind, Source> = {
     dayOnly: 'groundDayOnly',
     customerId: 'customerId',
     grams: 'flourProducedGrams',
+    paise: 'chargePaise',
+    groundWheatGrams: 'wheatGrams',
+    isAssumed: `NOT (${IS_WEIGHED})`,
   },
   delivery: {
     table: 'deliveries',
@@ -120,6 +133,7 @@ const SOURCES: Record<EntryKind, Source> = {
     customerId: 'customerId',
     createdBy: 'createdBy',
     grams: 'flourGrams',
+    isAssumed: `EXISTS (SELECT 1 FROM orders WHERE orders.id = orderId AND NOT (${IS_WEIGHED}))`,
   },
   payment: { ...money, table: 'payments', roundOffPaise: 'roundOffPaise' },
   writeBack: { ...adjustment('writeOff'), where: "kind = 'writeOff' AND amountPaise < 0" },
@@ -144,6 +158,9 @@ export interface EntryFilter {
   method?: Method;
   category?: Category;
   createdBy?: string;
+  /** Only the payments with a round-off, or the grindings whose flour was weighed. */
+  only?: 'rounded' | 'weighed';
+  search?: EntrySearch;
 }
 
 export type EntryPlace = Pick<Entry, 'at' | 'kind' | 'id'>;
@@ -165,6 +182,7 @@ function branchFor(kind: EntryKind, deleted: 0 | 1, filter: EntryFilter, { order
   const rank = ENTRY_KINDS.indexOf(kind);
   const isForward = order === 'oldestFirst';
   const { from, until } = filter.range ?? ALL_TIME;
+  const columns = Object.fromEntries(COLUMNS.map((column) => [column, source[column] ?? 'NULL'])) as Columns;
   const { text, parameters } = allOf(
     condition(`deleted = ${deleted} AND ${source.where ?? 'true'}`),
     condition(
@@ -181,13 +199,16 @@ function branchFor(kind: EntryKind, deleted: 0 | 1, filter: EntryFilter, { order
       ),
     ...(['customerId', 'method', 'category', 'createdBy'] as const).map((column) => {
       const wanted = filter[column];
-      return wanted !== undefined && condition(`${source[column] ?? 'NULL'} = ?`, wanted);
+      return wanted !== undefined && condition(`${columns[column]} = ?`, wanted);
     }),
+    filter.only === 'rounded' && condition(`${columns.roundOffPaise} != 0`),
+    filter.only === 'weighed' && condition(`(${columns.isAssumed}) = 0`),
+    filter.search && entryMatching({ ...columns, kind: `'${kind}'` }, filter.search),
   );
   const direction = isForward ? 'ASC' : 'DESC';
-  const columns = COLUMNS.map((column) => `${source[column] ?? 'NULL'} AS ${column}`).join(', ');
+  const selected = COLUMNS.map((column) => `${columns[column]} AS ${column}`).join(', ');
   return condition(
-    `SELECT * FROM (SELECT '${kind}' AS kind, '${source.table}' AS "table", ${rank} AS rank, id, ${at} AS at, ${columns},
+    `SELECT * FROM (SELECT '${kind}' AS kind, '${source.table}' AS "table", ${rank} AS rank, id, ${at} AS at, ${selected},
          ${source.dayOnly ?? 'dayOnly'} AS dayOnly, ${deleted} AS isDeleted, history
        FROM ${source.table} ${deleted ? `INDEXED BY ${source.table}_deleted` : ''} WHERE ${text} ORDER BY ${at} ${direction}, id ${direction} LIMIT ${limit})`,
     ...parameters,
@@ -208,7 +229,7 @@ export async function selectEntries(sql: Sql, given: EntryFilter, walk: Walk): P
     .join(', ');
   const found = await sql.all<Entry>(
     `SELECT kind, "table", id, at, customerId, grams, paise, roundOffPaise, rateMilliPerKg, extraPaise, note,
-       ifnull(changePaise, 0) AS changePaise, method, category,
+       groundWheatGrams, isAssumed, ifnull(changePaise, 0) AS changePaise, method, category,
        dayOnly, isDeleted, ${IS_CHANGED} AS isChanged,
        (SELECT name FROM customers WHERE id = e.customerId) AS customerName,
        (SELECT displayName FROM members WHERE id = e.createdBy) AS memberName
@@ -218,6 +239,7 @@ export async function selectEntries(sql: Sql, given: EntryFilter, walk: Walk): P
   return found.map((entry) => ({
     ...entry,
     dayOnly: !!entry.dayOnly,
+    isAssumed: !!entry.isAssumed,
     isChanged: !!entry.isChanged,
     isDeleted: !!entry.isDeleted,
   }));

@@ -41,7 +41,7 @@ test('archived and deleted customers leave the list, can be found, and come back
     ['Ramu', 'Sita'],
     ['Sita'],
   ]);
-  expect((await owner.summary('2026-01')).dues.largestDebts).toMatchObject([
+  expect((await core.listDues(owner.books, core.nowIn(owner.books) + 1, 'owed')).items).toMatchObject([
     { name: 'Sita', standing: 'deleted', balancePaise: 2500 },
   ]);
 

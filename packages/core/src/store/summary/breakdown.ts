@@ -2,6 +2,7 @@ import { groupBy } from '../../groupBy';
 import type { TimeRange } from '../../periods';
 import { CATEGORIES, METHODS, type Category, type Method } from '../../rows/types';
 import type { Sql } from '../database';
+import { netOf } from './totals';
 
 export interface MethodTotals {
   takenPaise: number;
@@ -35,18 +36,25 @@ interface Part {
   paise: number;
 }
 
-const within = (at: string) => `deleted = 0 AND ${at} >= ? AND ${at} < ?`;
+const within = (at: string) => `deleted = 0 AND ${at} >= ?1 AND ${at} < ?2`;
 
+// Hops from taker to taker, and sums one range of the index for each method. A GROUP BY would sort every payment.
 const SELECT_PARTS = `
-  SELECT 'taken' AS kind, method, createdBy AS "group", (SELECT displayName FROM members WHERE id = createdBy) AS name,
-    sum(amountPaise) AS paise FROM payments WHERE ${within('paidAt')} GROUP BY createdBy, method
+  WITH RECURSIVE takers (id) AS (
+    SELECT min(createdBy) FROM payments WHERE deleted = 0
+    UNION ALL SELECT (SELECT min(createdBy) FROM payments WHERE deleted = 0 AND createdBy > takers.id)
+    FROM takers WHERE id IS NOT NULL)
+  SELECT 'taken' AS kind, methods.value AS method, takers.id AS "group",
+    (SELECT displayName FROM members WHERE id = takers.id) AS name,
+    (SELECT sum(amountPaise) FROM payments WHERE ${within('paidAt')} AND createdBy = takers.id AND method = methods.value) AS paise
+    FROM takers, json_each('${JSON.stringify(METHODS)}') methods
   UNION ALL SELECT 'refund', method, '', NULL, sum(amountPaise) FROM adjustments
     WHERE ${within('madeAt')} AND kind = 'refund' GROUP BY method
   UNION ALL SELECT 'expense', method, category, NULL, sum(amountPaise) FROM expenses
     WHERE ${within('spentAt')} GROUP BY category, method`;
 
 export async function selectBreakdown(sql: Sql, { from, until }: TimeRange): Promise<Breakdown> {
-  const parts = await sql.all<Part>(SELECT_PARTS, [from, until, from, until, from, until]);
+  const parts = (await sql.all<Part>(SELECT_PARTS, [from, until])).filter(({ paise }) => paise);
   const sum = (kind: Part['kind'], { method, group }: { method?: Method; group?: string }) =>
     parts
       .filter(
@@ -55,11 +63,12 @@ export async function selectBreakdown(sql: Sql, { from, until }: TimeRange): Pro
       .reduce((paise, part) => paise + part.paise, 0);
 
   const methodTotals = (method: Method): MethodTotals => {
-    const takenPaise = sum('taken', { method });
-    const refundsPaise = sum('refund', { method });
-    const expensesPaise = sum('expense', { method });
-    const paymentsPaise = takenPaise - refundsPaise;
-    return { takenPaise, refundsPaise, paymentsPaise, expensesPaise, netPaise: paymentsPaise - expensesPaise };
+    const sums = {
+      takenPaise: sum('taken', { method }),
+      refundsPaise: sum('refund', { method }),
+      expensesPaise: sum('expense', { method }),
+    };
+    return { ...sums, ...netOf(sums) };
   };
   const byTaker = groupBy(
     parts.filter(({ kind }) => kind === 'taken'),

@@ -8,9 +8,12 @@ import { STANDING, type CustomerLine } from '../queries/customers';
 
 export type DuesSide = 'owed' | 'advance' | 'both';
 
-export interface Balances {
+export interface DuesTotals {
   owedPaise: number;
   advancePaise: number;
+}
+
+export interface Balances extends DuesTotals {
   /** The largest first. */
   customers: CustomerLine[];
 }
@@ -34,19 +37,25 @@ const IS_EARLY = `(SELECT 2 * ?2 < (SELECT min(receivedAt) FROM orders WHERE del
 /*
  * Each balance at the nearby month start ?2 is summed from whole months, from whichever end of the books is closer.
  * The entries between ?2 and the instant ?1 then put it right. So the work grows with the customers, not the entries.
+ * The LIMIT makes SQLite work out each balance once, and not once for each use of it.
  */
 const CLOSING = `
   nearby AS MATERIALIZED (
     SELECT (SELECT account FROM accounts a WHERE a.customerId = c.customerId) AS account, sum(changePaise) AS paise
     FROM (${CHANGES}) c GROUP BY customerId),
-  closing AS MATERIALIZED (
+  closing AS (
     SELECT account, sign(?1 - ?2) * ifnull(nearby.paise, 0) + CASE
         WHEN lastEntryAt < ?2 THEN balancePaise
         WHEN ${IS_EARLY} THEN ${sumOfMonths('<')}
         ELSE balancePaise - ${sumOfMonths('>=')} END AS paise
-    FROM accounts LEFT JOIN nearby USING (account))`;
+    FROM accounts LEFT JOIN nearby USING (account) LIMIT -1 OFFSET 0)`;
+
+const TOTALS = 'ifnull(sum(max(paise, 0)), 0) AS owedPaise, ifnull(-sum(min(paise, 0)), 0) AS advancePaise';
 
 const SIDES: Record<DuesSide, string> = { owed: 'paise > 0', advance: 'paise < 0', both: 'paise != 0' };
+
+export const selectDuesTotals = (sql: Sql, instant: Instant) =>
+  only<DuesTotals>(sql, `WITH ${CLOSING} SELECT ${TOTALS} FROM closing`, [instant, nearestUtcMonthStart(instant)]);
 
 /** Customers' balances just before an instant. A deleted customer's balance still counts. */
 export async function selectBalances(
@@ -60,7 +69,7 @@ export async function selectBalances(
     sql,
     `WITH ${CLOSING},
        largest AS (SELECT account, paise FROM closing WHERE ${SIDES[side]} ORDER BY abs(paise) DESC, account LIMIT ?3 OFFSET ?4)
-     SELECT ifnull(sum(max(paise, 0)), 0) AS owedPaise, ifnull(sum(max(-paise, 0)), 0) AS advancePaise,
+     SELECT ${TOTALS},
        (SELECT json_group_array(json_object('id', customerId, 'name', ifnull(name, ''), 'village', village,
            'balancePaise', paise, 'standing', ${STANDING}) ORDER BY abs(paise) DESC, account)
          FROM largest CROSS JOIN accounts USING (account) LEFT JOIN customers c ON c.id = customerId) AS customers
@@ -82,6 +91,6 @@ export async function listDues(
 }
 
 export async function readDuesTotal(books: Books, instant: Instant, side: DuesSide): Promise<number> {
-  const { owedPaise, advancePaise } = await books.database.read((sql) => selectBalances(sql, instant, side, 0));
+  const { owedPaise, advancePaise } = await books.database.read((sql) => selectDuesTotals(sql, instant));
   return { owed: owedPaise, advance: advancePaise, both: owedPaise - advancePaise }[side];
 }

@@ -30,10 +30,13 @@ test('a month end', async () => {
   expect(columnsOf(first)).toEqual([0, 0, 0, 18.8, 0, 25, 0, 25, -25, 0, 150]);
   expect(january).toMatchObject({
     yieldBps: 9700,
-    comparison: null,
-    dues: { largestDebts: [{ name: 'Ramu', balancePaise: 5000 }] },
+    comparisons: [],
+    // Only Ramu's 40 kg was ground, so Sita's charge is not in it.
+    perKg: { chargesPaise: 275, electricityPaise: 1250, expensesPaise: 1438 },
   });
-  expect(first.comparison).toMatchObject({ first: '2026-01-31', paymentsChangePaise: -20_000, netChangePaise: 37_500 });
+  expect((await mill.owner.summary('2026-01-31')).comparisons).toMatchObject([
+    { span: { day: '2026-01-30' }, change: { wheatGrams: -20_000, paymentsPaise: 16_500, netPaise: -41_000 } },
+  ]);
 });
 
 test('payments at 23:59:59.5 and 00:10 fall in January and February, until the time zone changes', async () => {
@@ -52,19 +55,25 @@ test('payments at 23:59:59.5 and 00:10 fall in January and February, until the t
   expect(await paid()).toEqual([300, 0]);
 });
 
-test('a running month is compared with only the same days of the month before', async () => {
-  const { owner } = await testMill('2026-03-10 10:00');
+test('a running day or month is compared only up to the same time, and a month with last year too', async () => {
+  const { owner, setTime } = await testMill('2025-03-01 10:00');
   const ramu = await owner.customer('Ramu');
-  for (const [amount, day] of [
-    [1, '2026-02-10'],
-    [20, '2026-02-11'],
-    [300, '2026-03-02'],
-  ])
-    await owner.pay(ramu, amount, { day });
-  expect((await owner.summary('2026-03')).comparison).toMatchObject({
-    isPartOfMonth: true,
-    paymentsChangePaise: 29_900,
-  });
+  const early = ['2025-03-10 12:30', '2026-02-10 12:30', '2026-03-09 12:30'];
+  for (const time of early) {
+    setTime(`${time}:59`);
+    await owner.intake(ramu, 10);
+    await owner.pay(ramu, 1);
+    setTime(at(time) + 60_000);
+    await owner.intake(ramu, 500);
+    await owner.pay(ramu, 20);
+  }
+  setTime('2026-03-10 12:30');
+  const earlier = { wheatGrams: 10_000, paymentsPaise: 100 };
+  expect((await owner.summary('2026-03-10')).comparisons).toMatchObject([{ earlier, firstJobDay: null }]);
+  expect((await owner.summary('2026-03')).comparisons).toMatchObject([
+    { span: { day: '2026-02-01' }, earlier, change: { wheatGrams: 500_000, netPaise: 2000 }, firstJobDay: null },
+    { span: { day: '2025-03-01' }, earlier, firstJobDay: '2025-03-10' },
+  ]);
 });
 
 const ZONES = ['Asia/Kolkata', 'America/Santiago', 'Pacific/Chatham', 'America/St_Johns', 'UTC'];

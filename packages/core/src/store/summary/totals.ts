@@ -1,8 +1,6 @@
 import type { TimeRange } from '../../periods';
 import type { Sql } from '../database';
-
-/** Flour that was only worked out from the expected yield says nothing about the real yield. */
-export const IS_WEIGHED = 'assumedFlourGrams IS NOT flourProducedGrams';
+import { IS_WEIGHED } from '../queries/entries';
 
 /** Each figure is a sum over the live rows of one table, by one event time. */
 const SUMS = [
@@ -23,6 +21,7 @@ const SUMS = [
     figures: {
       flourProducedGrams: 'flourProducedGrams',
       wheatGroundGrams: 'wheatGrams',
+      groundChargesPaise: 'changePaise',
       weighedFlourGrams: `iif(${IS_WEIGHED}, flourProducedGrams, 0)`,
       weighedWheatGrams: `iif(${IS_WEIGHED}, wheatGrams, 0)`,
       // Of the weighed grindings that kept their expected yield: their wheat, and that wheat times the yield.
@@ -55,52 +54,70 @@ export interface Totals extends Sums {
   hasEntries: boolean;
 }
 
-type Source = (typeof SUMS)[number];
+type Figure = keyof Sums;
 
-const figuresOf = (sources: readonly Source[]) =>
-  sources.flatMap(({ figures }) => Object.keys(figures)) as (keyof Sums)[];
+const FIGURES = SUMS.flatMap(({ figures }) => Object.keys(figures)) as Figure[];
 
-const FIGURES = figuresOf(SUMS);
-
-function totalsOf(sumOf: (figure: keyof Sums) => number, hasEntries: boolean): Totals {
-  const totals = { hasEntries } as Totals;
-  for (const figure of FIGURES) totals[figure] = sumOf(figure);
-  totals.paymentsPaise = totals.takenPaise - totals.refundsPaise;
-  totals.netPaise = totals.paymentsPaise - totals.expensesPaise;
-  return totals;
-}
-
-function totalsQuery(sources: readonly Source[]) {
-  const figures = figuresOf(sources);
+/** Sums the wanted figures over each range. The sum of no rows is null. */
+function sumsQuery<Wanted extends Figure>(wanted: readonly Wanted[]) {
+  const isWanted = (figure: string) => wanted.includes(figure as Wanted);
   // A subquery for each range reads only that range of an index, with nothing to sort or group.
-  const subqueries = sources.map((source) => {
+  const subqueries = SUMS.flatMap((source) => {
     const { from, at, figures } = source;
     const live = 'where' in source ? `deleted = 0 AND ${source.where}` : 'deleted = 0';
-    const sums = Object.values(figures).map((figure) => `sum(${figure})`);
+    const sums = Object.entries(figures).flatMap(([figure, term]) => (isWanted(figure) ? `sum(${term})` : []));
+    if (!sums.length) return [];
     return `(SELECT json_array(${sums.join(', ')}) FROM ${from} WHERE ${live} AND ${at} >= since AND ${at} < until)`;
   });
   const statement = `
     WITH ranges AS MATERIALIZED (SELECT key, value ->> 'from' AS since, value ->> 'until' AS until FROM json_each(?))
     SELECT '[' || ${subqueries.join(" || ',' || ")} || ']' AS sums FROM ranges ORDER BY key`;
+  const inOrder = FIGURES.filter(isWanted) as Wanted[];
 
-  return async (sql: Sql, ranges: TimeRange[]): Promise<Totals[]> =>
-    (await sql.all<{ sums: string }>(statement, [JSON.stringify(ranges)])).map(({ sums }) => {
-      // The sum of no rows is NULL, which tells an empty day from one whose entries come to 0.
-      const values = (JSON.parse(sums) as (number | null)[][]).flat();
-      return totalsOf(
-        (figure) => values[figures.indexOf(figure)] ?? 0,
-        values.some((value) => value !== null),
-      );
+  return async (sql: Sql, ranges: TimeRange[]) =>
+    (await sql.all<{ sums: string }>(statement, [JSON.stringify(ranges)])).map((row) => {
+      const values = (JSON.parse(row.sums) as (number | null)[][]).flat();
+      const sums = {} as Record<Wanted, number>;
+      inOrder.forEach((figure, place) => (sums[figure] = values[place] ?? 0));
+      return { sums, hasEntries: values.some((value) => value !== null) };
     });
 }
 
-export const selectTotals = totalsQuery(SUMS);
+export function netOf({
+  takenPaise,
+  refundsPaise,
+  expensesPaise,
+}: Pick<Sums, 'takenPaise' | 'refundsPaise' | 'expensesPaise'>) {
+  const paymentsPaise = takenPaise - refundsPaise;
+  return { paymentsPaise, netPaise: paymentsPaise - expensesPaise };
+}
 
-/** Leaves out the orders and deliveries, which are most of the rows and none of the net. */
-export const selectMoneyTotals = totalsQuery(SUMS.filter(({ from }) => from !== 'orders' && from !== 'deliveries'));
+const totalsOf = (sums: Sums, hasEntries: boolean): Totals => Object.assign(sums, netOf(sums), { hasEntries });
 
-export const addTotals = (parts: Totals[]): Totals =>
-  totalsOf(
-    (figure) => parts.reduce((sum, part) => sum + part[figure], 0),
+const selectSums = sumsQuery(FIGURES);
+
+export const selectTotals = async (sql: Sql, ranges: TimeRange[]): Promise<Totals[]> =>
+  (await selectSums(sql, ranges)).map(({ sums, hasEntries }) => totalsOf(sums, hasEntries));
+
+export function addTotals(parts: Totals[]): Totals {
+  const sums = {} as Sums;
+  for (const figure of FIGURES) sums[figure] = parts.reduce((sum, part) => sum + part[figure], 0);
+  return totalsOf(
+    sums,
     parts.some((part) => part.hasEntries),
   );
+}
+
+export type ComparedTotals = Pick<
+  Totals,
+  'wheatGrams' | 'chargesPaise' | 'paymentsPaise' | 'expensesPaise' | 'netPaise'
+>;
+
+const selectComparedSums = sumsQuery(['wheatGrams', 'chargesPaise', 'takenPaise', 'refundsPaise', 'expensesPaise']);
+
+/** Reads no grindings or deliveries, which are half of the rows. */
+export const selectComparedTotals = async (sql: Sql, ranges: TimeRange[]): Promise<ComparedTotals[]> =>
+  (await selectComparedSums(sql, ranges)).map(({ sums }) => {
+    const { wheatGrams, chargesPaise, expensesPaise } = sums;
+    return { wheatGrams, chargesPaise, expensesPaise, ...netOf(sums) };
+  });

@@ -13,6 +13,8 @@ type Series = 'payments' | 'expenses';
 /** An expense this many times the best day's payments is drawn broken, or it would flatten every other bar. */
 const TOWERING = 2;
 
+const HEIGHT = size.header;
+
 function peakOf(days: DayTotals[], series: Series) {
   const top = days.reduce((best, day) => (day[`${series}Paise`] > best[`${series}Paise`] ? day : best));
   return { day: top.day, paise: Math.max(0, top[`${series}Paise`]) };
@@ -32,7 +34,7 @@ export function DaysChart({ days }: { days: DayTotals[] }) {
   if (!spanPaise) return null;
 
   const bars = (series: Series, backgroundColor: string) => (
-    <View style={[styles.side, styles[series], { height: (size.chart * reachPaise[series]) / spanPaise }]}>
+    <View style={[styles.side, styles[series], { height: (HEIGHT * reachPaise[series]) / spanPaise }]}>
       {days.map((day, place) => {
         const [paise, reach] = [day[`${series}Paise`], reachPaise[series]];
         return (
@@ -45,7 +47,8 @@ export function DaysChart({ days }: { days: DayTotals[] }) {
   );
   const captionOf = (series: Series) => {
     const { paise, day } = peaks[series];
-    return paise ? t(`reports.peak.${series}`, { amount: formatMoney(paise), date: formatShortDate(day) }) : '';
+    const key = series === 'expenses' && isBroken ? 'cutExpenses' : series;
+    return paise ? t(`reports.peak.${key}`, { amount: formatMoney(paise), date: formatShortDate(day) }) : '';
   };
   const [above, below] = [captionOf('payments'), captionOf('expenses')];
 
@@ -54,7 +57,7 @@ export function DaysChart({ days }: { days: DayTotals[] }) {
       accessible
       role="img"
       aria-label={[t('reports.chart'), above, below].filter(Boolean).join('. ')}
-      style={layout.padded}
+      style={styles.chart}
     >
       {!!above && <Text variant="caption" tone="primary" fit>{`▲ ${above}`}</Text>}
       <View>
@@ -69,14 +72,13 @@ export function DaysChart({ days }: { days: DayTotals[] }) {
           ))}
         </View>
       </View>
-      {!!below && (
-        <Text variant="caption" tone="accent" fit>{`▼ ${below}${isBroken ? t('reports.brokenBar') : ''}`}</Text>
-      )}
+      {!!below && <Text variant="caption" tone="accent" fit>{`▼ ${below}`}</Text>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  chart: { gap: space.xxs, paddingHorizontal: space.md, paddingBottom: space.xs },
   side: { flexDirection: 'row', gap: size.thickLine },
   payments: { alignItems: 'flex-end' },
   expenses: { alignItems: 'flex-start' },

@@ -1,65 +1,78 @@
 import { formatMoney, type Summary } from '@mill/core';
 import { useTranslation } from 'react-i18next';
-import { Card, Section } from '../../../components/Card';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../../components/Choices';
 import { FigureLine } from '../../../components/FigureLine';
+import { Panel } from '../../../components/Panel';
+import { Stat } from '../../../components/Stat';
+import { amountOf } from '../../../data/figures';
+import { layout } from '../../../design/layout';
+import { space } from '../../../design/tokens';
 import { useNavigator, type Routes } from '../../../navigation/routes';
-import { CustomerRow } from '../../../shared/customers/CustomerRow';
 import { useFigure } from '../useFigure';
+
+/** What moves the dues. Of each pair of opposites only the one above 0 is shown, so no line has two signs. */
+const MOVES = [
+  ['+', 'broughtForward'],
+  ['−', 'advancesBroughtForward'],
+  ['+', 'charges'],
+  ['−', 'taken'],
+  ['+', 'refunds'],
+  ['−', 'writtenOff'],
+  ['+', 'writtenBack'],
+  ['−', 'roundedOff'],
+  ['+', 'roundedUp'],
+] as const;
 
 export function Dues({ summary }: { summary: Summary }) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const figure = useFigure(summary);
-  const { dues, period, broughtForwardPaise, chargesPaise, paymentsPaise, writtenOffPaise } = summary;
+  const { period, dues } = summary;
+  const { openingPaise, closingPaise, owedPaise, advancePaise } = dues;
+  const moves = MOVES.filter(([, name]) => amountOf(summary, { name }) > 0);
+  if (!moves.length && !owedPaise && !advancePaise) return null;
+
   const balances = (label: string, paise: number, edge: Routes['Dues']['edge'], side: Routes['Dues']['side']) => ({
     label,
     value: formatMoney(paise),
     onPress: () => navigator.push('Dues', { period, edge, side, title: label }),
   });
-  if (
-    ![dues.owedPaise, dues.advancePaise, broughtForwardPaise, chargesPaise, paymentsPaise, writtenOffPaise].some(
-      Boolean,
-    )
-  )
-    return null;
-  return (
+  const content = (
     <>
-      <Section title={t('reports.dues.title')}>
-        <Card>
-          <FigureLine {...balances(t('reports.dues.opening'), dues.openingPaise, 'opening', 'both')} />
-          {broughtForwardPaise !== 0 && <FigureLine sign="+" {...figure('broughtForward')} />}
-          {chargesPaise !== 0 && <FigureLine sign="+" {...figure('charges')} />}
-          {paymentsPaise !== 0 && <FigureLine sign="−" {...figure('payments')} />}
-          {writtenOffPaise !== 0 && <FigureLine sign="−" {...figure('writtenOff')} />}
-          <FigureLine
-            sign="="
-            {...balances(t('reports.dues.closing'), dues.closingPaise, 'closing', 'both')}
-            note={dues.closingPaise < 0 && t('reports.dues.ahead')}
-          />
-        </Card>
-        {(dues.owedPaise > 0 || dues.advancePaise > 0) && (
-          <Card>
-            {dues.owedPaise > 0 && (
-              <FigureLine {...balances(t('reports.dues.owed'), dues.owedPaise, 'closing', 'owed')} tone="accent" />
-            )}
-            {dues.advancePaise > 0 && (
-              <FigureLine
-                {...balances(t('reports.dues.advances'), dues.advancePaise, 'closing', 'advance')}
-                tone="primary"
-              />
-            )}
-          </Card>
-        )}
-      </Section>
-      {dues.largestDebts.length > 0 && (
-        <Section title={t('reports.dues.largest')}>
-          <Card>
-            {dues.largestDebts.map((customer, place) => (
-              <CustomerRow key={place} customer={customer} />
-            ))}
-          </Card>
-        </Section>
+      <FigureLine
+        {...balances(t('reports.dues.opening'), openingPaise, 'opening', 'both')}
+        note={openingPaise < 0 && t('reports.dues.ahead')}
+      />
+      {moves.map(([sign, name]) => (
+        <FigureLine key={name} sign={sign} {...figure(name)} />
+      ))}
+      <FigureLine
+        sign="="
+        {...balances(t('reports.dues.closing'), closingPaise, 'closing', 'both')}
+        note={advancePaise > 0 && t('reports.dues.afterAdvances')}
+      />
+      {advancePaise > 0 && (
+        <FigureLine {...balances(t('reports.dues.advances'), advancePaise, 'closing', 'advance')} tone="primary" />
       )}
     </>
   );
+  return (
+    <Panel title={t('reports.dues.title')} fold={{ label: t('reports.folds.workings'), content }}>
+      <View style={styles.owed}>
+        <Stat
+          {...balances(t('reports.dues.owed'), owedPaise, 'closing', 'owed')}
+          tone={owedPaise ? 'accent' : 'text'}
+          note={advancePaise > 0 && t('reports.dues.beforeAdvances')}
+          style={styles.figure}
+        />
+        <Chip icon="phone-outline" label={t('collect.title')} onPress={() => navigator.navigate('ToCollect')} />
+      </View>
+    </Panel>
+  );
 }
+
+const styles = StyleSheet.create({
+  owed: { ...layout.spread, rowGap: space.xs, paddingHorizontal: space.md, paddingBottom: space.sm },
+  figure: { maxWidth: '100%' },
+});

@@ -1,35 +1,56 @@
-import type { Summary } from '@mill/core';
+import { formatMoney, type Summary } from '@mill/core';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Card, Rule } from '../../../components/Card';
-import { Stat, StatRow } from '../../../components/Stat';
+import { StatGrid } from '../../../components/StatGrid';
+import { layout } from '../../../design/layout';
+import { useTheme } from '../../../design/theme';
+import { space } from '../../../design/tokens';
 import { useFigure } from '../useFigure';
 
+interface HeadlineProps {
+  summary: Summary;
+  onAddExpense(): void;
+  onShare(): unknown;
+}
+
 /** The six totals that answer "how did we do?". */
-export function Headline({ summary }: { summary: Summary }) {
+export function Headline({ summary, onAddExpense, onShare }: HeadlineProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const figure = useFigure(summary);
-  const isShort = summary.netPaise < 0;
+  const { netPaise, paymentsPaise, refundsPaise } = summary;
+  const toneOf = (paise: number) => (paise < 0 ? 'accent' : 'primary');
+  const refundsNote = refundsPaise > 0 && t('reports.afterRefunds', { amount: formatMoney(refundsPaise) });
   return (
     <Card role="region" aria-label={t('reports.totals')}>
-      <StatRow>
-        <Stat
-          {...figure('net')}
-          isLarge
-          tone={isShort ? 'accent' : 'primary'}
-          note={t(isShort ? 'reports.netShort' : 'reports.netNote')}
+      <View style={[styles.band, { backgroundColor: colors.surfaceMuted }]}>
+        <StatGrid
+          variant="title"
+          stats={[
+            { ...figure('net'), tone: toneOf(netPaise), note: t('reports.netNote') },
+            { ...figure('charges'), note: t('reports.chargesNote') },
+          ]}
         />
-        <Stat {...figure('charges')} />
-      </StatRow>
+      </View>
+      <View style={styles.band}>
+        <StatGrid
+          stats={[
+            { ...figure('payments'), tone: toneOf(paymentsPaise), note: refundsNote },
+            { ...figure('expenses'), tone: 'accent' },
+            figure('wheat'),
+            figure('flourOut'),
+          ]}
+        />
+      </View>
       <Rule />
-      <StatRow>
-        <Stat {...figure('payments')} tone="primary" />
-        <Stat {...figure('expenses')} tone="accent" />
-      </StatRow>
-      <Rule />
-      <StatRow>
-        <Stat {...figure('wheat')} />
-        <Stat {...figure('flourOut')} />
-      </StatRow>
+      <View style={styles.actions}>
+        <Button isPaired kind="plain" icon="plus" label={t('titles.ExpenseForm')} onPress={onAddExpense} />
+        <Button isPaired kind="plain" icon="share-variant-outline" label={t('reports.share')} onPress={onShare} />
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ band: { paddingTop: space.xs }, actions: { ...layout.wrap, gap: 0 } });

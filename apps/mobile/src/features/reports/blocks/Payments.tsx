@@ -1,0 +1,55 @@
+import { formatMoney, METHODS, type Summary } from '@mill/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FigureLine } from '../../../components/FigureLine';
+import { Panel } from '../../../components/Panel';
+import { Text } from '../../../components/Text';
+import { space } from '../../../design/tokens';
+import { useFigure } from '../useFigure';
+
+/** The money that never touches the drawer. */
+export const apartFromCash = ({ byMethod }: Summary) =>
+  METHODS.filter((method) => method !== 'cash').flatMap((method) =>
+    (['taken', 'refunds', 'expenses'] as const)
+      .filter((name) => byMethod[method][`${name}Paise`] > 0)
+      .map((name) => ({ method, name })),
+  );
+
+function Group({ title, lines }: { title: string; lines: ReactNode[] }) {
+  if (!lines.length) return null;
+  return (
+    <View role="region" aria-label={title}>
+      <Text role="heading" variant="caption" tone="muted" style={styles.title}>
+        {title}
+      </Text>
+      {lines}
+    </View>
+  );
+}
+
+export function Payments({ summary }: { summary: Summary }) {
+  const { t } = useTranslation();
+  const figure = useFigure(summary);
+  const { takers, refundsPaise } = summary;
+  const takerLines = takers.map(({ memberId, name, cashPaise }) => (
+    <FigureLine
+      key={memberId}
+      {...figure('taken', { createdBy: memberId, label: name ?? t('members.unknown') })}
+      note={t('reports.inCash', { amount: formatMoney(cashPaise) })}
+    />
+  ));
+  const apartLines = apartFromCash(summary).map(({ method, name }) => (
+    <FigureLine key={method + name} {...figure(name, { method, label: t(`reports.${method}.${name}`) })} />
+  ));
+  if (!takerLines.length && !apartLines.length) return null;
+  const content = (
+    <>
+      <Group title={t(refundsPaise ? 'reports.takersBeforeRefunds' : 'reports.takers')} lines={takerLines} />
+      <Group title={t('reports.apart')} lines={apartLines} />
+    </>
+  );
+  return <Panel title={t('reports.whoAndHow')} fold={{ label: t('reports.folds.show'), content }} />;
+}
+
+const styles = StyleSheet.create({ title: { paddingHorizontal: space.md, paddingTop: space.sm } });

@@ -1,0 +1,50 @@
+import { QUANTITIES } from '../../quantities/limits';
+import { readTyped } from '../../quantities/typed';
+import { fold } from '../../search';
+import { allOf, condition, matching, type Condition } from './conditions';
+
+export interface EntrySearch {
+  text: string;
+  /** The screen's word for each kind, method and category, and for Walk-in, by the value that is stored. */
+  labels: Record<string, string>;
+}
+
+/** SQL for what an entry is found by. A column that its kind lacks is NULL. */
+type Searched = Record<
+  'kind' | 'customerId' | 'createdBy' | 'note' | 'paise' | 'grams' | 'method' | 'category',
+  string
+>;
+
+/** Past this many words a search is a pasted paragraph, and SQLite limits a statement's parameters. */
+const MAX_WORDS = 8;
+
+const anyOf = (parts: Condition[]): Condition => ({
+  text: `(${parts.map(({ text }) => text).join(' OR ')})`,
+  parameters: parts.flatMap(({ parameters }) => parameters),
+});
+
+function holdingWord(columns: Searched, word: string, labels: EntrySearch['labels']): Condition {
+  const { kind, customerId, createdBy, note, paise, grams, method, category } = columns;
+  const folded = fold(word);
+  const customers = matching('searchKey', word);
+  const labelled = JSON.stringify(Object.keys(labels).filter((value) => fold(labels[value]!).includes(folded)));
+  // SQLite folds no accents, so the word is also tried as it was typed.
+  const holds = (text: string) => `(instr(lower(${text}), ?) OR instr(lower(${text}), lower(?)))`;
+  const numberOrNull = (read: unknown) => (typeof read === 'number' ? read : null);
+  return anyOf([
+    condition(`${customerId} IN (SELECT id FROM customers WHERE ${customers.text})`, ...customers.parameters),
+    condition(`${createdBy} IN (SELECT id FROM members WHERE ${holds('displayName')})`, folded, word),
+    condition(holds(note), folded, word),
+    condition(`abs(${paise}) = ?`, numberOrNull(readTyped(QUANTITIES.amount, word))),
+    condition(`${grams} = ?`, numberOrNull(readTyped(QUANTITIES.weight, word))),
+    ...[kind, method, category, customerId].map((column) =>
+      condition(`${column} IN (SELECT value FROM json_each(?))`, labelled),
+    ),
+  ]);
+}
+
+/** Each word must be somewhere in the entry's row: its customer, author, note, amount, weight or labels. */
+export function entryMatching(columns: Searched, { text, labels }: EntrySearch): Condition {
+  const words = text.split(/\s+/).filter(Boolean).slice(0, MAX_WORDS);
+  return allOf(...words.map((word) => holdingWord(columns, word, labels)));
+}
