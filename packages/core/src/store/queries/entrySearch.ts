@@ -1,7 +1,7 @@
 import { QUANTITIES } from '../../quantities/limits';
 import { readTyped } from '../../quantities/typed';
-import { fold } from '../../search';
-import { allOf, condition, matching, type Condition } from './conditions';
+import { fold } from '../../search/letters';
+import { allOf, anyOf, condition, matching, type Condition } from './conditions';
 
 export interface EntrySearch {
   text: string;
@@ -18,11 +18,6 @@ type Searched = Record<
 /** Past this many words a search is a pasted paragraph, and SQLite limits a statement's parameters. */
 const MAX_WORDS = 8;
 
-const anyOf = (parts: Condition[]): Condition => ({
-  text: `(${parts.map(({ text }) => text).join(' OR ')})`,
-  parameters: parts.flatMap(({ parameters }) => parameters),
-});
-
 function holdingWord(columns: Searched, word: string, labels: EntrySearch['labels']): Condition {
   const { kind, customerId, createdBy, note, paise, grams, method, category } = columns;
   const folded = fold(word);
@@ -31,7 +26,7 @@ function holdingWord(columns: Searched, word: string, labels: EntrySearch['label
   // SQLite folds no accents, so the word is also tried as it was typed.
   const holds = (text: string) => `(instr(lower(${text}), ?) OR instr(lower(${text}), lower(?)))`;
   const numberOrNull = (read: unknown) => (typeof read === 'number' ? read : null);
-  return anyOf([
+  return anyOf(
     condition(`${customerId} IN (SELECT id FROM customers WHERE ${customers.text})`, ...customers.parameters),
     condition(`${createdBy} IN (SELECT id FROM members WHERE ${holds('displayName')})`, folded, word),
     condition(holds(note), folded, word),
@@ -40,7 +35,7 @@ function holdingWord(columns: Searched, word: string, labels: EntrySearch['label
     ...[kind, method, category, customerId].map((column) =>
       condition(`${column} IN (SELECT value FROM json_each(?))`, labelled),
     ),
-  ]);
+  );
 }
 
 /** Each word must be somewhere in the entry's row: its customer, author, note, amount, weight or labels. */

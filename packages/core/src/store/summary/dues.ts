@@ -4,7 +4,7 @@ import { TABLES } from '../../rows/tables';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
 import { PAGE_ROWS, pageOf, type Page } from '../queries/conditions';
-import { STANDING, type CustomerLine } from '../queries/customers';
+import { IS_NAMESAKE, STANDING, type CustomerLine } from '../queries/customers';
 
 export type DuesSide = 'owed' | 'advance' | 'both';
 
@@ -71,6 +71,7 @@ export async function selectBalances(
        largest AS (SELECT account, paise FROM closing WHERE ${SIDES[side]} ORDER BY abs(paise) DESC, account LIMIT ?3 OFFSET ?4)
      SELECT ${TOTALS},
        (SELECT json_group_array(json_object('id', customerId, 'name', ifnull(name, ''), 'village', village,
+           'phone', phone, 'notes', notes, 'isNamesake', ${IS_NAMESAKE},
            'balancePaise', paise, 'standing', ${STANDING}) ORDER BY abs(paise) DESC, account)
          FROM largest CROSS JOIN accounts USING (account) LEFT JOIN customers c ON c.id = customerId) AS customers
      FROM closing`,
