@@ -5,7 +5,7 @@ import { expect, test } from './support/test';
 async function playMorning({ owner, setTime }) {
   const [ramu, otherRamu] = [
     await owner.customer('Ramu', { village: 'Kheda' }),
-    await owner.customer('Ramu', { village: 'Pali' }),
+    await owner.customer('Ramu', { village: 'Pali', phone: '9876512345' }),
   ];
   setTime('2026-03-16 09:00');
   await owner.grind(await owner.intake(ramu, 20, { note: 'Blue bag' }), 19.4);
@@ -59,7 +59,7 @@ test('Home leads from an empty mill to its waiting bags, and Orders opens with c
       'Charges billed: ₹425.00',
       'Open orders: 6',
       'Ramu, Ground · 16 Mar 2026, Kheda · Blue bag, 20 kg, ₹50.00, Not paid',
-      'Ramu, Received · 7:00 am, Pali · Blue tin, 10 kg, ₹25.00, ₹15.00 to pay',
+      'Ramu, Received · 7:00 am, Pali · Phone ends 2345 · Blue tin, 10 kg, ₹25.00, ₹15.00 to pay',
       'Sita, Received · 8:00 am, 40 kg, ₹100.00, Paid',
     );
     await expectListed(owner, 'Kheda', 'Pali', 'Sita', 'Mohan');

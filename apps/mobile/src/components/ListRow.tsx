@@ -14,7 +14,7 @@ interface ListRowProps {
   tint?: Tint;
   title: string;
   subtitle?: string;
-  /** The user's own words, cut to two lines. */
+  /** The user's own words, cut to three lines. */
   note?: string;
   figure?: string;
   figureTone?: Tone;
@@ -57,7 +57,7 @@ export function ListRow({
             </Text>
           )}
           {!!note && (
-            <Text variant="caption" numberOfLines={2}>
+            <Text variant="caption" numberOfLines={3}>
               {note}
             </Text>
           )}

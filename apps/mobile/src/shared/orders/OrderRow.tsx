@@ -8,6 +8,7 @@ import type { Tint } from '../../design/tokens';
 import { customerNameOf } from '../../i18n/customerName';
 import { formatDate, formatTime } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
+import { tellApart } from '../../i18n/namesakes';
 import { formatKg } from '../../i18n/weights';
 import { useNavigator } from '../../navigation/routes';
 
@@ -39,7 +40,7 @@ export const OrderRow = memo(function OrderRow({ order, isCustomerKnown, givesFl
       {...STATUS_LOOKS[order.status]}
       title={isCustomerKnown ? status : customerNameOf(customerId, order.customerName)}
       subtitle={dotted(!isCustomerKnown && status, when)}
-      note={dotted(!isCustomerKnown && order.village, order.note)}
+      note={dotted(!isCustomerKnown && tellApart({ ...order, notes: order.customerNotes }), order.note)}
       figure={formatKg(order.wheatGrams)}
       underFigure={formatMoney(order.chargePaise)}
       mark={paymentText ? { text: paymentText, tone: unpaidPaise ? 'accent' : 'primary' } : undefined}

@@ -95,12 +95,13 @@ test('a search takes a customer and a word of the note together, in either order
     await job(ramu, { note: 'White tin' }),
     await job(sita, { note: 'Blue bag' }),
   ];
-  for (const search of ['ramu blue', 'BLUE kheda ramu']) expect(await ids({ search })).toEqual([blue]);
+  for (const search of ['ramu blue', 'BLUE kheda ramu', 'रामू blue', 'raamoo, blue'])
+    expect(await ids({ search })).toEqual([blue]);
   expect(await ids({ search: 'ramu blue', status: 'open' })).toEqual([blue]);
   expect(await ids({ search: '43210 blue' })).toEqual([sitas]);
   expect(await ids({ search: 'ramu kheda' })).toEqual([white, blue]);
   expect(await ids({ search: 'sita white' })).toEqual([]);
-  expect(await ids({ search: 'ramu blue '.repeat(500) })).toEqual([]);
+  expect(await ids({ search: 'ramu blue '.repeat(500) })).toEqual([blue]);
 });
 
 test('the waiting bags come oldest first, and page without gaps or repeats', async () => {

@@ -2,16 +2,38 @@ import { ALL_TIME, type Instant, type TimeRange } from '../../periods';
 import type { Delivery, OrderStatus, Payment } from '../../rows/types';
 import type { Subjects } from '../../rules/deeds';
 import { flourHeldGrams, type OrderWithState } from '../../rules/orders';
+import { searchTermsOf } from '../../search/keys';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
 import { survivorIdOf } from '../merges';
 import { idsOf, IN_LIST, liveDeliveriesOf, livePaymentsFor, selectRows } from '../readRows';
 import { readSubject } from '../readSubject';
-import { allOf, condition, IS_OPEN_ORDER, matching, PAGE_ROWS, pageOf, type Condition, type Page } from './conditions';
+import {
+  allOf,
+  anyOf,
+  condition,
+  holdsAny,
+  IS_OPEN_ORDER,
+  matching,
+  PAGE_ROWS,
+  pageOf,
+  type Condition,
+  type Page,
+} from './conditions';
+import { IS_NAMESAKE } from './customers';
 import { selectUnpaid, type JobPayment } from './unpaid';
 
-/** After a merge, the customer's id, name and village are those of the one who remains. */
-export type OrderLine = OrderWithState & JobPayment & { customerName: string | null; village: string | null };
+/** Whose an order is, and what tells them from a namesake. After a merge, that is the customer who remains. */
+interface OrderCustomer {
+  customerId: string;
+  customerName: string | null;
+  village: string | null;
+  phone: string | null;
+  customerNotes: string;
+  isNamesake: number;
+}
+
+export type OrderLine = OrderWithState & OrderCustomer & JobPayment;
 
 export interface OrderFilter {
   status?: OrderStatus | 'open';
@@ -42,27 +64,15 @@ const STATUS_INDEXES = {
   delivered: undefined,
 };
 
-/** A longer search is matched whole. Each word costs a pass over the customers. */
-const MAX_WORDS_SPLIT = 6;
-
-function customersMatching(search: string): Condition {
-  const { text, parameters } = matching('searchKey', search);
-  return condition(`SELECT id FROM customers WHERE ${text}`, ...parameters);
-}
+const customersWhere = ({ text, parameters }: Condition) =>
+  condition(`SELECT id FROM customers WHERE ${text}`, ...parameters);
 
 const ofCustomers = ({ text, parameters }: Condition) => condition(`customerId IN (${text})`, ...parameters);
 
-function inNoteOrOfCustomer(word: string): Condition {
-  const [inNote, ofCustomer] = [matching('searchKey', word), ofCustomers(customersMatching(word))];
-  return condition(`(${inNote.text} OR ${ofCustomer.text})`, ...inNote.parameters, ...ofCustomer.parameters);
-}
-
-/** "ramu blue" finds Ramu's blue bag: each word may be the note's or the customer's. */
+/** "ramu blue" finds Ramu's blue bag: each word may be the note's or the customer's. Both tables have a `searchKey`. */
 function withNoteMatching(search: string): Condition {
-  const words = search.trim().split(/\s+/);
-  const isSplit = words.length > 1 && words.length <= MAX_WORDS_SPLIT;
-  const match = isSplit ? allOf(...words.map(inNoteOrOfCustomer)) : matching('searchKey', search);
-  return allOf(condition("searchKey != ''"), match);
+  const words = searchTermsOf(search).map(({ close }) => holdsAny('searchKey', close));
+  return allOf(condition("searchKey != ''"), ...words.map((word) => anyOf(word, ofCustomers(customersWhere(word)))));
 }
 
 /** The ways that an order can match, each with the index that finds it fastest. */
@@ -73,7 +83,7 @@ async function routesTo(sql: Sql, { status, search = '', customerId }: OrderFilt
   }
   if (!search.trim()) return [[byStatus ?? 'orders_by_time', allOf()]];
 
-  const customers = customersMatching(search);
+  const customers = customersWhere(matching('searchKey', search));
   const { count } = await only<{ count: number }>(
     sql,
     `SELECT count(*) AS count FROM (${customers.text} LIMIT ${FEW_CUSTOMERS})`,
@@ -86,8 +96,9 @@ async function routesTo(sql: Sql, { status, search = '', customerId }: OrderFilt
 }
 
 async function linesOf(sql: Sql, orders: OrderWithState[]): Promise<OrderLine[]> {
-  const customers = await sql.all<Pick<OrderLine, 'id' | 'customerId' | 'customerName' | 'village'>>(
-    `SELECT o.id, customerId, name AS customerName, village
+  const customers = await sql.all<OrderCustomer & { id: string }>(
+    `SELECT o.id, customerId, name AS customerName, village, phone, ifnull(notes, '') AS customerNotes,
+       ${IS_NAMESAKE} AS isNamesake
      FROM orders o LEFT JOIN customers c ON c.id = customerId WHERE o.id ${IN_LIST}`,
     [idsOf(orders)],
   );
