@@ -48,16 +48,17 @@ export function Button({ icon, label, onPress, kind = 'main', disabled, isPaired
   );
 }
 
+interface TileButtonProps extends Pick<ButtonProps, 'icon' | 'label' | 'onPress' | 'isPaired'> {
+  /** What a screen reader says, where the label is not enough. */
+  spokenLabel?: string;
+}
+
 /** A lesser action, with its word under its icon so that three share a line. */
-export function TileButton({
-  icon,
-  label,
-  onPress,
-  isPaired,
-}: Pick<ButtonProps, 'icon' | 'label' | 'onPress' | 'isPaired'>) {
+export function TileButton({ icon, label, spokenLabel, onPress, isPaired }: TileButtonProps) {
   const { colors } = useTheme();
   return (
     <Tappable
+      label={spokenLabel}
       onPress={() => onPress()}
       style={[
         styles.tile,

@@ -18,6 +18,8 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   empty: ReactNode;
   footer?: ReactNode;
+  /** How many rows fill the first screenful. A browser draws only these before it shows the list. */
+  firstRows?: number;
   /** Stays in view under the list. */
   add?: Pick<ButtonProps, 'label' | 'onPress'> | false;
 }
@@ -37,6 +39,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   empty,
   footer,
+  firstRows,
   add,
 }: PagedListProps<Item>) {
   const items = pages.error ? [] : pages.data;
@@ -48,6 +51,7 @@ export function PagedList<Item extends { id: string }>({
         keyExtractor={keyOf}
         renderItem={renderItem}
         drawDistance={size.row}
+        {...(firstRows && { initialNumToRender: firstRows })}
         onEndReached={pages.loadMore}
         onEndReachedThreshold={1}
         refreshControl={usePullToSync()}
