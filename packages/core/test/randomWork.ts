@@ -112,7 +112,9 @@ export async function doSomething(phone, random) {
         pick([{ defaultRateMilliPerKg: 2000 + 125 * below(9) }, { expectedYieldBps: 9000 + below(900) }]),
       ),
   ]);
-  await work().catch((error) => {
-    if (!(error instanceof core.RuleError)) throw error;
-  });
+  await work().catch(unlessRefused);
+}
+
+export function unlessRefused(error) {
+  if (!(error instanceof core.RuleError)) throw error;
 }

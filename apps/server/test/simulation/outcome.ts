@@ -28,7 +28,8 @@ async function checkKept({ owner, restamped }, { seat, table, row }, kept) {
 /** Each field that stands was set to that value, at that stamp, by somebody. */
 function checkSources({ written, restamped }, table, kept) {
   const isServersOwn = ([{ name }]) =>
-    name === 'rateFlagged' || (name === 'deleted' && kept.history?.some(({ field, by }) => field === name && !by));
+    name === 'rateFlagged' ||
+    (['deleted', 'roundOffPaise'].includes(name) && kept.history?.some(({ field, by }) => field === name && !by));
   for (const group of FIELD_GROUPS[table].filter((group) => !isServersOwn(group))) {
     const isSource = (write) =>
       write.table === table &&

@@ -1,7 +1,6 @@
 import { join } from 'node:path';
 import * as core from '@mill/core';
 import { watchClock } from '../../../../packages/core/src/store/timekeeping';
-import { doSomething } from '../../../../packages/core/test/randomWork';
 import { NEW_MILL, phoneFor, signIn } from '../../../../packages/core/test/testMill';
 
 const DAY_MS = 86_400_000;
@@ -88,7 +87,7 @@ export class Seat {
   }
 
   /** Does something as the user, and notes each row that it wrote, with the true time. */
-  async work(doIt = doSomething) {
+  async work(doIt = this.world.work) {
     const { world } = this;
     const lastId = (await this.outbox()).at(-1)?.id ?? 0;
     await doIt(this.phone, world.random);

@@ -1,4 +1,5 @@
 import { rmSync } from 'node:fs';
+import { doAnything } from '../../../../packages/core/test/randomCounterWork';
 import { seeded } from '../../../../packages/core/test/randomWork';
 import { scratchFolder } from '../support/scratch';
 import { startServer } from '../support/testServer';
@@ -15,11 +16,12 @@ const CLOCK_JUMPS_MS = [40_000, 5 * HOUR_MS, ...[1, -1, 3, -3, 30, 365, -2555].m
  * Three phones, the third shared by two users, drive the real engine, store and server through a seeded run of faults.
  * Throws unless they all end with the same, true books and nothing lost. `tamper` breaks a rule on purpose.
  */
-export async function simulate(seed, tamper = (api) => api) {
+export async function simulate(seed, { tamper = (api) => api, work = doAnything } = {}) {
   const random = seeded(seed);
   const world = {
     random,
     tamper,
+    work,
     /** The true time. */
     now: Date.parse('2026-01-30T04:00:00Z'),
     folder: scratchFolder(),

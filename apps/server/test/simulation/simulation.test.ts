@@ -1,20 +1,21 @@
 import { AssertionError } from 'node:assert';
 import { afterAll, expect, test } from 'vitest';
+import { doSomething } from '../../../../packages/core/test/randomWork';
 import { simulate } from './simulate';
 
 const [first, last] = (process.env.SEEDS ?? '1-20').split('-').map(Number);
 const seeds = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
 
-// Each of these once found a fault.
-const REGRESSIONS = [76, 91, 140, 161, 298, 918, 1240, 1640];
+// Each of these once found a fault, with this kind of work.
+const REGRESSIONS = [76, 91, 140, 161, 298, 918, 1240, 1640].map((seed) => [seed, doSomething]);
 
 /** How many rows were written, and how each date that a phone gave ended. */
 const tally = { writes: 0, right: 0, listed: 0 };
 
-test.each([...new Set([...seeds(first, last), ...REGRESSIONS])])(
+test.each([...seeds(first, last).map((seed) => [seed, undefined]), ...REGRESSIONS])(
   'seed %i ends with the same books on every phone, and nothing lost',
-  async (seed) => {
-    const { writes, days } = await simulate(seed);
+  async (seed, work) => {
+    const { writes, days } = await simulate(seed, { work });
     expect(writes).toBeGreaterThan(2);
     tally.writes += writes;
     for (const day of days) tally[day]++;
@@ -68,6 +69,6 @@ const BROKEN_RULES = {
 
 test.each(Object.keys(BROKEN_RULES))('the simulation fails when %s', async (rule) => {
   await expect(async () => {
-    for (const seed of seeds(1, 20)) await simulate(seed, BROKEN_RULES[rule]);
+    for (const seed of seeds(1, 20)) await simulate(seed, { tamper: BROKEN_RULES[rule] });
   }).rejects.toBeInstanceOf(AssertionError);
 });
