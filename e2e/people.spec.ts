@@ -1,7 +1,74 @@
+import { deleteEntry, WALK_IN_ID } from '../packages/core/src';
 import { backupOf } from './support/books';
 import { expect, test } from './support/test';
 
+const OPENING = 'Balance from paper book (optional)';
 const SEARCH = 'Name, phone or village';
+
+/** Counts what the page itself sees. Filling a field is typing, and no tap. */
+async function tapsFor(phone, work) {
+  await phone.home();
+  await phone.page.evaluate(() => {
+    window.taps = 0;
+    document.removeEventListener('pointerdown', window.countTap, true);
+    document.addEventListener('pointerdown', (window.countTap = () => window.taps++), true);
+  });
+  await work();
+  await expect(phone.role('tab', 'Home')).toHaveAttribute('aria-selected', 'true');
+  return phone.page.evaluate(() => window.taps);
+}
+
+const addFromHome = (phone) => phone.button(/^Add customers?$/).click();
+
+test('the paper book is brought over in a few taps, and nobody is added twice by mistake', async ({ owner, staff }) => {
+  const first = await tapsFor(owner, async () => {
+    await addFromHome(owner);
+    await owner.save({ Name: 'Ramu', 'Village (optional)': 'Kheda', [OPENING]: '1,250.50' });
+  });
+  expect(first).toBeLessThanOrEqual(3);
+
+  const later = await tapsFor(owner, async () => {
+    await addFromHome(owner);
+    await owner.fill({ Name: 'Sita', [OPENING]: '40' });
+    await owner.choose('They paid ahead');
+    await owner.save();
+  });
+  expect(later).toBeLessThanOrEqual(3);
+
+  const names = ['Mohan', 'Gita', 'Hari'];
+  const several = await tapsFor(owner, async () => {
+    await addFromHome(owner);
+    for (const name of names) {
+      await owner.fill({ Name: name, [OPENING]: name === 'Hari' ? '' : '10' });
+      await owner.tap('Save and add next');
+      await expect(owner.field('Name')).toHaveValue('');
+      await expect(owner.field('Name')).toBeFocused();
+    }
+    await owner.back();
+  });
+  expect(several).toBe(names.length + 2);
+
+  await addFromHome(owner);
+  await owner.fill({ Name: 'रामू', [OPENING]: '99' });
+  await owner.tap('Save');
+  await owner.tap('Go back');
+  await expect(owner.text('Not saved yet: Ramu is already a customer.')).toBeVisible();
+  await owner.tap('Save');
+  await owner.row('Ramu, Kheda, ₹1,250.50').click();
+  await expect(owner.page.getByRole('alert').filter({ hasText: 'paper book' })).toBeVisible();
+  await owner.fill({ Name: 'हरि' });
+  await owner.tap('Save');
+  await owner.row('Hari, ₹0.00').click();
+  await owner.shows('Balance: ₹99.00');
+
+  await owner.home('Customers');
+  await owner.shows('Ramu, Kheda, ₹1,250.50, owes', 'Sita, ₹40.00, advance', 'Mohan, ₹10.00', 'Gita, ₹10.00');
+
+  await staff.home('Customers');
+  await staff.button(/^Add (your first )?customer$/).click();
+  await expect(staff.field('Name')).toBeVisible();
+  await expect(staff.field(OPENING)).toHaveCount(0);
+});
 
 test('the picker finds, adds and changes a customer without losing the form', async ({ owner }) => {
   await owner.addCustomer('रामू यादव', 'खेड़ा');
@@ -45,13 +112,19 @@ test('the picker finds, adds and changes a customer without losing the form', as
   await owner.shows('Balance: ₹0.00');
 });
 
-test('namesakes are told apart, merged and separated, with the ledger in view', async ({ owner }, testInfo) => {
+test('namesakes are told apart, merged and separated, and strangers share no balance', async ({ owner }, testInfo) => {
   const books = await backupOf(testInfo.outputPath('namesakes.json'), async (mill) => {
     const details = { village: 'Kheda', notes: 'Near the temple' };
     const ramu = await mill.owner.customer('Ramu', { ...details, phone: '55500 12345', openingPaise: 50000 });
     await mill.owner.customer('रामू', { village: 'Kheda', notes: 'Son of Hari', openingPaise: 20000 });
     await mill.owner.customer('Sita', { village: 'Pali', phone: '55500 99999' });
     for (const wheat of [10, 20, 30]) await mill.owner.intake(ramu, wheat, { note: 'Blue bag' });
+    const orderId = await mill.owner.intake(WALK_IN_ID, 10);
+    const paymentId = await mill.owner.pay(WALK_IN_ID, 25, { orderId });
+    await mill.owner.grind(orderId, 10);
+    await mill.owner.deliver(orderId, 10);
+    await deleteEntry(mill.owner.books, 'payments', paymentId);
+    await mill.owner.intake(WALK_IN_ID, 40);
   });
   await owner.restore(books);
   await owner.home('Customers');
@@ -60,6 +133,12 @@ test('namesakes are told apart, merged and separated, with the ledger in view', 
     'रामू, Kheda · Son of Hari, ₹200.00',
     'Sita, Pali, ₹0.00',
   );
+
+  await owner.row('Walk-in').click();
+  await owner.shows('10 kg, 30 Jan 2026, ₹25.00, not paid');
+  await expect(owner.text('₹125.00')).toHaveCount(0);
+  await expect(owner.button(/^(Edit|More|Share statement|Record payment)$/)).toHaveCount(0);
+  await owner.back();
 
   await owner.row('Ramu').click();
   await expect(owner.button('3 open orders')).toBeVisible();

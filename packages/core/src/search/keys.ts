@@ -24,11 +24,13 @@ const soundsIn = (folded: string) =>
 /** Each word between spaces, which no typed word holds. So a search can ask for the start of a word, or all of it. */
 const spaced = (words: string[]) => ` ${words.join(' ')} `;
 
-/** A name's sound: as one word, and word by word. */
-export function nameKeysOf(name: string) {
-  const sounds = soundsIn(fold(name)).map(({ sound }) => sound);
+function keysOfName(words: Sounds[]) {
+  const sounds = words.map(({ sound }) => sound);
   return { nameSound: runTogether(sounds), nameWords: spaced(sounds) };
 }
+
+/** A name's sound: as one word, and word by word. */
+export const nameKeysOf = (name: string) => keysOfName(soundsIn(fold(name)));
 
 function andAsOneWord(words: Sounds[]): Sounds[] {
   if (words.length < 2) return words;
@@ -40,11 +42,12 @@ function andAsOneWord(words: Sounds[]): Sounds[] {
 export function customerKeysOf(customer: Pick<Customer, 'name' | 'village' | 'phone'>) {
   const [name, village] = [fold(customer.name), fold(customer.village ?? '')];
   const phone = withoutSeparators(fold(customer.phone ?? ''));
-  const words = [name, village].map(soundsIn).flatMap(andAsOneWord);
+  const inName = soundsIn(name);
+  const words = [inName, soundsIn(village)].flatMap(andAsOneWord);
   return {
     searchKey: [name, village, phone, spaced(words.map(({ sound }) => sound))].join('\n'),
     outlines: spaced(words.map(({ outline }) => outline)),
-    ...nameKeysOf(customer.name),
+    ...keysOfName(inName),
   };
 }
 

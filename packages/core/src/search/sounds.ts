@@ -11,15 +11,18 @@ const SCRIPTS = ['devanagari', 'bengali', 'gurmukhi', 'gujarati', 'oriya', 'tami
 
 /** From ISO 15919, with its marks apart from their letters, to the way that names are usually spelt. */
 const EVERYDAY_SPELLING: Rules = [
-  // A word's last short a is silent in राम, but not in नरेंद्र.
-  [/([aeiou]\p{M}*(?:m\u0307)?(?:[^aeiou]\p{M}*h?|[^aeiou]+[^aeiouyrvn\p{M}]\p{M}*))a$/u, '$1'],
   [/r\u0325/g, 'ri'],
-  // Nor is it there in an initial, or in the first letters of a name that is still being typed.
-  [/^([^aeiou]+)a$/, '$1'],
   [/jn\u0303/g, 'gy'],
   [/m\u0307h/g, 'ngh'],
   [/m[\u0307\u0310](?![pbm])/g, 'n'],
   [/c/g, 'ch'],
+  // A long a is kept apart from the short one, and the other marks go.
+  [/a\u0304/g, 'aa'],
+  [/[\u0300-\u036f]/g, ''],
+  // A last short a is silent in राम and शंकर, though not in नरेंद्र.
+  [/([^aeiouyrvn]|[aeiou][yrvn])a$/, '$1'],
+  // Nor is it in an initial, or in the first letters of a name that is still being typed.
+  [/^([^aeiou]+)a$/, '$1'],
 ];
 
 /** Short forms, and words whose usual spelling is not how they are said. */
@@ -32,8 +35,10 @@ const SAID_AS = new Map(
   }).flatMap(([said, spellings]) => spellings.map((spelling) => [spelling, said])),
 );
 
+/** Punctuation, accents, and marks that the transliteration left. Babel would spell out a \p{…} class in many kilobytes. */
+const SILENT = /[!-/:-@[-`{-~]|[\u0300-\u036f]|[\u0900-\u0d7f]/g;
+
 const SAME_SOUNDS: Rules = [
-  [/[^\p{L}\p{N}]/gu, ''],
   [/x/g, 'ks'],
   [/c(?!c?h)|q/g, 'k'],
   [/f/g, 'p'],
@@ -80,7 +85,7 @@ const known = new Map<string, Sounds>();
 export function soundsOf(foldedWord: string): Sounds {
   let sounds = known.get(foldedWord);
   if (!sounds) {
-    const latin = inLatinLetters(foldedWord).replace(/\p{M}/gu, '');
+    const latin = inLatinLetters(foldedWord).replace(SILENT, '');
     const sound = withShortVowels(rewrite(SAID_AS.get(latin) ?? latin, SAME_SOUNDS).toUpperCase());
     known.set(foldedWord, (sounds = { sound, outline: outlineOf(sound) }));
   }

@@ -1,13 +1,49 @@
-import { listOrders, WALK_IN_ID, type OrderLine } from '@mill/core';
+import { formatMoney, listOrders, listUnevenWalkInJobs, WALK_IN_ID, type OrderLine } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { Card, Heading, Section } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { usePages } from '../../data/queries';
+import { Text } from '../../components/Text';
+import { usePages, useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { formatDate } from '../../i18n/dates';
+import { formatKg } from '../../i18n/weights';
+import { useNavigator } from '../../navigation/routes';
 import { OrderRow } from '../../shared/orders/OrderRow';
 import { PagedList } from '../../shared/PagedList';
 
 const jobRow = (order: OrderLine) => <OrderRow order={order} isCustomerKnown />;
+
+function UnevenJobs() {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const jobs = useRead(queryKeys.unevenWalkInJobs(), listUnevenWalkInJobs).data;
+  if (!jobs?.length) return null;
+  return (
+    <>
+      <Section title={t('customers.uneven.title')}>
+        <Text tone="muted">{t('customers.uneven.body')}</Text>
+        <Card>
+          {jobs.map(({ id, receivedAt, wheatGrams, unpaidPaise }) => (
+            <ListRow
+              key={id}
+              icon="alert-circle-outline"
+              tint="accent"
+              title={formatKg(wheatGrams)}
+              subtitle={formatDate(receivedAt)}
+              figure={formatMoney(Math.abs(unpaidPaise))}
+              figureTone="accent"
+              underFigure={t(unpaidPaise > 0 ? 'customers.uneven.unpaid' : 'customers.uneven.overpaid')}
+              onPress={() => navigator.push('Order', { id })}
+            />
+          ))}
+        </Card>
+      </Section>
+      <Heading>{t('customers.walkInJobs')}</Heading>
+    </>
+  );
+}
 
 /** Each job is another stranger's, so there is no balance and no ledger. */
 export function WalkInJobs() {
@@ -19,7 +55,12 @@ export function WalkInJobs() {
     <PagedList
       pages={jobs}
       row={jobRow}
-      header={<Banner tint="muted" icon="walk" text={t('customers.walkInBody')} />}
+      header={
+        <>
+          <Banner tint="muted" icon="walk" text={t('customers.walkInBody')} />
+          <UnevenJobs />
+        </>
+      }
       empty={<Notice icon="barley" title={t('customers.emptyLedger')} />}
     />
   );

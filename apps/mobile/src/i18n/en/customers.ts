@@ -44,6 +44,13 @@ export const customers = {
     walkIn: 'Walk-in',
     walkInHint: 'A stranger, with no account',
     walkInBody: 'These are strangers’ jobs. Each is paid for by itself, so there is no balance.',
+    walkInJobs: 'All jobs',
+    uneven: {
+      title: 'To settle',
+      body: 'These jobs do not come out even. Open each one to change its payment, or to move it to a customer.',
+      unpaid: 'not paid',
+      overpaid: 'paid too much',
+    },
     walkInSides: { owes: 'unpaid jobs', advance: 'to hand back' },
     unknown: 'Unknown customer',
   },

@@ -3,10 +3,11 @@ import { refuse } from '../../problem';
 import { formatMoney } from '../../quantities/format';
 import type { Adjustment } from '../../rows/types';
 import { BEFORE_ALL_ENTRIES } from '../../rules/balance';
-import { isWalkIn, WALK_IN_ID } from '../../rules/walkIn';
+import { isWalkIn } from '../../rules/walkIn';
 import type { Action } from '../action';
 import type { Books } from '../books';
-import { only, type Sql } from '../database';
+import type { Sql } from '../database';
+import { unpaidPaiseOf } from '../queries/bags';
 import { selectOpenings } from '../queries/customers';
 import { selectAccountLines } from '../queries/ledger';
 import { findRow, requireRow } from '../readRows';
@@ -38,29 +39,19 @@ export async function checkWriteOff(sql: Sql, writeOff: Checked, held?: Checked)
   if ((isRaised || isMoved) && writeOff.amountPaise > thenPaise) refuse('not_owed_then', 'day', owed(thenPaise));
 }
 
-/** What strangers paid beyond their own jobs and have not had back. One's unpaid bag takes nothing from another's refund. */
-async function walkInAdvancePaise(sql: Sql, refundId: string): Promise<number> {
-  const live = 'customerId = ?1 AND deleted = 0';
-  const { paise } = await only<{ paise: number }>(
-    sql,
-    `SELECT ifnull(sum(max(0, -owedPaise)), 0)
-       - (SELECT ifnull(sum(changePaise), 0) FROM adjustments WHERE ${live} AND id != ?2) AS paise
-     FROM (SELECT sum(changePaise) AS owedPaise
-       FROM (SELECT id AS orderId, changePaise FROM orders WHERE ${live}
-         UNION ALL SELECT orderId, changePaise FROM payments WHERE ${live})
-       GROUP BY orderId)`,
-    [WALK_IN_ID, refundId],
-  );
-  return paise;
+/** It has its job's id. More than that job was overpaid would leave a debt that nobody can ever pay. */
+async function checkWalkInRefund(sql: Sql, refund: Checked, held?: Checked): Promise<void> {
+  if (refund.amountPaise <= (held?.amountPaise ?? 0)) return;
+  const job = await findRow(sql, 'orders', refund.id);
+  if (!job) refuse('walk_in_needs_order');
+  const maxPaise = Math.max(0, (held?.amountPaise ?? 0) - (await unpaidPaiseOf(sql, job)));
+  if (refund.amountPaise > maxPaise) refuse('too_large', 'amountPaise', { max: formatMoney(maxPaise), unit: 'money' });
 }
 
 /** Money that was handed back must be recorded. But so large a refund is more often a slip of the thumb. */
 async function checkRefund(sql: Sql, refund: Checked, held?: Checked): Promise<void> {
   if (refund.amountPaise <= (held?.amountPaise ?? 0)) return;
-  const overpaidPaise = isWalkIn(refund.customerId)
-    ? await walkInAdvancePaise(sql, refund.id)
-    : -(await balancesWithout(sql, refund)).nowPaise;
-  const advancePaise = Math.max(0, overpaidPaise);
+  const advancePaise = Math.max(0, -(await balancesWithout(sql, refund)).nowPaise);
   if (refund.amountPaise > advancePaise)
     refuse('more_than_advance', 'amountPaise', { advance: formatMoney(advancePaise) });
 }
@@ -85,7 +76,8 @@ async function valuesFor(action: Action, id: string, input: AdjustmentInput, hel
   const method = kind === 'refund' ? (input.method ?? 'cash') : null;
   const values = { customerId, kind, amountPaise, method, note, madeAt, dayOnly };
   if (kind === 'writeOff') await checkWriteOff(action.sql, { id, ...values }, held);
-  if (kind === 'refund' && !input.isExcessConfirmed) await checkRefund(action.sql, { id, ...values }, held);
+  if (isWalkIn(customerId)) await checkWalkInRefund(action.sql, { id, ...values }, held);
+  else if (kind === 'refund' && !input.isExcessConfirmed) await checkRefund(action.sql, { id, ...values }, held);
   return values;
 }
 

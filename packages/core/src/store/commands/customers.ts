@@ -23,7 +23,7 @@ export interface NewCustomerInput extends CustomerInput {
 const ACTIVE = { archived: false, deleted: false, ordersSeen: null };
 
 /** Another phone may have merged the customer since the screen was drawn. The deed is then done to the survivor. */
-const survivorFor = async (action: Action, deed: Deed, id: string) =>
+export const survivorFor = async (action: Action, deed: Deed, id: string) =>
   action.rowFor(deed, 'customers', await survivorIdOf(action.sql, id));
 
 /** The details of one customer, with those that they lack taken from another. */

@@ -48,8 +48,36 @@ test("a cancelled job's refund may be all that was paid for it, whatever another
   await owner.pay(WALK_IN_ID, 25, { orderId });
   await owner.intake(WALK_IN_ID, 40);
   await core.cancelOrder(owner.books, orderId);
-  const refund = (amountPaise) => core.editAdjustment(owner.books, orderId, { amountPaise });
+  const refund = (amountPaise) => core.editAdjustment(owner.books, orderId, { amountPaise, isExcessConfirmed: true });
   await refund(2000);
   await refund(2500);
-  expect(await refusalOn(owner, () => refund(2501))).toBe('more_than_advance at amountPaise');
+  expect(await refusalOn(owner, () => refund(2501))).toBe('too_large at amountPaise');
+  const loose = () => owner.adjust(WALK_IN_ID, 'refund', 1, { isExcessConfirmed: true });
+  expect(await refusalOn(owner, loose)).toBe('walk_in_needs_order');
+});
+
+test('jobs that do not come out even are listed, even when they cancel each other out', async () => {
+  const paidJob = async () => {
+    const orderId = await owner.intake(WALK_IN_ID, 10);
+    return { orderId, paymentId: await owner.pay(WALK_IN_ID, 25, { orderId }) };
+  };
+  const [even, owing, refunded] = [await paidJob(), await paidJob(), await paidJob()];
+  for (const { orderId } of [even, owing]) {
+    await owner.grind(orderId, 10);
+    await owner.deliver(orderId, 10);
+  }
+  await core.cancelOrder(owner.books, refunded.orderId);
+  await owner.intake(WALK_IN_ID, 40);
+  expect(await core.listUnevenWalkInJobs(owner.books)).toEqual([]);
+
+  mill.setTime('2026-01-30 11:00');
+  const paidTwice = await owner.intake(WALK_IN_ID, 10);
+  await mill.share();
+  for (const phone of [owner, staff]) await phone.pay(WALK_IN_ID, 25, { orderId: paidTwice });
+  await core.deleteEntry(owner.books, 'payments', owing.paymentId);
+  await mill.share();
+  expect(await core.listUnevenWalkInJobs(owner.books)).toMatchObject([
+    { id: paidTwice, unpaidPaise: -2500 },
+    { id: owing.orderId, unpaidPaise: 2500 },
+  ]);
 });
