@@ -107,7 +107,7 @@ test('acceptance 8: staff have no Reports, and cannot edit the rate', async ({ s
   await expect(staff.page.getByRole('tab')).toHaveText([/Home/, /Customers/, /Orders/]);
   await staff.addCustomer('Ramu');
   await staff.openCustomer('Ramu');
-  await expect(staff.button('Adjust balance')).toHaveCount(0);
+  await expect(staff.button('More')).toHaveCount(0);
   await staff.tap('New intake');
   await expect(staff.field('Rate per kg')).toHaveValue('2.50');
   await expect(staff.field('Rate per kg')).not.toBeEditable();
@@ -127,7 +127,7 @@ test('acceptance 9: a restore brings a deleted customer back with their ledger, 
   const backup = await owner.exportBackup();
 
   await owner.openCustomer('Ramu');
-  await owner.tap('Edit');
+  await owner.tap('More');
   await owner.tap('Delete');
   await expect(owner.text('Their balance is ₹40.00.')).toBeVisible();
   await owner.tap('Delete');

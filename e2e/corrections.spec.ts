@@ -12,7 +12,7 @@ async function paidJob(phone) {
 
 async function adjust(owner, customer, kind) {
   await owner.openCustomer(customer);
-  await owner.tap('Adjust balance');
+  await owner.tap('More');
   await owner.tap(kind);
 }
 

@@ -55,6 +55,8 @@ test('a customer is added from inside an intake, and their name stays text', asy
   await owner.row(name).click();
   await owner.tap('Edit');
   await expect(owner.button('Archive')).toBeDisabled();
+  await owner.back();
+  await owner.tap('More');
   await owner.tap('Delete');
   await expect(owner.role('heading', `Delete ${name}?`)).toBeVisible();
 });

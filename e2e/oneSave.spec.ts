@@ -1,17 +1,5 @@
+import { tapsFor } from './support/taps';
 import { expect, test } from './support/test';
-
-/** Counts every tap from Home back to Home. Typing is not counted. */
-async function tapsFor(phone, job) {
-  await phone.home();
-  await phone.page.evaluate(() => {
-    globalThis.countTap ??= () => globalThis.taps++;
-    globalThis.taps = 0;
-    addEventListener('pointerdown', globalThis.countTap, true);
-  });
-  await job();
-  await expect(phone.role('tab', 'Home')).toHaveAttribute('aria-selected', 'true');
-  return phone.page.evaluate(() => globalThis.taps);
-}
 
 /** Types as a keyboard does, into the field that already has the focus. */
 async function type(phone, label, text) {
@@ -66,7 +54,8 @@ for (const who of ['Owner', 'staff']) {
     for (const wheatKg of ['10', '12', '14.5']) await leaveBag(phone, 'Ramu', wheatKg);
     taps.severalInFull = await collects('Paid ₹111 in cash, Ramu owes nothing · ₹0.25 rounded off', async () => {
       await phone.tap('All 3 bags');
-      await phone.shows('To pay for this job: ₹91.25', 'Earlier dues: ₹20.00');
+      await phone.shows('Earlier dues: ₹20.00');
+      await expect(phone.role('radio', 'This job: ₹91.25')).toBeChecked();
       await expect(phone.text('Afterwards owes ₹20.00')).toBeVisible();
       await phone.choose('All due: ₹111.25');
       await phone.tap('Done, paid ₹111');

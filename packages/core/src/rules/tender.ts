@@ -32,6 +32,8 @@ export interface Rounder {
 
 export const settledPaiseOf = ({ amountPaise, roundOffPaise }: Tender) => amountPaise + roundOffPaise;
 
+export const settledPaiseOfAll = (tenders: Tender[]) => tenders.reduce((sum, each) => sum + settledPaiseOf(each), 0);
+
 /** An advance, or money that named no order, pays for the job first. Walk-in's balance is other strangers', and never counts. */
 export function duesOf(customerId: string, balancePaise: number, unpaidPaise: number): AmountsDue {
   const all = isWalkIn(customerId) ? unpaidPaise : balancePaise;

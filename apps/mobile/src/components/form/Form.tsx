@@ -18,45 +18,56 @@ interface FormProps<Typed extends FieldValues, Values extends FieldValues> exten
   isDisabled?: boolean;
   /** Stays in view above the button, keyboard or no keyboard. */
   pinned?: ReactNode;
-  /** In place of the one button, for a form with several ways to end. */
-  buttons?: ReactNode;
-  /** Above and below `buttons`. In large text these two end the page instead, or no room would be left for the fields. */
-  note?: ReactNode;
+  /** Under the main button, or in large text at the end of the page. */
   moreButtons?: ReactNode;
+  /** In place of the one button, for a form with several ways to end. */
+  ending?: ReactNode;
+  /** Fields that are seldom filled. They come after an ending that is not pinned. */
+  details?: ReactNode;
   children: ReactNode;
 }
 
 const LARGE_TEXT_SCALE = 1.5;
 
+/** In large text an ending of several buttons scrolls with the fields, or it would leave them no room. */
+export const useIsEndingPinned = () => useTheme().textScale < LARGE_TEXT_SCALE;
+
 /** Fields that scroll, and one large button at the bottom. */
 export function Form<Typed extends FieldValues, Values extends FieldValues>(props: FormProps<Typed, Values>) {
   const { form, submit, submitLabel, submitIcon = 'check', isDisabled, pinned, children } = props;
-  const { buttons, note, moreButtons } = props;
+  const { moreButtons, ending, details } = props;
   const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: form.control });
-  const isRoomy = useTheme().textScale < LARGE_TEXT_SCALE;
+  const isPinned = useIsEndingPinned();
+  const scrollsEnding = !isPinned && !!ending;
+  const failure = errors.root?.message;
+  const button = (
+    <Button
+      icon={submitIcon}
+      label={submitLabel ?? t('common.save')}
+      onPress={submit}
+      disabled={isSubmitting || isDisabled}
+    />
+  );
   return (
     <FormProvider {...form}>
       <Page>
         {children}
-        {!isRoomy && note}
-        {!isRoomy && moreButtons}
+        {scrollsEnding && <View style={layout.stack}>{ending}</View>}
+        {details}
+        {!isPinned && moreButtons}
       </Page>
-      <Rule />
-      <View style={[layout.page, styles.foot]}>
-        {!!errors.root?.message && <Banner tint="danger" text={errors.root.message} />}
-        {pinned}
-        {isRoomy && note}
-        {buttons ?? (
-          <Button
-            icon={submitIcon}
-            label={submitLabel ?? t('common.save')}
-            onPress={submit}
-            disabled={isSubmitting || isDisabled}
-          />
-        )}
-        {isRoomy && moreButtons}
-      </View>
+      {(!scrollsEnding || !!pinned || !!failure) && (
+        <>
+          <Rule />
+          <View style={[layout.page, styles.foot]}>
+            {!!failure && <Banner tint="danger" text={failure} />}
+            {pinned}
+            {!scrollsEnding && (ending ?? button)}
+            {isPinned && moreButtons}
+          </View>
+        </>
+      )}
     </FormProvider>
   );
 }

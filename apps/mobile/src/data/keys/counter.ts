@@ -4,4 +4,5 @@ import { named } from './named';
 export const counterKeys = {
   payersDues: named<[payer: Payer, paymentId?: string]>('payersDues'),
   visit: named<[visit: Visit]>('visit'),
+  walkInJob: named<[orderId: string]>('walkInJob'),
 };

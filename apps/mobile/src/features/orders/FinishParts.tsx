@@ -41,7 +41,7 @@ export function OtherAmountField({ till, autoFocus }: TillProps & { autoFocus?: 
 }
 
 /** Says what is rounded, and what will be owed, before the tap. */
-export function FinishNote({ till }: TillProps) {
+function FinishNote({ till }: TillProps) {
   const { t } = useTranslation();
   const tenders = useTenders(till);
   if (!till || !tenders) return null;
@@ -75,31 +75,35 @@ export function EndingButton({
   return <Button isPaired {...button} disabled={isSubmitting || button.disabled} onPress={finish} />;
 }
 
-type ButtonsProps = TillProps & Submit & { disabled?: boolean };
-
-export function PaidButtons({ till, ...shared }: ButtonsProps) {
-  const { t } = useTranslation();
-  const cashPaise = useTenders(till)?.cash.amountPaise;
-  if (cashPaise === 0) return <EndingButton {...shared} ending="later" icon="check" label={t('finish.nothingPaid')} />;
-  const label = cashPaise ? t('finish.paidAmount', { amount: formatRupees(cashPaise) }) : t('finish.paid');
-  return (
-    <View style={layout.wrap}>
-      <EndingButton {...shared} ending="cash" icon="cash" label={label} />
-      <EndingButton {...shared} ending="upi" kind="tinted" icon="qrcode" label={t('methods.upi')} />
-    </View>
-  );
+interface EndingsProps extends TillProps, Submit {
+  disabled?: boolean;
+  /** One more button, beside Pay later. */
+  children?: ReactNode;
 }
 
-export function UnpaidButtons({ till, children, ...shared }: ButtonsProps & { children?: ReactNode }) {
+/** One button for each way to pay, so that choosing it and saving are one tap. */
+export function Endings({ till, children, ...shared }: EndingsProps) {
   const { t } = useTranslation();
-  const hasMoney = useTenders(till)?.cash.amountPaise !== 0;
-  if (!hasMoney && !children) return null;
+  const cashPaise = useTenders(till)?.cash.amountPaise;
+  const paid = cashPaise ? t('finish.paidAmount', { amount: formatRupees(cashPaise) }) : t('finish.paid');
+  const hasMoney = cashPaise !== 0;
   return (
-    <View style={layout.wrap}>
+    <>
+      <FinishNote till={till} />
       {hasMoney && (
-        <EndingButton {...shared} ending="later" kind="outlined" icon="clock-outline" label={t('finish.later')} />
+        <View style={layout.wrap}>
+          <EndingButton {...shared} ending="cash" icon="cash" label={paid} />
+          <EndingButton {...shared} ending="upi" kind="tinted" icon="qrcode" label={t('methods.upi')} />
+        </View>
       )}
-      {children}
-    </View>
+      <View style={layout.wrap}>
+        {hasMoney ? (
+          <EndingButton {...shared} ending="later" kind="outlined" icon="clock-outline" label={t('finish.later')} />
+        ) : (
+          <EndingButton {...shared} ending="later" icon="check" label={t('finish.nothingPaid')} />
+        )}
+        {children}
+      </View>
+    </>
   );
 }

@@ -11,7 +11,7 @@ import { showLastJob } from '../../shared/orders/LastJob';
 import { rounderFor, usePayersDues, type Till } from '../../shared/tender/tender';
 import { useNewId, useScreenForm } from '../../shared/useScreenForm';
 import { FINISHING_START, finishingSchema, goHome, needsName, paymentFor } from './finishing';
-import { DueChips, EndingButton, FinishNote, OtherAmountField, PaidButtons, UnpaidButtons } from './FinishParts';
+import { DueChips, EndingButton, Endings, OtherAmountField } from './FinishParts';
 import { IntakeDetails, intakeSchema, intakeStart, LiveCharge, useTypedChargePaise, WheatField } from './intakeFields';
 import { useRequireName } from './useAskForName';
 import { WeighedFlourField } from './WeighedFlourField';
@@ -73,33 +73,30 @@ export function NewIntakeForm({ mill, fromCustomerId }: { mill: Mill; fromCustom
     rounder: rounderFor(books, mill),
   });
   const withTill = (part: WithTillProps['children']) => <WithTill tillFor={tillFor}>{part}</WithTill>;
-  const shared = { submit, disabled: !earlier };
 
   return (
     <CustomerFirstForm
       {...entryForm}
       pinned={<LiveCharge />}
-      note={withTill((till) => (
-        <FinishNote till={till} />
-      ))}
-      buttons={withTill((till) => (
-        <PaidButtons {...shared} till={till} />
-      ))}
-      moreButtons={withTill((till) => (
-        <UnpaidButtons {...shared} till={till}>
+      ending={withTill((till) => (
+        <Endings till={till} submit={submit} disabled={!earlier}>
           <EndingButton submit={submit} ending="left" kind="outlined" icon="barley" label={t('common.save')} />
-        </UnpaidButtons>
+        </Endings>
       ))}
+      details={
+        <>
+          {withTill((till) => (
+            <OtherAmountField till={till} />
+          ))}
+          <FlourField yieldBps={mill.expectedYieldBps} />
+          <IntakeDetails rate={start.rateMilliPerKg} />
+        </>
+      }
     >
       <WheatField />
       {withTill((till) => (
-        <>
-          <DueChips till={till} />
-          <OtherAmountField till={till} />
-        </>
+        <DueChips till={till} />
       ))}
-      <FlourField yieldBps={mill.expectedYieldBps} />
-      <IntakeDetails rate={start.rateMilliPerKg} />
     </CustomerFirstForm>
   );
 }

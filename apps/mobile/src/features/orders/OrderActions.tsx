@@ -68,7 +68,7 @@ export function OtherActions({ order, paidPaise }: Props & { paidPaise: number }
         />
       )}
       <View style={layout.wrap}>
-        {status !== 'cancelled' && (
+        {status !== 'cancelled' && !isStranger && (
           <Button
             isPaired
             kind="tinted"

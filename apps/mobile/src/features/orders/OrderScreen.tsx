@@ -143,8 +143,8 @@ export function OrderScreen({ route: { params } }: ScreenProps<'Order'>) {
             </View>
             <CustomerCard id={order.customerId} />
             <Warnings order={order} />
-            {isWalkIn(order.customerId) && !order.deleted && <WalkInDue order={order} />}
             <NextSteps order={order} />
+            {isWalkIn(order.customerId) && !order.deleted && <WalkInDue order={order} />}
             <Facts order={order} />
             <DeliveriesAndPayments {...detail} />
             {!order.deleted && <OtherActions order={order} paidPaise={detail.paidPaise} />}

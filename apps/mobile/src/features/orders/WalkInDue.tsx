@@ -1,16 +1,53 @@
-import { formatMoney, type OrderWithState } from '@mill/core';
+import { formatMoney, mayWrite, readWalkInJob, refundWalkIn, type OrderWithState } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { usePayersDues } from '../../shared/tender/tender';
+import { Button } from '../../components/Button';
+import { attempt } from '../../components/questions';
+import { useBooks } from '../../data/books';
+import { useRead } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
+import { useNavigator } from '../../navigation/routes';
 
-/** A walk-in has no balance to show what is left, so the order says it. A change can leave it uneven after its hand-over. */
+/** A walk-in has no balance, so the order says what is left, and offers to even it up however old it is. */
 export function WalkInDue({ order: { id, customerId, finishedAt } }: { order: OrderWithState }) {
   const { t } = useTranslation();
-  const duePaise = usePayersDues({ customerId, orderId: id })?.all;
-  if (!duePaise) return null;
-  const amount = formatMoney(Math.abs(duePaise));
-  if (duePaise < 0) return <Banner text={t('walkIn.overpaid', { amount })} />;
+  const books = useBooks();
+  const navigator = useNavigator();
+  const job = useRead(queryKeys.walkInJob(id), (books) => readWalkInJob(books, id)).data;
+  if (!job) return null;
+  const { unpaidPaise, refundedPaise } = job;
+  const amount = formatMoney(Math.abs(unpaidPaise));
+  const refunds = mayWrite(books.actor, 'adjustments');
   return (
-    <Banner tint={finishedAt === null ? 'muted' : 'accent'} icon="currency-inr" text={t('walkIn.due', { amount })} />
+    <>
+      {refundedPaise > 0 && (
+        <Banner
+          tint="muted"
+          icon="cash-refund"
+          text={t('order.refunded', { amount: formatMoney(refundedPaise) })}
+          onPress={() => navigator.push('Entry', { table: 'adjustments', id })}
+        />
+      )}
+      {unpaidPaise > 0 && (
+        <>
+          <Banner tint={finishedAt === null ? 'muted' : 'accent'} text={t('walkIn.due', { amount })} />
+          <Button
+            kind="tinted"
+            icon="currency-inr"
+            label={t('titles.PaymentForm')}
+            onPress={() => navigator.navigate('PaymentForm', { customerId, orderId: id })}
+          />
+        </>
+      )}
+      {unpaidPaise < 0 && <Banner text={t(refunds ? 'walkIn.overpaid' : 'walkIn.overpaidAskOwner', { amount })} />}
+      {unpaidPaise < 0 && refunds && (
+        <Button
+          kind="tinted"
+          icon="cash-refund"
+          label={t('adjustments.refund.action')}
+          onPress={() => attempt(() => refundWalkIn(books, id))}
+        />
+      )}
+    </>
   );
 }

@@ -81,7 +81,7 @@ export const counter = {
     paid: { cash: 'Paid {{amount}} in cash', upi: 'Paid {{amount}} by UPI', other: 'Paid {{amount}}' },
     undo: 'Undo',
     undone: 'Undone',
-    undonePaid: 'Undone. The {{amount}} is no longer in the books.',
+    undoneGiving: 'Undone. The flour is back at the mill.',
   },
   walkIn: {
     cancelBody: 'Its charge is dropped. Hand back the {{amount}} that was paid for it.',
@@ -90,7 +90,8 @@ export const counter = {
     due: '{{amount}} is still to pay for this job.',
     name: 'Move to a customer',
     needsName: 'A walk-in pays in full. To leave money owing, choose their name.',
-    overpaid: '{{amount}} too much was paid for this job. Hand it back, and change the payment.',
+    overpaid: '{{amount}} too much was paid for this job. Hand it back, or change a payment that is wrong.',
+    overpaidAskOwner: '{{amount}} too much was paid for this job. Ask the Owner to refund it.',
   },
   order: {
     about: 'about {{weight}}',

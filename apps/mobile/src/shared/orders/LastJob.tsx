@@ -52,18 +52,18 @@ function VisitLine({ visit }: { visit: Visit }) {
   const outcome = useRead(queryKeys.visit(visit), (books) => readVisit(books, visit)).data;
   if (!outcome?.stands) return null;
   const done = describeDone(visit, outcome);
-  const owed = dotted(describeOwed(outcome), describeRoundOff(outcome.roundOffPaise));
+  const owed = describeOwed(outcome);
+  const rounded = describeRoundOff(outcome.roundOffPaise);
   const undo = () =>
     attempt(async () => {
       await undoVisit(books, visit);
-      const { amountPaise } = outcome;
-      showToast(amountPaise ? t('lastJob.undonePaid', { amount: formatRupees(amountPaise) }) : t('lastJob.undone'));
+      showToast(t(visit.made.orders.length ? 'lastJob.undone' : 'lastJob.undoneGiving'));
     });
   return (
     <View role="region" aria-label={t('lastJob.title')} style={[styles.line, { backgroundColor: colors.primaryTint }]}>
       <Tappable
         aria-live="polite"
-        label={`${done}, ${owed}`}
+        label={`${done}, ${dotted(owed, rounded)}`}
         onPress={() => navigator.push('Order', { id: outcome.order.id })}
         style={[layout.start, styles.words, { flexBasis: size.column * textScale }]}
       >
@@ -71,6 +71,7 @@ function VisitLine({ visit }: { visit: Visit }) {
           {done}
         </Text>
         <Text variant="caption">{owed}</Text>
+        {rounded && <Text variant="caption">{rounded}</Text>}
       </Tappable>
       <Button kind="outlined" icon="undo" label={t('lastJob.undo')} onPress={undo} />
     </View>

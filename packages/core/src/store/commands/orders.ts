@@ -107,7 +107,8 @@ async function followCorrection(action: Action, before: OrderWithState, id: stri
   if (isMoved || id !== before.id) await moveMoney(action, before.id, payer);
   if (order.flourProducedGrams !== before.flourProducedGrams)
     await reweighHandOver(action, id, order.flourProducedGrams!);
-  if (order.chargePaise !== before.chargePaise) await dropRoundOffsFor(action, order);
+  if (order.chargePaise !== before.chargePaise)
+    await dropRoundOffsFor(action, { ...order, chargePaise: before.chargePaise });
   if (!isMoved) return;
   await refuseWalkInAdvance(action, payer);
   await refuseWalkInDebt(action, id);

@@ -1,5 +1,6 @@
 import { tableRow, type Booked, type EntryTable, type Payment, type TableRow } from '../../rows/types';
 import { cancelDeedFor } from '../../rules/deeds';
+import { mayWrite } from '../../rules/permissions';
 import { isRoundOffUnfounded } from '../../rules/tender';
 import { isWalkIn } from '../../rules/walkIn';
 import type { Action } from '../action';
@@ -13,7 +14,7 @@ import { checkWriteOff, refuseSecondOpening } from './adjustments';
 import { deleteOrder } from './deleteOrder';
 import { checkRoomFor } from './deliveries';
 import { dropRoundOffsFor } from './roundOffs';
-import { handBackMoneyFor, refuseWalkInAdvance } from './walkIns';
+import { deleteMoneyFor, refundExcess, refuseWalkInAdvance } from './walkIns';
 
 export async function deleteIfLive(action: Action, table: EntryTable, id: string): Promise<void> {
   if ((await requireRow(action.sql, table, id)).deleted) return;
@@ -59,8 +60,11 @@ export async function cancelOrder(books: Books, id: string): Promise<{ refundabl
     const open = await action.rowFor(cancelDeedFor, 'orders', id);
     // The flour's weight stays. If another phone has delivered it meanwhile, the order stands, and needs it.
     await action.edit('orders', open, { cancelledAt: action.now, cancelsGrinding: open.groundAt !== null });
-    if (isWalkIn(open.customerId)) await handBackMoneyFor(action, open);
+    const isStranger = isWalkIn(open.customerId);
+    // Staff cannot record a refund, so a payment that they took today is deleted instead.
+    if (isStranger && !mayWrite(books.actor, 'adjustments')) await deleteMoneyFor(action, id);
     await dropRoundOffsFor(action, open);
+    if (isStranger) await refundExcess(action, id);
   });
   const { order, paidPaise } = await readOrder(books, id);
   if (isWalkIn(order.customerId)) return { refundablePaise: 0 };

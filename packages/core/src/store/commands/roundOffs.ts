@@ -1,9 +1,11 @@
 import { refuse } from '../../problem';
 import { formatMoney } from '../../quantities/format';
 import { baseStampOf } from '../../rows/stamps';
-import type { Order } from '../../rows/types';
+import type { Payment } from '../../rows/types';
+import type { OrderWithState } from '../../rules/orders';
 import { mayRoundOff } from '../../rules/roundOffLimit';
-import { isRoundOffUnfounded, type AmountsDue, type Tender } from '../../rules/tender';
+import { isRoundOffUnfounded, settledPaiseOfAll, type AmountsDue, type Tender } from '../../rules/tender';
+import { isWalkIn } from '../../rules/walkIn';
 import type { Action } from '../action';
 import { survivorOf } from '../merges';
 import { balancePaiseOf } from '../queries/customers';
@@ -18,21 +20,29 @@ export async function checkRoundOff({ sql, books }: Action, tender: Tender, dues
     refuse('round_off_not_due', 'amountPaise', { owed: formatMoney(Math.max(0, dues.all)) });
 }
 
-/** Payments that named no order, but came after this one was entered, and so were rounded to a balance with it in. */
-const roundedSince = ({ sql }: Action, order: Order) =>
+/** The first payment since the order was entered that was rounded to a whole balance, and not to some other job alone. */
+const roundedSince = ({ sql }: Action, order: OrderWithState) =>
   selectRows(
     sql,
     'payments',
-    `WHERE payments.customerId = ${survivorOf('?1')} AND deleted = 0 AND paidAt >= ?2 AND orderId IS NULL AND roundOffPaise != 0`,
+    `WHERE payments.customerId = ${survivorOf('?1')} AND deleted = 0 AND paidAt >= ?2 AND roundOffPaise != 0
+       AND amountPaise + roundOffPaise > ifnull((SELECT chargePaise FROM orders WHERE orders.id = orderId), 0)
+     ORDER BY paidAt LIMIT 1`,
     [order.customerId, baseStampOf(order)],
   );
 
-/** Once a charge has changed or gone, the change that was rounded off it would be an advance or a debt from nowhere. */
-export async function dropRoundOffsFor(action: Action, order: Order): Promise<void> {
-  const payments = await livePaymentsFor(action.sql, order.id);
-  const isInAdvance = (await balancePaiseOf(action.sql, order.customerId)) < 0;
-  if (isInAdvance && !payments.length) payments.push(...(await roundedSince(action, order)).slice(0, 1));
-  for (const payment of payments) {
-    await refusingAs('round_off_not_yours', action.edit('payments', payment, { roundOffPaise: 0 }));
-  }
+/**
+ * Once a charge has changed or gone, the change that was rounded off it would be an advance or a debt from nowhere.
+ * `order` has the charge as it was.
+ */
+export async function dropRoundOffsFor(action: Action, order: OrderWithState): Promise<void> {
+  const drop = async (payments: Payment[]) => {
+    for (const payment of payments) {
+      await refusingAs('round_off_not_yours', action.edit('payments', payment, { roundOffPaise: 0 }));
+    }
+  };
+  const own = await livePaymentsFor(action.sql, order.id);
+  await drop(own);
+  if (isWalkIn(order.customerId) || settledPaiseOfAll(own) >= order.chargePaise) return;
+  if ((await balancePaiseOf(action.sql, order.customerId)) < 0) await drop(await roundedSince(action, order));
 }

@@ -238,6 +238,12 @@ describe('round-offs', () => {
     }
   });
 
+  test('go when another job that the same payment cleared is cancelled', async () => {
+    const waiting = await owner.intake(ramu, 4.1);
+    await job(owner, ramu, cash(60, 0.25), { wheatGrams: kg(20) });
+    expect(await core.cancelOrder(owner.books, waiting)).toEqual({ refundablePaise: 1000 });
+  });
+
   test('stay when a forgotten job from before them is entered and undone', async () => {
     await owner.intake(ramu, 40.5);
     await owner.pay(ramu, 101, { roundOffPaise: 25 });
@@ -293,6 +299,29 @@ describe('walk-ins', () => {
     const [id] = (await job(owner, ramu)).orderIds;
     const move = () => core.editOrder(owner.books, id, { customerId: WALK_IN_ID });
     expect(await refusalOn(owner, move)).toBe('walk_in_unpaid at amountPaise');
+  });
+
+  test('a closed job that two phones took money for is refunded what was really paid, once', async () => {
+    const orderId = await owner.intake(WALK_IN_ID, 40.5);
+    await share();
+    await owner.pay(WALK_IN_ID, 101, { orderId, roundOffPaise: 25 });
+    await give(staff, [orderId], cash(101, 0.25));
+    await share();
+    setTime('2026-02-02 10:00');
+    expect(await refusalOn(staff, () => core.refundWalkIn(staff.books, orderId))).toMatch(/not_yours|not_today/);
+    for (const paise of [10_100, 0]) expect(await core.refundWalkIn(owner.books, orderId)).toBe(paise);
+    expect(await core.readWalkInJob(owner.books, orderId)).toEqual({ unpaidPaise: 0, refundedPaise: 10_100 });
+    await expectInStep();
+  });
+
+  test('a closed job that is left owing is paid, or entered again under a name', async () => {
+    const visit = await job(owner, WALK_IN_ID, cash(101, 0.25));
+    const [orderId] = visit.orderIds;
+    await core.deleteEntry(owner.books, 'payments', visit.made.payments[0]);
+    setTime('2026-02-02 10:00');
+    await owner.pay(WALK_IN_ID, 50, { orderId });
+    await core.enterOrderAgain(owner.books, randomUUID(), orderId, { customerId: ramu });
+    expect([await owner.balance(ramu), await owner.balance(WALK_IN_ID)]).toEqual([51.25, 0]);
   });
 
   test('a cancelled or deleted job leaves none of its money behind', async () => {

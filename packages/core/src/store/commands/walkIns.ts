@@ -1,12 +1,12 @@
 // A stranger has no account to carry a debt or an advance, so each walk-in job must come out even by itself.
 import { refuse } from '../../problem';
 import { formatMoney } from '../../quantities/format';
-import { mayWrite } from '../../rules/permissions';
-import type { OrderWithState } from '../../rules/orders';
 import { isWalkIn } from '../../rules/walkIn';
 import type { Action } from '../action';
+import type { Books } from '../books';
 import { refundFor, unpaidPaiseOf, type Payer } from '../queries/bags';
 import { findRow, livePaymentsFor, requireRow } from '../readRows';
+import { act } from './act';
 import { refusingAs } from './refusingAs';
 
 /** Asked after a payment is written. */
@@ -34,16 +34,32 @@ export async function deleteMoneyFor(action: Action, orderId: string): Promise<v
   if (refund) await refusingAs('walk_in_paid', action.edit('adjustments', refund, { deleted: true }));
 }
 
-/** Records that a cancelled job's money went back as it came. Staff cannot refund, so their own payment is deleted instead. */
-export async function handBackMoneyFor(action: Action, order: OrderWithState): Promise<void> {
-  const { sql, books } = action;
-  if (!mayWrite(books.actor, 'adjustments')) return deleteMoneyFor(action, order.id);
-  const payments = await livePaymentsFor(sql, order.id);
-  if (!payments[0]) return;
-  const amountPaise = payments.reduce((sum, payment) => sum + payment.amountPaise, 0);
-  const values = { amountPaise, method: payments[0].method, madeAt: action.now, dayOnly: false, deleted: false };
-  const held = await findRow(sql, 'adjustments', order.id);
-  if (held) return action.edit('adjustments', held, values);
+/** Records that what was paid beyond a job's charge went back as it came. Resolves to that amount. */
+export async function refundExcess(action: Action, orderId: string): Promise<number> {
+  const { sql } = action;
+  const order = await requireRow(sql, 'orders', orderId);
+  const payment = (await livePaymentsFor(sql, orderId)).pop();
+  if (!payment || (await unpaidPaiseOf(sql, order)) >= 0) return 0;
+  // Change that was let go was never paid, so it cannot be handed back.
+  await action.edit('payments', payment, { roundOffPaise: 0 });
+  const excessPaise = -(await unpaidPaiseOf(sql, order));
+  if (excessPaise <= 0) return 0;
+
+  const held = await findRow(sql, 'adjustments', orderId);
+  const values = { amountPaise: excessPaise, method: payment.method, madeAt: action.now, dayOnly: false };
   const { customerId } = order;
-  await action.add('adjustments', order.id, { ...action.booked, ...values, customerId, kind: 'refund', note: '' });
+  if (!held)
+    await action.add('adjustments', orderId, { ...action.booked, ...values, customerId, kind: 'refund', note: '' });
+  else if (held.deleted) await action.edit('adjustments', held, { ...values, deleted: false });
+  else await action.edit('adjustments', held, { amountPaise: held.amountPaise + excessPaise });
+  return excessPaise;
+}
+
+/** For a job that a later change, or a second phone, has left overpaid. */
+export async function refundWalkIn(books: Books, orderId: string): Promise<number> {
+  let refundedPaise = 0;
+  await act(books, async (action) => {
+    refundedPaise = await refundExcess(action, orderId);
+  });
+  return refundedPaise;
 }

@@ -2,7 +2,7 @@
 import type { Payment } from '../../rows/types';
 import { BALANCE_CHANGE_PAISE } from '../../rules/balance';
 import type { OrderWithState } from '../../rules/orders';
-import { duesOf, settledPaiseOf, type AmountsDue } from '../../rules/tender';
+import { duesOf, settledPaiseOf, settledPaiseOfAll, type AmountsDue } from '../../rules/tender';
 import { isWalkIn } from '../../rules/walkIn';
 import type { Books } from '../books';
 import type { Sql } from '../database';
@@ -12,7 +12,7 @@ import { IS_OPEN_ORDER } from './conditions';
 import { balancePaiseOf } from './customers';
 import { selectUnpaid } from './unpaid';
 
-/** What was handed back for a cancelled walk-in job. It has its order's id, which is all that links the two. */
+/** What was handed back for a walk-in job. It has its order's id, which is all that links the two. */
 export async function refundFor(sql: Sql, orderId: string) {
   const refund = await findRow(sql, 'adjustments', orderId);
   return refund?.deleted ? undefined : refund;
@@ -21,10 +21,15 @@ export async function refundFor(sql: Sql, orderId: string) {
 /** What is left to pay for a job. A walk-in's is its charge less its own money, and is below 0 if too much was paid. */
 export async function unpaidPaiseOf(sql: Sql, order: OrderWithState): Promise<number> {
   if (!isWalkIn(order.customerId)) return (await selectUnpaid(sql, [order.id])).get(order.id)!.unpaidPaise;
-  const payments = await livePaymentsFor(sql, order.id);
-  const settledPaise = payments.reduce((sum, payment) => sum + settledPaiseOf(payment), 0);
+  const settledPaise = settledPaiseOfAll(await livePaymentsFor(sql, order.id));
   return BALANCE_CHANGE_PAISE.orders(order) - settledPaise + ((await refundFor(sql, order.id))?.amountPaise ?? 0);
 }
+
+export const readWalkInJob = (books: Books, orderId: string) =>
+  books.database.read(async (sql) => ({
+    unpaidPaise: await unpaidPaiseOf(sql, await requireRow(sql, 'orders', orderId)),
+    refundedPaise: (await refundFor(sql, orderId))?.amountPaise ?? 0,
+  }));
 
 export type Payer = Pick<Payment, 'customerId' | 'orderId'>;
 
