@@ -29,8 +29,8 @@ test('acceptance 3: a payment of 60 leaves a balance of 50, where the ledger end
   await owner.intake('Ramu', 40, { 'Extra charge (optional)': 10 });
   await owner.pay('Ramu', 60);
   await owner.shows('Balance: ₹50.00');
-  await expect(owner.row('Payment · Cash')).toHaveAccessibleName(/−₹60\.00, Balance ₹50\.00$/);
-  await expect(owner.row('Wheat in · 40 kg')).toHaveAccessibleName(/\+₹110\.00, Balance ₹110\.00$/);
+  await expect(owner.row('Payment · Cash')).toHaveAccessibleName(/Paid ₹60\.00, Balance ₹50\.00$/);
+  await expect(owner.row('Wheat in · 40 kg')).toHaveAccessibleName(/Charged ₹110\.00, Balance ₹110\.00$/);
 });
 
 test('acceptance 4: 42 kg of flour from 40 kg of wheat is blocked with a message', async ({ owner }) => {

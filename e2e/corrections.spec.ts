@@ -1,3 +1,4 @@
+import { unfold } from './support/reports';
 import { expect, test } from './support/test';
 
 const DAY_MS = 86_400_000;
@@ -102,6 +103,7 @@ test('a write-off never turns into an advance', async ({ owner }) => {
   await owner.pay('Ramu', 20);
   await owner.shows('Balance: ₹0.00', 'Write-off taken back');
   await owner.report('Day');
+  await unfold(owner);
   await owner.shows('− Written off: ₹40.00', 'Payments: ₹20.00');
 
   await owner.openCustomer('Ramu');
@@ -133,13 +135,14 @@ test('a forgotten job keeps its order, its month and its expected yield, and sho
   await saveOn('2025-12-21', {});
   await owner.openCustomer('Ramu');
   await owner.shows(
-    'Wheat in · 40 kg, 20 Dec 2025, +₹100.00, Balance ₹100.00',
-    'Payment · Cash, 20 Dec 2025, −₹100.00, Balance ₹0.00',
+    'Wheat in · 40 kg, 20 Dec 2025, Charged ₹100.00, Balance ₹100.00',
+    'Payment · Cash, 20 Dec 2025, Paid ₹100.00, Balance ₹0.00',
   );
 
   await owner.settings('Expected flour yield');
   await owner.save({ 'Expected flour yield': 90 });
   await owner.report('Month', '2025-12-01');
+  await unfold(owner);
   await owner.shows('Flour produced: 38.8 kg', 'Yield: 97%, 97% expected');
   await owner.home('Orders');
   await owner.row('Ramu, Delivered').click();
@@ -155,7 +158,7 @@ test('a paper-book balance stands first, and a second try offers to change it', 
   await expect(owner.text('Ramu has a balance of ₹500.00 from the paper book.')).toBeVisible();
   await owner.tap('Change it');
   await owner.save({ Amount: 450 });
-  await owner.shows('Balance: ₹350.00', 'From the paper book, Before the app · Changed, +₹450.00, Balance ₹450.00');
+  await owner.shows('Balance: ₹350.00', 'From the paper book, Before the app · Changed, Owed ₹450.00, Balance ₹450.00');
   await owner.report('Month', '2026-02-01');
   await owner.shows('Customers owe: ₹450.00');
 });
@@ -197,10 +200,10 @@ test('the Owner sees what staff deleted and cut, and brings it back', async ({ o
   await owner.syncNow();
   await staff.syncNow();
   for (const amount of [500, 300]) await staff.pay('Ramu', amount);
-  await staff.button(/−₹500/).click();
+  await staff.button(/Paid ₹500/).click();
   await staff.tap('Delete');
   await staff.tap('Delete');
-  await staff.button(/−₹300/).click();
+  await staff.button(/Paid ₹300/).click();
   await staff.tap('Change');
   await staff.save({ Amount: 30 });
   await staff.syncNow();
@@ -212,7 +215,7 @@ test('the Owner sees what staff deleted and cut, and brings it back', async ({ o
   await owner.tap('Everything');
   await expect.poll(owner.clipboard).toMatch(/₹30.00/);
   expect(await owner.clipboard()).not.toContain('500');
-  await owner.button(/Changed, −₹30.00/).click();
+  await owner.button(/Changed, Paid ₹30.00/).click();
   await expect
     .poll(() => owner.spoken('Changes'))
     .toEqual([expect.stringMatching(/^Amount: ₹300.00 → ₹30.00, 18 Mar 2026, .* by Geeta$/)]);
@@ -231,9 +234,9 @@ test('the Owner sees what staff deleted and cut, and brings it back', async ({ o
 
 test('a row that a new entry pushes down is still the same row, so a tap on its way finds it', async ({ owner }) => {
   await owner.pay('Ramu', 500);
-  const row = await owner.button(/−₹500/).elementHandle();
+  const row = await owner.button(/Paid ₹500/).elementHandle();
   await owner.tap('Record payment');
   await owner.save({ Amount: 300 });
-  await owner.button(/−₹300/).waitFor();
-  expect(await row.getAttribute('aria-label')).toContain('−₹500');
+  await owner.button(/Paid ₹300/).waitFor();
+  expect(await row.getAttribute('aria-label')).toContain('Paid ₹500');
 });

@@ -148,7 +148,12 @@ test('a new rate and yield apply to new intakes', async ({ owner }) => {
   await owner.intake('Ramu', 10.7);
   await owner.shows('Charge: ₹29.43');
   await owner.tap('Mark ground');
-  await expect(owner.button('As expected: 9.65 kg')).toBeVisible();
+  await owner.tap('As expected: 9.65 kg');
+  await owner.save();
+  await owner.shows('Flour produced: about 9.65 kg');
+  await owner.tap('Change flour');
+  await owner.save({ 'Flour produced': '9.650' });
+  await owner.shows('Flour produced: 9.65 kg');
   await owner.home();
   await expect(owner.role('heading', 'Hari Atta Chakki')).toBeVisible();
 });

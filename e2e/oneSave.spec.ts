@@ -144,7 +144,7 @@ test('a stranger sees only their own job, and gives a name to pay later', async 
   await staff.shows('Cash collected: ₹10.00', 'Sync: Synced');
 });
 
-test('a round-off follows its payment, and a cancelled order is not offered for one', async ({ owner }) => {
+test('a round-off follows its payment and its charge, and a cancelled order is not offered for one', async ({ owner }) => {
   await owner.addCustomer('Ramu');
   await owner.intake('Ramu', 8);
   await owner.tap('Cancel order');
@@ -168,11 +168,28 @@ test('a round-off follows its payment, and a cancelled order is not offered for 
   await owner.fill({ Amount: 102 });
   await owner.tap('Round off: keep ₹0.75');
   await owner.save();
-  await expect(owner.text('Round-off: ₹0.25 rounded off → ₹0.75 extra kept')).toBeVisible();
+  await expect(owner.text('Round-off: ₹0.25 rounded off → ₹0.75 rounded up')).toBeVisible();
   await owner.tap('Change');
   await owner.save({ Amount: 100 });
   await owner.back();
   await owner.shows('Ramu, ₹1.25, owes');
+
+  await owner.home();
+  await weighIn(owner, 'Walk-in', '40.5');
+  await owner.tap('Done, paid ₹101');
+  await owner.row('Paid ₹101').click();
+  await owner.tap('Change');
+  await owner.row('Walk-in').click();
+  await owner.row('Ramu').click();
+  await owner.shows('Ramu, ₹1.25, owes');
+  await owner.back();
+  await owner.tap('Leave without saving');
+  await owner.tap('Change');
+  await owner.save({ Wheat: 40 });
+  await expect(owner.page.getByRole('alert')).toContainText('₹1.00 too much was paid');
+  await owner.tap('Record refund');
+  await expect(owner.button(/Refunded ₹1\.00/)).toBeVisible();
+  await owner.shows('Flour handed over: about 38.8 kg');
 });
 
 test('a kill during a one-save job leaves all of it or none, on the phone and the server alike', async ({

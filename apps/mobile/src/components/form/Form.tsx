@@ -24,6 +24,7 @@ interface FormProps<Typed extends FieldValues, Values extends FieldValues> exten
   ending?: ReactNode;
   /** Fields that are seldom filled. They come after an ending that is not pinned. */
   details?: ReactNode;
+  isCloseSet?: boolean;
   children: ReactNode;
 }
 
@@ -35,7 +36,7 @@ export const useIsEndingPinned = () => useTheme().textScale < LARGE_TEXT_SCALE;
 /** Fields that scroll, and one large button at the bottom. */
 export function Form<Typed extends FieldValues, Values extends FieldValues>(props: FormProps<Typed, Values>) {
   const { form, submit, submitLabel, submitIcon = 'check', isDisabled, pinned, children } = props;
-  const { moreButtons, ending, details } = props;
+  const { moreButtons, ending, details, isCloseSet } = props;
   const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const isPinned = useIsEndingPinned();
@@ -51,7 +52,7 @@ export function Form<Typed extends FieldValues, Values extends FieldValues>(prop
   );
   return (
     <FormProvider {...form}>
-      <Page>
+      <Page contentContainerStyle={[layout.page, isCloseSet && layout.closeSet]}>
         {children}
         {scrollsEnding && <View style={layout.stack}>{ending}</View>}
         {details}

@@ -1,4 +1,4 @@
-import { expectedFlourGrams, flourHeldGrams, formatMoney, isFlourAssumed, type Bag } from '@mill/core';
+import { dayOf, expectedFlourGrams, flourHeldGrams, formatMoney, isFlourAssumed, type Bag } from '@mill/core';
 import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useToday } from '../../data/today';
 import { layout } from '../../design/layout';
 import { size, space } from '../../design/tokens';
-import { formatDate, formatWhen } from '../../i18n/dates';
+import { formatShortDate, formatTime } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { formatKg } from '../../i18n/weights';
 import { useNavigator } from '../../navigation/routes';
@@ -35,7 +35,8 @@ export function BagRow({ bag, yieldBps, isTicked, isWeighed, onPress }: BagRowPr
   const today = useToday();
   const wheat = formatKg(bag.wheatGrams);
   const title = t('giveFlour.bag', { wheat, charge: formatMoney(bag.chargePaise) });
-  const when = bag.dayOnly ? formatDate(bag.receivedAt) : formatWhen(bag.receivedAt, today);
+  const isFromToday = !bag.dayOnly && dayOf(bag.receivedAt) === today;
+  const when = (isFromToday ? formatTime : formatShortDate)(bag.receivedAt);
   const details = dotted(bag.note, when, !isWeighed && describeFlour(bag, yieldBps));
   return (
     <View style={layout.row}>
@@ -49,7 +50,7 @@ export function BagRow({ bag, yieldBps, isTicked, isWeighed, onPress }: BagRowPr
         <Icon name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'} tone="primary" dp={space.xl} />
         <View style={layout.fill}>
           <Text variant="strong">{title}</Text>
-          <Text variant="caption" tone="muted" numberOfLines={4}>
+          <Text variant="caption" tone="muted">
             {details}
           </Text>
         </View>

@@ -119,6 +119,7 @@ function GiveFlourForm({ customerId, orderId, bags, balancePaise, mill }: GiveFl
   return (
     <Form
       {...entryForm}
+      isCloseSet
       ending={
         <>
           {/* Among the fields, its focus would scroll the customer and the bags out of view. */}

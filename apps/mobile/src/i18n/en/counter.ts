@@ -33,7 +33,7 @@ export const counter = {
   tender: {
     dues: { job: 'This job: {{amount}}', all: 'All due: {{amount}}' },
     doNotRound: 'Do not round',
-    kept: '{{amount}} extra kept',
+    kept: '{{amount}} rounded up',
     letGo: '{{amount}} rounded off',
     offerKeep: 'Round off: keep {{amount}}',
     offerLetGo: 'Round off {{amount}}',
