@@ -17,7 +17,7 @@ function firstNumberIn(run: string): string {
  * The first number in a customer's phone field, which is free text. It has only digits and a leading plus, so that
  * nothing typed there can become a dialler's code or another part of a link.
  */
-export function dialNumberOf(phone: string | null): string | undefined {
+export function dialNumberOf(phone: string | null | undefined): string | undefined {
   for (const run of plainCharacters(phone ?? '').match(NUMBERS) ?? []) {
     const digits = firstNumberIn(run);
     if (digits.length >= SHORTEST_DIGITS && digits.length <= LONGEST_DIGITS)

@@ -1,8 +1,9 @@
-import { formatMoney, formatRate, type Day, type LedgerLine, type Statement } from '@mill/core';
+import { formatMoney, formatRate, MONEY_KINDS, type Day, type LedgerLine, type Statement } from '@mill/core';
 import { t } from 'i18next';
 import { formatDate, formatEntryDate } from '../../i18n/dates';
 import { describeBalance, dotted } from '../../i18n/describe';
 import { formatKg } from '../../i18n/weights';
+import { describeAmount, describeRoundOff } from '../../shared/entries/amountWords';
 
 const INDENT = '\n   ';
 
@@ -15,38 +16,16 @@ function chargeWords({ changePaise, grams, rateMilliPerKg, extraPaise }: LedgerL
   });
 }
 
-function paymentWords({ paise, roundOffPaise }: LedgerLine): string {
-  const amount = formatMoney(paise!);
-  if (!roundOffPaise) return t('statement.paid', { amount });
-  const roundOff = formatMoney(Math.abs(roundOffPaise));
-  return t(roundOffPaise > 0 ? 'statement.paidRoundedDown' : 'statement.paidRoundedUp', { amount, roundOff });
-}
-
-/** What the entry did to the balance, in words and with no signs. Nothing, for one that moves no money. */
-function moneyWords(line: LedgerLine): string | undefined {
-  const { kind, changePaise } = line;
-  const amount = formatMoney(Math.abs(changePaise));
-  switch (kind) {
-    case 'charge':
-      return chargeWords(line);
-    case 'payment':
-      return paymentWords(line);
-    case 'opening':
-      return t(changePaise < 0 ? 'statement.advanceInPaperBook' : 'statement.owedInPaperBook', { amount });
-    case 'writeOff':
-    case 'writeBack':
-    case 'refund':
-      return t(`statement.${kind}`, { amount });
-    default:
-      return undefined;
-  }
+function weightWords({ grams, isAssumed }: LedgerLine): string | false {
+  if (grams === null) return false;
+  return isAssumed ? t('order.about', { weight: formatKg(grams) }) : formatKg(grams);
 }
 
 function lineText(line: LedgerLine): string {
-  const { at, kind, grams, method, balancePaise } = line;
+  const { at, kind, method, roundOffPaise, balancePaise } = line;
   const what = dotted(formatEntryDate(at), t(`kinds.${kind}`), method && t(`methods.${method}`));
-  const money = moneyWords(line);
-  if (!money) return dotted(what, grams !== null && formatKg(grams));
+  if (!MONEY_KINDS.includes(kind)) return dotted(what, weightWords(line));
+  const money = kind === 'charge' ? chargeWords(line) : dotted(describeAmount(line), describeRoundOff(roundOffPaise));
   return [what, money, t('statement.balance', { balance: describeBalance(balancePaise) })].join(INDENT);
 }
 

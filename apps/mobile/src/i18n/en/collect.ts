@@ -39,7 +39,7 @@ export const collect = {
   },
   accountant: {
     title: 'For the accountant',
-    body: 'These files open in Excel and other spreadsheets.',
+    body: 'These are CSV files, for a spreadsheet such as Excel.',
     span: 'Period',
     year: 'April {{first}} to March {{last}}',
     writing: 'Writing the file',

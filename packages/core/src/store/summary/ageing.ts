@@ -3,7 +3,7 @@ import type { Books } from '../books';
 import { only, type Sql, type SqlValue } from '../database';
 import { stillOwed } from '../oldestFirst';
 import { PAGE_ROWS, pageOf, type Page } from '../queries/conditions';
-import { STANDING, type CustomerLine } from '../queries/customers';
+import { IS_NAMESAKE, STANDING, type CustomerLine } from '../queries/customers';
 import { debtPaiseBetween, owingSince, type AccountAt } from '../queries/debts';
 import { selectBalances } from './dues';
 
@@ -22,7 +22,6 @@ export interface Ageing {
 }
 
 export interface Debtor extends CustomerLine {
-  phone: string | null;
   /** The part of the balance that is of the age asked for. All of it, if none was. */
   partPaise: number;
   owingSince: Instant;
@@ -109,8 +108,8 @@ export async function listDebtors(
            FROM (${DEBTORS_NOW}) d),
          page AS MATERIALIZED (
            SELECT * FROM parts d WHERE partPaise > 0 ORDER BY ${ORDER_BY[order]} LIMIT ${PAGE_ROWS + 1} OFFSET ?2)
-       SELECT d.customerId AS id, ifnull(c.name, '') AS name, c.village, c.phone, ${STANDING} AS standing,
-         d.balancePaise, d.partPaise, ${owingSince(ACCOUNT)} AS owingSince,
+       SELECT d.customerId AS id, ifnull(c.name, '') AS name, c.village, c.phone, c.notes,
+         ${IS_NAMESAKE} AS isNamesake, ${STANDING} AS standing, d.balancePaise, d.partPaise, ${owingSince(ACCOUNT)} AS owingSince,
          (SELECT max(paidAt) FROM payments WHERE customerId = d.customerId AND deleted = 0) AS lastPaidAt
        FROM page d LEFT JOIN customers c ON c.id = d.customerId ORDER BY ${ORDER_BY[order]}`,
       [ALL_TIME.until, offset],
