@@ -1,4 +1,4 @@
-export { isCashMove, type CashFlow } from '../rules/drawer';
+export { CASH_FLOWS, drawerAmountOf, isCashMove, type CashFlow } from '../rules/drawer';
 export type { EntryFacts } from '../store/changes/facts';
 export type { ChangeKind } from '../store/changes/replay';
 export * from '../store/commands/drawer';

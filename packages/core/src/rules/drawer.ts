@@ -1,9 +1,16 @@
 import type { Instant } from '../periods';
+import { MONEY, type Quantity } from '../quantities/limits';
 import type { DrawerKind } from '../rows/types';
 
 export const isCashMove = (kind: DrawerKind | CashFlow) => kind === 'takenHome' || kind === 'putIn';
 
-export const CASH_FLOWS = ['cashIn', 'cashOut', 'putIn', 'takenHome'] as const;
+/** A drawer can be empty, but no money is no move. A blank is never taken for an empty drawer. */
+export const drawerAmountOf = (kind: DrawerKind): Quantity => ({
+  unit: MONEY,
+  sign: isCashMove(kind) ? 'positive' : 'zeroOrMore',
+});
+
+export const CASH_FLOWS = ['cashIn', 'putIn', 'cashOut', 'takenHome'] as const;
 
 export type CashFlow = (typeof CASH_FLOWS)[number];
 

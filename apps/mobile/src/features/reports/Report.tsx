@@ -8,13 +8,14 @@ import { useSyncStatus } from '../../session/syncRunner';
 import { describeLag } from '../../shared/sync/syncWords';
 import { Comparisons } from './blocks/Comparisons';
 import { Days } from './blocks/Days';
-import { DeletedEntries } from './blocks/DeletedEntries';
 import { Dues } from './blocks/Dues';
 import { Expenses } from './blocks/Expenses';
 import { Grain } from './blocks/Grain';
 import { Headline } from './blocks/Headline';
 import { Payments } from './blocks/Payments';
 import { Records } from './blocks/Records';
+import { ChangesCard } from './drawer/ChangesCard';
+import { DrawerCard } from './drawer/DrawerCard';
 import { describeSoFar } from './periodWords';
 import { summaryText } from './summaryText';
 import type { ReportData } from './useReport';
@@ -39,16 +40,18 @@ export const Report = memo(function Report({ summary, mill, today, onOpenDay, on
   return (
     <>
       <Headline summary={summary} onAddExpense={() => onOpenFor('ExpenseForm')} onShare={share} />
+      {unit === 'day' && <DrawerCard summary={summary} />}
       {!summary.hasEntries && <Banner tint="muted" icon="information-outline" text={t(`reports.${unit}.empty`)} />}
       <Comparisons summary={summary} />
       {showsDetail && (
         <>
           {unit === 'month' && <Days summary={summary} onOpenDay={onOpenDay} />}
+          {unit === 'month' && <DrawerCard summary={summary} />}
           <Dues summary={summary} />
           <Expenses summary={summary} />
           <Grain summary={summary} />
           <Payments summary={summary} />
-          <DeletedEntries period={period} />
+          <ChangesCard summary={summary} />
           <Records period={period} onOpenAccountant={() => onOpenFor('Accountant')} />
         </>
       )}

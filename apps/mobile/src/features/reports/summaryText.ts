@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { amountOf, textOf, type FigureName } from '../../data/figures';
 import { formatKg } from '../../i18n/weights';
 import { apartFromCash } from './blocks/Payments';
+import { drawerLines } from './drawer/drawerLines';
 
 type Line = string | false | undefined;
 
@@ -60,6 +61,7 @@ export function summaryText(heading: string[], summary: Summary, lag?: string): 
   const paragraphs: Line[][] = [
     heading,
     totalLines(summary),
+    drawerLines(summary),
     apartFromCash(summary).map((figure) => line(t(`reports.${figure.method}.${figure.name}`), textOf(summary, figure))),
     duesLines(summary),
     CATEGORIES.map((category) =>

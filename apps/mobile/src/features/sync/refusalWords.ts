@@ -24,6 +24,8 @@ function valuesOf({ table, row }: Refusal): (string | false | null)[] {
       return [t(`kinds.${row.kind}`), formatMoney(row.amountPaise), row.note];
     case 'expenses':
       return [t(`categories.${row.category}`), formatMoney(row.amountPaise), row.note];
+    case 'drawerRecords':
+      return [t(`drawer.kinds.${row.kind}`), formatMoney(row.amountPaise), row.note];
     default:
       return [t('titles.Settings')];
   }

@@ -106,7 +106,6 @@ export const reports = {
       far: 'Far from the expected {{expected}}',
     },
     perKg: { title: 'For each kg ground', ground: '{{wheat}} of wheat', charges: 'Charges', expenses: 'All expenses' },
-    deletedEntries: 'Deleted entries',
     search: 'Name, note or amount',
     nothingFound: 'No entry found',
     searchHint: 'Try fewer letters, or the exact amount.',

@@ -2,6 +2,7 @@
 import { groupBy } from '../../groupBy';
 import { dayOf, type Instant, type TimeRange } from '../../periods';
 import { changesOf, type Change } from '../../rows/history';
+import { baseStampOf } from '../../rows/stamps';
 import { TABLES } from '../../rows/tables';
 import { MONEY_DIRECTIONS, type EntryKind } from '../queries/entries';
 import type { EntryFacts } from './facts';
@@ -22,7 +23,7 @@ export interface EntryChange extends Change {
   roundOffPaise: number;
 }
 
-/** An entry's traced fields at some time in its life. */
+/** An entry's traced fields at some time in its life, with its event time as `at`. */
 type State = Record<string, unknown>;
 
 function cashOf(state: State): number {
@@ -37,43 +38,53 @@ function isTold({ field, before, after }: Change['fields'][number]): boolean {
   return !isBetweenTimes || dayOf(before as Instant) !== dayOf(after as Instant);
 }
 
-const setting = ({ fields }: Change, side: 'before' | 'after'): State =>
-  Object.fromEntries(fields.map((each) => [each.field, each[side]]));
+const changeTo = (entry: EntryFacts, kind: ChangeKind, { at, by, fields }: Change, cashPaise: number): EntryChange => ({
+  kind,
+  entry,
+  at,
+  by,
+  fields,
+  cashPaise,
+  along: [],
+  roundOffPaise: kind === 'roundedOff' ? entry.roundOffPaise! : 0,
+});
 
-function replay(entry: EntryFacts, { from, until }: TimeRange): EntryChange[] {
-  const { table, kind, deleted, method, paise, roundOffPaise, createdBy, stamps, updatedAt } = entry;
-  const timeField = TABLES[table].eventTime;
-  const isInRange = (state: State) => (state[timeField] as Instant) >= from && (state[timeField] as Instant) < until;
-  const cashInRange = (state: State) => (isInRange(state) ? cashOf(state) : 0);
-  const done: EntryChange[] = [];
-  const note = (kind: ChangeKind, change: Change, effect: Partial<EntryChange>) =>
-    done.push({ ...change, kind, entry, along: [], cashPaise: 0, roundOffPaise: 0, ...effect });
+const sets = (name: string) => (edit: Change) => edit.fields.some(({ field }) => field === name);
 
-  const edits = changesOf(entry);
-  const editsOf = (field: string) => edits.filter(({ fields }) => fields.some((each) => each.field === field));
+/** Newest first. */
+function editsOf(entry: EntryFacts): Change[] {
+  const edits = entry.history ? changesOf(entry).reverse() : [];
+  if (!entry.deleted || edits.some(sets('deleted'))) return edits;
   // The first release kept no history, and so no name for a deletion.
-  if (deleted && !editsOf('deleted').length) {
-    const fields = [{ field: 'deleted', before: false, after: true }];
-    edits.push({ at: stamps?.deleted ?? updatedAt, by: null, fields });
-  }
+  const fields = [{ field: 'deleted', before: false, after: true }];
+  return [{ at: entry.stamps?.deleted ?? entry.updatedAt, by: null, fields }, ...edits];
+}
 
-  const making: Change = { at: stamps?.base ?? updatedAt, by: createdBy, fields: [] };
-  let state: State = { kind, deleted, method, amountPaise: paise, [timeField]: entry.at };
-  if (roundOffPaise && !deleted && isInRange(state)) {
-    note('roundedOff', { ...(editsOf('roundOffPaise').pop() ?? making), fields: [] }, { roundOffPaise });
+/** Walks backwards, from the entry as it stands to the entry as it was made. */
+function replay(entry: EntryFacts, { from, until }: TimeRange): EntryChange[] {
+  const { kind, at, deleted, method, paise, stamps } = entry;
+  const timeField = TABLES[entry.table].eventTime;
+  const state: State = { kind, at, deleted, method, amountPaise: paise };
+  const isInRange = () => (state.at as Instant) >= from && (state.at as Instant) < until;
+  const cashInRange = () => (isInRange() ? cashOf(state) : 0);
+  const making: Change = { at: baseStampOf(entry), by: entry.createdBy, fields: [] };
+  const edits = editsOf(entry);
+  const done: EntryChange[] = [];
+
+  if (entry.roundOffPaise && !deleted && isInRange()) {
+    done.push(changeTo(entry, 'roundedOff', edits.find(sets('roundOffPaise')) ?? making, 0));
   }
-  // Backwards, from the entry as it stands to the entry as it was made.
-  for (const edit of edits.reverse()) {
-    const after = state;
-    state = { ...after, ...setting(edit, 'before') };
-    const fields = edit.fields.filter(isTold);
-    if (!fields.length || ![state, after].some(isInRange)) continue;
-    const kind = setting(edit, 'after').deleted ? 'deleted' : 'changed';
-    note(kind, { ...edit, fields }, { cashPaise: cashInRange(after) - cashInRange(state) });
+  for (const edit of edits) {
+    const after = { isInRange: isInRange(), cashPaise: cashInRange(), isDeleted: state.deleted };
+    for (const { field, before } of edit.fields) state[field === timeField ? 'at' : field] = before;
+    const concernsRange = after.isInRange || isInRange();
+    if (!concernsRange || !edit.fields.some(isTold)) continue;
+    const isDeletion = after.isDeleted && !state.deleted;
+    done.push(changeTo(entry, isDeletion ? 'deleted' : 'changed', edit, after.cashPaise - cashInRange()));
   }
   // A change of date sets `dayOnly` too, and then gives it a stamp of its own.
   const wasMadeForEarlierDay = entry.dayOnly && stamps?.dayOnly === undefined;
-  if (wasMadeForEarlierDay && isInRange(state)) note('backDated', making, { cashPaise: cashOf(state) });
+  if (wasMadeForEarlierDay && isInRange()) done.push(changeTo(entry, 'backDated', making, cashOf(state)));
   return done;
 }
 

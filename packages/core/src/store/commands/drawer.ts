@@ -1,7 +1,8 @@
 import { dayOf, rangeOfDays, type Day } from '../../periods';
 import { refuse } from '../../problem';
+import { checkQuantity } from '../../quantities/limits';
 import type { DrawerKind, DrawerRecord } from '../../rows/types';
-import { isCashMove } from '../../rules/drawer';
+import { drawerAmountOf, isCashMove } from '../../rules/drawer';
 import type { Action } from '../action';
 import type { Books } from '../books';
 import { selectCashLines } from '../drawer/cashLines';
@@ -54,9 +55,9 @@ async function valuesFor(action: Action, { kind, day, isBeforeCount }: DrawerInp
   return placeMove(action, day, dating, isBeforeCount);
 }
 
-/** A drawer can be empty, but no money is no move. */
-function checkAmount(kind: DrawerKind, amountPaise: number | undefined): void {
-  if (isCashMove(kind) && amountPaise === 0) refuse('not_above_zero', 'amountPaise');
+function checkAmount(kind: DrawerKind, amountPaise: number): void {
+  const problem = checkQuantity(drawerAmountOf(kind), amountPaise);
+  if (problem) refuse(problem.code, 'amountPaise', problem.values);
 }
 
 /** A second count of a day takes the place of the first. */
@@ -78,7 +79,7 @@ export function editDrawerRecord(
   return act(books, async (action) => {
     const record = await requireRow(action.sql, 'drawerRecords', id);
     if (record.deleted) refuse('not_found');
-    checkAmount(record.kind, amountPaise);
+    checkAmount(record.kind, amountPaise ?? record.amountPaise);
     const held = { at: record.madeAt, dayOnly: record.dayOnly };
     const changesSide = isCashMove(record.kind) && isBeforeCount !== undefined;
     const placed = changesSide && (await placeMove(action, dayOf(held.at), held, isBeforeCount));

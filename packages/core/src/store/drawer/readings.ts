@@ -1,5 +1,5 @@
 // A reading says what the drawer held: a count, or a morning's cash that the Owner typed. Cash is carried from the last.
-import { dayOf, rangeOfDays, type Day, type TimeRange } from '../../periods';
+import { DAY_MS, localTimeOf, startOfDay, toIso, type Day, type Instant, type TimeRange } from '../../periods';
 import type { Cut } from '../../rules/drawer';
 import type { Sql } from '../database';
 
@@ -20,13 +20,19 @@ const SELECT_READINGS = `
     AND madeAt >= ifnull((SELECT madeAt ${READINGS} AND madeAt < ?1 ORDER BY madeAt DESC LIMIT 1), ?1) AND madeAt < ?2
   ORDER BY madeAt, kind = 'count', updatedAt, id`;
 
+/** An instant's day and its end. Through `dayOf` and `rangeOfDays`, a month of counts would cost more than its queries. */
+function dayAround(at: Instant): { day: Day; until: Instant } {
+  const localMs = localTimeOf(at).valueOf();
+  const dateAt = (ms: number) => toIso(ms).slice(0, 10);
+  return { day: dateAt(localMs), until: startOfDay(dateAt(localMs + DAY_MS)) };
+}
+
 /** The last reading before the range, then those in it, oldest first. Of a day's counts only the last stands. */
 export async function selectReadings(sql: Sql, { from, until }: TimeRange): Promise<Reading[]> {
   const found = await sql.all<Omit<Reading, 'day' | 'anyTimeUntil'>>(SELECT_READINGS, [from, until]);
-  const readings = found.map((reading): Reading => {
-    const day = dayOf(reading.at);
-    const anyTimeUntil = reading.kind === 'count' ? rangeOfDays(day, day).until : reading.at;
-    return { ...reading, day, anyTimeUntil };
+  const readings = found.map(({ id, kind, at, paise, expectedThenPaise }): Reading => {
+    const { day, until } = dayAround(at);
+    return { id, kind, at, paise, expectedThenPaise, day, anyTimeUntil: kind === 'count' ? until : at };
   });
   const lastCounts = new Map(readings.filter(({ kind }) => kind === 'count').map((count) => [count.day, count]));
   return readings.filter((reading) => reading.kind === 'morning' || reading === lastCounts.get(reading.day));

@@ -4,6 +4,7 @@ import { isBefore, isCashMove, type CashFlow } from '../../rules/drawer';
 import type { Books } from '../books';
 import { selectFactsOf, type EntryFacts } from '../changes/facts';
 import type { Sql } from '../database';
+import { selectCashLines } from '../drawer/cashLines';
 import { selectDrawerDay, type DayCount, type DrawerDay } from '../drawer/day';
 import { selectDrawerMonth } from '../drawer/month';
 import { selectDayReadings } from '../drawer/readings';
@@ -75,6 +76,16 @@ export interface DrawerFigure {
   period: Period;
   flow: CashFlow;
   side?: CountSide;
+}
+
+export function readDrawerFigure(books: Books, { period, flow, side }: DrawerFigure): Promise<number> {
+  return books.database.read(async (sql) => {
+    const range = rangeOf(period);
+    const sideOf = side && (await selectSideOf(sql, range));
+    return (await selectCashLines(sql, range))
+      .filter((line) => line.flow === flow && sideOf?.(line.at, line.isAnyTime) === side)
+      .reduce((sum, { paise }) => sum + Math.abs(paise), 0);
+  });
 }
 
 /** What adds up to a figure, oldest first. */

@@ -54,9 +54,13 @@ export async function selectChanges(sql: Sql, range: TimeRange): Promise<Changes
   ];
   if (!parts.length) return null;
   const names = await selectMemberNames(sql);
-  const people = [...groupBy(parts, ({ by }) => by)].map(([memberId, own]) => {
-    const kinds = CHANGE_KINDS.map((kind) => ({ kind, ...totalsOf(own.filter((part) => part.kind === kind)) }));
-    return { memberId, name: names.get(memberId) ?? null, ...totalsOf(own), kinds: kinds.filter(({ count }) => count) };
+  const people = [...groupBy(parts, ({ by }) => by)].map(([memberId, own]): PersonChanges => {
+    const byKind = groupBy(own, ({ kind }) => kind);
+    const kinds = CHANGE_KINDS.filter((kind) => byKind.has(kind)).map((kind) => ({
+      kind,
+      ...totalsOf(byKind.get(kind)!),
+    }));
+    return { memberId, name: names.get(memberId) ?? null, kinds, ...totalsOf(own) };
   });
-  return { ...totalsOf(parts), people: people.sort((a, b) => a.cashPaise - b.cashPaise || b.count - a.count) };
+  return { people: people.sort((a, b) => a.cashPaise - b.cashPaise || b.count - a.count), ...totalsOf(parts) };
 }

@@ -1,7 +1,9 @@
 import type { Period } from '../../periods';
 import { nowIn, type Books } from '../books';
 import type { Sql } from '../database';
+import { selectChanges, type Changes } from './changes';
 import { selectComparisons, type Comparison } from './comparison';
+import { selectDrawer, type Drawer } from './drawer';
 import { selectDuesTotals, type DuesTotals } from './dues';
 import { perKgOf, selectExpectedYield, type PerKg } from './grinding';
 import { selectTakings, type Takings } from './takings';
@@ -20,6 +22,9 @@ export interface Summary extends Takings {
   perKg: PerKg | null;
   dues: Dues;
   comparisons: Comparison[];
+  drawer: Drawer;
+  /** Null when nothing was deleted, changed, back-dated or rounded off. */
+  changes: Changes | null;
 }
 
 async function selectDues(sql: Sql, takings: Takings): Promise<Dues> {
@@ -44,6 +49,8 @@ export function readSummary(books: Books, period: Period): Promise<Summary> {
       perKg: perKgOf(takings),
       dues: await selectDues(sql, takings),
       comparisons: await selectComparisons(sql, takings, nowIn(books)),
+      drawer: await selectDrawer(sql, takings),
+      changes: await selectChanges(sql, takings.range),
     };
   });
 }

@@ -1,3 +1,18 @@
 import type { StackScreens } from '../../../navigation/stackScreen';
+import { ChangesScreen } from './ChangesScreen';
+import { CloseDayScreen } from './CloseDayScreen';
+import { DrawerFigureScreen } from './DrawerFigureScreen';
+import { DrawerFormScreen } from './DrawerFormScreen';
+import { UnevenDaysScreen } from './UnevenDaysScreen';
 
-export const drawerScreens: StackScreens = {};
+export const drawerScreens: StackScreens = {
+  CloseDay: { component: CloseDayScreen, title: (t) => t('drawer.close'), isOwners: true },
+  DrawerForm: {
+    component: DrawerFormScreen,
+    title: (t, { id, kind }) => t(id ? `drawer.kinds.${kind}` : `drawer.actions.${kind}`),
+    isOwners: true,
+  },
+  DrawerFigure: { component: DrawerFigureScreen, title: (t, { flow }) => t(`drawer.flows.${flow}`), isOwners: true },
+  UnevenDays: { component: UnevenDaysScreen, title: (t) => t('drawer.month.uneven'), isOwners: true },
+  Changes: { component: ChangesScreen, title: (t) => t('changes.title'), isOwners: true },
+};

@@ -1,0 +1,96 @@
+import { formatMoney, type DrawerDay, type DrawerMonth, type Period, type Summary } from '@mill/core';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { FigureLine } from '../../../components/FigureLine';
+import { Panel } from '../../../components/Panel';
+import { StatGrid } from '../../../components/StatGrid';
+import { dotted } from '../../../i18n/describe';
+import { useNavigator } from '../../../navigation/routes';
+import {
+  describeExpected,
+  describeMonthOver,
+  describeUnevenDay,
+  monthFlowsOf,
+  toneOfOver,
+  verdictOf,
+} from './drawerWords';
+import { useDayTerms, useFlowTerms } from './useTerms';
+
+function DayDrawer({ drawer }: { drawer: DrawerDay }) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const { day, count, leftPaise } = drawer;
+  const onPress = () => navigator.push('CloseDay', { day });
+  const terms = useDayTerms(drawer).map(({ sign, label, ...term }) => ({
+    ...term,
+    label: sign ? `${sign} ${label}` : label,
+  }));
+  return (
+    <>
+      <StatGrid columns={3} variant="strong" stats={terms} />
+      <FigureLine sign="=" {...describeExpected(drawer)} onPress={onPress} />
+      {!count && <Button kind="plain" icon="cash-check" label={t('drawer.close')} onPress={onPress} />}
+      {count && (
+        <FigureLine
+          label={t('drawer.kinds.count')}
+          value={formatMoney(count.paise)}
+          note={leftPaise !== count.paise && t('drawer.leftNote', { amount: formatMoney(leftPaise!) })}
+          onPress={onPress}
+        />
+      )}
+      {count && count.overPaise !== null && <FigureLine {...verdictOf(count.overPaise)} onPress={onPress} />}
+      {count?.isCashChanged && <Banner text={t('drawer.changed')} onPress={onPress} />}
+    </>
+  );
+}
+
+/** The rest are a tap away. */
+const NAMED_DAYS = 3;
+
+function UnevenLine({ drawer, period }: { drawer: DrawerMonth; period: Period }) {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const { checkedDays, unevenDays, overPaise } = drawer;
+  const label = t('drawer.month.uneven');
+  const value = describeMonthOver(drawer);
+  if (!checkedDays) return <FigureLine isRuled label={label} value={value} tone="muted" />;
+  const unnamed = unevenDays.length - NAMED_DAYS;
+  const days = dotted(
+    ...unevenDays.slice(0, NAMED_DAYS).map(describeUnevenDay),
+    unnamed > 0 && t('drawer.month.moreDays', { count: unnamed }),
+  );
+  return (
+    <FigureLine
+      isRuled
+      label={label}
+      value={value}
+      tone={toneOfOver(overPaise)}
+      note={days || t('drawer.month.allRight', { count: checkedDays })}
+      onPress={() => navigator.push('UnevenDays', { period })}
+    />
+  );
+}
+
+function MonthDrawer({ drawer, period, byMethod }: Pick<Summary, 'period' | 'byMethod'> & { drawer: DrawerMonth }) {
+  const terms = useFlowTerms()(monthFlowsOf(byMethod, drawer), { period }, ['cashIn', 'cashOut']);
+  return (
+    <>
+      <StatGrid columns={terms.length === 3 ? 3 : 2} variant="strong" stats={terms} />
+      <UnevenLine drawer={drawer} period={period} />
+    </>
+  );
+}
+
+export function DrawerCard({ summary: { drawer, period, byMethod } }: { summary: Summary }) {
+  const { t } = useTranslation();
+  return (
+    <Panel title={t('drawer.title')}>
+      {drawer.unit === 'day' ? (
+        <DayDrawer drawer={drawer} />
+      ) : (
+        <MonthDrawer drawer={drawer} period={period} byMethod={byMethod} />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,55 @@
+import { bringBackDrawerRecord, dayOf, formatMoney, type DrawerKind, type DrawerRecord } from '@mill/core';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { attempt, confirm } from '../../../components/questions';
+import { useBooks } from '../../../data/books';
+import { formatShortDate, formatShortDateTime } from '../../../i18n/dates';
+import { dotted } from '../../../i18n/describe';
+import { useNavigator } from '../../../navigation/routes';
+
+export const RECORD_ICONS: Record<DrawerKind, IconName> = {
+  morning: 'weather-sunset-up',
+  count: 'cash-check',
+  takenHome: 'home-export-outline',
+  putIn: 'cash-plus',
+};
+
+/** Opens a record to change it, or offers to bring a deleted one back. */
+export function useOpenRecord() {
+  const { t } = useTranslation();
+  const books = useBooks();
+  const navigator = useNavigator();
+  return async ({ id, kind, madeAt, deleted }: DrawerRecord) => {
+    if (!deleted) return navigator.push('DrawerForm', { id, kind, day: dayOf(madeAt) });
+    const isSure = await confirm({
+      title: t('drawer.bringBackTitle'),
+      icon: 'restore',
+      label: t('customers.bringBack'),
+    });
+    if (isSure) await attempt(() => bringBackDrawerRecord(books, id));
+  };
+}
+
+export function RecordRow({ record, isReplaced }: { record: DrawerRecord; isReplaced?: boolean }) {
+  const { t } = useTranslation();
+  const open = useOpenRecord();
+  const { kind, amountPaise, madeAt, dayOnly, note, deleted, history } = record;
+  const firstPaise = (history?.find(({ field }) => field === 'amountPaise')?.value ?? amountPaise) as number;
+  return (
+    <ListRow
+      icon={deleted ? 'delete-outline' : RECORD_ICONS[kind]}
+      tint="muted"
+      title={t(`drawer.kinds.${kind}`)}
+      subtitle={dotted(
+        dayOnly ? formatShortDate(madeAt) : formatShortDateTime(madeAt),
+        note,
+        firstPaise !== amountPaise && t('drawer.was', { amount: formatMoney(firstPaise) }),
+        deleted ? t('drawer.since.deleted') : isReplaced && t('drawer.replaced'),
+      )}
+      figure={formatMoney(amountPaise)}
+      isStruck={deleted || isReplaced}
+      onPress={() => open(record)}
+    />
+  );
+}
