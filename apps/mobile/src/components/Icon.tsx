@@ -1,11 +1,13 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { memo, type ComponentProps } from 'react';
+import type GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { radius, size, TINTS, type Tint, type Tone } from '../design/tokens';
 
-export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+/** Write each name out in full, in quotes: a build keeps only the icons that it finds so. */
+export type IconName = keyof typeof GLYPHS;
 
 export const Icon = memo(function Icon({
   name,
