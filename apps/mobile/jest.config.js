@@ -6,7 +6,7 @@ const project = (platform) => ({
   setupFiles: ['<rootDir>/test/standIns.ts'],
   // These ship as ES modules, which Jest must compile as Metro does.
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@streamparser))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@streamparser|uuid))',
   ],
 });
 

@@ -21,6 +21,7 @@ jest.mock('expo-crypto/build/ExpoCrypto', () => {
   const crypto = jest.requireActual('node:crypto');
   return {
     randomUUID: crypto.randomUUID,
+    getRandomValues: crypto.randomFillSync,
     digestStringAsync: async (_, text) => crypto.createHash('sha256').update(text).digest('hex'),
   };
 });
@@ -29,11 +30,6 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePick
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
-
-jest.mock('react-native/Libraries/Components/ToastAndroid/NativeToastAndroid', () => ({
-  show: jest.fn(),
-  getConstants: () => ({ LONG: 1 }),
-}));
 
 jest.unmock('react-native/Libraries/AppState/AppState');
 jest.mock('react-native/Libraries/AppState/NativeAppState', () => ({

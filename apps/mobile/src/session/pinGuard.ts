@@ -1,6 +1,6 @@
 import { afterServerTime, afterWaiting, afterWrongPin, NO_FAILED_TRIES, type Instant } from '@mill/core';
 import { createStore } from 'zustand';
-import { device, readClocks, sha256 } from '../native/device';
+import { readClocks, sha256, unguessableId } from '../native/device';
 import { deleteStored, readStored, writeStored, type DeviceSecurity, type PinKey } from './stored';
 
 const TICK_MS = 1000;
@@ -25,7 +25,7 @@ export class PinGuard {
   }
 
   async choose(pin: string): Promise<void> {
-    const salt = device.newId();
+    const salt = unguessableId();
     await this.replace({ ...NO_FAILED_TRIES, salt, pinHash: await sha256(salt + pin) });
   }
 

@@ -1,7 +1,7 @@
 import { checkSameServer, fromWire, phoneIdOf, type Phone, type SignIn, type WireRow } from '@mill/core';
 import { httpApi } from '../api/httpApi';
 import { queryClient, refreshQueries } from '../data/queryClient';
-import { device, sha256 } from '../native/device';
+import { sha256, unguessableId } from '../native/device';
 import { claimStorage } from '../native/storageClaim';
 import { forgetOffer } from './earlierBooks';
 import { appPin, keptPin, lock } from './pin';
@@ -107,7 +107,7 @@ export const changeSeat = (session: OpenSession, member: WireRow) =>
 /** Rejects, with nothing changed and the token unsent, unless the same server answers at the new address. */
 export async function moveToAddress(session: OpenSession, address: string): Promise<void> {
   const { account } = session;
-  await checkSameServer(httpApi(address), { address, token: account.token, challenge: device.newId() }, sha256);
+  await checkSameServer(httpApi(address), { address, token: account.token, challenge: unguessableId() }, sha256);
   await reopen(session, { ...account, server: address }).catch(fail);
 }
 

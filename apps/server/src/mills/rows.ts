@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   ApiError,
   readStoredRow,
@@ -11,6 +10,7 @@ import {
   type TableRow,
 } from '@mill/core';
 import { sql } from 'kysely';
+import { v7 as timeOrderedId } from 'uuid';
 import { isInList } from '../database/lists';
 import type { Db } from '../database/schema';
 
@@ -71,7 +71,7 @@ export function millCopy(db: Db, millId: string): MillCopy {
         .execute();
       return found.map(({ body }) => readStoredRow('orders', body).row as Order);
     },
-    newId: randomUUID,
+    newId: timeOrderedId,
   };
 }
 
