@@ -5,7 +5,10 @@ import { fieldsOf, type Stamped, type Stamps, type TableName } from './types';
 /** The stamp of an added field that nobody has set. It loses every merge, so a writer who lacks the field cannot clear it. */
 export const NEVER_SET: Instant = 0;
 
-const isUnset = (row: Stamped, [{ name, added }]: FieldGroup) => !!added && fieldsOf(row)[name] === added.unset;
+function isUnset(row: Stamped, group: FieldGroup): boolean {
+  const { name, added } = group[0];
+  return !!added && fieldsOf(row)[name] === added.unset;
+}
 
 /** The stamp of the fields that no edit has touched. */
 export const baseStampOf = ({ stamps, updatedAt }: Stamped): Instant => stamps?.base ?? updatedAt;
@@ -21,12 +24,21 @@ export function withStamps<Row extends Stamped>(
   row: Row,
   stampFor: (group: FieldGroup) => Instant,
 ): Row {
-  const stamped = FIELD_GROUPS[table].map((group) => ({ group, stamp: stampFor(group) }));
-  const base = Math.min(...stamped.filter(({ group }) => !group[0].added).map(({ stamp }) => stamp));
-  const listed = stamped.filter(({ group, stamp }) => stamp !== (isUnset(row, group) ? NEVER_SET : base));
-  const stamps: Stamps = { base };
-  for (const { group, stamp } of listed) for (const { name } of group) stamps[name] = stamp;
-  return { ...row, updatedAt: Math.max(...stamped.map(({ stamp }) => stamp)), stamps: listed.length ? stamps : null };
+  // Plain loops: a first sync comes here for every order, and a phone's engine is slow at making closures and lists.
+  const groups = FIELD_GROUPS[table];
+  const times = groups.map(stampFor);
+  const stamps: Stamps = { base: Infinity };
+  for (let place = 0; place < groups.length; place++) {
+    if (!groups[place]![0].added) stamps.base = Math.min(stamps.base, times[place]!);
+  }
+  let isListed = false;
+  for (let place = 0; place < groups.length; place++) {
+    const group = groups[place]!;
+    if (times[place] === (isUnset(row, group) ? NEVER_SET : stamps.base)) continue;
+    for (const { name } of group) stamps[name] = times[place];
+    isListed = true;
+  }
+  return { ...row, updatedAt: Math.max(...times), stamps: isListed ? stamps : null };
 }
 
 export const differ = (a: Stamped, b: Stamped, group: FieldGroup) =>

@@ -66,6 +66,13 @@ export const WIRE_SCHEMAS = perTable((table) =>
   ),
 );
 
+/** A row that gains its fields one by one becomes a hash table in V8, and every later copy of it is slow. */
+const BLANK_ROWS = perTable((table) =>
+  Object.fromEntries(
+    ['id', 'updatedAt', 'stamps', ...FIELD_LISTS[table].map(({ name }) => name)].map((name) => [name, null]),
+  ),
+);
+
 function readStamps(table: TableName, row: Stamped, input: WireRow, stamps: Stamps): Stamped {
   if (Object.values(stamps).some((stamp) => stamp! > row.updatedAt)) {
     throw new WireError('stamps must not be after updatedAt');
@@ -108,7 +115,7 @@ export function fromWire(table: unknown, input: unknown): TableRow & { millId: s
   }
   const { id, updatedAt, stamps } = parsed.data;
   const wire = fieldsOf(parsed.data);
-  let row: Stamped = { id, updatedAt, stamps: null };
+  let row: Stamped = { ...BLANK_ROWS[table], id, updatedAt, stamps: null };
   let needsStamps = !!stamps;
   for (const { name, wireName, added } of FIELD_LISTS[table]) {
     fieldsOf(row)[name] = wire[wireName];

@@ -38,9 +38,12 @@ function asJson(table: TableName, columns: string[], rows: object[]): string {
 /** The LIMIT makes SQLite parse each row once, and not once for each column. */
 const EACH_ROW = '(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)';
 
+/** With a bare number in place of the path, SQLite builds the path anew for each value, and takes twice as long. */
+const valueAt = (index: number) => `value ->> '$[${index}]'`;
+
 const UPSERTS = perTable((table) => {
   const columns = [...ROW_COLUMNS[table], ...Object.keys(QUERY_COLUMNS[table] ?? {})];
-  const values = Object.fromEntries(columns.map((column, index) => [column, `value ->> ${index}`]));
+  const values = Object.fromEntries(columns.map((column, index) => [column, valueAt(index)]));
   const { customerId } = values;
   if (customerId) values.customerId = survivorOf(customerId);
   if (ACCOUNT_TABLES.some((each) => each === table)) values.enteredFor = ifMerged(customerId!);
@@ -55,7 +58,7 @@ const UPSERTS = perTable((table) => {
 });
 
 const RESTATED = ['id', ...STATE_COLUMNS, 'changePaise', 'cancelled', 'conflicts'];
-const RESTATE = `UPDATE orders SET ${RESTATED.map((column, index) => `${column} = value ->> ${index}`)
+const RESTATE = `UPDATE orders SET ${RESTATED.map((column, index) => `${column} = ${valueAt(index)}`)
   .slice(1)
   .join(', ')}
   FROM ${EACH_ROW} WHERE orders.id = value ->> 0`;
