@@ -21,6 +21,15 @@ export async function withProgress<Result>(
   return work(report).finally(() => useProgress.setState(null, true));
 }
 
+export function ProgressBar({ label, percent }: { label: string; percent: number }) {
+  return (
+    <View accessible role="progressbar" aria-label={label} aria-valuenow={percent} style={layout.stack}>
+      <Bar part={percent} whole={100} tone="primary" />
+      <Text tone="muted">{formatPercent(percent * 100)}</Text>
+    </View>
+  );
+}
+
 const stayOpen = () => undefined;
 
 export function ProgressDialog() {
@@ -29,11 +38,8 @@ export function ProgressDialog() {
   const { title, percent } = progress;
   return (
     <Dialog label={title} onClose={stayOpen}>
-      <View accessible role="progressbar" aria-label={title} aria-valuenow={percent} style={layout.stack}>
-        <Text variant="section">{title}</Text>
-        <Bar part={percent} whole={100} tone="primary" />
-        <Text tone="muted">{formatPercent(percent * 100)}</Text>
-      </View>
+      <Text variant="section">{title}</Text>
+      <ProgressBar label={title} percent={percent} />
     </Dialog>
   );
 }

@@ -61,8 +61,9 @@ export class SyncRunner {
       return reply;
     };
     this.engine = new SyncEngine(books, { ...api, pull }, (progress) => {
+      const hasSentMore = progress.sentRows !== useSyncStatus.getState().progress?.sentRows;
       this.publish({ progress });
-      void this.publishStanding();
+      if (hasSentMore) void this.publishStanding();
     });
   }
 

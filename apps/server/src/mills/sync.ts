@@ -11,6 +11,7 @@ import {
 import { revocationsBetween } from '../access/revocations';
 import { callerFor, type Caller, type Session } from '../auth/sessions';
 import type { Context } from '../context';
+import type { Db } from '../database/schema';
 import { checkCommit, fromStored, millCopy } from './rows';
 import { writeAs } from './writeAs';
 
@@ -22,6 +23,16 @@ export function pushRows(context: Context, session: Session, rows: unknown[], co
     await writer.storeWithin(context.settings.MAX_MILL_MB, writes);
     return { results, serverTime: toIso(context.clock()), commit: writer.commit };
   });
+}
+
+/** Rounded up, because it also counts rows that staff may not read. */
+async function roughRowCount(db: Db, millId: string): Promise<number> {
+  const { rows } = await db
+    .selectFrom('mill_rows')
+    .select(db.fn.countAll<number>().as('rows'))
+    .where('mill_id', '=', millId)
+    .executeTakeFirstOrThrow();
+  return Math.ceil(rows / 1000) * 1000;
 }
 
 export async function pullRows(
@@ -73,6 +84,7 @@ export async function pullRows(
     revocations: await revocationsBetween(db, millId, since ?? -1, cursor),
     cursor: toIso(cursor),
     more,
+    aboutRows: more && since === undefined ? await roughRowCount(db, millId) : undefined,
     serverTime: toIso(now),
     commit: head.commit_token,
   };

@@ -9,6 +9,8 @@ const DAY_MS = 86_400_000;
 export class Seat {
   isOffline = false;
   clockErrorMs = 0;
+  /** The app shows nothing but its progress then. */
+  isInFirstSync = false;
   phone;
   /** What the user wrote, by its place in the outbox. */
   private readonly written = new Map();
@@ -72,7 +74,7 @@ export class Seat {
     if (this.isOffline || random.chance(0.05)) throw new core.ApiError('unreachable');
     if (random.chance(0.1)) await call();
     const reply = await call();
-    if (random.chance(0.15)) await this.work();
+    if (random.chance(0.15) && !this.isInFirstSync) await this.work();
     if (random.chance(0.1)) throw new core.ApiError('timed_out');
     return reply;
   }
@@ -112,6 +114,7 @@ export class Seat {
   }
 
   async sync() {
+    this.isInFirstSync = (await core.readSyncStanding(this.phone.books)).lastSyncedAt === null;
     try {
       await this.phone.sync();
     } catch (error) {

@@ -5,10 +5,12 @@ import { onThisPhone } from '../rules/permissions';
 import { Database, type Sql, type Transaction } from './database';
 import { readDeviceState, writeDeviceState } from './deviceState';
 import { migrate } from './migrations';
+import { ensureIndexes } from './withoutIndexes';
 
 export interface Device {
   /** The phone's own clock, which may be wrong. */
   clock(): Reading;
+  /** For a row. It may tell when it was made, so it is no secret. */
   newId(): string;
 }
 
@@ -42,6 +44,8 @@ const SETTINGS = `
 export async function openBooks(sql: Sql, holder: Device & Pick<Books, 'millId' | 'actor'>): Promise<Books> {
   await sql.script(SETTINGS);
   const database = new Database(sql);
+  // A first sync may have been killed halfway, and a migration expects the schema that the last one left.
+  await ensureIndexes(database);
   await migrate(database);
   return { ...holder, database, clockMemory: (await database.read(readDeviceState)).clock };
 }

@@ -9,6 +9,8 @@ export interface DeviceState {
   clock: ClockMemory;
   /** Null until the first sync has fetched everything. */
   lastSyncedAt: Instant | null;
+  /** How far a first sync of several pages has come. */
+  download: { fetchedRows: number; aboutRows: number } | null;
   lastBackupAt: Instant | null;
   /** Some came with an earlier mill's books, and the server is yet to hear them. */
   hasCarriedRevocations: boolean;
@@ -19,6 +21,7 @@ const NEW_DEVICE: DeviceState = {
   commit: null,
   clock: NEW_CLOCK,
   lastSyncedAt: null,
+  download: null,
   lastBackupAt: null,
   hasCarriedRevocations: false,
 };

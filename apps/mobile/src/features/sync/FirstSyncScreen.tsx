@@ -4,11 +4,27 @@ import { Gateway } from '../../components/Gateway';
 import { Failure, Spinner } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { ProgressBar } from '../../components/progress';
 import { useSession } from '../../session/sessionState';
 import { useSyncStatus } from '../../session/syncRunner';
 import { confirmSignOut } from '../../shared/signIn/confirmSignOut';
 import { DateQuestion } from '../../shared/sync/DateQuestion';
-import { describeProgress } from '../../shared/sync/syncWords';
+
+function Fetching({ fraction }: { fraction: number | undefined }) {
+  const { t } = useTranslation();
+  const title = t('sync.firstTitle');
+  const isAllHere = fraction === 1;
+  return (
+    <>
+      <Notice
+        icon="cloud-download-outline"
+        title={title}
+        body={t(isAllHere ? 'sync.firstArranging' : 'sync.firstBody')}
+      />
+      {fraction === undefined ? <Spinner /> : <ProgressBar label={title} percent={Math.floor(fraction * 100)} />}
+    </>
+  );
+}
 
 /** Half of the books would show wrong balances, so nothing opens until all of them are here. */
 export function FirstSyncScreen() {
@@ -22,13 +38,7 @@ export function FirstSyncScreen() {
         {failure && !progress ? (
           <Failure error={failure} onRetry={() => sync.syncNow()} />
         ) : (
-          <Notice
-            icon="cloud-download-outline"
-            title={t('sync.firstTitle')}
-            body={describeProgress(progress ?? { sentRows: 0, receivedRows: 0 })}
-          >
-            <Spinner />
-          </Notice>
+          <Fetching fraction={progress?.fraction} />
         )}
         <Button kind="plain" icon="logout" label={t('settings.signOut')} onPress={confirmSignOut} />
       </Page>

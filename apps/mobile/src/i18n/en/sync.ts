@@ -20,5 +20,7 @@ export const sync = {
     refusedTitle: 'Changes that were refused',
     dismiss: 'Dismiss',
     firstTitle: 'Fetching the mill’s books',
+    firstBody: 'Keep the app open. If it stops, it will carry on from here.',
+    firstArranging: 'Everything is here. Putting it in order…',
   },
 } as const;

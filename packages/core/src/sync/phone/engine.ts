@@ -1,25 +1,29 @@
-import { fromWire, toWire } from '../../rows/wire';
+import { toWire } from '../../rows/wire';
 import { actForSync } from '../../store/action';
 import type { Books } from '../../store/books';
+import type { Transaction } from '../../store/database';
 import { readDeviceState, writeDeviceState } from '../../store/deviceState';
 import { reviewArrivals } from '../../store/doubts/review';
 import { countPending, entriesAfter, recordAttempt, type OutboxEntry } from '../../store/outbox';
 import { countRefusals } from '../../store/refusals';
 import { confirmRecentTimes, hearServer, watchClock } from '../../store/timekeeping';
+import { ensureIndexes } from '../../store/withoutIndexes';
 import { ApiError, isApiFailure, MAX_PULL_ROWS, type Api } from '../protocol';
 import { applyPulled } from './applyPull';
 import { applyPushResults } from './applyPushResults';
+import { countPage, downloadAfter } from './download';
+import { anotherMill, readPage, type Page } from './page';
 import { recoverFromRollback } from './recovery';
-import { withRecovery } from './withRecovery';
+import { repeatingIfShutOut, withRecovery } from './withRecovery';
 
 const MAX_BATCH_ROWS = 500;
 const MIN_BATCH_ROWS = 10;
 
-const anotherMill = () => new ApiError('signed_out', 'This sign-in is for another mill.');
-
 export interface SyncProgress {
   sentRows: number;
   receivedRows: number;
+  /** How much of a long first sync is here, from 0 to 1, with what earlier tries fetched. */
+  fraction?: number;
 }
 
 export function readSyncStanding(books: Books) {
@@ -41,10 +45,10 @@ export class SyncEngine {
 
   constructor(
     private readonly books: Books,
-    api: Api,
+    private readonly plainApi: Api,
     private readonly onProgress?: (progress: SyncProgress) => void,
   ) {
-    this.api = withRecovery(books, api);
+    this.api = withRecovery(books, plainApi);
   }
 
   /** Resolves once everything saved before the call is sent. A failure leaves the outbox as it was. */
@@ -78,6 +82,8 @@ export class SyncEngine {
     for (let afterId = 0; ;) {
       const entries = await database.read((sql) => entriesAfter(sql, afterId, this.batchRows));
       if (!entries.length) return;
+      // Settling an entry runs queries, and a first sync may have stopped halfway.
+      await ensureIndexes(database);
       const isUndated = entries.some(({ guess }) => guess);
       await (isUndated ? this.confirmTimes() : this.push(entries)).catch(async (error: Error) => {
         await database.write((transaction) => recordAttempt(transaction, entries, error.message));
@@ -111,25 +117,45 @@ export class SyncEngine {
   }
 
   private async pullAll(): Promise<void> {
-    const { books } = this;
-    for (let more = true; more;) {
-      const { cursor, commit, lastSyncedAt } = await books.database.read(readDeviceState);
-      const limit = (this.batchRows * MAX_PULL_ROWS) / MAX_BATCH_ROWS;
-      const from = { since: cursor ?? undefined, commit: commit ?? undefined, limit };
-      const reply = await hearServer(books, () => this.api.pull(from));
-      const rows = reply.rows.map(({ table, row }) => fromWire(table, row));
-      if (rows.some((row) => row.millId !== books.millId)) throw anotherMill();
-      more = reply.more;
-      await actForSync(books, async (action) => {
-        const changes = await applyPulled(action.sql, rows);
-        // A new phone gets the books with their doubts. Asking again would bring back those that were settled.
-        if (lastSyncedAt !== null) await reviewArrivals(action, changes);
-        const state = { cursor: reply.cursor, commit: reply.commit };
-        await writeDeviceState(action.sql, more ? state : { ...state, lastSyncedAt: books.clockMemory.agreedAt });
-        this.isAskedAgain ||= action.sql.effects.queued;
-      });
-      this.report({ receivedRows: this.progress.receivedRows + rows.length });
+    for (;;) {
+      const { cursor, commit, lastSyncedAt } = await this.books.database.read(readDeviceState);
+      const from = { since: cursor ?? undefined, commit: commit ?? undefined, limit: this.pageRows };
+      const page = readPage(this.books, await hearServer(this.books, () => this.api.pull(from)));
+      const isFirstSync = lastSyncedAt === null;
+      await this.store(page, isFirstSync);
+      if (!page.more) return;
+      // The pull that follows hears the server's time again, and ends the first sync.
+      if (isFirstSync) await this.downloadAfter(page);
     }
+  }
+
+  private get pageRows(): number {
+    return (this.batchRows * MAX_PULL_ROWS) / MAX_BATCH_ROWS;
+  }
+
+  private async store(page: Page, isFirstSync: boolean): Promise<void> {
+    const { books } = this;
+    if (isFirstSync && !page.more) await ensureIndexes(books.database);
+    await actForSync(books, async (action) => {
+      const changes = await applyPulled(action.sql, page.rows);
+      // A new phone gets the books with their doubts. Asking again would bring back those that were settled.
+      if (!isFirstSync) await reviewArrivals(action, changes);
+      const state = { cursor: page.cursor, commit: page.commit };
+      await writeDeviceState(action.sql, page.more ? state : { ...state, lastSyncedAt: books.clockMemory.agreedAt });
+      await this.noteStored(action.sql, page, isFirstSync);
+    });
+  }
+
+  private downloadAfter(page: Page): Promise<void> {
+    const { books, plainApi: api } = this;
+    const noteStored = (transaction: Transaction, each: Page) => this.noteStored(transaction, each, true);
+    return repeatingIfShutOut(books, api, () => downloadAfter(page, { books, api, limit: this.pageRows }, noteStored));
+  }
+
+  private async noteStored(transaction: Transaction, page: Page, isFirstSync: boolean): Promise<void> {
+    this.isAskedAgain ||= transaction.effects.queued;
+    const fraction = isFirstSync ? await countPage(transaction, page) : undefined;
+    this.report({ receivedRows: this.progress.receivedRows + page.rows.length, fraction });
   }
 
   private report(change: Partial<SyncProgress>): void {

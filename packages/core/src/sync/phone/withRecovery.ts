@@ -8,20 +8,26 @@ import { isApiFailure, MAX_PUSH_ROWS, type Api, type PushResult, type SyncRow } 
 import { authorOf, withAuthorOf } from './carry';
 import { noteChangedRows } from './ownWork';
 
-/** Makes a sync call, and tells a server that may have been put back to a copy whose access has ended. */
-async function repeatingRevocations<Reply>(books: Books, api: Api, commit: unknown, call: () => Promise<Reply>) {
-  const repeat = async () => {
-    const revocations = await books.database.read((sql) => readDeviceList(sql, 'revocations'));
-    if (revocations.length) await api.repeatRevocations(revocations);
-  };
-  const { hasCarriedRevocations } = await books.database.read(readDeviceState);
-  if (!commit || hasCarriedRevocations) await repeat();
-  if (hasCarriedRevocations)
-    await books.database.write((sql) => writeDeviceState(sql, { hasCarriedRevocations: false }));
+async function repeatRevocations(books: Books, api: Api): Promise<void> {
+  const revocations = await books.database.read((sql) => readDeviceList(sql, 'revocations'));
+  if (revocations.length) await api.repeatRevocations(revocations);
+}
+
+/** A server that no longer knows this phone may have been put back to a copy, and must hear whose access has ended. */
+export function repeatingIfShutOut<Reply>(books: Books, api: Api, call: () => Promise<Reply>): Promise<Reply> {
   return call().catch(async (error: unknown) => {
-    if (isApiFailure(error, 'signed_out', 'no_mill')) await repeat();
+    if (isApiFailure(error, 'signed_out', 'no_mill')) await repeatRevocations(books, api);
     throw error;
   });
+}
+
+/** Makes a sync call, and tells a server that may have been put back to a copy whose access has ended. */
+async function repeatingRevocations<Reply>(books: Books, api: Api, commit: unknown, call: () => Promise<Reply>) {
+  const { hasCarriedRevocations } = await books.database.read(readDeviceState);
+  if (!commit || hasCarriedRevocations) await repeatRevocations(books, api);
+  if (hasCarriedRevocations)
+    await books.database.write((sql) => writeDeviceState(sql, { hasCarriedRevocations: false }));
+  return repeatingIfShutOut(books, api, call);
 }
 
 /**

@@ -101,6 +101,7 @@ export const REPLIES = {
     revocations: z.array(z.string()).optional().describe('Keep these, and repeat them to POST /revocations'),
     cursor: z.string(),
     more: z.boolean(),
+    aboutRows: z.number().optional().describe('On the first of several pages: roughly how many rows all of them hold'),
     ...syncReply,
   }),
   push: z.object({ results: z.array(pushResult), ...syncReply }),

@@ -1,0 +1,68 @@
+// The bulk of a first sync. No screen reads the books until it ends, so it may keep the database to itself.
+import type { Books } from '../../store/books';
+import type { Sql, Transaction } from '../../store/database';
+import { addToDeviceList, readDeviceState, writeDeviceState } from '../../store/deviceState';
+import { dropIndexes } from '../../store/withoutIndexes';
+import type { Api } from '../protocol';
+import { applyPulled } from './applyPull';
+import { readPage, type Page } from './page';
+
+const PAGES_AHEAD = 3;
+/** Each commit rewrites index pages all over the file, so there are few. A kill loses only the pages since the last. */
+const PAGES_A_COMMIT = 25;
+/** On a slow network those pages would take minutes, and signing out waits for the database. */
+const COMMIT_EVERY_MS = 10_000;
+
+/** Counts a page towards the first sync. Returns the fraction that is here, if the server said how much there is. */
+export async function countPage(transaction: Sql, { aboutRows, rows, more }: Page): Promise<number | undefined> {
+  const held = aboutRows ? { aboutRows, fetchedRows: 0 } : (await readDeviceState(transaction)).download;
+  if (!held) return undefined;
+  const fetchedRows = held.fetchedRows + rows.length;
+  await writeDeviceState(transaction, { download: { ...held, fetchedRows } });
+  return more ? Math.min(1, fetchedRows / held.aboutRows) : 1;
+}
+
+/**
+ * Stores all the pages that follow `first`, and fetches each while the last is being written. It leaves the query
+ * indexes dropped, also when it fails, so that a network that comes and goes does not build them again each time.
+ * `api` must not use the books: it is called while a transaction is open.
+ */
+export async function downloadAfter(
+  first: Page,
+  { books, api, limit }: { books: Books; api: Pick<Api, 'pull'>; limit: number },
+  onPage: (transaction: Transaction, page: Page) => Promise<void>,
+): Promise<void> {
+  /** The pages that are fetched or on their way, in order. Past the last one comes null. */
+  const ahead: Promise<Page | null>[] = [];
+
+  async function fetchAfter(page: Page | null): Promise<Page | null> {
+    if (!page?.more) return null;
+    return readPage(books, await api.pull({ since: page.cursor, commit: page.commit, limit }));
+  }
+
+  function fetchAnother(): void {
+    const page = (ahead.at(-1) ?? Promise.resolve(first)).then(fetchAfter);
+    // It may fail before anything waits for it, which would be reported as a crash.
+    page.catch(() => undefined);
+    ahead.push(page);
+  }
+
+  async function storeSomePages(transaction: Transaction): Promise<void> {
+    const commitAt = books.clock() + COMMIT_EVERY_MS;
+    for (let count = 0; count < PAGES_A_COMMIT && books.clock() < commitAt; count++) {
+      // The pages before a failed fetch are committed, and only then is the failure thrown.
+      const page = await ahead[0]!.catch(() => null);
+      if (!page) return;
+      fetchAnother();
+      void ahead.shift();
+      await applyPulled(transaction, page.rows);
+      if (page.revocations?.length) await addToDeviceList(transaction, 'revocations', page.revocations);
+      await writeDeviceState(transaction, { cursor: page.cursor, commit: page.commit });
+      await onPage(transaction, page);
+    }
+  }
+
+  while (ahead.length < PAGES_AHEAD) fetchAnother();
+  await books.database.write(dropIndexes);
+  while (await ahead[0]) await books.database.write(storeSomePages);
+}
