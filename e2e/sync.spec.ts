@@ -70,24 +70,26 @@ test('staff correct only their own entries from today, and a refused change stay
   await staff.syncNow();
   await staff.pay('Ramu', 2);
   await staff.row('Payment · Cash').click();
-  await staff.tap('Correct');
+  await staff.tap('Change');
   await staff.save({ Amount: 20 });
   await staff.back();
   await staff.row('Payment · UPI').click();
   await expect(staff.text('Ask the Owner.')).toBeVisible();
-  await expect(staff.button(/^(Correct|Delete)$/)).toHaveCount(0);
+  await expect(staff.button(/^(Change|Delete)$/)).toHaveCount(0);
 
   await staff.intake('Ramu', 10);
   await staff.syncNow();
   await staff.context.setOffline(true);
   await owner.syncNow();
+  await owner.tab('Orders');
   await owner.row('Ramu, Received').click();
   await owner.tap('Cancel order');
   await owner.tap('Cancel order');
   await owner.tap('Keep it as an advance');
   await owner.syncNow();
+  await staff.tab('Orders');
   await staff.row('Ramu, Received').click();
-  await staff.tap('Correct');
+  await staff.tap('Change');
   await staff.save({ Wheat: 12 });
   await staff.context.setOffline(false);
   await staff.home();
@@ -110,6 +112,7 @@ test('two phones that hand over the same flour both count, and the Owner settles
   await staff.syncNow();
   for (const phone of [owner, staff]) {
     await phone.context.setOffline(true);
+    await phone.tab('Orders');
     await phone.row('Ramu, Ground').click();
     await phone.tap('Deliver');
     await phone.save();

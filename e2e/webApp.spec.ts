@@ -199,11 +199,11 @@ test('statements and summaries go to the share sheet, and are copied only if it 
 
   await sheetAnswers('AbortError');
   await owner.report('Day');
-  await owner.tap('Share summary');
+  await owner.tap('Share');
   await expect.poll(shared).toContain('Net: ₹0.00');
   expect(await owner.clipboard()).toBe('untouched');
 
   await sheetAnswers('NotAllowedError');
-  await owner.tap('Share summary');
+  await owner.tap('Share');
   await expect.poll(owner.clipboard).toContain('Net: ₹0.00');
 });
