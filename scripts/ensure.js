@@ -37,10 +37,15 @@ function build(name, command, sources) {
 
 const server = () => build('server', 'node scripts/build-server.js', ['apps/server/src', 'scripts']);
 
+const demo = () =>
+  build('demo', 'node scripts/build-demo.js', ['demo', 'apps/server/src', 'packages/core/test', 'scripts']);
+
 const web = () =>
   build('web', 'node scripts/expo.js export --platform web --output-dir ../../dist/web', [
     'scripts',
-    ...['src', 'assets', 'public', 'app.json', 'index.ts'].map((source) => `apps/mobile/${source}`),
+    ...['src', 'assets', 'public', 'app.json', 'index.ts', 'metro.config.js', 'babel.config.js'].map(
+      (source) => `apps/mobile/${source}`,
+    ),
   ]);
 
 function programs() {
@@ -60,7 +65,8 @@ const STEPS = {
   packages: [packages],
   command: [packages, server],
   app: [packages, server, web],
-  tests: [packages, programs, server, web],
+  demo: [packages, demo, web],
+  tests: [packages, programs, server, demo, web],
   // npm asks for this before it packs, and when it installs from git.
   builds: process.env.LEDGER_INSTALL_ONLY ? [] : [server, web],
 };

@@ -266,12 +266,21 @@ const EDGES_OF_QUARTERS = Array.from({ length: 96 }, (_, place) => [
 ]).flat();
 
 /**
- * The backup of a mill that opens on `firstDay` in India. The same options give the same books.
+ * The backup of a mill that opens on `firstDay`, in India unless `utcOffset` is given, and works up to the instant
+ * `until` at most. The same options give the same books.
  * `atEveryMidnight` takes wheat round the clock, in place of `jobsPerDay` in shop hours.
  */
-export function makeBooks({ seed, firstDay, days, jobsPerDay = 100, atEveryMidnight = false }) {
+export function makeBooks({
+  seed,
+  firstDay,
+  days,
+  jobsPerDay = 100,
+  atEveryMidnight = false,
+  utcOffset = '+05:30',
+  until = Infinity,
+}) {
   const random = seeded(seed);
-  const openedAt = Date.parse(`${firstDay}T00:00:00+05:30`);
+  const openedAt = Date.parse(`${firstDay}T00:00:00${utcOffset}`);
   const mill = new SimulatedMill(random, openedAt);
   mill.open(days && Math.min(5000, 15 * jobsPerDay + days));
   for (let day = 0; day < days; day++) {
@@ -285,7 +294,7 @@ export function makeBooks({ seed, firstDay, days, jobsPerDay = 100, atEveryMidni
     if (day % 180 === 10) mill.plan(evening, () => mill.raiseRate());
     if (day % 7 === 6) mill.plan(evening, () => mill.dropCustomer());
     if (day === days >> 1) mill.plan(evening, () => mill.removeMember());
-    mill.runUntil(midnight + DAY_MS);
+    mill.runUntil(Math.min(midnight + DAY_MS, until));
   }
   return { version: 1, exportedAt: iso(openedAt + days * DAY_MS), tables: mill.tables };
 }

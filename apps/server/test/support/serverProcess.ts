@@ -4,6 +4,7 @@ import { resolve } from 'node:path';
 import { readContact } from '../../src/auth/contact';
 
 export const CLI = resolve('dist/server/cli.js');
+export const DEMO = resolve('dist/demo/main.js');
 
 /** None of the developer's own settings, which could name a real database or mail server. */
 export const cleanEnvironment = (settings) => ({ PATH: process.env.PATH, TZ: process.env.TZ, ...settings });

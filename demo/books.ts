@@ -1,0 +1,34 @@
+import { dayOf, DAY_MS } from '@mill/core';
+import dayjs from 'dayjs';
+import { makeBooks } from '../packages/core/test/makeBooks';
+
+const DAYS = 120;
+const JOBS_A_DAY = 60;
+
+const FIRST_NAMES =
+  `Ramu Sita Mohan Imran Harpreet Sunita Anil Kavita Farida Dinesh Lakshmi Suresh Meena Gopal Rekha Yusuf
+  Pooja Vijay Radha Manoj Asha Naresh Savita Deepak Usha Kishan Nirmala Rajesh Shanti Mahesh Parvati Arjun Salma Bharat
+  Lata Jagdish Kiran`.split(/\s+/);
+const SURNAMES =
+  `Patel Yadav Khan Singh Sharma Verma Gupta Chauhan Joshi Meena Rathod Solanki Ansari Mishra Thakur Kumar Saini
+  Pawar Jat Gurjar Soni Mali Prajapati Sheikh Tiwari Parmar Desai Rawat Bisht`.split(/\s+/);
+
+/** The two lists' lengths share no factor, so a name comes again only after every pair has. */
+const nameAt = (place) => `${FIRST_NAMES[place % FIRST_NAMES.length]} ${SURNAMES[place % SURNAMES.length]}`;
+
+/** The tables of a simulated mill, from some months ago up to `now`, with shop hours in this machine's time zone. */
+export function demoBooks(now) {
+  const firstDay = dayOf(now - DAYS * DAY_MS);
+  const { tables } = makeBooks({
+    seed: 1,
+    firstDay,
+    // One to spare, for an hour that summer time may have added. `until` ends the books.
+    days: DAYS + 2,
+    jobsPerDay: JOBS_A_DAY,
+    utcOffset: dayjs(firstDay).format('Z'),
+    until: now,
+  });
+  tables.mills[0].name = 'Demo Flour Mill';
+  for (const [place, customer] of tables.customers.entries()) customer.name = nameAt(place);
+  return tables;
+}
