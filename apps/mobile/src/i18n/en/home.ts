@@ -1,7 +1,6 @@
 export const home = {
   home: {
     collected: 'Cash collected',
-    inCash: '{{amount}} in cash',
     afterRefunds: 'After {{amount}} refunded',
     today: 'Today’s work',
     toCollect: 'To collect',
