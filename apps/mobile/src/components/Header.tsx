@@ -8,6 +8,9 @@ import { size, space } from '../design/tokens';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
+/** A title may be a customer's name, which in large text could fill the screen. */
+const MAX_TITLE_LINES = 3;
+
 interface HeaderProps {
   title: string;
   onBack?(): void;
@@ -23,7 +26,7 @@ export function Header({ title, onBack, children }: HeaderProps) {
     <View style={{ backgroundColor: colors.header, paddingTop: useSafeAreaInsets().top }}>
       <View style={[styles.bar, !onBack && styles.withoutBack]}>
         {onBack && <IconButton icon="arrow-left" tone="onHeader" label={t('common.back')} onPress={onBack} />}
-        <Text role="heading" variant="section" tone="onHeader" fit={titleWidth} numberOfLines={2} style={layout.fill}>
+        <Text role="heading" variant="section" tone="onHeader" fit={titleWidth} numberOfLines={MAX_TITLE_LINES} style={layout.fill}>
           {title}
         </Text>
         {children}

@@ -21,6 +21,9 @@ import { shareStatement } from './statement';
 
 type Props = { customer: CustomerAccount };
 
+/** A longer note would push the ledger off the screen. Edit shows all of it. */
+const NOTE_LINES = 2;
+
 function BalanceCard({ customer: { id, village, phone, notes, balancePaise, standing } }: Props) {
   const { t } = useTranslation();
   const navigator = useNavigator();
@@ -45,7 +48,8 @@ function BalanceCard({ customer: { id, village, phone, notes, balancePaise, stan
           />
         )}
       </View>
-      {!!(village || phone || notes) && <Text tone="muted">{dotted(village, phone, notes)}</Text>}
+      {!!(village || phone) && <Text tone="muted">{dotted(village, phone)}</Text>}
+      {!!notes && <Text variant="caption" tone="muted" numberOfLines={NOTE_LINES}>{notes}</Text>}
     </Card>
   );
 }
