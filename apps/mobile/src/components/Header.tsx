@@ -26,7 +26,14 @@ export function Header({ title, onBack, children }: HeaderProps) {
     <View style={{ backgroundColor: colors.header, paddingTop: useSafeAreaInsets().top }}>
       <View style={[styles.bar, !onBack && styles.withoutBack]}>
         {onBack && <IconButton icon="arrow-left" tone="onHeader" label={t('common.back')} onPress={onBack} />}
-        <Text role="heading" variant="section" tone="onHeader" fit={titleWidth} numberOfLines={MAX_TITLE_LINES} style={layout.fill}>
+        <Text
+          role="heading"
+          variant="section"
+          tone="onHeader"
+          fit={titleWidth}
+          numberOfLines={MAX_TITLE_LINES}
+          style={layout.fill}
+        >
           {title}
         </Text>
         {children}

@@ -49,7 +49,11 @@ function BalanceCard({ customer: { id, village, phone, notes, balancePaise, stan
         )}
       </View>
       {!!(village || phone) && <Text tone="muted">{dotted(village, phone)}</Text>}
-      {!!notes && <Text variant="caption" tone="muted" numberOfLines={NOTE_LINES}>{notes}</Text>}
+      {!!notes && (
+        <Text variant="caption" tone="muted" numberOfLines={NOTE_LINES}>
+          {notes}
+        </Text>
+      )}
     </Card>
   );
 }

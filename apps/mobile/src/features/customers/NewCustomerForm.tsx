@@ -61,7 +61,8 @@ export function NewCustomerForm({ askerId, search = '' }: Routes['CustomerForm']
       await (double.current ? addToCustomer(books, double.current.id, values) : addCustomer(books, newId, values));
     },
     savedMessage: ({ name, openingPaise }) =>
-      t(openingPaise ? 'customers.savedWithOpening' : 'customers.saved', {
+      openingPaise !== 0 &&
+      t('customers.savedWithOpening', {
         name: double.current?.name ?? name,
         balance: describeBalance(openingPaise),
       }),

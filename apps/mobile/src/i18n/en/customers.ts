@@ -38,7 +38,6 @@ export const customers = {
     pickTitle: 'Choose customer',
     roughMatches: 'No exact match. These sound similar.',
     saveAndAddNext: 'Save and add next',
-    saved: 'Saved {{name}}',
     savedWithOpening: 'Saved {{name}}, with {{balance}} from the paper book',
     search: 'Name, phone or village',
     walkIn: 'Walk-in',

@@ -90,8 +90,9 @@ async function searchPage(sql: Sql, search: string, listings: [Listing, ...Listi
   for (const finder of [close, roughFinder(search)]) {
     for (const listing of listings) {
       const found = await linePage(sql, narrowed(listing, finder), offset);
-      const items = found.items.map((line) => ({ ...line, isRoughMatch: finder !== close }));
-      if (items.length) return { ...found, items };
+      if (!found.items.length) continue;
+      if (finder === close) return found;
+      return { ...found, items: found.items.map((line) => ({ ...line, isRoughMatch: true })) };
     }
   }
   return page;
