@@ -28,40 +28,38 @@ export interface Debtor extends CustomerLine {
   lastPaidAt: Instant | null;
 }
 
-/** In days of the calendar. Whatever is past the last is `older`. */
-const AGE_LIMITS = [30, 60, 90];
+/** In days of the calendar. What none of them takes is `older`. */
+const AGE_LIMITS = { upTo30Days: 30, upTo60Days: 60, upTo90Days: 90 };
 
 /** Each query calls a debtor's row `d`, and its first parameter is the instant that balances are taken at. */
 const ACCOUNT: AccountAt = { customerId: 'd.customerId', balancePaise: 'd.balancePaise', until: '?1' };
 
-/** SQL for each age: how much of a balance is that old or younger on a day. */
-function owedUpToEachAge(day: Day): string[] {
-  const owedUpTo = (days: number) => {
-    const from = String(startOfDay(stepPeriod({ unit: 'day', day }, -days, day).day));
-    const owed = stillOwed(debtPaiseBetween(ACCOUNT, from, ACCOUNT.until), ACCOUNT.balancePaise, '0');
-    // Most old debtors have had no entry since, which spares the search.
-    return `iif(d.lastEntryAt < ${from}, 0, ${owed})`;
-  };
-  return [...AGE_LIMITS.map(owedUpTo), ACCOUNT.balancePaise];
-}
-
-function owedOfAge(age: DebtAge, day: Day): string {
-  const [upTo, index] = [owedUpToEachAge(day), DEBT_AGES.indexOf(age)];
-  return `${upTo[index]} - ${upTo[index - 1] ?? 0}`;
-}
-
 const DEBTORS_NOW = 'SELECT * FROM accounts WHERE balancePaise > 0';
 
+/** Adds a column for each age to a query of debtors. The youngest age takes its share of a balance first. */
+function withAges(debtors: string, day: Day): string {
+  let [query, until, youngerPaise] = [debtors, ACCOUNT.until, '0'];
+  for (const [age, days] of Object.entries(AGE_LIMITS)) {
+    const from = String(startOfDay(stepPeriod({ unit: 'day', day }, -days, day).day));
+    const owed = stillOwed(debtPaiseBetween(ACCOUNT, from, until), ACCOUNT.balancePaise, youngerPaise);
+    // Most debtors need no search: they have had no entry since, or younger debts make up all that they owe.
+    const hasNone = `d.lastEntryAt < ${from} OR d.balancePaise = ${youngerPaise}`;
+    // The OFFSET keeps SQLite from folding this into the next query, which would search again at each mention.
+    query = `SELECT *, iif(${hasNone}, 0, ${owed}) AS ${age} FROM (${query}) d LIMIT -1 OFFSET 0`;
+    until = from;
+    youngerPaise = `(${youngerPaise} + d.${age})`;
+  }
+  return `SELECT *, d.balancePaise - ${youngerPaise} AS older FROM (${query}) d`;
+}
+
 async function selectAgeing(sql: Sql, day: Day, debtors: string, parameters: SqlValue[]): Promise<Ageing> {
-  const sums = owedUpToEachAge(day).map((owed) => `ifnull(sum(${owed}), 0)`);
-  const found = await only<{ count: number; sums: string }>(
+  const sums = DEBT_AGES.map((age) => `ifnull(sum(${age}), 0) AS ${age}`).join(', ');
+  const { count, owedPaise, ...paiseByAge } = await only<Record<DebtAge | 'count' | 'owedPaise', number>>(
     sql,
-    `SELECT count(*) AS count, json_array(${sums.join(', ')}) AS sums FROM (${debtors}) d`,
+    `SELECT count(*) AS count, ifnull(sum(balancePaise), 0) AS owedPaise, ${sums} FROM (${withAges(debtors, day)})`,
     parameters,
   );
-  const upTo = JSON.parse(found.sums) as number[];
-  const ages = DEBT_AGES.map((age, index) => [age, upTo[index]! - (upTo[index - 1] ?? 0)]);
-  return { debtors: found.count, owedPaise: upTo[upTo.length - 1]!, paiseByAge: Object.fromEntries(ages) };
+  return { debtors: count, owedPaise, paiseByAge };
 }
 
 /** What customers owe now. An entry that a fast clock dated tomorrow counts, as it does on its customer's page. */
@@ -103,11 +101,10 @@ export async function listDebtors(
 ): Promise<Page<Debtor, number>> {
   const found = await books.database.read((sql) =>
     sql.all<Debtor>(
-      `WITH parts AS ${age ? 'MATERIALIZED' : ''} (
-           SELECT account, customerId, balancePaise, ${age ? owedOfAge(age, today) : 'balancePaise'} AS partPaise
-           FROM (${DEBTORS_NOW}) d),
-         page AS MATERIALIZED (
-           SELECT * FROM parts d WHERE partPaise > 0 ORDER BY ${ORDER_BY[order]} LIMIT ${PAGE_ROWS + 1} OFFSET ?2)
+      `WITH page AS MATERIALIZED (
+         SELECT account, customerId, balancePaise, ${age ?? 'balancePaise'} AS partPaise
+         FROM (${age ? withAges(DEBTORS_NOW, today) : DEBTORS_NOW}) d
+         WHERE partPaise > 0 ORDER BY ${ORDER_BY[order]} LIMIT ${PAGE_ROWS + 1} OFFSET ?2)
        SELECT d.customerId AS id, ifnull(c.name, '') AS name, c.village, c.phone, c.notes,
          ${IS_NAMESAKE} AS isNamesake, ${STANDING} AS standing, d.balancePaise, d.partPaise, ${owingSince(ACCOUNT)} AS owingSince,
          (SELECT max(paidAt) FROM payments WHERE customerId = d.customerId AND deleted = 0) AS lastPaidAt
