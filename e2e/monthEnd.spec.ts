@@ -1,3 +1,4 @@
+import { unfold } from './support/reports';
 import { expect, test } from './support/test';
 
 test('an Owner and their staff work through a month end, with the network coming and going', async ({
@@ -45,12 +46,13 @@ test('an Owner and their staff work through a month end, with the network coming
   await owner.tap('Refund in cash');
 
   await meetAt('2026-02-01T09:00');
-  await staff.shows('Cash collected: ₹25.00, −₹25.00 in cash', 'Flour out: 18.8 kg');
+  await staff.shows('Cash collected: −₹25.00', 'UPI: ₹50.00', 'Flour out: 18.8 kg');
   await owner.report('Month', '2026-01-31');
+  await owner.shows('Net: −₹290.00');
+  await unfold(owner);
   await owner.shows(
-    'Net: −₹290.00',
     'Charges billed: ₹160.00',
-    '= Net cash: ₹210.00',
+    'Cash in: ₹285.00',
     'Customers owe: ₹50.00',
     'Paid in advance: ₹175.00',
   );

@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
+import { withLaterFields } from '../../../packages/core/test/laterFields';
 import { makeBooks, writeBooks } from '../../../packages/core/test/makeBooks';
 import { recount } from '../../../packages/core/test/recount';
 import { folderForTest } from './support/forTest';
@@ -37,18 +38,6 @@ test.each([
   const periods = periodsOf(options);
   expect(await report([saved(backup), ...periods], zone)).toMatchObject(periods.map(recount(backup, zone).period));
 });
-
-/** Gives version 1 books round-offs, flour that was not weighed, and merges: a chain, a ring and one to nobody. */
-function withLaterFields({ tables, ...cover }) {
-  const every = (step, rows) => rows.filter((_, place) => place % step === 0);
-  every(3, tables.payments).forEach((row, place) => (row.roundOff = ['0.25', '-0.40', '1.50'][place % 3]));
-  for (const row of every(2, tables.orders)) row.assumedFlourKg = '20.000';
-  for (const row of every(3, tables.orders)) row.assumedFlourKg = row.flourProducedKg;
-  const ids = [...tables.customers.slice(0, 7).map(({ id }) => id), tables.mills[0].id];
-  for (const [place, into] of Object.entries({ 0: 1, 1: 2, 3: 4, 4: 5, 5: 4, 6: 7 }))
-    tables.customers[place].mergedInto = ids[into];
-  return { ...cover, tables };
-}
 
 const SMALL_MILL = { seed: 7, firstDay: '2025-02-10', days: 400, jobsPerDay: 6 };
 

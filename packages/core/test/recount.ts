@@ -49,9 +49,9 @@ function eventsOf(tables) {
   const deliveredOrderIds = new Set(deliveries.map(({ orderId }) => orderId));
   const events = [];
   const pointers = pointersIn(tables);
-  function add(type, time, { id, customerId, method, category }, figures) {
+  function add(type, time, { id, customerId, method, category, createdBy }, figures) {
     const account = accountOf(pointers, customerId);
-    events.push({ type, at: Date.parse(time), id, customerId: account, method, category, ...figures });
+    events.push({ type, at: Date.parse(time), id, customerId: account, method, category, createdBy, ...figures });
   }
 
   for (const order of live('orders')) {
@@ -62,7 +62,7 @@ function eventsOf(tables) {
     if (!order.groundAt) continue;
     const flour = parse(order.flourProducedKg, 3);
     const isWeighed = !order.assumedFlourKg || parse(order.assumedFlourKg, 3) !== flour;
-    add('grinding', order.groundAt, order, { wheat, flour, isWeighed });
+    add('grinding', order.groundAt, order, { wheat, flour, isWeighed, charge: chargeOf(order) });
   }
   for (const row of deliveries) add('delivery', row.deliveredAt, row, { flour: parse(row.kg, 3) });
   for (const row of live('payments')) {
@@ -137,6 +137,27 @@ function methodTotals(events, period, method) {
   };
 }
 
+function grindingTotals(events, period) {
+  const during = events.filter(({ day }) => day.startsWith(period));
+  const ground = during.filter(({ type }) => type === 'grinding');
+  const expenses = during.filter(({ type }) => type === 'expense');
+  const wheat = sum(ground, (event) => event.wheat);
+  const perKg = (items, figure) => money(divideHalfUp(1000n * sum(items, (event) => event[figure]), wheat));
+  if (!wheat) return null;
+  return {
+    wheatKg: kg(wheat),
+    notWeighedKg: kg(sum(ground, ({ flour, isWeighed }) => (isWeighed ? 0n : flour))),
+    chargesPerKg: perKg(ground, 'charge'),
+    electricityPerKg: perKg(expenses.filter(({ category }) => category === 'electricity'), 'spent'),
+    expensesPerKg: perKg(expenses, 'spent'),
+  };
+}
+
+function takenBy(events, period, memberId) {
+  const isTheirs = ({ type, day, createdBy }) => type === 'payment' && createdBy === memberId && day.startsWith(period);
+  return money(sum(events.filter(isTheirs), ({ taken }) => taken));
+}
+
 function ledgerLines(events, customerId) {
   const rank = ({ type }) => LEDGER_TYPES.indexOf(type);
   const entries = events
@@ -158,6 +179,10 @@ export function recount(backup, timeZone = 'Asia/Kolkata') {
   return {
     period: (period) => periodLine(events, period),
     method: (period, method) => methodTotals(events, period, method),
+    /** Of the events before an instant only. */
+    periodBefore: (period, until) => periodLine(events.filter(({ at }) => at < until), period),
+    grinding: (period) => grindingTotals(events, period),
+    takenBy: (period, memberId) => takenBy(events, period, memberId),
     ledger: (customerId) => ledgerLines(events, accountOf(pointersIn(backup.tables), customerId)),
   };
 }

@@ -2,32 +2,38 @@ import type { TimeRange } from '../../periods';
 import type { Sql } from '../database';
 import { IS_WEIGHED } from '../queries/entries';
 
-/** Each figure is a sum over the live rows of one table, by one event time. */
+/** Each figure is a sum over some live rows of one table, by one event time. A `where` is quicker than a test in each sum. */
 const SUMS = [
   {
     from: 'orders',
     at: 'receivedAt',
+    where: 'cancelled = 0',
+    figures: { orders: '1', wheatGrams: 'wheatGrams', chargesPaise: 'changePaise' },
+  },
+  {
+    from: 'orders INDEXED BY orders_by_status',
+    at: 'receivedAt',
+    where: "status != 'delivered' AND status = 'cancelled'",
+    figures: { cancelledOrders: '1' },
+  },
+  {
+    from: 'orders',
+    at: 'groundAt',
+    where: `cancelled = 0 AND ${IS_WEIGHED}`,
     figures: {
-      orders: 'NOT cancelled',
-      cancelledOrders: 'cancelled',
-      wheatGrams: 'iif(cancelled, 0, wheatGrams)',
-      chargesPaise: 'changePaise',
+      weighedFlourGrams: 'flourProducedGrams',
+      weighedWheatGrams: 'wheatGrams',
+      weighedChargesPaise: 'changePaise',
+      // Of the grindings that kept their expected yield: their wheat, and that wheat times the yield.
+      wheatWithYieldGrams: 'iif(expectedYieldBps IS NULL, 0, wheatGrams)',
+      expectedFlourGramBps: 'wheatGrams * expectedYieldBps',
     },
   },
   {
     from: 'orders',
     at: 'groundAt',
-    where: 'cancelled = 0',
-    figures: {
-      flourProducedGrams: 'flourProducedGrams',
-      wheatGroundGrams: 'wheatGrams',
-      groundChargesPaise: 'changePaise',
-      weighedFlourGrams: `iif(${IS_WEIGHED}, flourProducedGrams, 0)`,
-      weighedWheatGrams: `iif(${IS_WEIGHED}, wheatGrams, 0)`,
-      // Of the weighed grindings that kept their expected yield: their wheat, and that wheat times the yield.
-      wheatWithYieldGrams: `iif(${IS_WEIGHED} AND expectedYieldBps IS NOT NULL, wheatGrams, 0)`,
-      expectedFlourGramBps: `iif(${IS_WEIGHED}, wheatGrams * expectedYieldBps, 0)`,
-    },
+    where: `cancelled = 0 AND NOT (${IS_WEIGHED})`,
+    figures: { unweighedFlourGrams: 'flourProducedGrams', unweighedWheatGrams: 'wheatGrams', unweighedChargesPaise: 'changePaise' },
   },
   { from: 'deliveries', at: 'deliveredAt', figures: { flourDeliveredGrams: 'iif(customerId IS NULL, 0, flourGrams)' } },
   { from: 'payments', at: 'paidAt', figures: { takenPaise: 'amountPaise', roundedOffPaise: 'roundOffPaise' } },
@@ -51,6 +57,10 @@ export interface Totals extends Sums {
   /** Taken, less refunds. */
   paymentsPaise: number;
   netPaise: number;
+  flourProducedGrams: number;
+  wheatGroundGrams: number;
+  /** The charges of the jobs that were ground. */
+  groundChargesPaise: number;
   hasEntries: boolean;
 }
 
@@ -92,7 +102,12 @@ export function netOf({
   return { paymentsPaise, netPaise: paymentsPaise - expensesPaise };
 }
 
-const totalsOf = (sums: Sums, hasEntries: boolean): Totals => Object.assign(sums, netOf(sums), { hasEntries });
+const totalsOf = (sums: Sums, hasEntries: boolean): Totals => Object.assign(sums, netOf(sums), {
+    flourProducedGrams: sums.weighedFlourGrams + sums.unweighedFlourGrams,
+    wheatGroundGrams: sums.weighedWheatGrams + sums.unweighedWheatGrams,
+    groundChargesPaise: sums.weighedChargesPaise + sums.unweighedChargesPaise,
+    hasEntries,
+  });
 
 const selectSums = sumsQuery(FIGURES);
 

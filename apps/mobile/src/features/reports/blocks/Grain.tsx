@@ -10,14 +10,14 @@ import { useFigure } from '../useFigure';
 function Yield({ summary }: { summary: Summary }) {
   const { t } = useTranslation();
   const figure = useFigure(summary);
-  const { yieldBps, expectedYieldBps, weighedFlourGrams, weighedWheatGrams, wheatGroundGrams } = summary;
+  const { yieldBps, expectedYieldBps, weighedFlourGrams, weighedWheatGrams, unweighedFlourGrams } = summary;
   if (yieldBps === null || expectedYieldBps === null) return null;
   const isUnusual = isYieldUnusual(weighedFlourGrams, weighedWheatGrams, expectedYieldBps);
   const expected = formatPercent(expectedYieldBps);
   return (
     <FigureLine
       {...figure('flourWeighed')}
-      label={t(weighedWheatGrams < wheatGroundGrams ? 'reports.yield.ofWeighed' : 'reports.yield.ofAll')}
+      label={t(unweighedFlourGrams ? 'reports.yield.ofWeighed' : 'reports.yield.ofAll')}
       value={formatPercent(yieldBps)}
       tone={isUnusual ? 'accent' : 'text'}
       note={t(isUnusual ? 'reports.yield.far' : 'reports.yield.expected', { expected })}
@@ -28,11 +28,10 @@ function Yield({ summary }: { summary: Summary }) {
 function GrainLines({ summary }: { summary: Summary }) {
   const { t } = useTranslation();
   const figure = useFigure(summary);
-  const { orders, cancelledOrders, flourProducedGrams, weighedFlourGrams, wheatGroundGrams } = summary;
-  const assumedGrams = flourProducedGrams - weighedFlourGrams;
+  const { orders, cancelledOrders, unweighedFlourGrams, wheatGroundGrams } = summary;
   const flourNote = dotted(
     t('order.fromWheat', { wheat: formatKg(wheatGroundGrams) }),
-    assumedGrams > 0 && t('reports.notWeighed', { flour: formatKg(assumedGrams) }),
+    unweighedFlourGrams > 0 && t('reports.notWeighed', { flour: formatKg(unweighedFlourGrams) }),
   );
   return (
     <>
