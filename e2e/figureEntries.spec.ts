@@ -45,7 +45,10 @@ test('every figure opens entries that add up to it, and they can be searched', a
     if (/jobs/i.test(figure)) return 1;
     if (/^[^,]*kg/.test(figure)) return Number(row.match(/([\d.]+) kg/)[1]);
     const isAgainst = /advance$/.test(row) ? figure.includes('Dues') : /Net|Payments(:| then)/.test(figure);
-    return numberIn(row.match(/₹.*/)[0]) * (isAgainst && /Spent|Refunded|advance$/.test(row) ? -1 : 1);
+    return (
+      numberIn(row.replace(/ · Rounded off [^,]+/, '').match(/₹.*/)[0]) *
+      (isAgainst && /Spent|Refunded|advance$/.test(row) ? -1 : 1)
+    );
   }
   let opened = 0;
   for (const [region, skipped] of [
@@ -54,13 +57,16 @@ test('every figure opens entries that add up to it, and they can be searched', a
     ['Dues', 0],
     ['Expenses', 0],
     ['For each kg ground', 3],
-    ['Who took money, and UPI', 0],
+    ['By person, and UPI', 0],
   ]) {
     for (const figure of (await owner.spoken(region)).slice(skipped).filter((label) => !label.startsWith('Yield'))) {
       const { total, rows } = await behind(region, figure);
       const shown = numberIn(figure.split(': ')[1]);
       expect(total, figure).toBe(shown);
-      expect(rows.reduce((sum, row) => sum + amountIn(row, figure), 0), figure).toBeCloseTo(shown, 3);
+      expect(
+        rows.reduce((sum, row) => sum + amountIn(row, figure), 0),
+        figure,
+      ).toBeCloseTo(shown, 3);
       opened++;
     }
   }
@@ -94,4 +100,3 @@ test('every figure opens entries that add up to it, and they can be searched', a
   await owner.openCustomer('Gopal');
   await owner.shows('Payment · Cash, 1 Feb 2026, 7:00 am · Rounded off ₹0.25, Paid ₹25.00');
 });
-

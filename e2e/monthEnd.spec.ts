@@ -35,27 +35,25 @@ test('an Owner and their staff work through a month end, with the network coming
   await owner.spend(500, 'Electricity', 'UPI');
 
   await meetAt('2026-02-01T00:10');
-  await staff.row('Ramu, Ground').click();
+  await staff.home('Orders');
+  await staff.row('Ramu').click();
   await staff.tap('Deliver');
   await staff.tap('All due: ₹50.00');
   await staff.choose('UPI');
   await staff.save();
-  await owner.row('Mohan, Received').click();
+  await owner.home('Orders');
+  await owner.row('Mohan').click();
   await owner.tap('Cancel order');
   await owner.tap('Cancel order');
   await owner.tap('Refund in cash');
 
   await meetAt('2026-02-01T09:00');
+  await staff.home();
   await staff.shows('Cash collected: −₹25.00', 'UPI: ₹50.00', 'Flour out: 18.8 kg');
   await owner.report('Month', '2026-01-31');
   await owner.shows('Net: −₹290.00');
   await unfold(owner);
-  await owner.shows(
-    'Charges billed: ₹160.00',
-    'Cash in: ₹285.00',
-    'Customers owe: ₹50.00',
-    'Paid in advance: ₹175.00',
-  );
+  await owner.shows('Charges billed: ₹160.00', 'Cash in: ₹285.00', 'Customers owe: ₹50.00', 'Paid in advance: ₹175.00');
   expect(await owner.spoken('Who took payments')).toEqual([
     'Geeta: ₹260.00, ₹260.00 in cash',
     'Hari: ₹25.00, ₹25.00 in cash',

@@ -148,7 +148,10 @@ function grindingTotals(events, period) {
     wheatKg: kg(wheat),
     notWeighedKg: kg(sum(ground, ({ flour, isWeighed }) => (isWeighed ? 0n : flour))),
     chargesPerKg: perKg(ground, 'charge'),
-    electricityPerKg: perKg(expenses.filter(({ category }) => category === 'electricity'), 'spent'),
+    electricityPerKg: perKg(
+      expenses.filter(({ category }) => category === 'electricity'),
+      'spent',
+    ),
     expensesPerKg: perKg(expenses, 'spent'),
   };
 }
@@ -180,7 +183,11 @@ export function recount(backup, timeZone = 'Asia/Kolkata') {
     period: (period) => periodLine(events, period),
     method: (period, method) => methodTotals(events, period, method),
     /** Of the events before an instant only. */
-    periodBefore: (period, until) => periodLine(events.filter(({ at }) => at < until), period),
+    periodBefore: (period, until) =>
+      periodLine(
+        events.filter(({ at }) => at < until),
+        period,
+      ),
     grinding: (period) => grindingTotals(events, period),
     takenBy: (period, memberId) => takenBy(events, period, memberId),
     ledger: (customerId) => ledgerLines(events, accountOf(pointersIn(backup.tables), customerId)),

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../design/layout';
+import { useTheme } from '../design/theme';
 import { size, space } from '../design/tokens';
 import { Card, Rule } from './Card';
 import { Icon } from './Icon';
@@ -19,8 +20,9 @@ interface PanelProps {
 /** A card with its title inside. */
 export function Panel({ title, subtitle, fold, children }: PanelProps) {
   const [isUnfolded, setIsUnfolded] = useState(false);
+  const { textScale } = useTheme();
   const heading = (
-    <View style={styles.heading}>
+    <View style={!!fold && [layout.start, { flexBasis: size.column * textScale }]}>
       <Text role="heading" variant="headline" fit>
         {title}
       </Text>
@@ -65,8 +67,8 @@ const styles = StyleSheet.create({
     columnGap: space.xs,
     paddingLeft: space.md,
     paddingRight: space.xs,
-    paddingVertical: space.xxs,
+    paddingTop: space.xs,
+    paddingBottom: space.xxs,
   },
-  heading: { flexShrink: 1 },
   offer: { ...layout.row, gap: space.xxs, marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -77,7 +77,7 @@ export const reports = {
     moneyOut: 'Spent\u00a0{{amount}}',
     wheatOnly: '{{wheat}} of wheat in',
     monthNet: 'Net for the month',
-    whoAndHow: 'Who took money, and UPI',
+    moneyInDetail: 'By person, and UPI',
     apart: 'Not through the drawer',
     upi: { taken: 'Taken by UPI', refunds: 'Refunded by UPI', expenses: 'Spent by UPI' },
     other: { taken: 'Taken in other ways', refunds: 'Refunded in other ways', expenses: 'Spent in other ways' },

@@ -152,7 +152,7 @@ const SOURCES: Record<EntryKind, Source> = {
 export interface EntryFilter {
   kinds: readonly EntryKind[];
   /** Live entries only, unless given. */
-  deleted?: 'too' | 'only';
+  deleted?: 'too';
   range?: TimeRange;
   customerId?: string;
   method?: Method;
@@ -217,11 +217,10 @@ function branchFor(kind: EntryKind, deleted: 0 | 1, filter: EntryFilter, { order
 
 export async function selectEntries(sql: Sql, given: EntryFilter, walk: Walk): Promise<Entry[]> {
   const filter = { ...given, customerId: given.customerId && (await survivorIdOf(sql, given.customerId)) };
-  const live = filter.deleted === 'only' ? [] : filter.kinds;
   // A write-back comes and goes with its payment. Nobody deleted it.
   const deleted = filter.deleted ? filter.kinds.filter((kind) => kind !== 'writeBack') : [];
   const branches = [
-    ...live.map((kind) => branchFor(kind, 0, filter, walk)),
+    ...filter.kinds.map((kind) => branchFor(kind, 0, filter, walk)),
     ...deleted.map((kind) => branchFor(kind, 1, filter, walk)),
   ];
   const order = ['at', 'rank', 'id']

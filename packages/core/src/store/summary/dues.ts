@@ -55,7 +55,10 @@ const TOTALS = 'ifnull(sum(max(paise, 0)), 0) AS owedPaise, ifnull(-sum(min(pais
 const SIDES: Record<DuesSide, string> = { owed: 'paise > 0', advance: 'paise < 0', both: 'paise != 0' };
 
 export const selectDuesTotals = (sql: Sql, instant: Instant) =>
-  only<DuesTotals>(sql, `WITH ${CLOSING} SELECT ${TOTALS} FROM closing WHERE paise != 0`, [instant, nearestUtcMonthStart(instant)]);
+  only<DuesTotals>(sql, `WITH ${CLOSING} SELECT ${TOTALS} FROM closing WHERE paise != 0`, [
+    instant,
+    nearestUtcMonthStart(instant),
+  ]);
 
 /** Customers' balances just before an instant. A deleted customer's balance still counts. */
 export async function selectBalances(

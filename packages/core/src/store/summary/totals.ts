@@ -33,7 +33,11 @@ const SUMS = [
     from: 'orders',
     at: 'groundAt',
     where: `cancelled = 0 AND NOT (${IS_WEIGHED})`,
-    figures: { unweighedFlourGrams: 'flourProducedGrams', unweighedWheatGrams: 'wheatGrams', unweighedChargesPaise: 'changePaise' },
+    figures: {
+      unweighedFlourGrams: 'flourProducedGrams',
+      unweighedWheatGrams: 'wheatGrams',
+      unweighedChargesPaise: 'changePaise',
+    },
   },
   { from: 'deliveries', at: 'deliveredAt', figures: { flourDeliveredGrams: 'iif(customerId IS NULL, 0, flourGrams)' } },
   { from: 'payments', at: 'paidAt', figures: { takenPaise: 'amountPaise', roundedOffPaise: 'roundOffPaise' } },
@@ -102,7 +106,8 @@ export function netOf({
   return { paymentsPaise, netPaise: paymentsPaise - expensesPaise };
 }
 
-const totalsOf = (sums: Sums, hasEntries: boolean): Totals => Object.assign(sums, netOf(sums), {
+const totalsOf = (sums: Sums, hasEntries: boolean): Totals =>
+  Object.assign(sums, netOf(sums), {
     flourProducedGrams: sums.weighedFlourGrams + sums.unweighedFlourGrams,
     wheatGroundGrams: sums.weighedWheatGrams + sums.unweighedWheatGrams,
     groundChargesPaise: sums.weighedChargesPaise + sums.unweighedChargesPaise,

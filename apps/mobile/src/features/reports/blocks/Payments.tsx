@@ -49,7 +49,7 @@ export function Payments({ summary }: { summary: Summary }) {
       <Group title={t('reports.apart')} lines={apartLines} />
     </>
   );
-  return <Panel title={t('reports.whoAndHow')} fold={{ label: t('reports.folds.show'), content }} />;
+  return <Panel title={t('reports.moneyInDetail')} fold={{ label: t('reports.folds.show'), content }} />;
 }
 
 const styles = StyleSheet.create({ title: { paddingHorizontal: space.md, paddingTop: space.sm } });
