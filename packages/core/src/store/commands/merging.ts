@@ -1,23 +1,20 @@
 import { refuse } from '../../problem';
 import type { Books } from '../books';
-import { survivorIdOf } from '../merges';
 import { selectRows } from '../readRows';
 import { act } from './act';
-import { welcomeCustomer } from './customers';
+import { survivorFor, welcomeCustomer, withLackingDetails } from './customers';
 
 /** From now on one customer's entries count as the other's. The other keeps their details, and gains those that they lack. */
 export function mergeCustomer(books: Books, id: string, intoId: string) {
   return act(books, async (action) => {
     if (id === intoId) refuse('same_customer');
     // Another phone may have merged either of them since the screen was drawn.
-    const merged = await action.rowFor('merge', 'customers', await survivorIdOf(action.sql, id));
-    const survivor = await action.rowFor('merge', 'customers', await survivorIdOf(action.sql, intoId));
+    const merged = await survivorFor(action, 'merge', id);
+    const survivor = await survivorFor(action, 'merge', intoId);
     if (merged.id === survivor.id) return;
     await action.edit('customers', merged, { mergedInto: survivor.id });
     await action.edit('customers', survivor, {
-      phone: survivor.phone ?? merged.phone,
-      village: survivor.village ?? merged.village,
-      notes: survivor.notes || merged.notes,
+      ...withLackingDetails(survivor, merged),
       // The survivor of a ring still points at someone.
       mergedInto: null,
     });
