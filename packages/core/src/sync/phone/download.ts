@@ -2,7 +2,7 @@
 import type { Books } from '../../store/books';
 import type { Sql, Transaction } from '../../store/database';
 import { addToDeviceList, readDeviceState, writeDeviceState } from '../../store/deviceState';
-import { dropIndexes } from '../../store/withoutIndexes';
+import { dropIndexes, ensureIndexes } from '../../store/withoutIndexes';
 import type { Api } from '../protocol';
 import { applyPulled } from './applyPull';
 import { readPage, type Page } from './page';
@@ -23,8 +23,8 @@ export async function countPage(transaction: Sql, { aboutRows, rows, more }: Pag
 }
 
 /**
- * Stores all the pages that follow `first`, and fetches each while the last is being written. It leaves the query
- * indexes dropped, also when it fails, so that a network that comes and goes does not build them again each time.
+ * Stores all the pages that follow `first`, and fetches each while the last is being written. The query indexes are
+ * gone meanwhile, and are back when it ends, also if it fails.
  * `api` must not use the books: it is called while a transaction is open.
  */
 export async function downloadAfter(
@@ -48,6 +48,7 @@ export async function downloadAfter(
   }
 
   async function storeSomePages(transaction: Transaction): Promise<void> {
+    await dropIndexes(transaction);
     const commitAt = books.clock() + COMMIT_EVERY_MS;
     for (let count = 0; count < PAGES_A_COMMIT && books.clock() < commitAt; count++) {
       // The pages before a failed fetch are committed, and only then is the failure thrown.
@@ -63,6 +64,9 @@ export async function downloadAfter(
   }
 
   while (ahead.length < PAGES_AHEAD) fetchAnother();
-  await books.database.write(dropIndexes);
-  while (await ahead[0]) await books.database.write(storeSomePages);
+  try {
+    while (await ahead[0]) await books.database.write(storeSomePages);
+  } finally {
+    await ensureIndexes(books.database);
+  }
 }

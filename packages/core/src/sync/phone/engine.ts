@@ -63,6 +63,8 @@ export class SyncEngine {
     while (this.isAskedAgain) {
       this.isAskedAgain = false;
       try {
+        // A full disk may have kept the last download from building them.
+        await ensureIndexes(this.books.database);
         await this.pushAll();
         await this.pullAll();
         this.batchRows = Math.min(MAX_BATCH_ROWS, this.batchRows * 2);
@@ -82,8 +84,6 @@ export class SyncEngine {
     for (let afterId = 0; ;) {
       const entries = await database.read((sql) => entriesAfter(sql, afterId, this.batchRows));
       if (!entries.length) return;
-      // Settling an entry runs queries, and a first sync may have stopped halfway.
-      await ensureIndexes(database);
       const isUndated = entries.some(({ guess }) => guess);
       await (isUndated ? this.confirmTimes() : this.push(entries)).catch(async (error: Error) => {
         await database.write((transaction) => recordAttempt(transaction, entries, error.message));
@@ -135,7 +135,6 @@ export class SyncEngine {
 
   private async store(page: Page, isFirstSync: boolean): Promise<void> {
     const { books } = this;
-    if (isFirstSync && !page.more) await ensureIndexes(books.database);
     await actForSync(books, async (action) => {
       const changes = await applyPulled(action.sql, page.rows);
       // A new phone gets the books with their doubts. Asking again would bring back those that were settled.
