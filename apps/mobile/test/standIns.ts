@@ -39,7 +39,10 @@ jest.mock('react-native/Libraries/AppState/NativeAppState', () => ({
   removeListeners: () => undefined,
 }));
 
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Asia/Kolkata' }] }));
+jest.mock('expo-localization', () => {
+  const getLocales = () => globalThis.phoneLocales ?? [{ languageCode: 'en' }];
+  return { getCalendars: () => [{ timeZone: 'Asia/Kolkata' }], getLocales, useLocales: getLocales };
+});
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
