@@ -10,6 +10,7 @@ import Sharing from 'expo-sharing/build/SharingNativeModule';
 import { BackHandler, DeviceEventEmitter, Platform, Share } from 'react-native';
 import { clerk } from '../../../packages/core/test/testMill';
 import appConfig from '../app.json';
+import { TOAST_MS } from '../src/native/toast';
 import { signOut } from '../src/session/session';
 import { books, leaveFor, press, type } from './ownersPhone';
 
@@ -95,7 +96,7 @@ test('the date picker moves Reports, and the summary goes to the share sheet', a
     await press('Done');
   }
   await screen.findByText('Thu, 30 Jan 2025');
-  await press('Share summary');
+  await press('Share');
   await waitFor(() =>
     expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('Thu, 30 Jan 2025\n\nNet: ₹0.00') }),
   );
@@ -105,8 +106,17 @@ test('a save is confirmed by a toast', async () => {
   await press('Customers', 'tab');
   await press('Add your first customer');
   await type('Name', 'Ramu');
-  await press('Save');
-  expect(await screen.findByText('Saved')).toBeOnTheScreen();
+  // The toast is held up, as a busy machine may take longer than its life to draw the list.
+  const wait = setTimeout;
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  timers.mockImplementation((work, ms, ...rest) => (ms === TOAST_MS ? 0 : wait(work, ms, ...rest)));
+  try {
+    await press('Save');
+    await screen.findByText('Ramu');
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+  } finally {
+    timers.mockRestore();
+  }
 });
 
 test('returning after two minutes asks for the PIN, and sooner does not', async () => {

@@ -3,7 +3,8 @@ import { create } from 'zustand';
 
 // The app draws its own toast. Android's floats over the buttons at the bottom, and cannot be moved.
 
-const SHOWN_MS = 2500;
+/** Time enough for a slow phone to draw the next screen, and for a sentence to be read. */
+export const TOAST_MS = 4000;
 
 export const useToastMessage = create<string | null>(() => null);
 
@@ -13,5 +14,5 @@ export function showToast(message: string): void {
   useToastMessage.setState(message, true);
   AccessibilityInfo.announceForAccessibility(message);
   clearTimeout(timer);
-  timer = setTimeout(() => useToastMessage.setState(null, true), SHOWN_MS);
+  timer = setTimeout(() => useToastMessage.setState(null, true), TOAST_MS);
 }
