@@ -118,7 +118,7 @@ test('after a merge, orders go by the customer who remains', async () => {
   await owner.pay(ramu, 50);
   await core.mergeCustomer(owner.books, twin, ramu);
   const survivor = { customerId: ramu, customerName: 'Ramu', village: 'Kheda' };
-  for (const filter of [{ customerId: twin }, { customerId: ramu }, { search: 'kheda' }]) {
+  for (const filter of [{ customerId: twin }, { customerId: ramu }, { search: 'kheda' }, { search: 'pali' }]) {
     expect(await list(filter)).toMatchObject([survivor, survivor]);
   }
   expect(await standings()).toEqual(['paid 0', 'unpaid 50']);

@@ -5,7 +5,7 @@ import { flourHeldGrams, type OrderWithState } from '../../rules/orders';
 import { searchTermsOf } from '../../search/keys';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
-import { survivorIdOf } from '../merges';
+import { survivorIdOf, survivorOf } from '../merges';
 import { idsOf, IN_LIST, liveDeliveriesOf, livePaymentsFor, selectRows } from '../readRows';
 import { readSubject } from '../readSubject';
 import {
@@ -64,8 +64,9 @@ const STATUS_INDEXES = {
   delivered: undefined,
 };
 
+/** A customer is still found by the name and village that were merged into them. */
 const customersWhere = ({ text, parameters }: Condition) =>
-  condition(`SELECT id FROM customers WHERE ${text}`, ...parameters);
+  condition(`SELECT ${survivorOf('customers.id')} FROM customers WHERE ${text}`, ...parameters);
 
 const ofCustomers = ({ text, parameters }: Condition) => condition(`customerId IN (${text})`, ...parameters);
 
