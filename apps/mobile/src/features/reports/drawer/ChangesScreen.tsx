@@ -1,5 +1,6 @@
 import {
   formatCount,
+  formatSignedMoney,
   listChanges,
   readChanges,
   type ChangeFilter,
@@ -9,7 +10,7 @@ import {
   type PersonChanges,
 } from '@mill/core';
 import { useTranslation } from 'react-i18next';
-import { Card, Section } from '../../../components/Card';
+import { Card, Heading, Section } from '../../../components/Card';
 import { FigureLine } from '../../../components/FigureLine';
 import { Notice } from '../../../components/Notice';
 import { usePages, useRead } from '../../../data/queries';
@@ -47,10 +48,15 @@ function Person({ person, period, filter }: { person: PersonChanges; period: Per
 }
 
 function People({ changes, period, filter }: { changes?: Changes | null; period: Period; filter?: ChangeFilter }) {
+  const { t } = useTranslation();
   const people = changes?.people.filter(({ memberId }) => !filter || memberId === filter.by);
   return (
     <>
-      <ListTotal label={formatPeriod(period)} value={changes && !filter ? effectOf(changes).value : undefined} />
+      {changes && !filter ? (
+        <ListTotal label={t('changes.effectIn', { period: formatPeriod(period) })} value={formatSignedMoney(changes.cashPaise)} />
+      ) : (
+        <Heading>{formatPeriod(period)}</Heading>
+      )}
       {people?.map((person) => (
         <Person key={person.memberId} person={person} period={period} filter={filter} />
       ))}

@@ -16,7 +16,7 @@ import { useNavigator, type ScreenProps } from '../../../navigation/routes';
 import { useSyncStatus } from '../../../session/syncRunner';
 import { describeLag } from '../../../shared/sync/syncWords';
 import { usePullToSync } from '../../../shared/sync/usePullToSync';
-import { describeExpected, isMorningWorkedOut, verdictOf } from './drawerWords';
+import { dayBefore, describeExpected, isMorningWorkedOut, verdictOf } from './drawerWords';
 import { RECORD_ICONS, RecordRow } from './RecordRow';
 import { SinceCount } from './SinceCount';
 import { useDayTerms, useFlowTerms, type Term } from './useTerms';
@@ -61,7 +61,9 @@ function Counted({ drawer: { day, count, leftPaise } }: { drawer: DrawerDay }) {
 function Actions({ drawer }: { drawer: DrawerDay }) {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { day, count } = drawer;
+  const { day, base, count } = drawer;
+  const today = useToday();
+  const isYesterdayOpen = day === today && !count && (!base || isMorningWorkedOut(drawer));
   const adding = (kind: DrawerKind): ButtonProps => ({
     icon: RECORD_ICONS[kind],
     label: t(`drawer.actions.${kind}`),
@@ -75,6 +77,14 @@ function Actions({ drawer }: { drawer: DrawerDay }) {
         <Button isPaired kind="tinted" {...adding('putIn')} />
         {count && <Button isPaired kind="tinted" {...adding('count')} label={t('drawer.countAgain')} />}
       </View>
+      {isYesterdayOpen && (
+        <Button
+          kind="plain"
+          icon="calendar-arrow-left"
+          label={t('drawer.closeYesterday')}
+          onPress={() => navigator.push('CloseDay', { day: dayBefore(day) })}
+        />
+      )}
       {isMorningWorkedOut(drawer) && <Button kind="plain" {...adding('morning')} />}
     </View>
   );

@@ -4,31 +4,40 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FigureLine } from '../../../components/FigureLine';
 import { Panel } from '../../../components/Panel';
+import type { StatProps } from '../../../components/Stat';
 import { StatGrid } from '../../../components/StatGrid';
+import { formatShortDate } from '../../../i18n/dates';
 import { dotted } from '../../../i18n/describe';
 import { useNavigator } from '../../../navigation/routes';
 import {
   describeExpected,
   describeMonthOver,
   describeUnevenDay,
-  monthFlowsOf,
+  isMorningWorkedOut, monthFlowsOf,
   toneOfOver,
   verdictOf,
 } from './drawerWords';
 import { useDayTerms, useFlowTerms } from './useTerms';
+
+/** Two and four sit in pairs, so that no term is left alone on a line. */
+const Terms = ({ stats }: { stats: StatProps[] }) => (
+  <StatGrid columns={stats.length % 2 ? 3 : 2} variant="strong" stats={stats} />
+);
 
 function DayDrawer({ drawer }: { drawer: DrawerDay }) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { day, count, leftPaise } = drawer;
   const onPress = () => navigator.push('CloseDay', { day });
-  const terms = useDayTerms(drawer).map(({ sign, label, ...term }) => ({
+  const terms = useDayTerms(drawer).map(({ sign, label, note, ...term }) => ({
     ...term,
+    // A longer note would not fit its column, so the card's title has it.
+    note: !drawer.base && note,
     label: sign ? `${sign} ${label}` : label,
   }));
   return (
     <>
-      <StatGrid columns={3} variant="strong" stats={terms} />
+      <Terms stats={terms} />
       <FigureLine sign="=" {...describeExpected(drawer)} onPress={onPress} />
       {!count && <Button kind="plain" icon="cash-check" label={t('drawer.close')} onPress={onPress} />}
       {count && (
@@ -76,7 +85,7 @@ function MonthDrawer({ drawer, period, byMethod }: Pick<Summary, 'period' | 'byM
   const terms = useFlowTerms()(monthFlowsOf(byMethod, drawer), { period }, ['cashIn', 'cashOut']);
   return (
     <>
-      <StatGrid columns={terms.length === 3 ? 3 : 2} variant="strong" stats={terms} />
+      <Terms stats={terms} />
       <UnevenLine drawer={drawer} period={period} />
     </>
   );
@@ -84,8 +93,12 @@ function MonthDrawer({ drawer, period, byMethod }: Pick<Summary, 'period' | 'byM
 
 export function DrawerCard({ summary: { drawer, period, byMethod } }: { summary: Summary }) {
   const { t } = useTranslation();
+  const carriedFrom = drawer.unit === 'day' && isMorningWorkedOut(drawer) && drawer.base;
   return (
-    <Panel title={t('drawer.title')}>
+    <Panel
+      title={t('drawer.title')}
+      subtitle={!!carriedFrom && t('drawer.morning.workedOutTitle', { date: formatShortDate(carriedFrom.day) })}
+    >
       {drawer.unit === 'day' ? (
         <DayDrawer drawer={drawer} />
       ) : (

@@ -10,6 +10,7 @@ import { EntryRow } from '../../../shared/entries/EntryRow';
 import { KIND_LOOKS } from '../../../shared/entries/kindLooks';
 import { openEntry } from '../../../shared/entries/openEntry';
 import { titleOf } from './entryWords';
+import { FirstRows } from './FirstRows';
 import { RECORD_ICONS, useOpenRecord } from './RecordRow';
 
 interface Standing {
@@ -84,18 +85,18 @@ export function SinceCount({ drawer: { day, base, count }, changes, entriesAfter
                 }
               />
             )}
-            {changes.map((change) => (
+            <FirstRows>{changes.map((change) => (
               <ChangedLine key={change.id} change={change} day={day} />
-            ))}
+            ))}</FirstRows>
           </Card>
         </Section>
       )}
       {entriesAfterCount.length > 0 && (
         <Section title={t('drawer.since.later')}>
           <Card>
-            {entriesAfterCount.map((entry) => (
+            <FirstRows>{entriesAfterCount.map((entry) => (
               <EntryRow key={entry.id} entry={entry} showsDate={false} />
-            ))}
+            ))}</FirstRows>
           </Card>
         </Section>
       )}

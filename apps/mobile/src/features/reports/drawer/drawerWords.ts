@@ -4,6 +4,7 @@ import {
   formatSignedMoney,
   stepPeriod,
   type CashFlow,
+  type Day,
   type DrawerDay,
   type DrawerMonth,
   type Flows,
@@ -41,11 +42,13 @@ export function describeMonthOver({ checkedDays, overPaise }: DrawerMonth): stri
   return overPaise ? describeOver(overPaise) : formatMoney(0);
 }
 
+export const dayBefore = (day: Day) => stepPeriod({ unit: 'day', day }, -1, day).day;
+
 /** Whether the morning's cash rests on days that nobody counted. */
 export function isMorningWorkedOut({ day, base }: DrawerDay): boolean {
   if (!base) return false;
   if (base.kind === 'morning') return base.day !== day;
-  return base.day !== stepPeriod({ unit: 'day', day }, -1, day).day;
+  return base.day !== dayBefore(day);
 }
 
 export function describeMorning(drawer: DrawerDay): { value: string; note?: string } {

@@ -1,9 +1,9 @@
 // The terms of the drawer's sums, each with the tap that opens what is behind it.
-import { stepPeriod, type CashFlow, type DrawerDay, type DrawerFigure, type Flows } from '@mill/core';
+import { type CashFlow, type DrawerDay, type DrawerFigure, type Flows } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../../design/tokens';
 import { useNavigator } from '../../../navigation/routes';
-import { describeMorning, flowLines } from './drawerWords';
+import { dayBefore, describeMorning, flowLines } from './drawerWords';
 
 export interface Term {
   sign?: '+' | '−';
@@ -40,7 +40,7 @@ export function useDayTerms(drawer: DrawerDay): Term[] {
     ...(!base && { note: t('drawer.morning.unknownNote'), tone: 'muted' }),
     onPress: () =>
       isCarried
-        ? navigator.push('CloseDay', { day: stepPeriod(period, -1, day).day })
+        ? navigator.push('CloseDay', { day: dayBefore(day) })
         : navigator.push('DrawerForm', { id: base?.id, day, kind: 'morning' }),
   };
   return [morning, ...flowTerms(flows, { period, side: count ? 'before' : undefined }, ['cashIn', 'cashOut'])];
