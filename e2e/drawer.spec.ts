@@ -10,7 +10,11 @@ const money = (paise) =>
   `${paise < 0 ? '−' : ''}₹${(Math.abs(paise) / 100).toLocaleString('en-IN', { minimumFractionDigits: 2 })}`;
 const signed = (paise) => `${paise > 0 ? '+' : ''}${money(paise)}`;
 
-test('the Owner closes the day, and is told of cash that arrives from an offline phone', async ({ owner, staff, server }) => {
+test('the Owner closes the day, and is told of cash that arrives from an offline phone', async ({
+  owner,
+  staff,
+  server,
+}) => {
   await owner.addCustomer('Ramu');
   await owner.pay('Ramu', 100);
   await owner.syncNow();
@@ -96,7 +100,9 @@ function dayFigures({ morningPaise, flows, expectedPaise, count }) {
   return [
     `Morning cash: ${isKnown ? money(morningPaise) : 'Not known'}`,
     ...flowFigures(flows),
-    isKnown ? `= Should be in the drawer: ${money(expectedPaise)}` : `= Change since morning: ${signed(flows.netPaise)}`,
+    isKnown
+      ? `= Should be in the drawer: ${money(expectedPaise)}`
+      : `= Change since morning: ${signed(flows.netPaise)}`,
     count && `Counted: ${money(count.paise)}`,
     count?.overPaise && `${count.overPaise < 0 ? 'Short' : 'Over'}: ${money(Math.abs(count.overPaise))}`,
   ].filter(Boolean);
@@ -178,7 +184,9 @@ for (const [width, colorScheme] of [
   [320, 'light'],
   [412, 'dark'],
 ]) {
-  test(`the drawer’s screens clip nothing at ${width} dp, ${colorScheme}, in crores and 200% text`, async ({ newPhone }) => {
+  test(`the drawer’s screens clip nothing at ${width} dp, ${colorScheme}, in crores and 200% text`, async ({
+    newPhone,
+  }) => {
     const phone = await (await newPhone({ colorScheme, viewport: { width, height: 640 } })).signUpAsOwner();
     await phone.restore(await backupOf(test.info().outputPath('crores.json'), playCroresClosed));
     for (const percent of [100, 200]) {

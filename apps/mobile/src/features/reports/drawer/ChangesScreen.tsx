@@ -53,7 +53,10 @@ function People({ changes, period, filter }: { changes?: Changes | null; period:
   return (
     <>
       {changes && !filter ? (
-        <ListTotal label={t('changes.effectIn', { period: formatPeriod(period) })} value={formatSignedMoney(changes.cashPaise)} />
+        <ListTotal
+          label={t('changes.effectIn', { period: formatPeriod(period) })}
+          value={formatSignedMoney(changes.cashPaise)}
+        />
       ) : (
         <Heading>{formatPeriod(period)}</Heading>
       )}

@@ -13,7 +13,8 @@ import {
   describeExpected,
   describeMonthOver,
   describeUnevenDay,
-  isMorningWorkedOut, monthFlowsOf,
+  isMorningWorkedOut,
+  monthFlowsOf,
   toneOfOver,
   verdictOf,
 } from './drawerWords';

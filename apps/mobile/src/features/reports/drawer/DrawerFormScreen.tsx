@@ -12,6 +12,7 @@ import {
   type DrawerKind,
   type DrawerRecord,
 } from '@mill/core';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -29,7 +30,7 @@ import { queryKeys } from '../../../data/queryKeys';
 import { useToday } from '../../../data/today';
 import { formatPeriodFrom } from '../../../i18n/dates';
 import { showToast } from '../../../native/toast';
-import { useNavigator, type ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../navigation/routes';
 import { useNewId, useScreenForm } from '../../../shared/useScreenForm';
 import { verdictOf } from './drawerWords';
 
@@ -65,10 +66,16 @@ function expectedFor(drawer: DrawerDay, record: DrawerRecord | null): number | n
   return record.id === drawer.count?.id ? drawer.expectedPaise : null;
 }
 
-function DrawerForm({ kind, drawer, record }: { kind: DrawerKind; drawer: DrawerDay; record: DrawerRecord | null }) {
+interface DrawerFormProps {
+  kind: DrawerKind;
+  drawer: DrawerDay;
+  record: DrawerRecord | null;
+  onDeleted(): void;
+}
+
+function DrawerForm({ kind, drawer, record, onDeleted }: DrawerFormProps) {
   const { t } = useTranslation();
   const books = useBooks();
-  const navigator = useNavigator();
   const newId = useNewId();
   const today = useToday();
   const { day, count } = drawer;
@@ -112,17 +119,24 @@ function DrawerForm({ kind, drawer, record }: { kind: DrawerKind; drawer: Drawer
         />
       )}
       <NoteField />
-      {record && <DeleteButton id={record.id} onDeleted={navigator.goBack} />}
+      {record && <DeleteButton id={record.id} onDeleted={onDeleted} />}
     </Form>
   );
 }
 
-export function DrawerFormScreen({ route: { params } }: ScreenProps<'DrawerForm'>) {
+export function DrawerFormScreen({ route: { params }, navigation }: ScreenProps<'DrawerForm'>) {
   const { id, day, kind } = params;
   const drawer = useRead(queryKeys.drawerDay(day), (books) => readDrawerDay(books, day));
+  const held = useRowToCorrect('drawerRecords', id);
+  // The form goes before the screen does, or it would ask whether to keep what was typed for a deleted record.
+  const [isDeleted, setIsDeleted] = useState(false);
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+  if (isDeleted) return null;
   return (
-    <Loaded query={useRowToCorrect('drawerRecords', id)}>
-      {(record) => <Loaded query={drawer}>{(data) => <DrawerForm kind={kind} drawer={data} record={record} />}</Loaded>}
+    <Loaded query={held}>
+      {(record) => <Loaded query={drawer}>{(data) => <DrawerForm kind={kind} drawer={data} record={record} onDeleted={() => setIsDeleted(true)} />}</Loaded>}
     </Loaded>
   );
 }

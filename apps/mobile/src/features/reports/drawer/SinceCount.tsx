@@ -85,18 +85,22 @@ export function SinceCount({ drawer: { day, base, count }, changes, entriesAfter
                 }
               />
             )}
-            <FirstRows>{changes.map((change) => (
-              <ChangedLine key={change.id} change={change} day={day} />
-            ))}</FirstRows>
+            <FirstRows>
+              {changes.map((change) => (
+                <ChangedLine key={change.id} change={change} day={day} />
+              ))}
+            </FirstRows>
           </Card>
         </Section>
       )}
       {entriesAfterCount.length > 0 && (
         <Section title={t('drawer.since.later')}>
           <Card>
-            <FirstRows>{entriesAfterCount.map((entry) => (
-              <EntryRow key={entry.id} entry={entry} showsDate={false} />
-            ))}</FirstRows>
+            <FirstRows>
+              {entriesAfterCount.map((entry) => (
+                <EntryRow key={entry.id} entry={entry} showsDate={false} />
+              ))}
+            </FirstRows>
           </Card>
         </Section>
       )}
