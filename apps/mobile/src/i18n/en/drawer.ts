@@ -95,7 +95,7 @@ export const drawer = {
     effectIn: 'Effect on the cash: {{period}}',
     inCash: '{{amount}} cash',
     noCash: 'Cash unchanged',
-    doneBy: '{{name}}, {{when}}',
+    doneBy: 'By {{name}}, {{when}}',
     none: 'Nothing was changed',
   },
 } as const;

@@ -34,7 +34,7 @@ export function verdictOf(overPaise: number) {
 }
 
 export const describeUnevenDay = ({ day, overPaise }: UnevenDay) =>
-  t('drawer.month.day', { date: formatShortDate(day), result: describeOver(overPaise) });
+  t('drawer.month.day', { date: formatShortDate(day).replace(/ /g, '\u00a0'), result: describeOver(overPaise) });
 
 /** The month's short or over. Its days can cancel out, which is not the same as being right. */
 export function describeMonthOver({ checkedDays, overPaise }: DrawerMonth): string {
