@@ -63,7 +63,8 @@ export async function doCashWork(phone, random) {
     () => phone.spend(amount, dated),
     () => phone.adjust(customerId, 'refund', amount, { isExcessConfirmed: true, ...dated }),
     () => edit(books, id, { amountPaise: rupees(amount) }),
-    () => edit(books, id, pick([{ method: pick(core.METHODS) }, { day: recentDay(phone, random) }])),
+    () => edit(books, id, { method: pick(core.METHODS) }),
+    ...Array(2).fill(() => edit(books, id, { day: recentDay(phone, random) })),
     () => pick([core.deleteEntry, core.deleteEntry, core.bringBackEntry])(books, table, id),
     ...Array(3).fill(() => doSomething(phone, random)),
   ]);

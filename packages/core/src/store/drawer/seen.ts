@@ -8,8 +8,16 @@ import { selectCashLines } from './cashLines';
 /** Several days of a busy mill. A change to an older line is told as an amount, without its entry. */
 const MAX_SEEN_LINES = 400;
 
-/** Every cash line since `from`, as its id, time, paise, and 1 if it was dated by hand. */
-const seenSchema = z.object({ from: z.int(), lines: z.array(z.tuple([z.string(), z.int(), z.int(), z.int()])) });
+type SeenLine = [id: string, at: Instant, paise: number, isAnyTime: 0 | 1];
+
+// A schema for each line would take longer than the rest of the day's drawer.
+const isSeenLine = (line: unknown) => Array.isArray(line) && line.map((part) => typeof part).join() === 'string,number,number,number';
+
+/** Every cash line since `from`. */
+const seenSchema = z.object({
+  from: z.int(),
+  lines: z.custom<SeenLine[]>((lines) => Array.isArray(lines) && lines.every(isSeenLine)),
+});
 
 export interface Seen {
   from: Instant;
