@@ -11,7 +11,8 @@ const MAX_SEEN_LINES = 400;
 type SeenLine = [id: string, at: Instant, paise: number, isAnyTime: 0 | 1];
 
 // A schema for each line would take longer than the rest of the day's drawer.
-const isSeenLine = (line: unknown) => Array.isArray(line) && line.map((part) => typeof part).join() === 'string,number,number,number';
+const isSeenLine = (line: unknown) =>
+  Array.isArray(line) && line.map((part) => typeof part).join() === 'string,number,number,number';
 
 /** Every cash line since `from`. */
 const seenSchema = z.object({

@@ -136,7 +136,11 @@ export function DrawerFormScreen({ route: { params }, navigation }: ScreenProps<
   if (isDeleted) return null;
   return (
     <Loaded query={held}>
-      {(record) => <Loaded query={drawer}>{(data) => <DrawerForm kind={kind} drawer={data} record={record} onDeleted={() => setIsDeleted(true)} />}</Loaded>}
+      {(record) => (
+        <Loaded query={drawer}>
+          {(data) => <DrawerForm kind={kind} drawer={data} record={record} onDeleted={() => setIsDeleted(true)} />}
+        </Loaded>
+      )}
     </Loaded>
   );
 }
