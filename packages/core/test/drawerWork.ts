@@ -54,7 +54,14 @@ export async function doCashWork(phone, random) {
   async function doJob() {
     const roundOffPaise = pick([0, 100, -200]);
     const payment = { amountPaise: 10_000 - roundOffPaise, roundOffPaise, method: 'cash' };
-    const intake = { customerId, wheatGrams: 40_000, extraPaise: 0, note: '', ...dated };
+    // A round-off is refused to a customer who is in advance, as the regulars soon are.
+    const intake = {
+      customerId: await phone.customer('Newcomer'),
+      wheatGrams: 40_000,
+      extraPaise: 0,
+      note: '',
+      ...dated,
+    };
     const visit = await core.doWholeJob(books, books.newId(), { ...intake, payment });
     return chance(0.4) ? () => allowingRefusal(core.undoVisit(books, visit)) : undefined;
   }

@@ -1,4 +1,5 @@
 import { formatMoney, type DrawerDay, type DrawerMonth, type Period, type Summary } from '@mill/core';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -92,12 +93,15 @@ function MonthDrawer({ drawer, period, byMethod }: Pick<Summary, 'period' | 'byM
   );
 }
 
-export function DrawerCard({ summary: { drawer, period, byMethod } }: { summary: Summary }) {
+type DrawerCardProps = { summary: Summary } & Pick<ComponentProps<typeof Panel>, 'fold'>;
+
+export function DrawerCard({ summary: { drawer, period, byMethod }, fold }: DrawerCardProps) {
   const { t } = useTranslation();
   const carriedFrom = drawer.unit === 'day' && isMorningWorkedOut(drawer) && drawer.base;
   return (
     <Panel
       title={t('drawer.title')}
+      fold={fold}
       subtitle={!!carriedFrom && t('drawer.morning.workedOutTitle', { date: formatShortDate(carriedFrom.day) })}
     >
       {drawer.unit === 'day' ? (
