@@ -1,7 +1,8 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { playWatched } from '../../../test/drawerWork';
+import { makeBooks } from '../../../test/makeBooks';
 import { seeded } from '../../../test/randomWork';
-import { allPages, exported, sourceOf, testMill } from '../../../test/testMill';
+import { allPages, sourceOf, testMill } from '../../../test/testMill';
 import * as core from '../..';
 
 afterEach(() => vi.unstubAllEnvs());
@@ -16,6 +17,8 @@ const listed = ({ books }, period, filter = undefined) =>
   allPages((offset) => core.listChanges(books, core.parsePeriod(period), filter, offset));
 
 const one = (rupees, roundOffPaise = 0) => ({ count: 1, cashPaise: rupees * 100, roundOffPaise });
+
+const sum = (items, name) => items.reduce((total, item) => total + item[name], 0);
 
 const JOB = { wheatGrams: 40_000, extraPaise: 0, note: '' };
 
@@ -57,17 +60,24 @@ test('an undone job is one deletion, and its round-off goes with it', async () =
   ]);
 });
 
-test('a deletion that has no history names nobody', async () => {
+test('the first release’s deletions name nobody', async () => {
+  const backup = makeBooks({ seed: 5, firstDay: '2025-12-01', days: 25, jobsPerDay: 40 });
+  backup.tables.expenses[0].deleted = true;
+  const deletedIn = (table) => backup.tables[table].filter((row) => row.deleted);
+  const cashIn = (table) =>
+    deletedIn(table).reduce((paise, row) => paise + (row.method === 'cash' ? Math.round(row.amount * 100) : 0), 0);
+  const deleted = {
+    count: ['orders', 'deliveries', 'payments', 'adjustments', 'expenses'].flatMap(deletedIn).length,
+    cashPaise: cashIn('adjustments') + cashIn('expenses') - cashIn('payments'),
+    roundOffPaise: 0,
+  };
+  expect(cashIn('payments')).toBeGreaterThan(0);
   const { owner } = await testMill();
-  await owner.spend(75);
-  const file = JSON.parse(await exported(owner.books));
-  file.tables.expenses[0].deleted = true;
-  const { owner: restored } = await testMill();
-  await core.restoreBackup(restored.books, sourceOf(JSON.stringify(file)));
-  expect(await byPerson(restored, '2026-01')).toEqual({ null: { deleted: one(75) } });
+  await core.restoreBackup(owner.books, sourceOf(JSON.stringify(backup)));
+  expect(await byPerson(owner, '2025-12')).toEqual({ null: { deleted } });
+  const items = await listed(owner, '2025-12');
+  expect([items.length, sum(items, 'cashPaise')]).toEqual([deleted.count, deleted.cashPaise]);
 });
-
-const sum = (items, name) => items.reduce((total, item) => total + item[name], 0);
 
 test.each([
   [1, 'Asia/Kolkata'],

@@ -22,27 +22,36 @@ export interface EntryFacts extends Stamped {
   grams?: number;
 }
 
-const customer = {
-  customerId: 'customerId',
-  customerName: '(SELECT name FROM customers WHERE id = customerId)',
-};
+type Columns = Record<EntryTable, Partial<Record<keyof EntryFacts, string>>>;
+
 const money = { paise: 'amountPaise', method: 'method' };
 
-const COLUMNS: Record<EntryTable, Partial<Record<keyof EntryFacts, string>>> = {
-  orders: { ...customer, kind: "'charge'", orderId: 'id', paise: 'chargePaise', grams: 'wheatGrams' },
-  deliveries: { ...customer, kind: "'delivery'", orderId: 'orderId', grams: 'flourGrams' },
-  payments: { ...customer, ...money, kind: "'payment'", orderId: 'orderId', roundOffPaise: 'roundOffPaise' },
-  adjustments: { ...customer, ...money, kind: "iif(kind = 'writeOff' AND amountPaise < 0, 'writeBack', kind)" },
-  expenses: { ...money, kind: "'expense'", category: 'category' },
+const COLUMNS: Columns = {
+  orders: { kind: "'charge'" },
+  deliveries: { kind: "'delivery'", orderId: 'orderId' },
+  payments: { ...money, kind: "'payment'", orderId: 'orderId', roundOffPaise: 'roundOffPaise' },
+  adjustments: { ...money, kind: "iif(kind = 'writeOff' AND amountPaise < 0, 'writeBack', kind)" },
+  expenses: { ...money, kind: "'expense'" },
+};
+
+const customer = { customerId: 'customerId', customerName: '(SELECT name FROM customers WHERE id = customerId)' };
+
+/** What a list shows besides. The totals need none of it. */
+const NAMING_COLUMNS: Columns = {
+  orders: { ...customer, grams: 'wheatGrams' },
+  deliveries: { ...customer, grams: 'flourGrams' },
+  payments: customer,
+  adjustments: customer,
+  expenses: { category: 'category' },
 };
 
 const ENTRY_TABLES = Object.keys(COLUMNS) as EntryTable[];
 
-function branch(table: EntryTable, clauses: (at: string) => string): string {
+function branch(table: EntryTable, clauses: (at: string) => string, isNamed = true): string {
   const at = TABLES[table].eventTime;
   const columns = Object.entries({ table: `'${table}'`, at, stamps: 'json(stamps)', history: 'json(history)' })
     .concat(['id', 'updatedAt', 'createdBy', 'deleted', 'dayOnly'].map((name) => [name, name]))
-    .concat(Object.entries(COLUMNS[table]));
+    .concat(Object.entries({ ...COLUMNS[table], ...(isNamed && NAMING_COLUMNS[table]) }));
   return `SELECT json_object(${columns.map(([name, sql]) => `'${name}', ${sql}`).join(', ')}) AS facts
     FROM ${table} ${clauses(at)}`;
 }
@@ -55,30 +64,57 @@ function factsQuery(branches: string[]) {
 
 const inRange = (at: string) => `${at} >= ?1 AND ${at} < ?2`;
 
-const touched = factsQuery(
+const touched = (table: EntryTable, where: string) => (at: string) =>
+  `INDEXED BY ${table}_touched WHERE (deleted = 1 OR dayOnly = 1 OR history IS NOT NULL) AND ${inRange(at)} AND ${where}`;
+
+const movedAway = (at: string) =>
+  `WHERE id IN (SELECT entryId FROM former_dates WHERE ${inRange('at')}) AND NOT (${inRange(at)})`;
+
+const ONLY_ROUNDED = `INDEXED BY payments_only_rounded
+  WHERE roundOffPaise != 0 AND deleted = 0 AND dayOnly = 0 AND history IS NULL AND ${inRange('paidAt')}`;
+
+const everyChanged = factsQuery([
+  ...ENTRY_TABLES.flatMap((table) => [branch(table, touched(table, 'true')), branch(table, movedAway)]),
+  branch('payments', () => ONLY_ROUNDED),
+]);
+
+/** The entries that were ever deleted, changed, dated by hand or rounded off, and are in the range or once were. */
+export const selectChanged = (sql: Sql, { from, until }: TimeRange) => everyChanged(sql, from, until);
+
+const NEEDS_REPLAY = '(dayOnly = 1 OR history IS NOT NULL)';
+
+const toReplay = factsQuery(
   ENTRY_TABLES.flatMap((table) => [
-    branch(
-      table,
-      (at) =>
-        `INDEXED BY ${table}_touched WHERE (deleted = 1 OR dayOnly = 1 OR history IS NOT NULL) AND ${inRange(at)}`,
-    ),
-    branch(
-      table,
-      (at) => `WHERE id IN (SELECT entryId FROM former_dates WHERE ${inRange('at')}) AND NOT (${inRange(at)})`,
-    ),
+    branch(table, touched(table, NEEDS_REPLAY), false),
+    branch(table, movedAway, false),
   ]),
 );
 
-/** The entries that were ever deleted, changed or dated by hand, and are in the range or once were. */
-export const selectTouched = (sql: Sql, { from, until }: TimeRange) => touched(sql, from, until);
+/** Those of them whose effect only a replay can tell, without their names. */
+export const selectToReplay = (sql: Sql, { from, until }: TimeRange) => toReplay(sql, from, until);
 
-/** Payments with a round-off, and nothing else done to them. A month can have thousands. */
-export const ONLY_ROUNDED = `INDEXED BY payments_only_rounded
-  WHERE roundOffPaise != 0 AND deleted = 0 AND dayOnly = 0 AND history IS NULL AND ${inRange('paidAt')}`;
+const cashOfDeleting = (direction: '+' | '-') => `iif(method = 'cash', ${direction}amountPaise, 0)`;
 
-const onlyRounded = factsQuery([branch('payments', () => ONLY_ROUNDED)]);
+const CASH_OF_DELETING: Record<EntryTable, string> = {
+  orders: '0',
+  deliveries: '0',
+  payments: cashOfDeleting('-'),
+  adjustments: cashOfDeleting('+'),
+  expenses: cashOfDeleting('+'),
+};
 
-export const selectOnlyRounded = (sql: Sql, { from, until }: TimeRange) => onlyRounded(sql, from, until);
+function deletionsIn(table: EntryTable): string {
+  const where = `NOT ${NEEDS_REPLAY} AND ${COLUMNS[table].kind} != 'writeBack'`;
+  return `SELECT 'deleted', NULL, count(*), sum(${CASH_OF_DELETING[table]}), 0
+    FROM ${table} ${touched(table, where)(TABLES[table].eventTime)} HAVING count(*) > 0`;
+}
+
+/** Totals of the rest, which have no history: round-offs, and the first release's deletions. A month can have thousands. */
+export const SELECT_PLAIN_TOTALS = [
+  `SELECT 'roundedOff' AS kind, createdBy AS "by", count(*) AS count, 0 AS cashPaise, sum(roundOffPaise) AS roundOffPaise
+    FROM payments ${ONLY_ROUNDED} GROUP BY createdBy`,
+  ...ENTRY_TABLES.map(deletionsIn),
+].join(' UNION ALL ');
 
 // A write-back has the id of the payment that caused it.
 const cashById = factsQuery(

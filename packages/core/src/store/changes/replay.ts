@@ -95,7 +95,8 @@ function withOneForEachTap(changes: EntryChange[]): EntryChange[] {
   const isOfOrder = ({ entry }: EntryChange) => entry.table === 'orders';
   const ofOrders = groupBy(changes.filter(isOfOrder), ({ entry }) => entry.id);
   return changes.filter((change) => {
-    if (isOfOrder(change)) return true;
+    // Where no name was kept, nothing shows that it was one tap.
+    if (isOfOrder(change) || change.by === null) return true;
     const whole = ofOrders
       .get(change.entry.orderId ?? '')
       ?.find(({ kind, by, at }) => kind === change.kind && by === change.by && Math.abs(at - change.at) < SAME_TAP_MS);

@@ -1,6 +1,6 @@
 import { rangeOf, type Period } from '../../periods';
 import type { Books } from '../books';
-import { selectOnlyRounded, selectTouched } from '../changes/facts';
+import { selectChanged } from '../changes/facts';
 import { changesIn, type ChangeKind, type EntryChange } from '../changes/replay';
 import { selectChanges } from '../summary/changes';
 import { PAGE_ROWS, pageOf, type Page } from './conditions';
@@ -26,8 +26,7 @@ export function listChanges(
 ): Promise<Page<ListedChange, number>> {
   return books.database.read(async (sql) => {
     const range = rangeOf(period);
-    const entries = [...(await selectTouched(sql, range)), ...(await selectOnlyRounded(sql, range))];
-    const found = changesIn(entries, range)
+    const found = changesIn(await selectChanged(sql, range), range)
       .filter(({ by, kind }) => !filter || (by === filter.by && kind === filter.kind))
       .sort((a, b) => b.at - a.at || (a.entry.id < b.entry.id ? -1 : 1))
       .slice(offset, offset + PAGE_ROWS + 1);

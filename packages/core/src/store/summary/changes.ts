@@ -1,6 +1,6 @@
 import { groupBy } from '../../groupBy';
 import type { TimeRange } from '../../periods';
-import { ONLY_ROUNDED, selectTouched } from '../changes/facts';
+import { SELECT_PLAIN_TOTALS, selectToReplay } from '../changes/facts';
 import { CHANGE_KINDS, changesIn, type ChangeKind } from '../changes/replay';
 import type { Sql } from '../database';
 
@@ -28,9 +28,6 @@ export interface Changes extends ChangeTotals {
 
 type Part = Partial<ChangeTotals> & { kind: ChangeKind; by: string | null };
 
-const SELECT_ROUNDED = `SELECT 'roundedOff' AS kind, createdBy AS "by", count(*) AS count, sum(roundOffPaise) AS roundOffPaise
-  FROM payments ${ONLY_ROUNDED} GROUP BY createdBy`;
-
 function totalsOf(parts: Part[]): ChangeTotals {
   const totals = { count: 0, cashPaise: 0, roundOffPaise: 0 };
   for (const { count = 1, cashPaise = 0, roundOffPaise = 0 } of parts) {
@@ -49,8 +46,8 @@ async function selectMemberNames(sql: Sql): Promise<Map<string | null, string>> 
 /** Null when nothing was. */
 export async function selectChanges(sql: Sql, range: TimeRange): Promise<Changes | null> {
   const parts: Part[] = [
-    ...changesIn(await selectTouched(sql, range), range),
-    ...(await sql.all<Part>(SELECT_ROUNDED, [range.from, range.until])),
+    ...changesIn(await selectToReplay(sql, range), range),
+    ...(await sql.all<Part>(SELECT_PLAIN_TOTALS, [range.from, range.until])),
   ];
   if (!parts.length) return null;
   const names = await selectMemberNames(sql);
