@@ -142,6 +142,7 @@ test('a forgotten job keeps its order, its month and its expected yield, and sho
   await owner.settings('Expected flour yield');
   await owner.save({ 'Expected flour yield': 90 });
   await owner.report('Month', '2025-12-01');
+  await owner.shows('Net: ₹100.00');
   await unfold(owner);
   await owner.shows('Flour produced: 38.8 kg', 'Yield: 97%, 97% expected');
   await owner.home('Orders');
@@ -194,6 +195,8 @@ test("saving the mill's form abroad keeps its time zone, unless the Owner picks 
 
 test('the Owner sees what staff deleted and cut, and brings it back', async ({ owner, staff }) => {
   await owner.spend(40, 'Wages');
+  await unfold(owner);
+  await owner.tap('The day’s entries');
   await owner.row('Wages, ').click();
   await owner.tap('Delete');
   await owner.tap('Delete');
@@ -225,8 +228,8 @@ test('the Owner sees what staff deleted and cut, and brings it back', async ({ o
   await owner.shows('Brought back');
 
   await owner.report('Day');
-  await owner.row('Deleted entries').click();
-  await owner.row('Wages, ').click();
+  await owner.row('What was changed').click();
+  await owner.row('Wages · ').click();
   await owner.tap('Bring back');
   await owner.report('Day');
   await owner.shows('Payments: ₹530.00', 'Expenses: ₹40.00');

@@ -136,6 +136,7 @@ test('a stranger sees only their own job, and gives a name to pay later', async 
   await staff.tap('Record payment');
   await staff.tap('All due: ₹50.00');
   await staff.save();
+  await staff.row('Payment,').waitFor();
   await staff.tap('Cancel order');
   await expect(staff.text('Hand back the ₹50.00 that was paid for it.')).toBeVisible();
   await staff.tap('Cancel order');
