@@ -223,7 +223,7 @@ test('the Owner sees what staff deleted and cut, and brings it back', async ({ o
     .poll(() => owner.spoken('Changes'))
     .toEqual([expect.stringMatching(/^Amount: ₹300.00 → ₹30.00, 18 Mar 2026, .* by Geeta$/)]);
   await owner.back();
-  await owner.button(/Deleted, ₹500.00/).click();
+  await owner.button(/Deleted, Paid ₹500.00/).click();
   await owner.tap('Bring back');
   await owner.shows('Brought back');
 

@@ -145,7 +145,9 @@ test('a stranger sees only their own job, and gives a name to pay later', async 
   await staff.shows('Cash collected: ₹10.00', 'Sync: Synced');
 });
 
-test('a round-off follows its payment and its charge, and a cancelled order is not offered for one', async ({ owner }) => {
+test('a round-off follows its payment and its charge, and a cancelled order is not offered for one', async ({
+  owner,
+}) => {
   await owner.addCustomer('Ramu');
   await owner.intake('Ramu', 8);
   await owner.tap('Cancel order');
