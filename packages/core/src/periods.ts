@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 
 dayjs.extend(utc);
@@ -27,10 +27,11 @@ export interface Period {
   day: Day;
 }
 
-const DAY_FORMAT = 'YYYY-MM-DD';
+// Not `format`, which reads its pattern anew each time and is ten times slower.
+const dayIn = (time: Dayjs): Day => time.toISOString().slice(0, 10);
 
 // Calendar arithmetic runs in UTC, where no clock change can skip or repeat a midnight.
-const shifted = (day: Day, count: number, unit: Period['unit']) => dayjs.utc(day).add(count, unit).format(DAY_FORMAT);
+const shifted = (day: Day, count: number, unit: Period['unit']) => dayIn(dayjs.utc(day).add(count, unit));
 
 /** How far the device's zone is ahead of UTC at an instant, in milliseconds. */
 export type ZoneOffsets = (instant: Instant) => number;
@@ -45,7 +46,7 @@ export function setZoneOffsets(offsets: ZoneOffsets): void {
 /** What the device's calendar and clock show at an instant. It is for formatting: its own value is no instant. */
 export const localTimeOf = (instant: Instant) => dayjs.utc(instant + offsetMsAt(instant));
 
-export const dayOf = (instant: Instant): Day => localTimeOf(instant).format(DAY_FORMAT);
+export const dayOf = (instant: Instant): Day => dayIn(localTimeOf(instant));
 
 /**
  * The instant at which the device's calendar and clock show `localMs`, which is read as UTC. A clock change can repeat a
@@ -54,6 +55,7 @@ export const dayOf = (instant: Instant): Day => localTimeOf(instant).format(DAY_
 function instantShowing(localMs: number): Instant {
   const byOldClock = localMs - offsetMsAt(localMs - DAY_MS);
   const byNewClock = localMs - offsetMsAt(localMs + DAY_MS);
+  if (byOldClock === byNewClock) return byOldClock;
   const showsIt = (instant: Instant) => instant + offsetMsAt(instant) === localMs;
   return [byOldClock, byNewClock].find(showsIt) ?? byOldClock;
 }

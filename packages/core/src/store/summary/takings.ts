@@ -31,7 +31,7 @@ export async function selectTakings(sql: Sql, span: CutPeriod): Promise<Takings>
     ...(await selectBreakdown(sql, range)),
     period: span,
     range,
-    days: perDay.map((each, index) => ({ ...each, day: dayNames[index]! })),
+    days: perDay.map((each, index) => Object.assign(each, { day: dayNames[index]! })),
     yieldBps: totals.weighedWheatGrams ? shareBpsOf(totals.weighedFlourGrams, totals.weighedWheatGrams) : null,
   };
 }
