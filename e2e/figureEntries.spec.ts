@@ -57,7 +57,8 @@ test('every figure opens entries that add up to it, and they can be searched', a
     ['Dues', 0],
     ['Expenses', 0],
     ['For each kg ground', 3],
-    ['By person, and UPI', 0],
+    ['Who took payments, before refunds', 0],
+    ['Not through the drawer', 0],
   ]) {
     for (const figure of (await owner.spoken(region)).slice(skipped).filter((label) => !label.startsWith('Yield'))) {
       const { total, rows } = await behind(region, figure);

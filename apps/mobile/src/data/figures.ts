@@ -2,6 +2,7 @@ import {
   ENTRY_KINDS,
   formatCount,
   formatMoney,
+  METHODS,
   type EntryFilter,
   type EntryKind,
   type MethodTotals,
@@ -94,3 +95,9 @@ export const entriesBehind = ({ name, ...narrowing }: Figure): EntryFilter => ({
 });
 
 export const leadOf = ({ name }: Figure) => (name === 'everything' ? undefined : (FIGURES[name] as Definition).lead);
+
+/** The figures of money that never touches the drawer, where there is any. */
+export const apartFromCash = (takings: Takings) =>
+  METHODS.filter((method) => method !== 'cash')
+    .flatMap((method) => (['taken', 'refunds', 'expenses'] as const).map((name) => ({ method, name })))
+    .filter((figure) => amountOf(takings, figure) > 0);

@@ -3,6 +3,7 @@ import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { attempt } from '../../components/questions';
+import { apartFromCash } from '../../data/figures';
 import { shareText } from '../../native/shareText';
 import { useSyncStatus } from '../../session/syncRunner';
 import { describeLag } from '../../shared/sync/syncWords';
@@ -37,20 +38,22 @@ export const Report = memo(function Report({ summary, mill, today, onOpenDay, on
       const heading = [mill.name, describeSoFar(period, today)];
       return shareText(summaryText(heading, summary, describeLag(useSyncStatus.getState(), today)));
     });
+  const hasPayments = summary.takers.length > 0 || apartFromCash(summary).length > 0;
+  const payments = { label: t('reports.folds.payments'), content: <Payments summary={summary} /> };
+  const drawer = <DrawerCard summary={summary} fold={hasPayments && payments} />;
   return (
     <>
       <Headline summary={summary} onAddExpense={() => onOpenFor('ExpenseForm')} onShare={share} />
-      {unit === 'day' && <DrawerCard summary={summary} />}
+      {unit === 'day' && drawer}
       {!summary.hasEntries && <Banner tint="muted" icon="information-outline" text={t(`reports.${unit}.empty`)} />}
       <Comparisons summary={summary} />
       {showsDetail && (
         <>
           {unit === 'month' && <Days summary={summary} onOpenDay={onOpenDay} />}
-          {unit === 'month' && <DrawerCard summary={summary} />}
+          {unit === 'month' && drawer}
           <Dues summary={summary} />
           <Expenses summary={summary} />
           <Grain summary={summary} />
-          <Payments summary={summary} />
           <ChangesCard summary={summary} />
           <Records period={period} onOpenAccountant={() => onOpenFor('Accountant')} />
         </>

@@ -1,8 +1,7 @@
 import { CATEGORIES, formatMoney, formatPercent, type Summary } from '@mill/core';
 import { t } from 'i18next';
-import { amountOf, textOf, type FigureName } from '../../data/figures';
+import { amountOf, apartFromCash, textOf, type FigureName } from '../../data/figures';
 import { formatKg } from '../../i18n/weights';
-import { apartFromCash } from './blocks/Payments';
 import { drawerLines } from './drawer/drawerLines';
 
 type Line = string | false | undefined;

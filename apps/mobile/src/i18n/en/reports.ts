@@ -47,7 +47,7 @@ export const reports = {
     netNote: 'Payments less expenses',
     chargesNote: 'Paid or not',
     afterRefunds: 'After {{amount}} refunded',
-    folds: { more: 'More', show: 'Show', days: 'Each day', workings: 'Workings' },
+    folds: { more: 'More', payments: 'Who, and UPI', days: 'Each day', workings: 'Workings' },
     compared: {
       yesterday: 'Against yesterday',
       dayBefore: 'Against the day before',
@@ -77,7 +77,6 @@ export const reports = {
     moneyOut: 'Spent\u00a0{{amount}}',
     wheatOnly: '{{wheat}} of wheat in',
     monthNet: 'Net for the month',
-    moneyInDetail: 'By person, and UPI',
     apart: 'Not through the drawer',
     upi: { taken: 'Taken by UPI', refunds: 'Refunded by UPI', expenses: 'Spent by UPI' },
     other: { taken: 'Taken in other ways', refunds: 'Refunded in other ways', expenses: 'Spent in other ways' },

@@ -13,7 +13,7 @@ type Series = 'payments' | 'expenses';
 /** An expense this many times the best day's payments is drawn broken, or it would flatten every other bar. */
 const TOWERING = 2;
 
-const HEIGHT = size.header;
+const HEIGHT = size.chart / 2;
 
 function peakOf(days: DayTotals[], series: Series) {
   const top = days.reduce((best, day) => (day[`${series}Paise`] > best[`${series}Paise`] ? day : best));

@@ -1,20 +1,12 @@
-import { formatMoney, METHODS, type Summary } from '@mill/core';
+import { formatMoney, type Summary } from '@mill/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FigureLine } from '../../../components/FigureLine';
-import { Panel } from '../../../components/Panel';
 import { Text } from '../../../components/Text';
+import { apartFromCash } from '../../../data/figures';
 import { space } from '../../../design/tokens';
 import { useFigure } from '../useFigure';
-
-/** The money that never touches the drawer. */
-export const apartFromCash = ({ byMethod }: Summary) =>
-  METHODS.filter((method) => method !== 'cash').flatMap((method) =>
-    (['taken', 'refunds', 'expenses'] as const)
-      .filter((name) => byMethod[method][`${name}Paise`] > 0)
-      .map((name) => ({ method, name })),
-  );
 
 function Group({ title, lines }: { title: string; lines: ReactNode[] }) {
   if (!lines.length) return null;
@@ -28,6 +20,7 @@ function Group({ title, lines }: { title: string; lines: ReactNode[] }) {
   );
 }
 
+/** Who should hand in what, and the money that went round the drawer. */
 export function Payments({ summary }: { summary: Summary }) {
   const { t } = useTranslation();
   const figure = useFigure(summary);
@@ -42,14 +35,12 @@ export function Payments({ summary }: { summary: Summary }) {
   const apartLines = apartFromCash(summary).map(({ method, name }) => (
     <FigureLine key={method + name} {...figure(name, { method, label: t(`reports.${method}.${name}`) })} />
   ));
-  if (!takerLines.length && !apartLines.length) return null;
-  const content = (
+  return (
     <>
       <Group title={t(refundsPaise ? 'reports.takersBeforeRefunds' : 'reports.takers')} lines={takerLines} />
       <Group title={t('reports.apart')} lines={apartLines} />
     </>
   );
-  return <Panel title={t('reports.moneyInDetail')} fold={{ label: t('reports.folds.show'), content }} />;
 }
 
 const styles = StyleSheet.create({ title: { paddingHorizontal: space.md, paddingTop: space.sm } });
