@@ -163,10 +163,21 @@ test('a total opens its entries, where a correction or a deletion restates its o
   await owner.shows('Balance: ₹60.00');
 });
 
-test('an expense is dated to the day shown', async ({ owner }) => {
+test('an expense is dated to the day shown, and the six totals keep their shape in crores', async ({ owner }) => {
   await owner.report('Day', '2026-01-30');
   await owner.spend(40, 'Wages');
   await owner.shows('Net: ₹20.00', 'Wages: ₹40.00');
+
+  await owner.page.setViewportSize({ width: 320, height: 740 });
+  for (let count = 0; count < 2; count++) await owner.spend('99,99,999.99', 'Repair');
+  await owner.shows('Net: −₹1,99,99,979.98');
+  const totals = await owner.role('region', 'Totals').getByRole('button', { name: /: / }).all();
+  const boxes = await Promise.all(totals.map((total) => total.boundingBox()));
+  const placesOn = (axis) => boxes.map((box) => [...new Set(boxes.map((each) => each[axis]))].indexOf(box[axis]));
+  expect([placesOn('x'), placesOn('y')]).toEqual([
+    [0, 1, 0, 1, 0, 1],
+    [0, 0, 1, 1, 2, 2],
+  ]);
   await owner.tap('Today');
   await owner.shows('Expenses: ₹0.00');
 });

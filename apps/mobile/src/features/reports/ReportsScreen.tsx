@@ -29,7 +29,7 @@ export function ReportsScreen() {
 
   // Day and Month have different blocks, so a place in one means nothing in the other.
   const page = useRef<ScrollView>(null);
-  useEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [shown.unit]);
+  useEffect(() => void page.current?.scrollTo({ y: 0, animated: false }), [shown.unit]);
 
   // By the period that was asked for. The figures on screen may still be the last one's.
   const navigator = useNavigator();
