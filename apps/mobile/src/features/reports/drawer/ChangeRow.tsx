@@ -22,10 +22,10 @@ const describeEntry = ({ kind, at, grams, paise, method }: EntryFacts) =>
     formatShortDate(at),
   );
 
-function describeDeed(change: ListedChange): string[] {
-  const { kind, roundOffPaise } = change;
-  if (kind === 'changed') return describeChange(change);
-  return [describeRoundOff(roundOffPaise) ?? t(`changes.kinds.${kind}`)];
+function detailsOf(change: ListedChange): string[] {
+  const roundOff = describeRoundOff(change.roundOffPaise);
+  if (roundOff) return [roundOff];
+  return change.kind === 'changed' ? describeChange(change) : [];
 }
 
 export function ChangeRow({ change }: { change: ListedChange }) {
@@ -33,7 +33,8 @@ export function ChangeRow({ change }: { change: ListedChange }) {
   const { colors } = useTheme();
   const { entry, along, at, byName } = change;
   const lines = [
-    ...describeDeed(change),
+    titleOf(entry),
+    ...detailsOf(change),
     ...[entry, ...along].map(describeEntry),
     t('changes.doneBy', { name: personOf(byName), when: formatShortDateTime(at) }),
   ];
@@ -41,7 +42,7 @@ export function ChangeRow({ change }: { change: ListedChange }) {
     <View style={{ backgroundColor: colors.surface }}>
       <FigureLine
         isRuled
-        label={titleOf(entry)}
+        label={t(`changes.kinds.${change.kind}`)}
         {...effectOf(change)}
         note={lines.join(' \n')}
         onPress={() => openEntry(navigator, entry.table, entry.id)}
