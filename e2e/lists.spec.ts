@@ -6,10 +6,12 @@ const nameOf = (number) => `Farmer ${String(number).padStart(3, '0')}`;
 /** The customers' rows in the order that a screen reader meets them, each with its distance from the top. */
 const rowsOf = (phone) =>
   phone.role('button', /^Farmer/).evaluateAll((rows) =>
-    rows.map((row) => ({
-      name: row.getAttribute('aria-label').split(',')[0],
-      top: Math.round(row.getBoundingClientRect().top),
-    })),
+    rows
+      .filter((row) => row.isConnected)
+      .map((row) => ({
+        name: row.getAttribute('aria-label').split(',')[0],
+        top: Math.round(row.getBoundingClientRect().top),
+      })),
   );
 
 /** Only rows that are whole, as Playwright scrolls to a row that is cut off before it taps. */
@@ -73,4 +75,34 @@ test('a list keeps its place after Back, after a save, and after another tab', a
   await owner.tab('Home');
   await owner.tab('Customers');
   await expectSamePlace();
+});
+
+test('a list is as it was left when a row is tapped while it still scrolls', async ({ owner }) => {
+  await scrollTo(owner, nameOf(200));
+  const before = await inView(owner);
+  // In one go, so that the list is covered before it learns that the scroll has ended.
+  await owner.row(before[1].name).evaluate(async (row) => {
+    let scroller = row;
+    while (!scroller.scrollTop) scroller = scroller.parentElement;
+    scroller.scrollBy(0, 1);
+    await new Promise((resolve) => scroller.addEventListener('scroll', resolve, { once: true }));
+    row.click();
+  });
+  await owner.button('Record payment').waitFor();
+  await owner.page.waitForTimeout(500);
+  await owner.back();
+  await expect.poll(() => inView(owner)).toEqual(before.map(({ name, top }) => ({ name, top: top - 1 })));
+});
+
+test('a long list holds only the rows near the screen, and draws the others again on the way back', async ({
+  owner,
+}) => {
+  await scrollTo(owner, nameOf(280));
+  await expect(owner.row(nameOf(100))).toHaveCount(0);
+  expect((await rowsOf(owner)).length).toBeLessThan(60);
+  await expect(async () => {
+    await owner.page.mouse.wheel(0, -400);
+    expect((await inView(owner)).some((row) => row.name <= nameOf(100))).toBe(true);
+  }).toPass({ intervals: [50] });
+  await expectHeardAsShown(owner);
 });

@@ -1,12 +1,88 @@
-import { FlatList, type FlatListProps } from 'react-native';
+import { startTransition, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import type { LongListProps } from './longListProps';
 
-/** In screens: the one in view, and one each side. With fewer, scrolling far back is slow. */
-const DRAWN_SCREENS = 3;
+// Neither library's list will do in a browser. FlashList reuses its rows in any order, which a screen reader then
+// follows. FlatList measures every row, and takes a covered list for an empty one, so it can come back blank.
 
-/**
- * FlashList reuses its rows in any order, and a browser's screen reader follows that order, not the one shown. It also
- * goes back to the top once another screen has covered it.
- */
-export function LongList<Item>(props: FlatListProps<Item>) {
-  return <FlatList windowSize={DRAWN_SCREENS} {...props} />;
+/** How far above and below the screen rows are drawn, so that scrolling finds them ready. */
+const NEAR_MARGIN = '150% 0px';
+
+type Watch = (element: Element, onChange: (sighting: IntersectionObserverEntry) => void) => () => void;
+
+/** Tells each element when it comes near the scroller's view, and when it goes far from it. */
+function watchIn(scroller: Element): Watch {
+  const listeners = new Map<Element, Parameters<Watch>[1]>();
+  const observer = new IntersectionObserver(
+    (sightings) => {
+      // Under another screen nothing has a size, and the list must stay as it was left.
+      const laidOut = sightings.filter(({ boundingClientRect }) => boundingClientRect.width > 0);
+      startTransition(() => laidOut.forEach((sighting) => listeners.get(sighting.target)?.(sighting)));
+    },
+    { root: scroller, rootMargin: NEAR_MARGIN },
+  );
+  return (element, onChange) => {
+    listeners.set(element, onChange);
+    observer.observe(element);
+    return () => {
+      listeners.delete(element);
+      observer.unobserve(element);
+    };
+  };
+}
+
+interface SlotProps {
+  watch: Watch;
+  leastHeight: number;
+  isInFirstScreenful: boolean;
+  children: ReactElement;
+}
+
+/** A row's place in the list. Far from the screen it is a gap as high as the row was. */
+function Slot({ watch, leastHeight, isInFirstScreenful, children }: SlotProps) {
+  const slot = useRef<HTMLDivElement>(null);
+  const [gapHeight, setGapHeight] = useState<number | null>(leastHeight);
+  useEffect(
+    () => watch(slot.current!, (seen) => setGapHeight(seen.isIntersecting ? null : seen.boundingClientRect.height)),
+    [watch],
+  );
+  if (isInFirstScreenful || gapHeight === null) return <div ref={slot}>{children}</div>;
+  return <div ref={slot} style={{ height: gapHeight }} />;
+}
+
+/** A list that draws its first screenful at once, and any other row when it comes near. */
+export function LongList<Item>(props: LongListProps<Item>) {
+  const { items, keyOf, draw, leastRowHeight, header, empty, footer, onEndReached, refreshControl } = props;
+  const scroller = useRef<ScrollView>(null);
+  const end = useRef<HTMLDivElement>(null);
+  const [view, setView] = useState<{ watch: Watch; firstRows: number }>();
+
+  // No row is drawn yet, so the list's end is where its rows will start.
+  useLayoutEffect(() => {
+    const frame: Element = scroller.current!.getScrollableNode();
+    const room = frame.getBoundingClientRect().bottom - end.current!.getBoundingClientRect().top;
+    setView({ watch: watchIn(frame), firstRows: Math.ceil(room / leastRowHeight) });
+  }, [leastRowHeight]);
+
+  useEffect(() => view?.watch(end.current!, (seen) => seen.isIntersecting && onEndReached()), [view, onEndReached]);
+
+  return (
+    <ScrollView ref={scroller} refreshControl={refreshControl} keyboardShouldPersistTaps="handled">
+      {header}
+      {view &&
+        items?.map((item, place) => (
+          <Slot
+            key={keyOf(item)}
+            watch={view.watch}
+            leastHeight={leastRowHeight}
+            isInFirstScreenful={place < view.firstRows}
+          >
+            {draw(item)}
+          </Slot>
+        ))}
+      <div ref={end} />
+      {!items?.length && empty}
+      {footer}
+    </ScrollView>
+  );
 }

@@ -1,4 +1,4 @@
-import { memo, useCallback, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Button, type ButtonProps } from '../components/Button';
@@ -18,8 +18,6 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   empty: ReactNode;
   footer?: ReactNode;
-  /** How many rows fill the first screenful. A browser draws only these before it shows the list. */
-  firstRows?: number;
   /** Stays in view under the list. */
   add?: Pick<ButtonProps, 'label' | 'onPress'> | false;
 }
@@ -39,26 +37,21 @@ export function PagedList<Item extends { id: string }>({
   header,
   empty,
   footer,
-  firstRows,
   add,
 }: PagedListProps<Item>) {
   const items = pages.error ? [] : pages.data;
-  const renderItem = useCallback(({ item }: { item: Item }) => <Row item={item} draw={row} />, [row]);
   return (
     <View style={styles.frame}>
       <LongList
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={renderItem}
-        drawDistance={size.row}
-        {...(firstRows && { initialNumToRender: firstRows })}
+        items={items}
+        keyOf={keyOf}
+        draw={(item) => <Row item={item} draw={row} />}
+        leastRowHeight={size.row}
         onEndReached={pages.loadMore}
-        onEndReachedThreshold={1}
         refreshControl={usePullToSync()}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={<View style={layout.page}>{header}</View>}
-        ListEmptyComponent={<Loaded query={pages}>{() => empty}</Loaded>}
-        ListFooterComponent={
+        header={<View style={layout.page}>{header}</View>}
+        empty={<Loaded query={pages}>{() => empty}</Loaded>}
+        footer={
           <>
             {!!items?.length && <Rule />}
             <View style={layout.page}>{footer}</View>

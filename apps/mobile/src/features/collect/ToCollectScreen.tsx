@@ -24,9 +24,6 @@ import { useNavigator, type ScreenProps } from '../../navigation/routes';
 import { PagedList } from '../../shared/PagedList';
 import { DebtorRow } from './DebtorRow';
 
-/** Rows are tall, and the totals stand above them. */
-const FIRST_ROWS = 4;
-
 const debtorRow = (debtor: Debtor) => <DebtorRow debtor={debtor} />;
 
 function DebtorList({ age, totals }: { age?: DebtAge; totals(ageing: Ageing): ReactNode }) {
@@ -43,7 +40,6 @@ function DebtorList({ age, totals }: { age?: DebtAge; totals(ageing: Ageing): Re
         <PagedList
           pages={pages}
           row={debtorRow}
-          firstRows={FIRST_ROWS}
           header={
             pages.data?.length !== 0 && (
               <>
