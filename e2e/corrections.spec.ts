@@ -229,7 +229,7 @@ test('the Owner sees what staff deleted and cut, and brings it back', async ({ o
 
   await owner.report('Day');
   await owner.row('What was changed').click();
-  await owner.button(/^(Wages: .*Deleted|Deleted: .*Wages)/).click();
+  await owner.button(/^Deleted: .*Wages/).click();
   await owner.tap('Bring back');
   await owner.report('Day');
   await owner.shows('Payments: ₹530.00', 'Expenses: ₹40.00');
