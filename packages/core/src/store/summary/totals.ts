@@ -30,9 +30,9 @@ const SUMS = [
     },
   },
   {
-    from: 'orders',
+    from: 'orders INDEXED BY orders_unweighed',
     at: 'groundAt',
-    where: `cancelled = 0 AND NOT (${IS_WEIGHED})`,
+    where: 'cancelled = 0 AND assumedFlourGrams = flourProducedGrams',
     figures: {
       unweighedFlourGrams: 'flourProducedGrams',
       unweighedWheatGrams: 'wheatGrams',
