@@ -55,7 +55,7 @@ test('work outranks a deletion, a cancellation and an archiving that had not see
   await openOrder(owner, 'Sita, Ground');
   await confirmed(owner, 'Cancel order');
   await owner.openCustomer('Mohan');
-  await owner.tap('Edit');
+  await owner.tap('More');
   await confirmed(owner, 'Delete');
   await owner.role('tab', 'Home').waitFor();
   await meet(owner, staff);
@@ -81,7 +81,7 @@ test('old rates, a paid write-off, unfit weights and a refused correction are ea
   await owner.intake('Mohan', 40);
   await owner.openCustomer('Sita');
   for (const kind of ['Balance from paper book', 'Write off dues']) {
-    await owner.tap('Adjust balance');
+    await owner.tap('More');
     await owner.tap(kind);
     await owner.save({ Amount: 100 });
   }
@@ -94,7 +94,7 @@ test('old rates, a paid write-off, unfit weights and a refused correction are ea
   await owner.settings('Rate per kg');
   await owner.save({ 'Rate per kg': 3 });
   await openOrder(owner, 'Mohan, Received');
-  await owner.tap('Correct');
+  await owner.tap('Change');
   await owner.save({ Wheat: 4 });
   await openOrder(owner, 'Kamla, Ground');
   await owner.tap('Deliver');
@@ -104,7 +104,7 @@ test('old rates, a paid write-off, unfit weights and a refused correction are ea
   await openOrder(staff, 'Mohan, Received');
   await staff.grind(39);
   await openOrder(staff, 'Kamla, Ground');
-  await staff.tap('Correct');
+  await staff.tap('Change');
   await staff.save({ Wheat: 12 });
   await meet(owner, staff);
 
@@ -115,7 +115,7 @@ test('old rates, a paid write-off, unfit weights and a refused correction are ea
   await settle(owner, /Geeta took Ramu’s 20\skg/, 'Keep ₹2.50');
   await settle(owner, /₹100.00 that you wrote off for Sita/, 'Take back ₹100.00');
   await settle(owner, /Geeta asked for this change/, 'Make this change');
-  await owner.tap('Correct wheat');
+  await owner.tap('Change wheat');
   await owner.save({ Wheat: 40 });
   await expect(owner.role('heading', 'Nothing to check')).toBeVisible();
   await owner.syncNow();
