@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const { CodeGenerator, withMainActivity } = require('expo/config-plugins');
 
 // Android can take its picture for the app switcher before JavaScript hears that the app has left.
@@ -5,8 +6,7 @@ const { CodeGenerator, withMainActivity } = require('expo/config-plugins');
 const HIDE_FROM_APP_SWITCHER = `    if (android.os.Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false)
     else window.addFlags(android.view.WindowManager.LayoutParams.FLAG_SECURE)`;
 
-/** Adds to app.json what it has no setting for. */
-module.exports = ({ config }) =>
+const hiddenFromAppSwitcher = (config) =>
   withMainActivity(config, (activity) => {
     activity.modResults.contents = CodeGenerator.mergeContents({
       src: activity.modResults.contents,
@@ -18,3 +18,20 @@ module.exports = ({ config }) =>
     }).contents;
     return activity;
   });
+
+const LANGUAGES = readdirSync(`${__dirname}/src/i18n`, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => name);
+
+/** Tells the phone which languages the app has, and the words that the phone itself shows for it. English is in app.json. */
+function withLanguages(config) {
+  const translated = LANGUAGES.filter((language) => language !== 'en');
+  return {
+    ...config,
+    locales: Object.fromEntries(translated.map((language) => [language, `./src/i18n/${language}/system.json`])),
+    plugins: [...config.plugins, ['expo-localization', { supportedLocales: LANGUAGES }]],
+  };
+}
+
+/** Adds to app.json what it has no setting for. */
+module.exports = ({ config }) => hiddenFromAppSwitcher(withLanguages(config));

@@ -21,10 +21,7 @@ const isDiskFull = (error: unknown) => /disk is full|SQLITE_FULL|ENOSPC|no space
 export function describeError(error: unknown): string {
   if (error instanceof RuleError) return describeProblem(error.problem);
   if (error instanceof ApiError)
-    return t(`apiFailures.${error.code}`, {
-      detail: error.message,
-      minutes: minutesToWait(error.retryAfterSeconds ?? 0),
-    });
+    return t(`apiFailures.${error.code}`, { minutes: minutesToWait(error.retryAfterSeconds ?? 0) });
   if (error instanceof BackupError) return describeBackupFault(error);
   if (error instanceof DateDisputeError) return t('dateQuestion.waiting');
   if (error instanceof NewerDatabaseError) return t('errors.newerBooks');

@@ -1,6 +1,7 @@
 import { dayOf, startOfDay, type Day } from '@mill/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 
 export interface DayPickerProps {
@@ -23,14 +24,17 @@ export interface SystemDayPickerProps extends DayPickerProps {
 const dateOf = (day: Day) => new Date(startOfDay(day));
 
 export function SystemDayPicker({ latest, day = latest, onPick, button, dialog }: SystemDayPickerProps) {
+  const { t, i18n } = useTranslation();
   // iOS reports each turn of the month, so the choice waits for Done.
   const [draft, setDraft] = useState<Date>();
   const limits = { mode: 'date', maximumDate: dateOf(latest) } as const;
   const pick = (date: Date) => onPick(dayOf(date.getTime()));
 
   function open() {
-    if (Platform.OS !== 'android') setDraft(dateOf(day));
-    else DateTimePickerAndroid.open({ ...limits, value: dateOf(day), onValueChange: (_, date) => pick(date) });
+    if (Platform.OS !== 'android') return setDraft(dateOf(day));
+    // Android's calendar takes no locale, and names its months in the phone's language. Only its buttons can be ours.
+    const buttons = { positiveButton: { label: t('common.done') }, negativeButton: { label: t('common.goBack') } };
+    DateTimePickerAndroid.open({ ...limits, ...buttons, value: dateOf(day), onValueChange: (_, date) => pick(date) });
   }
 
   function finish(date: Date) {
@@ -43,7 +47,13 @@ export function SystemDayPicker({ latest, day = latest, onPick, button, dialog }
       {button(open)}
       {draft &&
         dialog(
-          <DateTimePicker {...limits} display="inline" value={draft} onValueChange={(_, date) => setDraft(date)} />,
+          <DateTimePicker
+            {...limits}
+            display="inline"
+            locale={i18n.language}
+            value={draft}
+            onValueChange={(_, date) => setDraft(date)}
+          />,
           {
             onDone: () => finish(draft),
             onClose: () => setDraft(undefined),

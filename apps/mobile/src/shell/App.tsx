@@ -1,4 +1,3 @@
-import '../i18n';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -17,6 +16,7 @@ import { resumeSession, startOnce } from '../session/session';
 import { useSessionState } from '../session/sessionState';
 import { SignInScreen } from '../shared/signIn/SignInScreen';
 import { CrashGuard } from './CrashGuard';
+import { InLanguage } from './InLanguage';
 import { OpenBooks } from './OpenBooks';
 
 function Stage() {
@@ -47,9 +47,11 @@ function Frame() {
     <SafeAreaView edges={['bottom', 'left', 'right']} style={[layout.fill, { backgroundColor: colors.background }]}>
       <StatusBar style="light" />
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <CrashGuard>
-          <Stage />
-        </CrashGuard>
+        <InLanguage>
+          <CrashGuard>
+            <Stage />
+          </CrashGuard>
+        </InLanguage>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

@@ -1,6 +1,12 @@
 import { isOwner } from '@mill/core';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../components/Button';
@@ -12,6 +18,7 @@ import { HomeScreen } from '../features/home/HomeScreen';
 import { OrdersScreen } from '../features/orders/OrdersScreen';
 import { ReportsScreen } from '../features/reports/ReportsScreen';
 import { SyncBadge } from '../features/sync/SyncBadge';
+import { carriedOver } from '../i18n/carriedOver';
 import type { Routes, ScreenProps, TabRoutes } from '../navigation/routes';
 import { guardScreen } from './CrashGuard';
 import { STACK_SCREENS } from './stackScreens';
@@ -19,6 +26,8 @@ import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+const [useCarriedPlace, useCarryPlace] = carriedOver<NavigationState | undefined>();
 
 function Tabs({ navigation }: ScreenProps<'Tabs'>) {
   const { t } = useTranslation();
@@ -54,9 +63,14 @@ export function Navigator() {
   const { colors, isDark } = useTheme();
   const { actor } = useBooks();
   const base = isDark ? DarkTheme : DefaultTheme;
+  const container = useNavigationContainerRef();
+  const place = useCarriedPlace();
+  useCarryPlace(container.getRootState);
 
   return (
     <NavigationContainer
+      ref={container}
+      initialState={place}
       theme={{ ...base, colors: { ...base.colors, background: colors.background } }}
       documentTitle={{ enabled: false }}
     >

@@ -29,7 +29,7 @@ export function MembersScreen() {
 
     async function remove() {
       const title = t('members.removeTitle', { name: member.displayName });
-      const body = [known && describeSyncOf(known, today), t('members.removeBody')].filter(Boolean).join('. ');
+      const body = [known && describeSyncOf(known, today), t('members.removeBody')].filter(Boolean).join('\n');
       if (await confirm({ title, body, icon: 'account-remove-outline', kind: 'danger', label: t('members.remove') })) {
         await askServer(() => api.removeMember(member.id));
       }

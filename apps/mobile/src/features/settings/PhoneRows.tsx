@@ -22,7 +22,7 @@ export function PhoneRows({ phones, onSignedOut }: { phones: Phone[]; onSignedOu
 
   async function signOut(phone: Phone) {
     const [title, label] = [t('phones.signOutTitle'), t('settings.signOut')];
-    const body = `${describeSyncOf(phone, today)}. ${t('phones.signOutBody')}`;
+    const body = `${describeSyncOf(phone, today)}\n${t('phones.signOutBody')}`;
     if (await confirm({ title, body, icon: 'cellphone-off', kind: 'danger', label })) {
       await askServer(() => api.signOutPhone(phone.id).then(onSignedOut));
     }

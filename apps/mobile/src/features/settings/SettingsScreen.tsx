@@ -1,7 +1,7 @@
 import { formatPercent, formatRate, isOwner, isUnusedMill } from '@mill/core';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Card, Section } from '../../components/Card';
 import { FigureLine } from '../../components/FigureLine';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
@@ -11,6 +11,7 @@ import { useFreshRead, useMill } from '../../data/queries';
 import type { ScreenProps } from '../../navigation/routes';
 import { showOffer, useOffer } from '../../session/earlierBooks';
 import { useSession } from '../../session/sessionState';
+import { LanguageChips } from '../../shared/LanguageChips';
 import { confirmSignOut } from '../../shared/signIn/confirmSignOut';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
@@ -39,6 +40,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           </Card>
         )}
       </Loaded>
+      <Section title={t('language.title')}>
+        <LanguageChips offersPhones />
+      </Section>
       <Card>
         {owns && (
           <ListRow

@@ -8,6 +8,7 @@ import {
   type ToCheck,
 } from '@mill/core';
 import { t } from 'i18next';
+import { storedNameOf } from '../../i18n/customerName';
 import { formatEntryDate } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { formatKg } from '../../i18n/weights';
@@ -35,12 +36,12 @@ function entryLine(subject: Subject, customerName: string | null): string {
   const { table, row } = entry;
   const weightGrams = table === 'orders' ? row.wheatGrams : table === 'deliveries' ? row.flourGrams : undefined;
   const figure = 'amountPaise' in row ? formatMoney(row.amountPaise) : formatKg(weightGrams!);
-  return dotted(customerName, t(`kinds.${kindOf(entry)}`), figure);
+  return dotted(customerName && storedNameOf(customerName), t(`kinds.${kindOf(entry)}`), figure);
 }
 
 export function wordsFor(item: ToCheck): ItemWords {
   const people = {
-    customer: item.customerName ?? t('customers.unknown'),
+    customer: storedNameOf(item.customerName ?? t('customers.unknown')),
     member: item.memberName ?? t('toCheck.someone'),
   };
   const leave = t('toCheck.leave');
@@ -72,7 +73,7 @@ export function wordsFor(item: ToCheck): ItemWords {
       return { says: t('toCheck.stepsOutOfOrder', { ...people, ...figuresOf(item.order) }), stand: leave };
     case 'strayPayment': {
       const name = item.order.deleted ? 'paidForDeleted' : 'movedPayment';
-      const other = item.orderCustomerName ?? t('customers.unknown');
+      const other = storedNameOf(item.orderCustomerName ?? t('customers.unknown'));
       const says = t(`toCheck.${name}.says`, { ...people, other, amount: formatMoney(item.payment.amountPaise) });
       return { says, mend: t(`toCheck.${name}.mend`), stand: leave };
     }

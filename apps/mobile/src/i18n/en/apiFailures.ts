@@ -6,7 +6,7 @@ export const apiFailures = {
     timed_out: 'The server took too long to answer. The network may be slow.',
     not_our_server:
       'Something other than a Flour Mill Ledger server answered. Check the server address and the network.',
-    bad_request: 'The server refused this: {{detail}}',
+    bad_request: 'The server refused this. Check what you typed, or ask whoever runs the server.',
     bad_contact: 'Enter a ten-digit mobile number, or an e-mail address.',
     email_only: 'This server sends codes by e-mail only. Enter an e-mail address.',
     phone_only: 'This server sends codes by SMS only. Enter a mobile number.',

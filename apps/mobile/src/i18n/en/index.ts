@@ -10,6 +10,7 @@ import { drawer } from './drawer';
 import { failures } from './failures';
 import { home } from './home';
 import { kinds } from './kinds';
+import { language } from './language';
 import { newVersion } from './newVersion';
 import { problems } from './problems';
 import { reports } from './reports';
@@ -30,6 +31,7 @@ export const en = {
   ...failures,
   ...home,
   ...kinds,
+  ...language,
   ...newVersion,
   ...problems,
   ...reports,

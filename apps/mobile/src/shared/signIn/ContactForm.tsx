@@ -9,7 +9,9 @@ import { Form } from '../../components/form/Form';
 import { useEntryForm } from '../../components/form/useEntryForm';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { carriedOver } from '../../i18n/carriedOver';
 import { DEFAULT_SERVER } from '../../native/defaultServer';
+import { LanguageChips } from '../LanguageChips';
 import { ServerField, typedServer } from './serverField';
 
 export interface Address {
@@ -27,14 +29,17 @@ interface ContactFormProps {
   children: ReactNode;
 }
 
+const [useCarriedAddress, useCarryAddress] = carriedOver<Address>();
+
 export function ContactForm({ known, isFixed, onCodeComing, children }: ContactFormProps) {
   const { t } = useTranslation();
-  const server = known.server ?? DEFAULT_SERVER;
+  const initial = useCarriedAddress() ?? { contact: known.contact ?? '', server: known.server ?? DEFAULT_SERVER };
+  const { server } = initial;
   const [isServerShown, setIsServerShown] = useState(!typedServer.safeParse(server).success);
   const [unsentTo, setUnsentTo] = useState<Address>();
   const entryForm = useEntryForm({
     schema: z.object({ contact: z.string().trim().min(1, t('signIn.enterContact')), server: typedServer }),
-    initial: { contact: known.contact ?? '', server },
+    initial,
     async save(address) {
       try {
         onCodeComing(address, await httpApi(address.server).startAuth(address.contact));
@@ -47,11 +52,13 @@ export function ContactForm({ known, isFixed, onCodeComing, children }: ContactF
     fieldFor: (error) =>
       isApiFailure(error, 'bad_contact', 'email_only', 'phone_only', 'other_country') ? 'contact' : undefined,
   });
+  useCarryAddress(entryForm.form.getValues);
   const haveCode = unsentTo && (
     <Button kind="tinted" icon="numeric" label={t('signIn.haveCode')} onPress={() => onCodeComing(unsentTo, 'given')} />
   );
   return (
     <Form {...entryForm} submitIcon="send" submitLabel={t('signIn.sendCode')} pinned={haveCode}>
+      {!isFixed && <LanguageChips />}
       {children}
       <Notice icon="barley" title={t('signIn.title')} body={isFixed ? t('pin.forgotBody') : t('signIn.body')} />
       <TextField

@@ -1,0 +1,4 @@
+export function labelPage(language: string, title: string): void {
+  document.documentElement.lang = language;
+  document.title = title;
+}
