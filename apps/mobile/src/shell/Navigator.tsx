@@ -65,7 +65,7 @@ export function Navigator() {
   const base = isDark ? DarkTheme : DefaultTheme;
   const container = useNavigationContainerRef();
   const place = useCarriedPlace();
-  useCarryPlace(container.getRootState);
+  useCarryPlace(() => container.getRootState());
 
   return (
     <NavigationContainer

@@ -71,7 +71,7 @@ export const common = {
     phone: 'Phone (optional)',
     rate: 'Rate per kg',
     timeZone: 'Time zone',
-    zoneHint: 'Staff can correct their entries until midnight in this zone. Change it only if the mill has moved.',
+    zoneHint: 'Staff can change their entries until midnight in this zone. Change it only if the mill has moved.',
     village: 'Village (optional)',
     wheat: 'Wheat',
     yourName: 'Your name',
