@@ -1,3 +1,5 @@
+export * from './accountant/files';
+export * from './accountant/spans';
 export * from './backup/export';
 export { BACKUP_FAULT_DETAILS, BACKUP_FAULTS, BackupError } from './backup/faults';
 export * from './backup/format';
@@ -6,6 +8,7 @@ export { RESTORE_EFFECTS, type RestoreEffect, type RestoreOutcome } from './back
 export { readBackup, readBackupCover, type BackupCover, type BackupPiece } from './backup/readBackup';
 export * from './backup/reminder';
 export * from './backup/restore';
+export * from './dialNumber';
 export * from './groupBy';
 export * from './periods';
 export * from './pin';
@@ -23,60 +26,86 @@ export * from './rows/wire';
 export { BEFORE_ALL_ENTRIES } from './rules/balance';
 export * from './rules/charge';
 export { cancelDeedFor, grindDeedFor, subjectOf, type Deed, type Subject, type Subjects } from './rules/deeds';
+export { CASH_FLOWS, drawerAmountOf, isCashMove, type CashFlow } from './rules/drawer';
 export { isOwner, type Actor } from './rules/members';
 export * from './rules/orders';
 export { mayRead, mayWrite, roleRefusal, whyNot, type Occasion } from './rules/permissions';
+export * from './rules/roundOffLimit';
+export * from './rules/tender';
+export { readUpiId } from './rules/upiId';
+export * from './rules/walkIn';
 export * from './rules/yield';
+export { isPhoneLike } from './search/keys';
 export { nowIn, occasionIn, openBooks, type Books, type Device } from './store/books';
+export type { EntryFacts } from './store/changes/facts';
+export type { ChangeKind } from './store/changes/replay';
 export { addAdjustment, editAdjustment, type AdjustmentInput } from './store/commands/adjustments';
 export {
   addCustomer,
+  addToCustomer,
   archiveCustomer,
   bringBackCustomer,
   deleteCustomer,
   editCustomer,
   type CustomerInput,
+  type NewCustomerInput,
 } from './store/commands/customers';
 export { deliverOrder, editDelivery, type DeliveryInput } from './store/commands/deliveries';
+export * from './store/commands/drawer';
 export * from './store/commands/expenses';
 export { grindOrder, type GrindingInput } from './store/commands/grinding';
+export * from './store/commands/merging';
 export * from './store/commands/mill';
-export { addOrder, editOrder, enterOrderAgain, type OrderInput } from './store/commands/orders';
+export { addOrder, editOrder, enterOrderAgain, nameWalkIn, type OrderInput } from './store/commands/orders';
 export { addPayment, editPayment, type PaymentInput } from './store/commands/payments';
 export { bringBackEntry, cancelOrder, deleteEntry } from './store/commands/removal';
 export * from './store/commands/toCheck';
+export * from './store/commands/visits';
+export { refundWalkIn } from './store/commands/walkIns';
 export type { Sql, SqlValue } from './store/database';
+export { expectedAtNewCount, type DayCount, type DrawerDay, type Flows } from './store/drawer/day';
+export type { DrawerMonth, UnevenDay } from './store/drawer/month';
 export { NewerDatabaseError } from './store/migrations';
+export {
+  duesForBags,
+  readOpenBags,
+  readPayersDues,
+  readWalkInJob,
+  type Bag,
+  type OpenBags,
+  type Payer,
+} from './store/queries/bags';
+export * from './store/queries/changes';
 export type { Page } from './store/queries/conditions';
 export * from './store/queries/customers';
+export * from './store/queries/drawer';
 export * from './store/queries/entries';
+export type { EntrySearch } from './store/queries/entrySearch';
 export { readHistory, type NamedChange } from './store/queries/history';
 export * from './store/queries/ledger';
+export { listPossibleDoubles } from './store/queries/namesakes';
 export * from './store/queries/orders';
 export * from './store/queries/records';
 export * from './store/queries/toCheck';
+export { listUnevenWalkInJobs } from './store/queries/unevenJobs';
+export { readVisit, type Visit, type VisitOutcome } from './store/queries/visits';
 export type { StoredRows } from './store/readRows';
 export { dismissRefusal, listRefusals, type Refusal } from './store/refusals';
+export * from './store/summary/ageing';
 export type { MethodTotals, Taker } from './store/summary/breakdown';
+export type { Changes, ChangeTotals, PersonChanges } from './store/summary/changes';
+export type { Comparison } from './store/summary/comparison';
+export type { Drawer } from './store/summary/drawer';
 export { listDues, readDuesTotal, type DuesSide } from './store/summary/dues';
 export * from './store/summary/summary';
-export type { Totals } from './store/summary/totals';
+export type { ComparedTotals, Totals } from './store/summary/totals';
 export { DateDisputeError, dateDisputeIn, settleDateDispute } from './store/timekeeping';
-export * from './sync/server/admit';
-export type { Sender } from './sync/server/sendingWindow';
-export * from './sync/protocol';
+export { WALK_IN_VALUES } from './store/walkInRow';
 export * from './sync/phone/engine';
-export { toSyncRows, type MillCopy, type RowKey } from './sync/server/millCopy';
 export * from './sync/phone/recovery';
+export * from './sync/protocol';
+export * from './sync/server/admit';
+export { toSyncRows, type MillCopy, type RowKey } from './sync/server/millCopy';
+export type { Sender } from './sync/server/sendingWindow';
 export { isTimeZone } from './sync/server/timeZones';
 export * from './text';
-export * from './rules/roundOffLimit';
-export * from './rules/walkIn';
-export * from './store/commands/merging';
-export * from './exports/collect';
-export * from './exports/counter';
-export * from './exports/drawer';
-export * from './exports/home';
-export * from './exports/people';
-export * from './exports/reports';
-export * from './exports/speed';

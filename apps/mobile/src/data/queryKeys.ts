@@ -1,22 +1,48 @@
-import type { CustomerFilter, Day, DuesSide, EntryTable, Instant, OrderFilter, Period } from '@mill/core';
-import { collectKeys } from './keys/collect';
-import { counterKeys } from './keys/counter';
-import { drawerKeys } from './keys/drawer';
-import { homeKeys } from './keys/home';
-import { peopleKeys } from './keys/people';
-import { reportsKeys } from './keys/reports';
-import { named } from './keys/named';
+import type {
+  ChangeFilter,
+  CustomerFilter,
+  CutPeriod,
+  Day,
+  DebtorFilter,
+  DrawerFigure,
+  DuesSide,
+  EntryTable,
+  Instant,
+  OrderFilter,
+  Payer,
+  Period,
+  Visit,
+} from '@mill/core';
+import type { Figure } from './figures';
 
-export type { NamedKey } from './keys/named';
+declare const isNamed: unique symbol;
+
+/** Only this file makes one, so the compiler refuses a key that is written in place. */
+export type NamedKey = unknown[] & { [isNamed]: true };
+
+const named =
+  <Parts extends unknown[] = []>(name: string) =>
+  (...parts: Parts) =>
+    [name, ...parts] as unknown[] as NamedKey;
 
 /** Every query's key. Two queries under one name would be given each other's answers. */
 export const queryKeys = {
+  ageing: named<[today: Day]>('ageing'),
   backupStanding: named('backupStanding'),
+  changeList: named<[period: Period, filter?: ChangeFilter]>('changeList'),
+  changes: named<[period: Period]>('changes'),
+  closingDay: named<[day: Day]>('closingDay'),
   customer: named<[id: string]>('customer'),
   customers: named<[search: string, filter: CustomerFilter]>('customers'),
   customerTotals: named('customerTotals'),
+  debtors: named<[today: Day, filter: DebtorFilter]>('debtors'),
+  drawerDay: named<[day: Day]>('drawerDay'),
+  drawerFigure: named<[figure: DrawerFigure]>('drawerFigure'),
+  drawerFigureList: named<[figure: DrawerFigure]>('drawerFigureList'),
+  drawerMonth: named<[day: Day]>('drawerMonth'),
   dues: named<[at: Instant, side: DuesSide]>('dues'),
   duesTotal: named<[at: Instant, side: DuesSide]>('duesTotal'),
+  entries: named<[span: CutPeriod, figure: Figure, search: string]>('entries'),
   entry: named<[table: EntryTable, id: string]>('entry'),
   fresh: named<[readerId: string]>('fresh'),
   history: named<[table: EntryTable, id: string]>('history'),
@@ -29,6 +55,8 @@ export const queryKeys = {
   openOrders: named<[customerId: string]>('openOrders'),
   order: named<[id: string]>('order'),
   orders: named<[status: OrderFilter['status'], search: string, days: { first?: Day; last?: Day }]>('orders'),
+  otherCustomers: named<[search: string, leftOutId: string]>('otherCustomers'),
+  payersDues: named<[payer: Payer, paymentId?: string]>('payersDues'),
   recentCustomers: named<[search: string]>('recentCustomers'),
   refusals: named('refusals'),
   report: named<[period: Period, today: Day]>('report'),
@@ -36,10 +64,9 @@ export const queryKeys = {
   takings: named<[period: Period]>('takings'),
   toCheck: named('toCheck'),
   toCheckCount: named('toCheckCount'),
-  ...collectKeys,
-  ...counterKeys,
-  ...drawerKeys,
-  ...homeKeys,
-  ...peopleKeys,
-  ...reportsKeys,
+  unevenWalkInJobs: named('unevenWalkInJobs'),
+  visit: named<[visit: Visit]>('visit'),
+  waitingBags: named<[search: string]>('waitingBags'),
+  walkInJob: named<[orderId: string]>('walkInJob'),
+  walkInJobs: named('walkInJobs'),
 };

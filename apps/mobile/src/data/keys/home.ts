@@ -1,5 +1,0 @@
-import { named } from './named';
-
-export const homeKeys = {
-  waitingBags: named<[search: string]>('waitingBags'),
-};

@@ -1,3 +1,0 @@
-export type HomeRoutes = {
-  WaitingBags: undefined;
-};

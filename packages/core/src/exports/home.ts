@@ -1,1 +1,0 @@
-export { readUpiId } from '../rules/upiId';
