@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { sized } from '../design/textStyles';
+import { scriptOf, sized } from '../design/textStyles';
 import { useTheme } from '../design/theme';
 import { space, TYPE, type Tone } from '../design/tokens';
 
@@ -33,13 +33,22 @@ export const Text = memo(function Text({
   ...props
 }: TextProps) {
   const { tones, variants, textScale, pageWidth } = useTheme();
-  const largest = fit ? fittingSize(String(props.children), fit === true ? pageWidth - USUAL_INSET : fit) : Infinity;
-  const shrunk = largest < TYPE[variant].fontSize * textScale && sized(largest);
+  const text = String(props.children);
+  const script = scriptOf(text);
+  const largest = fit ? fittingSize(text, fit === true ? pageWidth - USUAL_INSET : fit) : Infinity;
+  const shrunk = largest < TYPE[variant].fontSize * textScale && sized(largest, script);
   return (
     <NativeText
       // The theme scales it instead, so that `fit` knows the size that is drawn.
       allowFontScaling={false}
-      style={[variants[variant], tones[tone], shrunk, isCentered && styles.centered, isStruck && styles.struck, style]}
+      style={[
+        variants[script][variant],
+        tones[tone],
+        shrunk,
+        isCentered && styles.centered,
+        isStruck && styles.struck,
+        style,
+      ]}
       {...props}
     />
   );

@@ -94,4 +94,5 @@ export const TYPE = {
   caption: { fontSize: 13, fontWeight: '500' },
 } as const;
 
-export const LINE_HEIGHT = 1.3;
+/** In Indian scripts a vowel sign hangs up to 0.4 em below the baseline, and the Latin line would cut it off. */
+export const LINE_HEIGHT = { latin: 1.3, indian: 1.5 };
