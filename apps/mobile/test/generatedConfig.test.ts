@@ -1,8 +1,9 @@
 // The Android manifest and Info.plist that Expo makes from app.json.
 import { execFileSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { PALETTES } from '../src/design/tokens';
+import * as catalogues from '../src/i18n/languages';
 
 const config = JSON.parse(
   execFileSync(process.execPath, ['scripts/expo.js', 'config', '--type', 'introspect', '--json'], { encoding: 'utf8' }),
@@ -56,4 +57,11 @@ test('the launch screen is our icon on our colours, light and dark', () => {
   expect(existsSync(`apps/mobile/${image}`)).toBe(true);
   // Without this, iOS would show the light one at night too.
   expect(ios.infoPlist.UIUserInterfaceStyle).toBe('Automatic');
+});
+
+test('both platforms know the app’s languages, and its name in Hindi', () => {
+  expect(ios.infoPlist.CFBundleLocalizations).toEqual(Object.keys(catalogues).sort());
+  expect(application['android:localeConfig']).toBe('@xml/locales_config');
+  const hindi = JSON.parse(readFileSync(`apps/mobile/${config.locales.hi}`, 'utf8'));
+  expect([hindi.android.app_name, hindi.ios.CFBundleDisplayName]).toEqual(Array(2).fill(catalogues.hi.appName));
 });

@@ -1,0 +1,45 @@
+import type { home as english } from '../en/home';
+import type { Translation } from '../Translation';
+
+export const home: Translation<typeof english> = {
+  home: {
+    collected: 'नकद जमा',
+    afterRefunds: '{{amount}} लौटाने के बाद',
+    today: 'आज का काम',
+    toCollect: 'वसूली',
+    closeDay: 'गल्ला मिलाएँ',
+    atTheMill: 'चक्की पर',
+    openOrders: 'चालू ऑर्डर',
+    wheatWaiting: 'पीसने को रखा गेहूँ',
+    flourHeld: 'देने को रखा आटा',
+    viewAll: 'सभी {{bags}} देखें',
+    waitingBags: 'रखी हुई बोरियाँ',
+    noBags: 'कोई बोरी नहीं रखी।',
+    noBagFound: 'ऐसी कोई बोरी नहीं मिली',
+    tryOtherWords: 'कम अक्षर लिखें, या दूसरा शब्द खोजें।',
+    start: {
+      title: 'ग्राहकों से शुरू करें',
+      owner: 'पुरानी बही से ग्राहकों के नाम और उनका बाकी यहाँ उतार लें।',
+      staff: 'हर ग्राहक को एक बार जोड़ें। फिर दो-तीन अक्षर लिखते ही नाम मिल जाएगा।',
+      add: 'ग्राहक जोड़ें',
+    },
+    backupNone: 'अभी तक कोई बैकअप नहीं है। अभी बना लें।',
+    backupOld: 'बैकअप का समय हो गया। नया बना लें।',
+  },
+  statuses: { all: 'सभी', open: 'चालू', received: 'पीसना है', ground: 'पिस गया', delivered: 'दे दिया', cancelled: 'रद्द' },
+  jobPayments: { paid: 'पैसे जमा', settled: 'हिसाब बराबर', partPaid: '{{amount}} बाकी', unpaid: 'पैसे बाकी' },
+  orders: {
+    filter: 'फ़िल्टर',
+    hideFilter: 'छिपाएँ',
+    since: '{{first}} से',
+    upTo: '{{last}} तक',
+    between: '{{first}} से {{last}} तक',
+    search: 'ग्राहक या विवरण',
+    from: 'कब से',
+    to: 'कब तक',
+    anyDate: 'कोई भी तारीख',
+    none: 'अभी कोई ऑर्डर नहीं',
+    noneBody: 'गेहूँ आने पर “गेहूँ लें” दबाएँ।',
+    noMatch: 'ऐसा कोई ऑर्डर नहीं मिला',
+  },
+};
