@@ -1,5 +1,6 @@
 import { formatMoney, formatRate, type Refusal } from '@mill/core';
 import { t } from 'i18next';
+import { storedNameOf } from '../../i18n/customerName';
 import { dotted } from '../../i18n/describe';
 import { formatKg } from '../../i18n/weights';
 
@@ -35,6 +36,6 @@ function valuesOf({ table, row }: Refusal): (string | false | null)[] {
 export const describeRefusedRow = (refusal: Refusal) =>
   dotted(
     'deleted' in refusal.row && refusal.row.deleted && t('standings.deleted'),
-    refusal.customerName,
+    refusal.customerName && storedNameOf(refusal.customerName),
     ...valuesOf(refusal),
   );

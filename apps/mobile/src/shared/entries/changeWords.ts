@@ -1,5 +1,6 @@
 import { dayOf, formatMoney, formatRate, type AdjustmentKind, type Method, type NamedChange } from '@mill/core';
 import { t } from 'i18next';
+import { storedNameOf } from '../../i18n/customerName';
 import { formatEntryDate } from '../../i18n/dates';
 import { formatKg } from '../../i18n/weights';
 import { describeRoundOff } from '../tender/tender';
@@ -22,7 +23,7 @@ function lineFor(change: FieldChange): string | undefined {
     case 'orderId':
       return t('history.movedOrder');
     case 'customerId':
-      return fromTo(t('fields.customer'), change, String);
+      return fromTo(t('fields.customer'), change, storedNameOf);
     case 'note':
       return fromTo(t('entry.note'), change, (note: string) => note || t('history.none'));
     case 'amountPaise':
