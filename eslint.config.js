@@ -22,6 +22,20 @@ const notOnPhones = {
   ],
 };
 
+const wordsFollowTheLanguage = {
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: 'CallExpression[callee.name=/^(t|translate)$/]:not(:function *)',
+      message: 'A word that is read when the module loads stays in the first language. Call t inside a function.',
+    },
+    {
+      selector: 'JSXText[value=/[A-Za-z]/], JSXAttribute[name.name=/^(label|title|placeholder|aria-label)$/] > Literal',
+      message: 'Put the words in the catalogue.',
+    },
+  ],
+};
+
 const APP = 'apps/mobile/src';
 
 /** The app's folders, lowest first. Each imports only from those before it, and no feature imports another. */
@@ -106,7 +120,12 @@ export default defineConfig(
       message: 'Apps share code through core.',
     }),
   },
-  { files: [`${APP}/**`], ignores: TESTS, extends: [reactHooks.configs.flat.recommended], rules: notOnPhones },
+  {
+    files: [`${APP}/**`],
+    ignores: TESTS,
+    extends: [reactHooks.configs.flat.recommended],
+    rules: { ...notOnPhones, ...wordsFollowTheLanguage },
+  },
   layerRules,
   featureRules,
 );

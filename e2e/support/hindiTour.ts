@@ -174,7 +174,7 @@ export async function tourInHindi(phone, { visit, shared }) {
     await peek(`+ ${hi.drawer.flows.cashIn}`, 'DrawerFigure', phone.row(hi.customers.walkIn).first());
     await phone.tap(hi.drawer.actions.count);
     await phone.fill({ [hi.drawer.amounts.count]: 700 });
-    await visit('DrawerForm', phone.row(hi.drawer.expected).or(phone.text(hi.drawer.expected)).first());
+    await visit('DrawerForm', phone.text(hi.drawer.expected));
     await phone.tap(common.save);
     await visit('CloseDay', phone.button(hi.drawer.countAgain));
   }
@@ -191,8 +191,8 @@ export async function tourInHindi(phone, { visit, shared }) {
     }
     await peek(hi.reports.month.entries, 'FigureEntries', phone.row(SITA).last());
     await peek(hi.reports.dues.owed, 'Dues', phone.row(RAMU));
-    await peek(hi.drawer.month.uneven, 'UnevenDays', phone.row('मंगल').or(phone.row('17')).first());
-    await peek(hi.changes.title, 'Changes', phone.row(RAMU).first());
+    await peek(hi.drawer.month.uneven, 'UnevenDays', phone.row('मंगल'));
+    await peek(hi.changes.title, 'Changes', phone.text('₹600.00 → ₹60.00'));
     await peek(hi.accountant.title, 'Accountant', phone.button(hi.accountant.entries.share));
   }
 
