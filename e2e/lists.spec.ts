@@ -42,10 +42,12 @@ test.beforeEach(async ({ owner }, testInfo) => {
   await owner.row(nameOf(2)).waitFor();
 });
 
-test('a screen reader hears rows in the order shown, after a new row and after scrolling', async ({ owner }) => {
+test('rows fill the width, and a screen reader hears them in the order shown, after a new row and after scrolling', async ({
+  owner,
+}) => {
   await owner.addCustomer(nameOf(3));
   await owner.home('Customers');
-  await owner.row(nameOf(3)).waitFor();
+  expect((await owner.row(nameOf(3)).boundingBox()).width).toBe(owner.page.viewportSize().width);
   await expectHeardAsShown(owner);
   await scrollTo(owner, nameOf(100));
   await expectHeardAsShown(owner);

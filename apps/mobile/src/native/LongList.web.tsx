@@ -8,6 +8,9 @@ import type { LongListProps } from './longListProps';
 /** How far above and below the screen rows are drawn, so that scrolling finds them ready. */
 const NEAR_MARGIN = '150% 0px';
 
+/** A row is a button, which is otherwise only as wide as its words. */
+const STRETCHING = { display: 'flex', flexDirection: 'column' } as const;
+
 type Watch = (element: Element, onChange: (sighting: IntersectionObserverEntry) => void) => () => void;
 
 /** Tells each element when it comes near the scroller's view, and when it goes far from it. */
@@ -46,7 +49,12 @@ function Slot({ watch, leastHeight, isInFirstScreenful, children }: SlotProps) {
     () => watch(slot.current!, (seen) => setGapHeight(seen.isIntersecting ? null : seen.boundingClientRect.height)),
     [watch],
   );
-  if (isInFirstScreenful || gapHeight === null) return <div ref={slot}>{children}</div>;
+  if (isInFirstScreenful || gapHeight === null)
+    return (
+      <div ref={slot} style={STRETCHING}>
+        {children}
+      </div>
+    );
   return <div ref={slot} style={{ height: gapHeight }} />;
 }
 
