@@ -5,7 +5,7 @@ export const sync: Translation<typeof english> = {
   sync: {
     badge: 'सिंक का हाल: {{state}}',
     synced: 'सिंक हुआ',
-    pending: 'भेजनी हैं: {{count}}',
+    pending: 'भेजना है: {{count}}',
     refused: '{{count}} नामंज़ूर',
     offline: 'ऑफ़लाइन',
     failed: 'सिंक रुका',
