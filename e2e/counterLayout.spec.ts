@@ -32,7 +32,7 @@ test('nothing is clipped on the counter’s screens at 320 dp, at 100% and 200% 
     if (percent === 100) await expect(phone.row('Venkat').last()).toBeInViewport({ ratio: 0.9 });
     await check('give', phone.row('Venkat').last());
     await phone.tap('All 2 bags');
-    await phone.fill({ 'Another amount (optional)': 80 });
+    await phone.fill({ 'Amount paid, if different': 80 });
     await phone.tap('Round off ₹1.25');
     await check('give-rounded', phone.button('Do not round'));
     await phone.tap('Done, paid ₹80');

@@ -13,7 +13,7 @@ async function weighIn(phone, customer, wheatKg) {
   await type(phone, 'Wheat', wheatKg);
 }
 
-const OTHER_AMOUNT = 'Another amount (optional)';
+const OTHER_AMOUNT = 'Amount paid, if different';
 
 const leaveBag = (phone, customer, wheatKg) =>
   tapsFor(phone, async () => {

@@ -8,7 +8,7 @@ test('the Activity of Expo’s template is kept out of Android’s app switcher,
   const template = require.resolve('expo/package.json').replace('package.json', 'template.tgz');
   const tar = (...options) => execFileSync('tar', options, { encoding: 'utf8' });
   const [path] = /.*MainActivity\.kt/.exec(tar('-tzf', template));
-  const { mods } = require('../app.config.js')({ config: {} });
+  const { mods } = require('../app.config.js')({ config: require('../app.json').expo });
   const prebuild = async (contents) =>
     (await mods.android.mainActivity({ modRequest: {}, modResults: { contents } })).modResults.contents;
 

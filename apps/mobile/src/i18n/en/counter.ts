@@ -52,7 +52,7 @@ export const counter = {
     flourUnused: 'Save keeps the wheat at the mill, not yet ground. Clear the flour, or tap Done to hand it over.',
     later: 'Pay later',
     nothingPaid: 'Done, no payment',
-    otherAmount: 'Another amount (optional)',
+    otherAmount: 'Amount paid, if different',
     paid: 'Done, paid',
     paidAmount: 'Done, paid {{amount}}',
     paysFor: 'What they pay now',

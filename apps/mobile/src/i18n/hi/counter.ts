@@ -49,7 +49,7 @@ export const counter: Translation<typeof english> = {
       '“सेव करें” से गेहूँ बिना पिसा चक्की पर रहेगा। आटे का वज़न खाली कर दें, या आटा देने के लिए “आटा दिया”, UPI या “उधार” दबाएँ।',
     later: 'उधार',
     nothingPaid: 'आटा दिया, जमा नहीं',
-    otherAmount: 'दूसरी रकम (चाहें तो)',
+    otherAmount: 'कितने मिले, अगर कम-ज़्यादा हों',
     paid: 'आटा दिया, पैसे मिले',
     paidAmount: 'आटा दिया, {{amount}} मिले',
     paysFor: 'अभी क्या जमा होगा',

@@ -10,7 +10,7 @@ import { useNavigator } from '../../../navigation/routes';
 import { describeRoundOff } from '../../../shared/entries/amountWords';
 import { describeChange } from '../../../shared/entries/changeWords';
 import { openEntry } from '../../../shared/entries/openEntry';
-import { effectOf, personOf } from './effectWords';
+import { effectOf } from './effectWords';
 import { titleOf } from './entryWords';
 
 /** As it stands now, such as "Payment · ₹60.00 · Cash · 18 Mar". */
@@ -32,11 +32,12 @@ export function ChangeRow({ change }: { change: ListedChange }) {
   const navigator = useNavigator();
   const { colors } = useTheme();
   const { entry, along, at, byName } = change;
+  const when = formatShortDateTime(at);
   const lines = [
     titleOf(entry),
     ...detailsOf(change),
     ...[entry, ...along].map(describeEntry),
-    t('changes.doneBy', { name: personOf(byName), when: formatShortDateTime(at) }),
+    byName ? t('changes.doneBy', { name: byName, when }) : when,
   ];
   return (
     <View style={{ backgroundColor: colors.surface }}>
