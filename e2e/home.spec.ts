@@ -65,7 +65,7 @@ test('Home leads from an empty mill to its waiting bags, and Orders opens with c
     await expectListed(owner, 'Kheda', 'Pali', 'Sita', 'Mohan');
   });
 
-  await test.step('an expense is added from Home, and its toast covers nothing', async () => {
+  await test.step('an expense is added from Home, and its toast covers nothing and stays off the next form', async () => {
     await owner.tap('Add expense');
     await owner.role('radiogroup', 'Spent on').getByRole('radio', { name: 'Repair' }).click();
     await owner.fill({ Amount: 75 });
@@ -77,7 +77,14 @@ test('Home leads from an empty mill to its waiting bags, and Orders opens with c
     const { y, height } = await toast.boundingBox();
     expect(y).toBeGreaterThanOrEqual(await endOfScroller(orderRows(owner).first()));
     expect(y + height).toBeLessThanOrEqual((await owner.role('tab', 'Home').boundingBox()).y);
+    await owner.tap('Add expense');
+    await expect(async () => {
+      await owner.page.clock.runFor(10);
+      expect(await owner.button('Save').isVisible()).toBe(true);
+    }).toPass();
+    expect(await toast.count()).toBe(0);
     await owner.page.clock.resume();
+    await owner.back();
   });
 
   await test.step('Orders’ filters take one line, and its button covers no row', async () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { opacity, size } from '../design/tokens';
+import { hideToast } from '../native/toast';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader says, where the text inside is not enough. */
@@ -10,11 +11,16 @@ interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
 }
 
 /** Large enough for a thumb, and dims while it is pressed. */
-export function Tappable({ label, style, ...props }: TappableProps) {
+export function Tappable({ label, style, onPress, ...props }: TappableProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
+      onPress={(event) => {
+        // The last form's "Saved" must not stand over the next form's button.
+        hideToast();
+        onPress?.(event);
+      }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, props.disabled && styles.disabled]}
       {...props}
     />

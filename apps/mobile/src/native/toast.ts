@@ -10,9 +10,11 @@ export const useToastMessage = create<string | null>(() => null);
 
 let timer: ReturnType<typeof setTimeout>;
 
+export const hideToast = () => useToastMessage.setState(null, true);
+
 export function showToast(message: string): void {
   useToastMessage.setState(message, true);
   AccessibilityInfo.announceForAccessibility(message);
   clearTimeout(timer);
-  timer = setTimeout(() => useToastMessage.setState(null, true), TOAST_MS);
+  timer = setTimeout(hideToast, TOAST_MS);
 }
