@@ -205,12 +205,7 @@ export class Phone {
 
   async addCustomer(name, village = '', phone = '') {
     await this.home('Customers');
-    // An empty list swaps one button for the other as it loads, and a tap can fall between them.
-    await expect(async () => {
-      const add = this.button(/^Add (your first )?customer$/);
-      if (await add.isVisible()) await add.click({ timeout: 2000 });
-      await this.field('Name').waitFor({ timeout: 2000 });
-    }).toPass({ timeout: 20_000 });
+    await this.tap(/^Add (your first )?customer$/);
     await this.save({ Name: name, 'Village (optional)': village, 'Phone (optional)': phone });
   }
 

@@ -64,7 +64,8 @@ export function CustomersScreen() {
           />
         )
       }
-      add={{ label: t('customers.add'), onPress: add }}
+      // Until the totals come, this may yet turn into the page above, and a tap on the button would be lost.
+      add={!!totals && { label: t('customers.add'), onPress: add }}
     />
   );
 }
