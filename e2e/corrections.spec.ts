@@ -43,10 +43,11 @@ test('a job that is moved takes its payment along, and a closed one is entered a
   await owner.shows('Customer: Ramu → Sita', 'Sita, ₹0.00');
   await showsBalance(owner, 'Ramu', '₹0.00');
 
-  server.advance(3 * DAY_MS);
-  await owner.moveClockBy(3 * DAY_MS);
   await owner.home('Orders');
   await owner.row('Sita, Delivered').click();
+  await owner.button('Change').waitFor();
+  server.advance(3 * DAY_MS);
+  await owner.moveClockBy(3 * DAY_MS);
   await expect(owner.text('This order was finished on an earlier day, so it is closed.')).toBeVisible();
   await owner.tap('Enter it again');
   await owner.save({ Wheat: 44 });

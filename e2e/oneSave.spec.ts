@@ -115,7 +115,9 @@ test('a stranger sees only their own job, and gives a name to pay later', async 
   await staff.shows('To pay for this job: ₹25.00');
   await expect(staff.page.getByRole('checkbox')).toHaveCount(1);
   await expect(staff.text(/₹(50|75)/)).toHaveCount(0);
+  await expect(staff.page.getByRole('checkbox')).toContainText('about');
   await staff.fill({ [OTHER_AMOUNT]: 10, 'Flour from the 10 kg, if you weighed it': 9.5 });
+  await expect(staff.page.getByRole('checkbox')).not.toContainText('about');
   await staff.tap('Done, paid ₹10');
   await staff.role('heading', 'Which customer?').waitFor();
   await staff.back();

@@ -202,6 +202,13 @@ test('figures follow midnight and a change of time zone, and say when they may l
   await owner.shows('Payments: ₹310.00');
 });
 
+test('an open ledger shows its times in a new time zone', async ({ owner }) => {
+  await owner.openCustomer('Mohan');
+  await owner.shows('Refund · Cash, 1 Feb 2026, 12:10 am');
+  await owner.moveTo('UTC');
+  await owner.shows('Refund · Cash, 31 Jan 2026, 6:40 pm');
+});
+
 test('the ledger shows hand-overs, a cancelled job struck through, and advances', async ({ owner }) => {
   await owner.openCustomer('Mohan');
   await owner.shows(

@@ -3,6 +3,13 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   rootDir: __dirname,
   testMatch: ['<rootDir>/test/*.test.tsx'],
+  // As the preset has it, but with the React Compiler, which Metro turns on from app.json.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   setupFiles: ['<rootDir>/test/standIns.ts'],
   // These ship as ES modules, which Jest must compile as Metro does.
   transformIgnorePatterns: [

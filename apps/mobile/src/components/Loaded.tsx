@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../design/theme';
@@ -6,6 +6,7 @@ import { space } from '../design/tokens';
 import { describeError } from '../i18n/describe';
 import { Button } from './Button';
 import { Notice } from './Notice';
+import { useShownZone } from './shownZone';
 
 interface Loading<Data> {
   data: Data | undefined;
@@ -36,8 +37,9 @@ export function Failure({ error, onRetry }: { error: unknown; onRetry(): unknown
 
 /** Shows its content once the data is there, or else why it is not. */
 export function Loaded<Data>({ query, children }: { query: Loading<Data>; children(data: Data): ReactNode }) {
+  const zone = useShownZone();
   if (query.error) return <Failure error={query.error} onRetry={query.refetch} />;
-  return query.data === undefined ? <Spinner /> : children(query.data);
+  return query.data === undefined ? <Spinner /> : <Fragment key={zone}>{children(query.data)}</Fragment>;
 }
 
 const styles = StyleSheet.create({ spinner: { paddingVertical: space.xl } });

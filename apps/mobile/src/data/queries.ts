@@ -16,7 +16,7 @@ import {
 } from '@mill/core';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect, useId, useMemo, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { useBooks } from './books';
 import { queryKeys, type NamedKey } from './queryKeys';
 import { useIsNotSaving } from './savingScreen';
@@ -24,22 +24,30 @@ import { useToday } from './today';
 
 /**
  * After a write, a tab asks again only when it is in view. The few screens on the stack ask at once, so the one
- * under a form is ready when the form closes.
+ * under a form is ready when the form closes. A tab that is drawn ahead asks until it has its first answer.
  */
-function useIsWatching(): boolean {
+function useWatching() {
   const isTab = useNavigation().getState()?.type === 'tab';
-  return useIsFocused() || !isTab;
+  const isInUse = useIsFocused() || !isTab;
+  const [isReadingAhead, setIsReadingAhead] = useState(!isInUse);
+  function noteAnswer(isPending: boolean) {
+    if (isReadingAhead && !isPending) setIsReadingAhead(false);
+  }
+  return { isWatching: isInUse || isReadingAhead, noteAnswer };
 }
 
 export function useRead<Data>(queryKey: NamedKey, read: (books: Books) => Promise<Data>, { keepsLast = false } = {}) {
   const books = useBooks();
-  return useQuery({
+  const { isWatching, noteAnswer } = useWatching();
+  const query = useQuery({
     queryKey,
     queryFn: () => read(books),
-    subscribed: useIsWatching(),
+    subscribed: isWatching,
     enabled: useIsNotSaving(),
     placeholderData: keepsLast ? keepPreviousData : undefined,
   });
+  noteAnswer(query.isPending);
+  return query;
 }
 
 /** For a form's starting values, which must never come from an earlier visit's cache. */
@@ -69,16 +77,18 @@ export function usePages<Item, Place>(
   readPage: (books: Books, after?: Place) => Promise<Page<Item, Place>>,
 ): Pages<Item> {
   const books = useBooks();
-  const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
+  const { isWatching, noteAnswer } = useWatching();
+  const { data, error, refetch, hasNextPage, isPending, isFetching, fetchNextPage } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => readPage(books, pageParam as Place | undefined),
     initialPageParam: undefined as Place | undefined,
     getNextPageParam: (page) => page.next,
-    subscribed: useIsWatching(),
+    subscribed: isWatching,
     enabled: useIsNotSaving(),
     placeholderData: keepPreviousData,
   });
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  noteAnswer(isPending);
+  const items = data?.pages.flatMap((page) => page.items);
 
   // The list says only once that its end is near. If a refresh is running then, the wish waits for it.
   const [wantedAfter, setWantedAfter] = useState<Item[]>();
@@ -104,8 +114,9 @@ export const useMembers = () => useRead(queryKeys.members(), listMembers);
 
 /** Why a deed cannot be done to this row now, if there is a reason. The command asks the same rule. */
 export function useWhyNot(subject: Subject) {
-  const books = useBooks();
-  // Midnight closes what was open today.
+  // The React Compiler cannot see the clock, and would keep yesterday's answers. Midnight closes what was open today.
+  'use no memo';
   useToday();
+  const books = useBooks();
   return (deed: Deed) => whyNot(occasionIn(books), deed, subject);
 }

@@ -1,6 +1,7 @@
 import { dayOf, nowIn, type Books, type Day } from '@mill/core';
 import { useEffect, useSyncExternalStore } from 'react';
-import { followTimeZone } from '../native/timeZone';
+import { showZone } from '../components/shownZone';
+import { followedTimeZone, followTimeZone } from '../native/timeZone';
 import { useBooks } from './books';
 import { refreshQueries } from './queryClient';
 
@@ -25,6 +26,7 @@ export function useMidnightWatch(books: Books): void {
     let today = readToday();
     const timer = setInterval(() => {
       const isNewZone = followTimeZone();
+      showZone(followedTimeZone());
       if (!isNewZone && today === readToday()) return;
       today = readToday();
       for (const listener of listeners) listener();

@@ -1,4 +1,4 @@
-import { createContext, use, useMemo, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { textScaleOf } from '../native/textScale';
 import { textStylesFor } from './textStyles';
@@ -15,7 +15,7 @@ const ThemeContext = createContext(themeFor(false, 1, size.page));
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const isDark = useColorScheme() === 'dark';
   const { width, fontScale } = useWindowDimensions();
-  const theme = useMemo(() => themeFor(isDark, textScaleOf(fontScale), width), [isDark, fontScale, width]);
+  const theme = themeFor(isDark, textScaleOf(fontScale), width);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -5,6 +5,8 @@ import { deviceTimeZone } from './device';
 
 let followedZone = deviceTimeZone();
 
+export const followedTimeZone = () => followedZone;
+
 /** Reads "1/31/2026, 8:05 PM" as if it were UTC. An iPhone that is set to 24 hours may leave out the PM. */
 function readClockFace(text: string): number {
   const [month, day, year, hour, minute] = text.match(/\d+/g)!.map(Number) as [number, number, number, number, number];

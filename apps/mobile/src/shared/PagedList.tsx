@@ -4,6 +4,7 @@ import { shallow } from 'zustand/shallow';
 import { Button, type ButtonProps } from '../components/Button';
 import { Rule } from '../components/Card';
 import { Loaded } from '../components/Loaded';
+import { useShownZone } from '../components/shownZone';
 import { Toast } from '../components/Toast';
 import type { Pages } from '../data/queries';
 import { layout } from '../design/layout';
@@ -13,7 +14,7 @@ import { usePullToSync } from './sync/usePullToSync';
 
 interface PagedListProps<Item> {
   pages: Pages<Item>;
-  /** A new function draws every row again, so declare it outside the screen or with `useCallback`. */
+  /** Every row is drawn again when anything that this uses changes. */
   row(item: Item): ReactElement;
   header?: ReactNode;
   empty: ReactNode;
@@ -43,6 +44,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <View style={styles.frame}>
       <LongList
+        key={useShownZone()}
         items={items}
         keyOf={keyOf}
         draw={(item) => <Row item={item} draw={row} />}

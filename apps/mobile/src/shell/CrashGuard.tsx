@@ -6,6 +6,7 @@ import { Gateway } from '../components/Gateway';
 import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { queryClient } from '../data/queryClient';
+import { SkippedWhenCovered } from '../native/SkippedWhenCovered';
 import { useNavigator } from '../navigation/routes';
 
 /** A cached answer may be what crashed the screen, and would do so again before it was refreshed. */
@@ -31,7 +32,7 @@ function CrashedScreen() {
 /** A navigator's `screenLayout`. A crash takes only its own screen, and leaves the header and the tabs. */
 export const guardScreen = ({ children }: { children: ReactNode }) => (
   <ErrorBoundary FallbackComponent={CrashedScreen} onReset={forgetUnusedAnswers}>
-    {children}
+    <SkippedWhenCovered>{children}</SkippedWhenCovered>
   </ErrorBoundary>
 );
 

@@ -1,4 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
@@ -16,7 +18,27 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Reports: 'chart-box-outline',
 };
 
+/** Long enough for the screen before to be read and drawn on a slow phone. */
+const DRAW_AHEAD_EVERY_MS = 700;
+
+/** Draws the tabs after the first, one at a time and out of sight, so that a tap on one has only to show it. */
+function useDrawAhead(names: string[], navigation: BottomTabBarProps['navigation']): void {
+  const [drawnCount, setDrawnCount] = useState(1);
+  const next = names[drawnCount];
+  // It would hold up typing in a form.
+  const isCovered = !useIsFocused();
+  useEffect(() => {
+    if (!next || isCovered) return;
+    const timer = setTimeout(() => {
+      navigation.preload(next);
+      setDrawnCount((count) => count + 1);
+    }, DRAW_AHEAD_EVERY_MS);
+    return () => clearTimeout(timer);
+  }, [next, isCovered, navigation]);
+}
+
 export function TabBar({ state, navigation }: BottomTabBarProps) {
+  useDrawAhead(state.routeNames, navigation);
   const { t } = useTranslation();
   const { colors, pageWidth } = useTheme();
   const labelOf = (name: string) => t(`titles.${name as keyof TabRoutes}`);

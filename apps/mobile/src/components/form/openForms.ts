@@ -10,5 +10,7 @@ export function useCountAsOpenForm(): void {
   }, []);
 }
 
+export const isAnyFormOpen = () => useOpenFormCount.getState() > 0;
+
 /** Counts a form that lies under another screen too. */
 export const useIsAnyFormOpen = () => useOpenFormCount((count) => count > 0);

@@ -1,5 +1,5 @@
 import { bringBackCustomer, formatMoney, isOwner, listOrders, type CustomerAccount } from '@mill/core';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -116,7 +116,7 @@ function OpenOrders({ customerId }: { customerId: string }) {
 }
 
 /** All that stands above a customer's ledger. */
-export const CustomerHead = memo(function CustomerHead({ customer }: Props) {
+export function CustomerHead({ customer }: Props) {
   const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
@@ -147,6 +147,6 @@ export const CustomerHead = memo(function CustomerHead({ customer }: Props) {
       <Heading>{t('customers.ledger')}</Heading>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ edit: { marginLeft: 'auto', paddingHorizontal: 0 } });

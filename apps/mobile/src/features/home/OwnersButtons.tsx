@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, TileButton } from '../../components/Button';
@@ -6,7 +5,7 @@ import { useToday } from '../../data/today';
 import { layout } from '../../design/layout';
 import { useNavigator } from '../../navigation/routes';
 
-export const OwnersButtons = memo(function OwnersButtons() {
+export function OwnersButtons() {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const day = useToday();
@@ -32,7 +31,7 @@ export const OwnersButtons = memo(function OwnersButtons() {
       />
     </View>
   );
-});
+}
 
 /** The paper book is brought over a customer at a time, for weeks after Home has stopped being empty. */
 export function AddCustomerButton() {

@@ -96,7 +96,9 @@ function GiveFlourForm({ customerId, orderId, bags, balancePaise, mill }: GiveFl
     onSaved: () => goHome(navigator),
   });
   const { form, submit } = entryForm;
-  const [orderIds, weights] = useWatch({ control: form.control, name: ['orderIds', 'weights'] });
+  const orderIds = useWatch({ control: form.control, name: 'orderIds' });
+  // A copy, because the form changes its own object in place, and the React Compiler would take it for the same.
+  const weights = useWatch({ control: form.control, name: 'weights', compute: (typed) => ({ ...typed }) });
   const ticked: Bag[] = bags.filter(({ id }) => orderIds.includes(id));
   const hasOtherBags = ticked.length < bags.length;
   const till: Till = { dues: duesForBags(customerId, balancePaise, ticked), rounder: rounderFor(books, mill) };

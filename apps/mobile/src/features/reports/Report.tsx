@@ -1,5 +1,5 @@
 import type { Day } from '@mill/core';
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { attempt } from '../../components/questions';
@@ -27,7 +27,7 @@ interface ReportProps extends ReportData {
   onOpenFor(screen: 'ExpenseForm' | 'Accountant'): void;
 }
 
-export const Report = memo(function Report({ summary, mill, today, onOpenDay, onOpenFor }: ReportProps) {
+export function Report({ summary, mill, today, onOpenDay, onOpenFor }: ReportProps) {
   const { t } = useTranslation();
   const { period } = summary;
   const { unit } = period;
@@ -60,4 +60,4 @@ export const Report = memo(function Report({ summary, mill, today, onOpenDay, on
       )}
     </>
   );
-});
+}

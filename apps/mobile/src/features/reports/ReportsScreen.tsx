@@ -1,5 +1,5 @@
 import type { Day } from '@mill/core';
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Loaded } from '../../components/Loaded';
@@ -35,11 +35,8 @@ export function ReportsScreen() {
   const navigator = useNavigator();
   const asked = useRef(period);
   useEffect(() => void (asked.current = period));
-  const openFor = useCallback(
-    (screen: 'ExpenseForm' | 'Accountant') => navigator.navigate(screen, { period: asked.current }),
-    [navigator],
-  );
-  const openDay = useCallback((day: Day) => show({ unit: 'day', day }), [show]);
+  const openFor = (screen: 'ExpenseForm' | 'Accountant') => navigator.navigate(screen, { period: asked.current });
+  const openDay = (day: Day) => show({ unit: 'day', day });
 
   return (
     <View style={layout.fill}>

@@ -1,5 +1,5 @@
 import { dateOf, stepPeriod, type Day, type Period } from '@mill/core';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 interface Place {
   unit: Period['unit'];
@@ -14,11 +14,8 @@ export function usePlace(today: Day) {
   const [place, setPlace] = useState<Place>({ unit: 'day' });
   const period: Period = { unit: place.unit, day: place.day && place.day < today ? place.day : today };
   const wantedDate = place.wantedDate ?? dateOf(period.day);
-  const show = useCallback(
-    ({ unit, day }: Period, keptDate?: number) =>
-      setPlace({ unit, day: day < today ? day : undefined, wantedDate: keptDate }),
-    [today],
-  );
+  const show = ({ unit, day }: Period, keptDate?: number) =>
+    setPlace({ unit, day: day < today ? day : undefined, wantedDate: keptDate });
   const stepped = (count: number) => stepPeriod(period, count, today, wantedDate);
   return {
     period,

@@ -1,5 +1,5 @@
 import { listRecentCustomers, WALK_IN_ID, type CustomerLine } from '@mill/core';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchBox } from '../../components/Input';
 import { Notice } from '../../components/Notice';
@@ -30,15 +30,10 @@ export function CustomerPicker({ onPick, title, withoutWalkIn, otherThan }: Cust
   // Above a name that was found, Walk-in would catch the tap that was meant for it.
   const showsWalkIn = !withoutWalkIn && (!search.trim() || pages.data?.length === 0);
 
-  const row = useCallback(
-    (customer: CustomerLine) => <CustomerRow customer={customer} onPress={() => onPick(customer.id)} />,
-    [onPick],
-  );
-
   return (
     <PagedList
       pages={pages}
-      row={row}
+      row={(customer) => <CustomerRow customer={customer} onPress={() => onPick(customer.id)} />}
       header={
         <>
           <Text role="heading" variant="section">

@@ -1,6 +1,5 @@
 import { formatMoney, isWalkIn, type CustomerLine } from '@mill/core';
 import { t as translate } from 'i18next';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -28,13 +27,7 @@ export function customerLooks(customer: CustomerLine) {
 }
 
 /** Opens the customer, unless it is told what else to do. */
-export const CustomerRow = memo(function CustomerRow({
-  customer,
-  onPress,
-}: {
-  customer: CustomerLine;
-  onPress?(): void;
-}) {
+export function CustomerRow({ customer, onPress }: { customer: CustomerLine; onPress?(): void }) {
   // Draws the row again when the language changes.
   useTranslation();
   const navigator = useNavigator();
@@ -44,7 +37,7 @@ export const CustomerRow = memo(function CustomerRow({
       onPress={onPress ?? (() => navigator.push('Customer', { id: customer.id }))}
     />
   );
-});
+}
 
 export const customerRow = (customer: CustomerLine) => <CustomerRow customer={customer} />;
 

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -6,7 +5,7 @@ import { layout } from '../../design/layout';
 import { useNavigator } from '../../navigation/routes';
 
 /** The counter's two jobs: taking wheat and taking money. */
-export const TakeButtons = memo(function TakeButtons({ customerId }: { customerId?: string }) {
+export function TakeButtons({ customerId }: { customerId?: string }) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   return (
@@ -26,4 +25,4 @@ export const TakeButtons = memo(function TakeButtons({ customerId }: { customerI
       />
     </View>
   );
-});
+}

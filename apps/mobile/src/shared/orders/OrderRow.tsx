@@ -1,5 +1,4 @@
 import { dayOf, formatMoney, type OrderLine, type OrderStatus } from '@mill/core';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -26,7 +25,7 @@ interface OrderRowProps {
   givesFlour?: boolean;
 }
 
-export const OrderRow = memo(function OrderRow({ order, isCustomerKnown, givesFlour }: OrderRowProps) {
+export function OrderRow({ order, isCustomerKnown, givesFlour }: OrderRowProps) {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const today = useToday();
@@ -50,4 +49,4 @@ export const OrderRow = memo(function OrderRow({ order, isCustomerKnown, givesFl
       }
     />
   );
-});
+}
