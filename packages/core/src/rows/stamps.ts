@@ -49,3 +49,6 @@ export function stampsIn(table: TableName, row: Stamped): Instant[] {
   const all = [...FIELD_GROUPS[table].map((group) => stampOf(row, group)), ...(row.history ?? []).map(({ at }) => at)];
   return [...new Set(all)].sort((a, b) => a - b);
 }
+
+/** One tap stamps its rows at one time, but for a millisecond or two where a row already had that stamp. */
+export const isSameTap = (stamp: Instant, other: Instant) => Math.abs(stamp - other) < 1000;

@@ -2,7 +2,7 @@
 import { groupBy } from '../../groupBy';
 import { dayOf, type Instant, type TimeRange } from '../../periods';
 import { changesOf, type Change } from '../../rows/history';
-import { baseStampOf } from '../../rows/stamps';
+import { baseStampOf, isSameTap } from '../../rows/stamps';
 import { TABLES } from '../../rows/tables';
 import { MONEY_DIRECTIONS, type EntryKind } from '../queries/entries';
 import type { EntryFacts } from './facts';
@@ -88,9 +88,6 @@ function replay(entry: EntryFacts, { from, until }: TimeRange): EntryChange[] {
   return done;
 }
 
-/** One tap stamps its rows at one time, but for a millisecond or two where a row already had that stamp. */
-const SAME_TAP_MS = 1000;
-
 function withOneForEachTap(changes: EntryChange[]): EntryChange[] {
   const isOfOrder = ({ entry }: EntryChange) => entry.table === 'orders';
   const ofOrders = groupBy(changes.filter(isOfOrder), ({ entry }) => entry.id);
@@ -99,7 +96,7 @@ function withOneForEachTap(changes: EntryChange[]): EntryChange[] {
     if (isOfOrder(change) || change.by === null) return true;
     const whole = ofOrders
       .get(change.entry.orderId ?? '')
-      ?.find(({ kind, by, at }) => kind === change.kind && by === change.by && Math.abs(at - change.at) < SAME_TAP_MS);
+      ?.find(({ kind, by, at }) => kind === change.kind && by === change.by && isSameTap(at, change.at));
     if (!whole) return true;
     whole.along.push(change.entry);
     whole.cashPaise += change.cashPaise;

@@ -1,4 +1,6 @@
-import { tableRow, type Booked, type EntryTable, type Payment, type TableRow } from '../../rows/types';
+import { isSameTap, stampOf } from '../../rows/stamps';
+import { groupOf } from '../../rows/tableLists';
+import { tableRow, type Booked, type EntryTable, type Order, type Payment, type TableRow } from '../../rows/types';
 import { cancelDeedFor } from '../../rules/deeds';
 import { mayWrite } from '../../rules/permissions';
 import { isRoundOffUnfounded } from '../../rules/tender';
@@ -8,7 +10,7 @@ import type { Books } from '../books';
 import { selectDues } from '../queries/bags';
 import { readCustomer } from '../queries/customers';
 import { readOrder } from '../queries/orders';
-import { findRow, requireRow } from '../readRows';
+import { findRow, requireRow, selectRows } from '../readRows';
 import { act } from './act';
 import { checkWriteOff, refuseSecondOpening } from './adjustments';
 import { deleteOrder } from './deleteOrder';
@@ -50,8 +52,32 @@ export async function bringBack(action: Action, table: EntryTable, id: string): 
   if (table === 'payments') await refuseWalkInAdvance(action, await requireRow(action.sql, table, id));
 }
 
-export const bringBackEntry = (books: Books, table: EntryTable, id: string) =>
-  act(books, (action) => bringBack(action, table, id));
+const deletedAt = (table: EntryTable, row: Booked) => stampOf(row, groupOf(table, 'deleted'));
+
+/** What an Undo, or the deletion of a walk-in job, took along with an order. A refund comes before the payment that it evens. */
+async function deletedWith({ sql }: Action, order: Order): Promise<[EntryTable, string][]> {
+  const links = [
+    ['deliveries', 'orderId'],
+    ['adjustments', 'id'],
+    ['payments', 'orderId'],
+  ] as const;
+  const along: [EntryTable, string][] = [];
+  for (const [table, column] of links) {
+    for (const row of await selectRows(sql, table, `WHERE deleted = 1 AND ${column} = ?`, [order.id])) {
+      if (isSameTap(deletedAt(table, row), deletedAt('orders', order))) along.push([table, row.id]);
+    }
+  }
+  return along;
+}
+
+export function bringBackEntry(books: Books, table: EntryTable, id: string) {
+  return act(books, async (action) => {
+    const order = table === 'orders' ? await requireRow(action.sql, table, id) : undefined;
+    const along = order?.deleted ? await deletedWith(action, order) : [];
+    await bringBack(action, table, id);
+    for (const [itsTable, itsId] of along) await bringBack(action, itsTable, itsId);
+  });
+}
 
 /** Returns how much of the customer's advance was paid for this order, and can now be refunded. A walk-in's money goes back at once. */
 export async function cancelOrder(books: Books, id: string): Promise<{ refundablePaise: number }> {

@@ -134,6 +134,43 @@ describe('Undo', () => {
   });
 });
 
+describe('bringing a job back', () => {
+  const takings = async () => {
+    const { chargesPaise, takenPaise, refundsPaise, roundedOffPaise, flourDeliveredGrams } =
+      await owner.summary('2026-01');
+    return { chargesPaise, takenPaise, refundsPaise, roundedOffPaise, flourDeliveredGrams };
+  };
+
+  test.each([
+    ['undone', () => ramu, (visit) => core.undoVisit(staff.books, visit)],
+    [
+      'a stranger’s and deleted',
+      () => WALK_IN_ID,
+      (visit) => core.deleteEntry(staff.books, 'orders', visit.orderIds[0]),
+    ],
+  ])('brings back all that went with it, when it was %s', async (_, customer, remove) => {
+    const visit = await job(staff, customer(), cash(101, 0.25));
+    await share();
+    const before = await takings();
+    setTime('2026-01-30 10:01');
+    await remove(visit);
+    await share();
+    setTime('2026-01-31 09:00');
+    await core.bringBackEntry(owner.books, 'orders', visit.orderIds[0]);
+    expect([await takings(), await owner.balance(customer())]).toEqual([before, 0]);
+    await expectInStep();
+  });
+
+  test('leaves out a payment that was deleted by itself', async () => {
+    const { made } = await job(owner, ramu, cash(101, 0.25));
+    await core.deleteEntry(owner.books, 'payments', made.payments[0]);
+    setTime('2026-01-30 10:01');
+    await core.deleteEntry(owner.books, 'orders', made.orders[0]);
+    await core.bringBackEntry(owner.books, 'orders', made.orders[0]);
+    expect(await owner.balance(ramu)).toBe(101.25);
+  });
+});
+
 describe('Give flour', () => {
   test('hands over the chosen bags of any day, pays each, and can be undone by staff', async () => {
     await owner.adjust(ramu, 'opening', 1285);
