@@ -28,8 +28,6 @@ export function customerLooks(customer: CustomerLine) {
 
 /** Opens the customer, unless it is told what else to do. */
 export function CustomerRow({ customer, onPress }: { customer: CustomerLine; onPress?(): void }) {
-  // Draws the row again when the language changes.
-  useTranslation();
   const navigator = useNavigator();
   return (
     <ListRow
