@@ -3,13 +3,13 @@ import * as core from '@mill/core';
 import { act, screen } from '@testing-library/react-native';
 import SecureStore from 'expo-secure-store/build/ExpoSecureStore';
 import { clerk } from '../../../packages/core/test/testMill';
+import * as ListRows from '../src/components/ListRow';
 import { queryClient } from '../src/data/queryClient';
 import { queryKeys } from '../src/data/queryKeys';
 import { lock } from '../src/session/pin';
 import { resumeSession } from '../src/session/session';
 import { useSessionState } from '../src/session/sessionState';
 import { useSyncStatus } from '../src/session/syncRunner';
-import * as CustomerRows from '../src/shared/customers/CustomerRow';
 import { books, choosePin, leaveFor, press, settled, signIn, type, unlock } from './ownersPhone';
 
 const spies = [];
@@ -53,7 +53,7 @@ test('a form whose save was refused goes on following the books', async () => {
 });
 
 test('typing a search does not draw again the rows that stay', async () => {
-  const draw = spyOn(CustomerRows.CustomerRow, 'type');
+  const draw = spyOn(ListRows, 'ListRow');
   await act(() => clerk(books()).customer('Ramu'));
   await press('Customers', 'tab');
   await screen.findByText('Ramu');
