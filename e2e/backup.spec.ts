@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { OVERSIZED, writeOversized } from '../packages/core/test/oversizedBackups';
 import { playMonthEnd } from '../packages/core/test/testMill';
 import { backupOf } from './support/books';
+import { unfold } from './support/reports';
 import { expect, test } from './support/test';
 
 const scratch = (name) => test.info().outputPath(name);
@@ -63,6 +64,7 @@ test('a new, empty mill takes the settings of the file, and has one Owner', asyn
   await owner.syncNow();
   await owner.shows('Sync: Synced');
   await owner.report('Month', '2026-01-01');
+  await unfold(owner);
   await owner.shows('Hari: ₹300.00');
 
   await owner.openCustomer('Sita');

@@ -127,7 +127,7 @@ test('a stranger sees only their own job, and gives a name to pay later', async 
   await staff.shows('Paid ₹10 in cash, Ramu owes ₹15.00', 'Flour out: 9.5 kg');
 
   await weighIn(staff, 'Walk-in', '4');
-  await staff.tap('Pay later');
+  await staff.tap('Done, pay later');
   await staff.fill({ 'Name, phone or village': 'Sita' });
   await staff.tap('Add customer');
   await staff.tap('Save');

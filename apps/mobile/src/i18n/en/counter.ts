@@ -50,7 +50,7 @@ export const counter = {
     flour: 'Flour, if you weighed it',
     flourIfBlank: 'Left blank, it counts as about {{flour}}.',
     flourUnused: 'Save keeps the wheat at the mill, not yet ground. Clear the flour, or tap Done to hand it over.',
-    later: 'Pay later',
+    later: 'Done, pay later',
     nothingPaid: 'Done, no payment',
     otherAmount: 'Amount paid, if different',
     paid: 'Done, paid',

@@ -30,8 +30,9 @@ export const collect: Translation<typeof english> = {
     numberIs: 'नंबर {{number}} है।',
   },
   reminder: {
-    due: 'नमस्ते {{name}} जी, {{mill}} में {{date}} से आपके {{amount}} बाकी हैं।',
-    dueFromPaperBook: 'नमस्ते {{name}} जी, {{mill}} में आपके {{amount}} बाकी हैं। यह हिसाब हमारी पुरानी बही से चला आ रहा है।',
+    due: 'नमस्ते {{name}} जी, {{date}} से आपकी तरफ़ {{mill}} के {{amount}} बाकी हैं।',
+    dueFromPaperBook:
+      'नमस्ते {{name}} जी, आपकी तरफ़ {{mill}} के {{amount}} बाकी हैं। यह हिसाब हमारी पुरानी बही से चला आ रहा है।',
     pay: 'जब हो सके, जमा कर दीजिए। धन्यवाद।',
     payByUpi: 'जब हो सके, UPI से {{upiId}} पर या चक्की पर आकर जमा कर दीजिए। धन्यवाद।',
   },
@@ -43,8 +44,8 @@ export const collect: Translation<typeof english> = {
     writing: 'फ़ाइल बन रही है',
     entries: {
       title: 'सारी एंट्री',
-      body: 'हर ऑर्डर, दिए हुए आटे, जमा और खर्च की एक-एक लाइन। कॉलम का जोड़ रिपोर्ट से मिलता है।',
-      share: 'एंट्री भेजें',
+      body: 'हर ऑर्डर, दिए हुए आटे, जमा और खर्च की एक-एक लाइन। कॉलम का जोड़ रिपोर्ट से मेल खाता है।',
+      share: 'फ़ाइल भेजें',
     },
     balances: {
       title: 'ग्राहकों का बाकी',

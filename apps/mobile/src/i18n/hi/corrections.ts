@@ -25,7 +25,7 @@ export const corrections: Translation<typeof english> = {
     leave: 'ऐसे ही रहने दें',
     someone: 'पुराने स्टाफ़',
     offRate: {
-      says: '{{member}} ने {{customer}} का {{wheat}} गेहूँ {{rate}} के रेट पर लिया, जबकि चक्की का रेट {{millRate}} था।',
+      says: '{{member}} ने {{customer}} के {{wheat}} गेहूँ की पिसाई {{rate}} के रेट से लगाई, जबकि चक्की का रेट {{millRate}} था।',
       mend: '{{millRate}} लगाएँ',
       stand: '{{rate}} ही रखें',
     },
@@ -45,7 +45,7 @@ export const corrections: Translation<typeof english> = {
       '{{customer}} के {{wheat}} के ऑर्डर की तारीखें आगे-पीछे हैं। पहले गेहूँ आता है, फिर पिसता है, फिर आटा दिया जाता है।',
     movedPayment: {
       says: '{{customer}} ने जिस ऑर्डर के {{amount}} दिए, वह अब {{other}} का है।',
-      mend: 'जमा भी उसी खाते में डालें',
+      mend: 'जमा भी नए खाते में डालें',
     },
     paidForDeleted: {
       says: '{{member}} ने {{customer}} से जिस ऑर्डर के {{amount}} लिए, वह मिटाया जा चुका है।',
@@ -65,7 +65,7 @@ export const corrections: Translation<typeof english> = {
   },
   dateQuestion: {
     title: 'आज क्या तारीख है?',
-    body: 'इस फ़ोन और सर्वर की तारीख अलग है। आपकी एंट्री यहाँ सुरक्षित हैं, और तारीख चुनते ही चली जाएँगी।',
+    body: 'इस फ़ोन और सर्वर की तारीख अलग है। आपकी एंट्री यहाँ सुरक्षित हैं, और तारीख चुनते ही भेज दी जाएँगी।',
     waiting: 'सिंक रुका हुआ है। आज की तारीख चुनें।',
   },
 };

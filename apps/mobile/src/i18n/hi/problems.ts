@@ -2,7 +2,7 @@ import type { problems as english } from '../en/problems';
 import type { Translation } from '../Translation';
 
 export const problems: Translation<typeof english> = {
-  enter: { money: 'रकम लिखें।', kg: 'वज़न किलो में लिखें।', rate: 'एक किलो का रेट लिखें।', percent: 'प्रतिशत लिखें।' },
+  enter: { money: 'रकम लिखें।', kg: 'वज़न किलो में लिखें।', rate: 'एक किलो की पिसाई का रेट लिखें।', percent: 'प्रतिशत लिखें।' },
   problems: {
     required: 'इसे भरें।',
     not_a_number: 'यह संख्या नहीं है। सिर्फ़ अंक और एक बिंदु लिखें, जैसे 12.5',
@@ -17,7 +17,7 @@ export const problems: Translation<typeof english> = {
     unreadable_text: 'इसमें एक ऐसा अक्षर है जो सेव नहीं हो सकता। इसे दोबारा लिखें।',
     charge_too_large: 'पिसाई {{max}} से ज़्यादा बन रही है। वज़न और रेट देख लें।',
     flour_above_wheat: 'आटा गेहूँ से ज़्यादा नहीं हो सकता। {{wheat}}\u00a0किलो या उससे कम लिखें।',
-    wheat_below_flour: 'गेहूँ अपने आटे से कम नहीं हो सकता। कम से कम {{flour}}\u00a0किलो लिखें, या पहले आटा बदलें।',
+    wheat_below_flour: 'गेहूँ अपने आटे से कम नहीं हो सकता। कम से कम {{flour}}\u00a0किलो लिखें, या पहले आटे का वज़न बदलें।',
     flour_below_delivered: '{{delivered}}\u00a0किलो आटा दिया जा चुका है। कम से कम इतना लिखें।',
     more_than_held: 'यह आटा सिर्फ़ {{held}}\u00a0किलो बचा है। इतना या इससे कम लिखें।',
     nothing_handed_over: 'जितना आटा दिया वह लिखें, या “ऑर्डर पूरा हुआ” चुनें।',

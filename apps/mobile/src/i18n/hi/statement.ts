@@ -15,13 +15,13 @@ export const statement: Translation<typeof english> = {
     chargedWithExtra: 'पिसाई {{amount}} ({{weight}} × {{rate}} + {{extra}})',
     balance: 'बाकी {{balance}}',
     then: {
-      owed: '{{date}} को {{customer}} पर {{mill}} के {{amount}} बाकी थे।',
-      advance: '{{date}} को {{mill}} के पास {{customer}} के {{amount}} एडवांस जमा थे।',
+      owed: '{{date}} को {{customer}} जी की तरफ़ {{mill}} के {{amount}} बाकी थे।',
+      advance: '{{date}} को {{mill}} के पास {{customer}} जी के {{amount}} एडवांस जमा थे।',
       settled: '{{date}} को हिसाब बराबर था।',
     },
     now: {
-      owed: 'आज {{customer}} पर {{mill}} के {{amount}} बाकी हैं।',
-      advance: 'आज {{mill}} के पास {{customer}} के {{amount}} एडवांस जमा हैं।',
+      owed: 'आज {{customer}} जी की तरफ़ {{mill}} के {{amount}} बाकी हैं।',
+      advance: 'आज {{mill}} के पास {{customer}} जी के {{amount}} एडवांस जमा हैं।',
       settled: 'आज हिसाब बराबर है।',
     },
   },
