@@ -108,3 +108,12 @@ test('a long list holds only the rows near the screen, and draws the others agai
   }).toPass({ intervals: [50] });
   await expectHeardAsShown(owner);
 });
+
+test('a fling to the end of a page stays there while the next page comes', async ({ owner }) => {
+  await owner.page.mouse.move(180, 400);
+  await owner.page.mouse.wheel(0, 10_000);
+  await owner.row(nameOf(82)).waitFor();
+  // A list that clings to its end would go on through page after page.
+  await owner.page.waitForTimeout(1000);
+  expect((await inView(owner)).map(({ name }) => name)).toContain(nameOf(76));
+});

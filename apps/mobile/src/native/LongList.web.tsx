@@ -11,7 +11,12 @@ const NEAR_MARGIN = '150% 0px';
 /** A row is a button, which is otherwise only as wide as its words. */
 const STRETCHING = { display: 'flex', flexDirection: 'column' } as const;
 
+/** A browser keeps what it is anchored to in view. On the list's end, that would fetch page after page. */
+const UNANCHORED = { ...STRETCHING, overflowAnchor: 'none' } as const;
+
 type Watch = (element: Element, onChange: (sighting: IntersectionObserverEntry) => void) => () => void;
+
+const isOnScreen = ({ top, bottom }: DOMRectReadOnly) => bottom > 0 && top < innerHeight;
 
 /** Tells each element when it comes near the scroller's view, and when it goes far from it. */
 function watchIn(scroller: Element): Watch {
@@ -20,7 +25,12 @@ function watchIn(scroller: Element): Watch {
     (sightings) => {
       // Under another screen nothing has a size, and the list must stay as it was left.
       const laidOut = sightings.filter(({ boundingClientRect }) => boundingClientRect.width > 0);
-      startTransition(() => laidOut.forEach((sighting) => listeners.get(sighting.target)?.(sighting)));
+      for (const sighting of laidOut) {
+        const tell = () => listeners.get(sighting.target)?.(sighting);
+        // After a fling the screen is blank until its rows are drawn. The others can give way to a tap.
+        if (isOnScreen(sighting.boundingClientRect)) tell();
+        else startTransition(tell);
+      }
     },
     { root: scroller, rootMargin: NEAR_MARGIN },
   );
@@ -88,9 +98,11 @@ export function LongList<Item>(props: LongListProps<Item>) {
             {draw(item)}
           </Slot>
         ))}
-      <div ref={end} />
-      {!items?.length && empty}
-      {footer}
+      <div style={UNANCHORED}>
+        <div ref={end} />
+        {!items?.length && empty}
+        {footer}
+      </div>
     </ScrollView>
   );
 }
