@@ -41,6 +41,12 @@ test('Home leads from an empty mill to its waiting bags, and Orders opens with c
   server,
   newPhone,
 }) => {
+  // A fake clock reads 1970 for a moment as it is installed, which a running app would take for a flat battery.
+  await owner.page.goto('about:blank');
+  await owner.page.clock.install();
+  await owner.page.goto(server.url);
+  await owner.unlock();
+
   await test.step('an empty Home points to the customer form', async () => {
     await expectInFirstScreenful(owner.button('Add customers'));
     await owner.tap('Add customers');
@@ -70,7 +76,7 @@ test('Home leads from an empty mill to its waiting bags, and Orders opens with c
     await owner.role('radiogroup', 'Spent on').getByRole('radio', { name: 'Repair' }).click();
     await owner.fill({ Amount: 75 });
     // A clock that stands still keeps the toast up.
-    await owner.page.clock.pauseAt((await owner.page.evaluate(() => Date.now())) + 1000);
+    await owner.page.clock.pauseAt((await owner.page.evaluate(() => Date.now())) + 10_000);
     await owner.tap('Save');
     const toast = owner.page.getByRole('status').filter({ hasText: 'Saved', visible: true });
     await owner.role('tab', 'Home').waitFor();
