@@ -17,8 +17,17 @@ import type { PushResult } from '../protocol';
 
 type Row = Rows[TableName];
 
-/** A resent edit that is refused for these reasons was made on another phone, which will send it too. */
-const SOMEONE_ELSES = ['owner_only', 'not_yours'];
+const NOT_THEIRS_TO_MAKE = ['owner_only', 'not_yours'];
+
+/**
+ * A resent edit that was not this person's to make came from another phone, which will send it too. Its history can
+ * say otherwise: anyone may name a walk-in, but not once someone else has.
+ */
+function isSomeoneElses({ books }: Action, { table, row, resent }: OutboxEntry, serverRow: Row, code: string): boolean {
+  if (!resent || !NOT_THEIRS_TO_MAKE.includes(code)) return false;
+  const stamps = groupsWon(table, serverRow, row).map((group) => stampOf(row, group));
+  return !row.history?.some(({ by, at }) => by === books.actor.id && stamps.includes(at));
+}
 
 /** Takes the server's row, with whatever else is still pending for it on top. */
 async function adopt(action: Action, table: TableName, serverRow: Row): Promise<void> {
@@ -80,8 +89,7 @@ async function settleRefusal(action: Action, entry: OutboxEntry, result: PushRes
   const wasAlone = parts.length === 1 && isSameEdit(table, parts[0]!, entry.row);
   if (!wasAlone) await enqueue(sql, entry, table, parts);
   await adopt(action, table, serverRow);
-  const isSomeoneElses = entry.resent && SOMEONE_ELSES.includes(code);
-  if (!wasAlone || isSomeoneElses) return;
+  if (!wasAlone || isSomeoneElses(action, entry, serverRow, code)) return;
   await recordRefusal(sql, entry, code);
   await tellOwner(action, entry, serverRow);
 }
