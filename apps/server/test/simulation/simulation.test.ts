@@ -7,7 +7,10 @@ const [first, last] = (process.env.SEEDS ?? '1-20').split('-').map(Number);
 const seeds = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
 
 // Each of these once found a fault, with this kind of work.
-const REGRESSIONS = [...[76, 91, 140, 161, 298, 918, 1240, 1640].map((seed) => [seed, doSomething]), [252, undefined]];
+const REGRESSIONS = [
+  ...[76, 91, 140, 161, 298, 918, 1240, 1640].map((seed) => [seed, doSomething]),
+  ...[252, 340].map((seed) => [seed, undefined]),
+];
 
 /** How many rows were written, and how each date that a phone gave ended. */
 const tally = { writes: 0, right: 0, listed: 0 };

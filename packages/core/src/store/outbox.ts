@@ -106,3 +106,6 @@ export async function countPending(sql: Sql): Promise<number> {
   );
   return pending;
 }
+
+export const hasUndatedEntries = async (sql: Sql) =>
+  (await sql.all('SELECT 1 FROM outbox WHERE reading IS NOT NULL LIMIT 1')).length > 0;

@@ -4,7 +4,7 @@ import type { Books } from '../../store/books';
 import type { Transaction } from '../../store/database';
 import { readDeviceState, writeDeviceState } from '../../store/deviceState';
 import { reviewArrivals } from '../../store/doubts/review';
-import { countPending, entriesAfter, recordAttempt, type OutboxEntry } from '../../store/outbox';
+import { countPending, entriesAfter, hasUndatedEntries, recordAttempt, type OutboxEntry } from '../../store/outbox';
 import { countRefusals } from '../../store/refusals';
 import { confirmRecentTimes, hearServer, watchClock } from '../../store/timekeeping';
 import { ensureIndexes } from '../../store/withoutIndexes';
@@ -82,9 +82,12 @@ export class SyncEngine {
   private async pushAll(): Promise<void> {
     const { database } = this.books;
     for (let afterId = 0; ;) {
-      const entries = await database.read((sql) => entriesAfter(sql, afterId, this.batchRows));
+      const { entries, isUndated } = await database.read(async (sql) => ({
+        entries: await entriesAfter(sql, afterId, this.batchRows),
+        // Of the whole outbox: an early entry may send the stored row, and with it a later edit's unconfirmed time.
+        isUndated: await hasUndatedEntries(sql),
+      }));
       if (!entries.length) return;
-      const isUndated = entries.some(({ guess }) => guess);
       await (isUndated ? this.confirmTimes() : this.push(entries)).catch(async (error: Error) => {
         await database.write((transaction) => recordAttempt(transaction, entries, error.message));
         throw error;
