@@ -4,6 +4,7 @@ import { isOwner } from '../rules/members';
 import type { Books } from '../store/books';
 import type { Sql } from '../store/database';
 import { selectEntries } from '../store/queries/entries';
+import { IN_LIST } from '../store/readRows';
 import { selectBalances } from '../store/summary/dues';
 import { BALANCE_COLUMNS, ENTRY_COLUMNS, EXPORTED_KINDS, type Contact } from './columns';
 import { startCsv, type Write } from './csv';
@@ -19,7 +20,7 @@ async function readAsOwner(books: Books, work: (sql: Sql) => Promise<void>): Pro
 
 async function withCustomers<Row extends { customerId: string | null }>(sql: Sql, rows: Row[]) {
   const customers = await sql.all<Contact & { id: string }>(
-    'SELECT id, name, village, phone FROM customers WHERE id IN (SELECT value FROM json_each(?))',
+    `SELECT id, name, village, phone FROM customers WHERE id ${IN_LIST}`,
     [JSON.stringify(rows.map(({ customerId }) => customerId))],
   );
   const byId = new Map<string | null, Contact>(customers.map((customer) => [customer.id, customer]));

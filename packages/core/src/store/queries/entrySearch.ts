@@ -2,6 +2,7 @@ import { QUANTITIES, type Quantity } from '../../quantities/limits';
 import { readTyped } from '../../quantities/typed';
 import { searchTermsOf } from '../../search/keys';
 import { fold } from '../../search/letters';
+import { IN_LIST } from '../readRows';
 import { allOf, anyOf, condition, matching, type Condition } from './conditions';
 
 export interface EntrySearch {
@@ -47,9 +48,7 @@ function holdingWord(columns: Searched, word: string, labels: EntrySearch['label
     condition(holds(note), folded, word),
     condition(`abs(${paise}) = ?`, numbers.paise),
     condition(`${grams} = ?`, numbers.grams),
-    ...[kind, method, category, customerId].map((column) =>
-      condition(`${column} IN (SELECT value FROM json_each(?))`, labelled),
-    ),
+    ...[kind, method, category, customerId].map((column) => condition(`${column} ${IN_LIST}`, labelled)),
   );
 }
 
