@@ -34,6 +34,9 @@ export const corrections = {
     sameFlour:
       'Two people each entered a hand-over of {{weight}} to {{customer}} on one day. It may be the same flour.',
     deleteLast: 'Delete the last {{weight}}',
+    paidTwice: 'Both of them took money for it, too.',
+    deleteLastAndPayment: 'Delete the last {{weight}} and its {{amount}}',
+    deleteFlourOnly: 'Delete only the flour',
     bothRight: 'Both are right',
     cancellationOutranked:
       '{{customer}}’s order of {{wheat}} was cancelled while another phone worked on it. It stands, and is charged {{charge}}.',

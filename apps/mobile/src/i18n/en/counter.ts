@@ -74,6 +74,7 @@ export const counter = {
   lastJob: {
     title: 'Just saved',
     advance: '{{name}} has {{amount}} in advance',
+    dated: 'Entered for {{date}}',
     given: 'Flour given, no payment',
     left: 'Took in {{wheat}} of wheat',
     nothing: '{{name}} owes nothing',
@@ -121,7 +122,12 @@ export const counter = {
     refundBody: 'Are you handing it back now?',
     refunded: 'Refunded {{amount}}',
     correctFlour: 'Change flour',
-    deleteBody: 'The order and its flour will be taken out of every total. Payments stay. The Owner can bring it back.',
+    deleteBody: 'The order and its flour will be taken out of every total. The Owner can bring it back.',
+    deletePaid: {
+      body: '{{amount}} was paid for this order. If you will enter the job again with its payment, delete both, or the money counts twice.',
+      both: 'Delete order and payment',
+      orderOnly: 'Delete only the order',
+    },
     expected: 'As expected: {{flour}}',
     fromWheat: 'From {{wheat}} of wheat',
     history: 'Hand-overs and payments',

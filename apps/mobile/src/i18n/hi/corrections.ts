@@ -35,6 +35,9 @@ export const corrections: Translation<typeof english> = {
       '{{customer}} को कुल {{delivered}} आटा दिया लिखा है, पर निकला सिर्फ़ {{flour}} था। शायद एक ही एंट्री दो फ़ोनों से हो गई।',
     sameFlour: 'एक ही दिन दो लोगों ने लिखा कि {{customer}} को {{weight}} आटा दिया। शायद यह एक ही आटा है।',
     deleteLast: 'आखिरी {{weight}} मिटाएँ',
+    paidTwice: 'दोनों ने इसके पैसे भी जमा लिखे हैं।',
+    deleteLastAndPayment: 'आखिरी {{weight}} और उसके {{amount}} मिटाएँ',
+    deleteFlourOnly: 'सिर्फ़ आटा मिटाएँ',
     bothRight: 'दोनों सही हैं',
     cancellationOutranked:
       '{{customer}} का {{wheat}} का ऑर्डर तब रद्द हुआ जब दूसरे फ़ोन पर उसका काम चल रहा था। ऑर्डर बना हुआ है, और उसकी पिसाई {{charge}} है।',

@@ -71,6 +71,7 @@ export const counter: Translation<typeof english> = {
   lastJob: {
     title: 'अभी सेव हुआ',
     advance: '{{name}} के {{amount}} एडवांस',
+    dated: '{{date}} की तारीख में लिखा',
     given: 'आटा दिया, जमा कुछ नहीं',
     left: '{{wheat}} गेहूँ लिया',
     nothing: '{{name}} पर कुछ बाकी नहीं',
@@ -115,7 +116,12 @@ export const counter: Translation<typeof english> = {
     refundBody: 'क्या ये पैसे अभी लौटाने हैं?',
     refunded: '{{amount}} लौटाए',
     correctFlour: 'आटे का वज़न बदलें',
-    deleteBody: 'ऑर्डर और उसका आटा हर जोड़ से निकल जाएँगे। जमा बनी रहेगी। ऑर्डर वापस लाने का हक मालिक को है।',
+    deleteBody: 'ऑर्डर और उसका आटा हर जोड़ से निकल जाएँगे। ऑर्डर वापस लाने का हक मालिक को है।',
+    deletePaid: {
+      body: 'इस ऑर्डर के {{amount}} जमा हैं। ऑर्डर को जमा के साथ दोबारा लिखना है, तो दोनों मिटाएँ, वरना पैसे दो बार गिने जाएँगे।',
+      both: 'ऑर्डर और जमा मिटाएँ',
+      orderOnly: 'सिर्फ़ ऑर्डर मिटाएँ',
+    },
     expected: 'अंदाज़े से: {{flour}}',
     fromWheat: '{{wheat}} गेहूँ से',
     history: 'दिया हुआ आटा और जमा',
