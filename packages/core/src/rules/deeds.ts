@@ -25,7 +25,7 @@ export type Deed =
   | 'nameWalkIn'
   | 'changeAuthor';
 
-/** An order comes with its state, and says whether it is on the Owner's list to check. */
+/** An order comes with its state, and may say whether it is on the Owner's list to check. */
 export type Subjects = Omit<Rows, 'orders'> & { orders: OrderWithState & { isToCheck?: boolean } };
 
 export type Subject = { [Table in TableName]: { table: Table; row: Subjects[Table] } }[TableName];

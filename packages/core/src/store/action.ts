@@ -4,12 +4,13 @@ import { MAX_HISTORY_RECORDS } from '../rows/history';
 import { editRow } from '../rows/merge';
 import { differ } from '../rows/stamps';
 import { FIELD_GROUPS, FIELD_LISTS } from '../rows/tableLists';
-import { fieldsOf, tableRow, type EntryTable, type Rows, type TableName, type Values } from '../rows/types';
+import { fieldsOf, tableRow, type EntryTable, type Mill, type Rows, type TableName, type Values } from '../rows/types';
 import { subjectOf, type Deed, type Subjects } from '../rules/deeds';
 import { additionRefusal, editRefusal, onThisPhone, roleRefusal, whyNot, type Occasion } from '../rules/permissions';
 import { nowIn, type Books } from './books';
 import type { Transaction } from './database';
 import { enqueue, startAction, type Batch } from './outbox';
+import { readMill } from './readRows';
 import { readSubject } from './readSubject';
 import { saveRows, type RowChange } from './saveRows';
 
@@ -17,6 +18,7 @@ import { saveRows, type RowChange } from './saveRows';
 export class Action {
   readonly changes: RowChange[] = [];
   private readonly occasion: Occasion;
+  private millRead?: Promise<Mill>;
 
   constructor(
     readonly sql: Transaction,
@@ -35,6 +37,11 @@ export class Action {
   /** The fields that every new entry starts with. */
   get booked() {
     return { createdBy: this.books.actor.id, deleted: false };
+  }
+
+  /** The mill's settings, read once however many steps ask. */
+  mill(): Promise<Mill> {
+    return (this.millRead ??= readMill(this.sql));
   }
 
   /** The row, once it is known that the deed can be done to it. The same question decides whether its button shows. */

@@ -20,18 +20,18 @@ export const survivorIdOf = async (sql: Sql, customerId: string) =>
 export const isSameCustomer = async (sql: Sql, a: string, b: string) =>
   a === b || (await survivorIdOf(sql, a)) === (await survivorIdOf(sql, b));
 
-const selectPairs = async (sql: Sql, statement: string) =>
-  new Map((await sql.all<{ id: string; into: string }>(statement)).map(({ id, into }) => [id, into]));
+/** Each customer who is merged, or was until this save. `intoId` is NULL until that customer's row has arrived too. */
+const MERGES = `SELECT merged.id, survivorId, other.id AS intoId
+  FROM (SELECT id FROM customers WHERE mergedInto IS NOT NULL UNION ALL SELECT customerId FROM merges) merged
+  LEFT JOIN merges ON customerId = merged.id
+  LEFT JOIN customers own ON own.id = merged.id
+  LEFT JOIN customers other ON other.id = own.mergedInto`;
 
 /** After customers' rows change: moves each entry to the account that it now counts in. */
 export async function followMerges(transaction: Sql): Promise<void> {
-  const before = await selectPairs(transaction, 'SELECT customerId AS id, survivorId AS "into" FROM merges');
-  const after = survivorsOf(
-    await selectPairs(
-      transaction,
-      'SELECT id, mergedInto AS "into" FROM customers WHERE mergedInto IN (SELECT id FROM customers)',
-    ),
-  );
+  const merges = await transaction.all<{ id: string; survivorId: string | null; intoId: string | null }>(MERGES);
+  const before = new Map(merges.flatMap(({ id, survivorId }) => (survivorId ? [[id, survivorId]] : [])));
+  const after = survivorsOf(new Map(merges.flatMap(({ id, intoId }) => (intoId ? [[id, intoId]] : []))));
   const changed = [...before.keys(), ...after.keys()].filter((id) => before.get(id) !== after.get(id));
   if (!changed.length) return;
 

@@ -3,7 +3,7 @@ import { FIELD_LISTS, perTable, TABLE_NAMES } from '../rows/tableLists';
 import type { Mill, Rows, TableName } from '../rows/types';
 import type { OrderWithState } from '../rules/orders';
 import { only, type Sql, type SqlValue } from './database';
-import { namedCustomerIn } from './merges';
+import { namedCustomerIn, survivorOf } from './merges';
 
 /** Rows as the store returns them: an order comes with its state. */
 export type StoredRows = Omit<Rows, 'orders'> & { orders: OrderWithState };
@@ -65,6 +65,12 @@ export async function findRow<Table extends TableName>(sql: Sql, table: Table, i
 
 export async function requireRow<Table extends TableName>(sql: Sql, table: Table, id: string, field?: string) {
   return (await findRow(sql, table, id)) ?? refuse('not_found', field);
+}
+
+/** The customer whose account this one's entries count in. */
+export async function findSurvivor(sql: Sql, customerId: string) {
+  const [customer] = await selectRows(sql, 'customers', `WHERE id = ${survivorOf('?1')}`, [customerId]);
+  return customer;
 }
 
 export async function readMill(sql: Sql): Promise<Mill> {

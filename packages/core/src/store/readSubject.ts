@@ -1,10 +1,11 @@
 import type { TableName } from '../rows/types';
-import type { Subjects } from '../rules/deeds';
+import { subjectOf, type Subjects } from '../rules/deeds';
 import { conflictsOf, type OrderWithState } from '../rules/orders';
 import { only, type Sql } from './database';
 import { requireRow } from './readRows';
 
-async function isToCheck(sql: Sql, order: OrderWithState): Promise<boolean> {
+/** Whether the order, or one of its deliveries or payments, is on the Owner's list. */
+export async function isToCheck(sql: Sql, order: OrderWithState): Promise<boolean> {
   if (conflictsOf(order).length) return true;
   const { found } = await only<{ found: number }>(
     sql,
@@ -18,7 +19,10 @@ async function isToCheck(sql: Sql, order: OrderWithState): Promise<boolean> {
 
 /** A row, with all that the permissions need to know of it. */
 export async function readSubject<Table extends TableName>(sql: Sql, table: Table, id: string) {
-  const row = await requireRow(sql, table, id);
-  const more = table === 'orders' && { isToCheck: await isToCheck(sql, row as OrderWithState) };
-  return { ...row, ...more } as Subjects[Table];
+  const subject = subjectOf(table, await requireRow(sql, table, id));
+  // Being on the list keeps a finished order open to changes. An unfinished one is open anyway.
+  const isFinished = subject.table === 'orders' && subject.row.finishedAt !== null;
+  return (
+    isFinished ? { ...subject.row, isToCheck: await isToCheck(sql, subject.row) } : subject.row
+  ) as Subjects[Table];
 }

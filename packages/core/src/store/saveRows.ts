@@ -7,7 +7,7 @@ import { customerKeysOf } from '../search/keys';
 import { fold } from '../search/letters';
 import type { Sql, Transaction } from './database';
 import { followMerges, ifMerged, survivorOf } from './merges';
-import { forEachBatch, idsOf, IN_LIST, ROW_COLUMNS, rowsById, selectRows, STATE_COLUMNS } from './readRows';
+import { forEachBatch, idsOf, IN_LIST, ROW_COLUMNS, selectRows, STATE_COLUMNS } from './readRows';
 
 /** A row as it was just saved, and as it was before. */
 export type RowChange = { [Table in TableName]: { table: Table; row: Rows[Table]; held?: Rows[Table] } }[TableName];
@@ -77,25 +77,30 @@ async function restate(sql: Sql, held: OrderWithState[]): Promise<void> {
 }
 
 async function saveDeliveries(sql: Sql, deliveries: Delivery[]): Promise<void> {
-  const before = await sql.all<{ orderId: string }>(`SELECT orderId FROM deliveries WHERE id ${IN_LIST}`, [
-    idsOf(deliveries),
-  ]);
-  const orders = await rowsById(
+  // A delivery that has moved to another order changes the state of the one that it left, too.
+  const found = await selectRows(
     sql,
     'orders',
-    [...before, ...deliveries].map(({ orderId }) => orderId),
+    `WHERE id IN (SELECT value FROM json_each(?) UNION SELECT orderId FROM deliveries WHERE id ${IN_LIST})`,
+    [JSON.stringify(deliveries.map(({ orderId }) => orderId)), idsOf(deliveries)],
   );
+  const orders = new Map(found.map((order) => [order.id, order]));
   const withCustomers = deliveries.map((delivery) => {
     const order = orders.get(delivery.orderId);
     return { customerId: order && !order.deleted ? order.customerId : null, ...delivery };
   });
   await UPSERTS.deliveries(sql, withCustomers);
-  await restate(sql, [...orders.values()]);
+  await restate(sql, found);
 }
 
 function upsertCustomers(sql: Sql, customers: Customer[]): Promise<void> {
   const withKeys = customers.map((customer) => ({ ...customer, ...customerKeysOf(customer) }));
   return UPSERTS.customers(sql, withKeys);
+}
+
+async function saveCustomers(sql: Sql, customers: Customer[]): Promise<void> {
+  await upsertCustomers(sql, customers);
+  await followMerges(sql);
 }
 
 /** Works out every customer's search keys again, for books that an earlier release keyed. */
@@ -106,7 +111,7 @@ export async function saveRows<Table extends TableName>(transaction: Transaction
   if (!rows.length) return;
   transaction.effects.rowsChanged = true;
   if (table === 'deliveries') await saveDeliveries(transaction, rows as Delivery[]);
-  else if (table === 'customers') await upsertCustomers(transaction, rows as Customer[]);
-  else await UPSERTS[table](transaction, table === 'orders' ? await withStates(transaction, rows as Order[]) : rows);
-  if (table === 'customers') await followMerges(transaction);
+  else if (table === 'customers') await saveCustomers(transaction, rows as Customer[]);
+  else if (table === 'orders') await UPSERTS.orders(transaction, await withStates(transaction, rows as Order[]));
+  else await UPSERTS[table](transaction, rows);
 }

@@ -8,7 +8,7 @@ import type { Action } from '../action';
 import type { Books } from '../books';
 import { survivorIdOf } from '../merges';
 import { balancePaiseOf, countOrdersOf } from '../queries/customers';
-import { findRow, requireRow } from '../readRows';
+import { findSurvivor } from '../readRows';
 import { WALK_IN_VALUES } from '../walkInRow';
 import { act, actOnce } from './act';
 import { addOpening } from './adjustments';
@@ -83,7 +83,7 @@ export const bringBackCustomer = (books: Books, id: string) =>
  * The first stranger's job adds Walk-in.
  */
 export async function welcomeCustomer(action: Action, id: string): Promise<void> {
-  if (isWalkIn(id) && !(await findRow(action.sql, 'customers', id))) await action.add('customers', id, WALK_IN_VALUES);
-  const customer = await requireRow(action.sql, 'customers', await survivorIdOf(action.sql, id), 'customerId');
+  const customer = await findSurvivor(action.sql, id);
+  if (!customer) return isWalkIn(id) ? action.add('customers', id, WALK_IN_VALUES) : refuse('not_found', 'customerId');
   if (!roleRefusal(action.books.actor, 'bringBack')) await action.edit('customers', customer, ACTIVE);
 }

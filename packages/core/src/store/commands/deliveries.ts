@@ -47,14 +47,11 @@ export async function checkRoomFor(action: Action, delivery: Delivery): Promise<
   keepAfterGrinding(dayOf(delivery.deliveredAt), order);
 }
 
-/** Resolves to the order, as it was before. */
-export async function handOver(action: Action, id: string, orderId: string, { day, ...input }: DeliveryInput) {
-  const order = await action.rowFor('deliver', 'orders', orderId);
+export async function handOver(action: Action, id: string, order: OrderWithState, { day, ...input }: DeliveryInput) {
   checkWeight(input, flourHeldGrams(order));
-  if ((await deliveriesOf(action.sql, orderId)).length >= MAX_DELIVERIES_AN_ORDER) refuse('too_many_deliveries');
+  if ((await deliveriesOf(action.sql, order.id)).length >= MAX_DELIVERIES_AN_ORDER) refuse('too_many_deliveries');
   const dating = await dateDelivery(action, order, day);
-  await action.add('deliveries', id, { ...input, ...action.booked, ...dating, orderId });
-  return order;
+  await action.add('deliveries', id, { ...input, ...action.booked, ...dating, orderId: order.id });
 }
 
 interface NewDelivery extends DeliveryInput {
@@ -67,10 +64,12 @@ interface NewDelivery extends DeliveryInput {
 export function deliverOrder(books: Books, id: string, { orderId, payment, namedCustomerId, ...input }: NewDelivery) {
   return actOnce(books, 'deliveries', id, async (action) => {
     if (namedCustomerId) await moveWalkIn(action, orderId, namedCustomerId);
-    const { customerId } = await handOver(action, id, orderId, input);
+    const order = await action.rowFor('deliver', 'orders', orderId);
+    await handOver(action, id, order, input);
+    const { customerId } = order;
     const { day } = input;
     if (payment) await takePayment(action, books.newId(), { ...payment, customerId, orderId, note: '', day });
-    await refuseWalkInDebt(action, orderId);
+    await refuseWalkInDebt(action, order);
   });
 }
 

@@ -6,7 +6,7 @@ import type { OrderWithState } from '../../rules/orders';
 import { expectedFlourGrams, expectedYieldBpsOf, isFlourAssumed } from '../../rules/yield';
 import type { Action } from '../action';
 import type { Books } from '../books';
-import { liveDeliveriesOf, readMill } from '../readRows';
+import { liveDeliveriesOf } from '../readRows';
 import { act } from './act';
 import { isFlourFreeToFollow, reweighHandOver } from './assumedFlour';
 import { dateEntry, keepInOrder } from './dating';
@@ -38,9 +38,12 @@ async function dateGrinding(action: Action, order: OrderWithState, day: Day | un
 }
 
 /** Marks an order ground, or corrects its grinding. */
-export async function recordGrinding(action: Action, id: string, { flourProducedGrams, day }: GrindingInput) {
-  const order = await action.rowFor(grindDeedFor, 'orders', id);
-  const yieldBps = expectedYieldBpsOf(order, await readMill(action.sql));
+export async function recordGrinding(
+  action: Action,
+  order: OrderWithState,
+  { flourProducedGrams, day }: GrindingInput,
+) {
+  const yieldBps = expectedYieldBpsOf(order, await action.mill());
   const guessGrams = isFlourAssumed(order) ? order.flourProducedGrams! : expectedFlourGrams(order.wheatGrams, yieldBps);
   const flourGrams = flourProducedGrams ?? guessGrams;
   const follows = await isFlourFreeToFollow(action, order);
@@ -53,8 +56,8 @@ export async function recordGrinding(action: Action, id: string, { flourProduced
     groundDayOnly: dayOnly,
     expectedYieldBps: order.groundAt === null ? yieldBps : undefined,
   });
-  if (follows) await reweighHandOver(action, id, flourGrams);
+  if (follows) await reweighHandOver(action, order.id, flourGrams);
 }
 
 export const grindOrder = (books: Books, id: string, input: GrindingInput) =>
-  act(books, (action) => recordGrinding(action, id, input));
+  act(books, async (action) => recordGrinding(action, await action.rowFor(grindDeedFor, 'orders', id), input));

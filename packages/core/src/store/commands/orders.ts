@@ -10,7 +10,7 @@ import { expectedFlourGrams, expectedYieldBpsOf } from '../../rules/yield';
 import type { Action } from '../action';
 import type { Books } from '../books';
 import { refundFor } from '../queries/bags';
-import { liveDeliveriesOf, livePaymentsFor, readMill, requireRow } from '../readRows';
+import { liveDeliveriesOf, livePaymentsFor, requireRow } from '../readRows';
 import { act, actOnce } from './act';
 import { isFlourFreeToFollow, reweighHandOver } from './assumedFlour';
 import { welcomeCustomer } from './customers';
@@ -39,20 +39,19 @@ const NOT_GROUND = {
 const STANDING = { cancelledAt: null, cancelsGrinding: false, workSeen: null, rateFlagged: false };
 
 /** Asked after the write, so that a weight or a rate that is wrong by itself is named first. */
-async function checkCharge(action: Action, id: string) {
-  const chargePaise = chargePaiseOf(await requireRow(action.sql, 'orders', id));
-  if (chargePaise > MONEY.max) refuse('charge_too_large', 'wheatGrams', { max: formatMoney(MONEY.max) });
+function checkCharge(order: Values<Order>): void {
+  if (chargePaiseOf(order) > MONEY.max) refuse('charge_too_large', 'wheatGrams', { max: formatMoney(MONEY.max) });
 }
 
 export async function receiveWheat(action: Action, id: string, { day, ...input }: OrderInput): Promise<void> {
-  const { defaultRateMilliPerKg } = await readMill(action.sql);
+  const { defaultRateMilliPerKg } = await action.mill();
   const rateMilliPerKg = input.rateMilliPerKg ?? defaultRateMilliPerKg;
   if (rateMilliPerKg !== defaultRateMilliPerKg) action.allow('reprice', 'rateMilliPerKg');
   await welcomeCustomer(action, input.customerId);
   const { at, dayOnly } = await dateEntry(action, { day, side: 'first', customerId: input.customerId });
   const values = { ...input, ...action.booked, ...NOT_GROUND, ...STANDING, rateMilliPerKg, receivedAt: at, dayOnly };
   await action.add('orders', id, values);
-  await checkCharge(action, id);
+  checkCharge(values);
 }
 
 export const addOrder = (books: Books, id: string, input: OrderInput) =>
@@ -62,7 +61,7 @@ export const addOrder = (books: Books, id: string, input: OrderInput) =>
 async function flourFor(action: Action, order: OrderWithState, wheatGrams = order.wheatGrams) {
   if (wheatGrams <= 0 || wheatGrams === order.wheatGrams) return {};
   if (await isFlourFreeToFollow(action, order)) {
-    const flourGrams = expectedFlourGrams(wheatGrams, expectedYieldBpsOf(order, await readMill(action.sql)));
+    const flourGrams = expectedFlourGrams(wheatGrams, expectedYieldBpsOf(order, await action.mill()));
     return { flourProducedGrams: flourGrams, assumedFlourGrams: flourGrams };
   }
   const flourGrams = order.flourProducedGrams ?? 0;
@@ -100,8 +99,8 @@ async function moveMoney(action: Action, fromOrderId: string, to: { orderId: str
 
 /** What must follow once the order `id` holds the corrected values of `before`, which may be the same row. */
 async function followCorrection(action: Action, before: OrderWithState, id: string): Promise<void> {
-  await checkCharge(action, id);
   const order = await requireRow(action.sql, 'orders', id);
+  checkCharge(order);
   const payer = { orderId: id, customerId: order.customerId };
   const isMoved = order.customerId !== before.customerId;
   if (isMoved || id !== before.id) await moveMoney(action, before.id, payer);
@@ -111,7 +110,7 @@ async function followCorrection(action: Action, before: OrderWithState, id: stri
     await dropRoundOffsFor(action, { ...order, chargePaise: before.chargePaise });
   if (!isMoved) return;
   await refuseWalkInAdvance(action, payer);
-  await refuseWalkInDebt(action, id);
+  await refuseWalkInDebt(action, order);
 }
 
 export async function correctOrder(action: Action, id: string, changes: Partial<OrderInput>): Promise<void> {

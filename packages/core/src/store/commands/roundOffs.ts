@@ -9,13 +9,14 @@ import { isWalkIn } from '../../rules/walkIn';
 import type { Action } from '../action';
 import { survivorOf } from '../merges';
 import { balancePaiseOf } from '../queries/customers';
-import { livePaymentsFor, readMill, selectRows } from '../readRows';
+import { livePaymentsFor, selectRows } from '../readRows';
 import { refusingAs } from './refusingAs';
 
-export async function checkRoundOff({ sql, books }: Action, tender: Tender, dues: AmountsDue): Promise<void> {
+export async function checkRoundOff(action: Action, tender: Tender, dues: AmountsDue): Promise<void> {
   if (!tender.roundOffPaise) return;
-  const limitPaise = (await readMill(sql)).roundOffLimitPaise;
-  if (!mayRoundOff(books.actor, tender.roundOffPaise, limitPaise)) refuse('round_off_above_limit', 'amountPaise');
+  const limitPaise = (await action.mill()).roundOffLimitPaise;
+  if (!mayRoundOff(action.books.actor, tender.roundOffPaise, limitPaise))
+    refuse('round_off_above_limit', 'amountPaise');
   if (isRoundOffUnfounded(tender, dues))
     refuse('round_off_not_due', 'amountPaise', { owed: formatMoney(Math.max(0, dues.all)) });
 }

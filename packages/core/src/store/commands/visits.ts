@@ -2,15 +2,15 @@
 import type { Day } from '../../periods';
 import { refuse } from '../../problem';
 import type { Method } from '../../rows/types';
-import { flourHeldGrams } from '../../rules/orders';
+import { grindDeedFor } from '../../rules/deeds';
+import { flourHeldGrams, type OrderWithState } from '../../rules/orders';
 import { shareTender, type Tender } from '../../rules/tender';
 import type { Action } from '../action';
 import type { Books } from '../books';
 import { isSameCustomer } from '../merges';
-import { duesForBags, unpaidPaiseOf, type Bag } from '../queries/bags';
+import { duesForBags, withUnpaid } from '../queries/bags';
 import { balancePaiseOf } from '../queries/customers';
-import { isOvertaken, type Visit } from '../queries/visits';
-import { requireRow } from '../readRows';
+import { isOvertaken, selectVisitRows, type Visit } from '../queries/visits';
 import { act, actOnce } from './act';
 import { handOver } from './deliveries';
 import { recordGrinding } from './grinding';
@@ -36,20 +36,23 @@ export interface Giving {
 }
 
 async function grindAndHandOver(action: Action, id: string, { orderId, flourGrams }: BagToGive, day?: Day) {
-  const { status } = await action.rowFor('grind', 'orders', orderId);
-  if (status === 'delivered') refuse('order_finished');
-  if (status === 'received') await recordGrinding(action, orderId, { flourProducedGrams: flourGrams, day });
-  else if (flourGrams !== undefined) await recordGrinding(action, orderId, { flourProducedGrams: flourGrams });
-  const order = await requireRow(action.sql, 'orders', orderId);
-  await handOver(action, id, orderId, { flourGrams: flourHeldGrams(order), completes: false, day });
+  const held = await action.rowFor(grindDeedFor, 'orders', orderId);
+  if (held.status === 'delivered') refuse('order_finished');
+  if (held.status === 'received') await recordGrinding(action, held, { flourProducedGrams: flourGrams, day });
+  else if (flourGrams !== undefined) await recordGrinding(action, held, { flourProducedGrams: flourGrams });
+  const order = await action.rowFor('deliver', 'orders', orderId);
+  await handOver(action, id, order, { flourGrams: flourHeldGrams(order), completes: false, day });
   return order;
 }
 
 /** Each bag gets a payment of its own, so that each can say whether it is paid. */
-async function payFor(action: Action, bags: Bag[], { payment, day }: Giving): Promise<void> {
+async function payFor(action: Action, orders: OrderWithState[], { payment, day }: Giving): Promise<void> {
   if (!payment?.amountPaise) return;
-  const { customerId } = bags[0]!;
-  await checkRoundOff(action, payment, duesForBags(customerId, await balancePaiseOf(action.sql, customerId), bags));
+  const { sql } = action;
+  const { customerId } = orders[0]!;
+  const bags = await withUnpaid(sql, orders);
+  if (payment.roundOffPaise)
+    await checkRoundOff(action, payment, duesForBags(customerId, await balancePaiseOf(sql, customerId), bags));
   const shares = shareTender(
     payment,
     bags.map(({ unpaidPaise }) => unpaidPaise),
@@ -64,15 +67,15 @@ async function payFor(action: Action, bags: Bag[], { payment, day }: Giving): Pr
 async function give(action: Action, firstDeliveryId: string, giving: Giving): Promise<void> {
   const { sql, books } = action;
   if (!giving.bags.length) refuse('no_bag_chosen');
-  const bags: Bag[] = [];
+  const orders: OrderWithState[] = [];
   for (const bag of giving.bags) {
     if (giving.namedCustomerId) await moveWalkIn(action, bag.orderId, giving.namedCustomerId);
-    const order = await grindAndHandOver(action, bags.length ? books.newId() : firstDeliveryId, bag, giving.day);
-    bags.push({ ...order, unpaidPaise: await unpaidPaiseOf(sql, order) });
-    if (!(await isSameCustomer(sql, order.customerId, bags[0]!.customerId))) refuse('order_of_another_customer');
+    const order = await grindAndHandOver(action, orders.length ? books.newId() : firstDeliveryId, bag, giving.day);
+    orders.push(order);
+    if (!(await isSameCustomer(sql, order.customerId, orders[0]!.customerId))) refuse('order_of_another_customer');
   }
-  await payFor(action, bags, giving);
-  for (const { id } of bags) await refuseWalkInDebt(action, id);
+  await payFor(action, orders, giving);
+  for (const order of orders) await refuseWalkInDebt(action, order);
 }
 
 /** Resolves to what was done, or to undefined for a second tap, which does nothing. */
@@ -117,7 +120,7 @@ export function giveFlour(books: Books, id: string, giving: Giving) {
 /** Deletes every entry that the visit made. An earlier bag stays ground, since staff cannot take a grinding back. */
 export function undoVisit(books: Books, visit: Visit): Promise<void> {
   return act(books, async (action) => {
-    if (await isOvertaken(action.sql, visit)) refuse('worked_on_since');
+    if (isOvertaken(visit, await selectVisitRows(action.sql, visit))) refuse('worked_on_since');
     // The payment goes first, so that no phone ever sees it without its order.
     for (const table of ['payments', 'deliveries', 'orders'] as const) {
       for (const id of visit.made[table]) await deleteIfLive(action, table, id);

@@ -1,6 +1,7 @@
 // A stranger has no account to carry a debt or an advance, so each walk-in job must come out even by itself.
 import { refuse } from '../../problem';
 import { formatMoney } from '../../quantities/format';
+import type { Order } from '../../rows/types';
 import { isWalkIn } from '../../rules/walkIn';
 import type { Action } from '../action';
 import type { Books } from '../books';
@@ -18,9 +19,10 @@ export async function refuseWalkInAdvance({ sql }: Action, { customerId, orderId
 }
 
 /** Asked after a hand-over and its payment are written. */
-export async function refuseWalkInDebt({ sql }: Action, orderId: string): Promise<void> {
-  const order = await requireRow(sql, 'orders', orderId);
-  if (!isWalkIn(order.customerId) || !order.flourDeliveredGrams) return;
+export async function refuseWalkInDebt({ sql }: Action, { id, customerId }: Order): Promise<void> {
+  if (!isWalkIn(customerId)) return;
+  const order = await requireRow(sql, 'orders', id);
+  if (!order.flourDeliveredGrams) return;
   const unpaidPaise = await unpaidPaiseOf(sql, order);
   if (unpaidPaise > 0) refuse('walk_in_unpaid', 'amountPaise', { unpaid: formatMoney(unpaidPaise) });
 }

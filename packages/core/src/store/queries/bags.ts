@@ -1,13 +1,12 @@
 // What is due at the counter, and for which bags.
 import type { Payment } from '../../rows/types';
-import { BALANCE_CHANGE_PAISE } from '../../rules/balance';
 import type { OrderWithState } from '../../rules/orders';
-import { duesOf, settledPaiseOf, settledPaiseOfAll, type AmountsDue } from '../../rules/tender';
+import { duesOf, settledPaiseOf, type AmountsDue } from '../../rules/tender';
 import { isWalkIn } from '../../rules/walkIn';
 import type { Books } from '../books';
-import type { Sql } from '../database';
-import { isSameCustomer, survivorIdOf } from '../merges';
-import { findRow, livePaymentsFor, requireRow, selectRows } from '../readRows';
+import { only, type Sql } from '../database';
+import { isSameCustomer, survivorOf } from '../merges';
+import { findRow, requireRow, selectRows } from '../readRows';
 import { IS_OPEN_ORDER } from './conditions';
 import { balancePaiseOf } from './customers';
 import { selectUnpaid } from './unpaid';
@@ -18,12 +17,29 @@ export async function refundFor(sql: Sql, orderId: string) {
   return refund?.deleted ? undefined : refund;
 }
 
-/** What is left to pay for a job. A walk-in's is its charge less its own money, and is below 0 if too much was paid. */
-export async function unpaidPaiseOf(sql: Sql, order: OrderWithState): Promise<number> {
-  if (!isWalkIn(order.customerId)) return (await selectUnpaid(sql, [order.id])).get(order.id)!.unpaidPaise;
-  const settledPaise = settledPaiseOfAll(await livePaymentsFor(sql, order.id));
-  return BALANCE_CHANGE_PAISE.orders(order) - settledPaise + ((await refundFor(sql, order.id))?.amountPaise ?? 0);
+/** An order, with what is left to pay for it. A walk-in's is below 0 if too much was paid. */
+export type Bag = OrderWithState & { unpaidPaise: number };
+
+/** The charge of the order `?1`, less its payments, plus its refund. A deleted row's change is 0. */
+const WALK_IN_UNPAID = `SELECT sum(changePaise) AS paise FROM (
+  SELECT changePaise FROM orders WHERE id = ?1
+  UNION ALL SELECT changePaise FROM payments WHERE orderId = ?1 AND deleted = 0
+  UNION ALL SELECT changePaise FROM adjustments WHERE id = ?1)`;
+
+export async function withUnpaid(sql: Sql, orders: OrderWithState[]): Promise<Bag[]> {
+  const namedIds = orders.filter(({ customerId }) => !isWalkIn(customerId)).map(({ id }) => id);
+  const named = await selectUnpaid(sql, namedIds);
+  const bags: Bag[] = [];
+  for (const order of orders) {
+    const unpaidPaise =
+      named.get(order.id)?.unpaidPaise ?? (await only<{ paise: number }>(sql, WALK_IN_UNPAID, [order.id])).paise;
+    bags.push({ ...order, unpaidPaise });
+  }
+  return bags;
 }
+
+export const unpaidPaiseOf = async (sql: Sql, order: OrderWithState) =>
+  (await withUnpaid(sql, [order]))[0]!.unpaidPaise;
 
 export const readWalkInJob = (books: Books, orderId: string) =>
   books.database.read(async (sql) => ({
@@ -49,9 +65,6 @@ export const readPayersDues = (books: Books, payer: Payer, paymentId?: string) =
     selectDues(sql, payer, paymentId ? await requireRow(sql, 'payments', paymentId) : null),
   );
 
-/** An open order. */
-export type Bag = OrderWithState & { unpaidPaise: number };
-
 export const duesForBags = (customerId: string, balancePaise: number, bags: Pick<Bag, 'unpaidPaise'>[]) =>
   duesOf(
     customerId,
@@ -74,13 +87,12 @@ export function readOpenBags(books: Books, customerId: string, orderId = ''): Pr
     const orders = await selectRows(
       sql,
       'orders',
-      `INDEXED BY orders_by_status WHERE ${IS_OPEN_ORDER} AND orders.customerId = ?1 ${isWalkIn(customerId) ? 'AND id = ?2' : ''}
+      `INDEXED BY orders_by_status WHERE ${IS_OPEN_ORDER} AND orders.customerId = ${survivorOf('?1')}
+       ${isWalkIn(customerId) ? 'AND id = ?2' : ''}
        ORDER BY id != ?2, receivedAt LIMIT ${MAX_BAGS}`,
-      [await survivorIdOf(sql, customerId), orderId],
+      [customerId, orderId],
     );
-    const bags: Bag[] = [];
-    for (const order of orders) bags.push({ ...order, unpaidPaise: await unpaidPaiseOf(sql, order) });
-    bags.sort((a, b) => a.receivedAt - b.receivedAt);
+    const bags = (await withUnpaid(sql, orders)).sort((a, b) => a.receivedAt - b.receivedAt);
     return { bags, balancePaise: await balancePaiseOf(sql, customerId) };
   });
 }

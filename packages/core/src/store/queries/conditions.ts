@@ -1,5 +1,6 @@
 import { searchTermsOf } from '../../search/keys';
 import type { SqlValue } from '../database';
+import { survivorOf } from '../merges';
 
 /** A piece of a WHERE clause, with its parameters. */
 export interface Condition {
@@ -22,6 +23,10 @@ function joined(word: 'AND' | 'OR', parts: Optional[]): Condition {
 export const allOf = (...parts: Optional[]) => joined('AND', parts);
 
 export const anyOf = (...parts: Optional[]) => joined('OR', parts);
+
+/** The entries that count in this customer's account, or after a merge in the survivor's. */
+export const inAccountOf = (customerId: string, column = 'customerId') =>
+  condition(`${column} = ${survivorOf('?')}`, customerId, customerId);
 
 /** `instr`, not LIKE, so that % and _ are text. */
 export const holdsAny = (column: string, texts: string[]) =>

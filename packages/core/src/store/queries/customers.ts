@@ -1,9 +1,10 @@
+import { refuse } from '../../problem';
 import type { Adjustment, Customer } from '../../rows/types';
 import { isWalkIn, WALK_IN_ID } from '../../rules/walkIn';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
-import { survivorIdOf, survivorOf } from '../merges';
-import { requireRow, selectRows } from '../readRows';
+import { survivorOf } from '../merges';
+import { findSurvivor, selectRows } from '../readRows';
 import { WALK_IN_VALUES } from '../walkInRow';
 import { allOf, condition, IS_OPEN_ORDER, PAGE_ROWS, pageOf, type Condition, type Page } from './conditions';
 import { closeFinder, roughFinder, type Finder } from './customerSearch';
@@ -167,11 +168,9 @@ const WALK_IN = { ...WALK_IN_VALUES, id: WALK_IN_ID, updatedAt: 0, stamps: null,
 export function readCustomer(books: Books, namedId: string): Promise<CustomerAccount> {
   return books.database.read(async (sql) => {
     if (isWalkIn(namedId)) return { ...WALK_IN, balancePaise: await balancePaiseOf(sql, namedId) };
-    const id = await survivorIdOf(sql, namedId);
-    return {
-      ...(await requireRow(sql, 'customers', id)),
-      ...(await only<CustomerLine>(sql, `SELECT ${LINE} FROM customers c WHERE id = ?`, [id])),
-    };
+    const customer = (await findSurvivor(sql, namedId)) ?? refuse('not_found');
+    const line = await only<CustomerLine>(sql, `SELECT ${LINE} FROM customers c WHERE id = ?`, [customer.id]);
+    return { ...customer, ...line };
   });
 }
 

@@ -4,8 +4,7 @@ import type { AdjustmentKind, Category, EntryTable, Method, TableRow } from '../
 import { isWriteBack } from '../../rules/balance';
 import type { Books } from '../books';
 import type { Sql } from '../database';
-import { survivorIdOf } from '../merges';
-import { allOf, condition, PAGE_ROWS, pageOf, type Page } from './conditions';
+import { allOf, condition, inAccountOf, PAGE_ROWS, pageOf, type Page } from './conditions';
 import { entryMatching, type EntrySearch } from './entrySearch';
 
 /** In the order that entries of one instant are listed, the same on every phone. */
@@ -197,7 +196,8 @@ function branchFor(kind: EntryKind, deleted: 0 | 1, filter: EntryFilter, { order
         ENTRY_KINDS.indexOf(after.kind),
         after.id,
       ),
-    ...(['customerId', 'method', 'category', 'createdBy'] as const).map((column) => {
+    filter.customerId !== undefined && inAccountOf(filter.customerId, columns.customerId),
+    ...(['method', 'category', 'createdBy'] as const).map((column) => {
       const wanted = filter[column];
       return wanted !== undefined && condition(`${columns[column]} = ?`, wanted);
     }),
@@ -215,8 +215,7 @@ function branchFor(kind: EntryKind, deleted: 0 | 1, filter: EntryFilter, { order
   );
 }
 
-export async function selectEntries(sql: Sql, given: EntryFilter, walk: Walk): Promise<Entry[]> {
-  const filter = { ...given, customerId: given.customerId && (await survivorIdOf(sql, given.customerId)) };
+export async function selectEntries(sql: Sql, filter: EntryFilter, walk: Walk): Promise<Entry[]> {
   // A write-back comes and goes with its payment. Nobody deleted it.
   const deleted = filter.deleted ? filter.kinds.filter((kind) => kind !== 'writeBack') : [];
   const branches = [

@@ -5,14 +5,15 @@ import { flourHeldGrams, type OrderWithState } from '../../rules/orders';
 import { searchTermsOf } from '../../search/keys';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
-import { survivorIdOf, survivorOf } from '../merges';
-import { idsOf, IN_LIST, liveDeliveriesOf, livePaymentsFor, selectRows } from '../readRows';
-import { readSubject } from '../readSubject';
+import { survivorOf } from '../merges';
+import { idsOf, IN_LIST, liveDeliveriesOf, livePaymentsFor, requireRow, selectRows } from '../readRows';
+import { isToCheck } from '../readSubject';
 import {
   allOf,
   anyOf,
   condition,
   holdsAny,
+  inAccountOf,
   IS_OPEN_ORDER,
   matching,
   PAGE_ROWS,
@@ -79,9 +80,7 @@ function withNoteMatching(search: string): Condition {
 /** The ways that an order can match, each with the index that finds it fastest. */
 async function routesTo(sql: Sql, { status, search = '', customerId }: OrderFilter): Promise<[string, Condition][]> {
   const byStatus = status && STATUS_INDEXES[status];
-  if (customerId) {
-    return [[byStatus ?? 'orders_by_customer', condition('customerId = ?', await survivorIdOf(sql, customerId))]];
-  }
+  if (customerId) return [[byStatus ?? 'orders_by_customer', inAccountOf(customerId)]];
   if (!search.trim()) return [[byStatus ?? 'orders_by_time', allOf()]];
 
   const customers = customersWhere(matching('searchKey', search));
@@ -151,9 +150,10 @@ export interface OrderDetail {
 
 export function readOrder(books: Books, id: string): Promise<OrderDetail> {
   return books.database.read(async (sql) => {
+    const order = await requireRow(sql, 'orders', id);
     const payments = await livePaymentsFor(sql, id);
     return {
-      order: await readSubject(sql, 'orders', id),
+      order: { ...order, isToCheck: await isToCheck(sql, order) },
       deliveries: await liveDeliveriesOf(sql, id),
       payments,
       paidPaise: payments.reduce((sum, { amountPaise }) => sum + amountPaise, 0),

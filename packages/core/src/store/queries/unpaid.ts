@@ -50,6 +50,7 @@ function paymentOf({ chargedPaise, unpaidPaise, mayBeWrittenOff }: Job): JobPaym
 
 /** What is left to pay of each order, by its id. */
 export async function selectUnpaid(sql: Sql, orderIds: string[]): Promise<Map<string, JobPayment>> {
+  if (!orderIds.length) return new Map();
   const jobs = await sql.all<Job>(SELECT_JOBS, [JSON.stringify(orderIds), WALK_IN_ID]);
   return new Map(jobs.map((job) => [job.id, { unpaidPaise: job.unpaidPaise, payment: paymentOf(job) }]));
 }

@@ -1,11 +1,13 @@
-import type { Method } from '../../rows/types';
+import { refuse } from '../../problem';
+import type { Delivery, Method, Payment } from '../../rows/types';
 import type { OrderWithState } from '../../rules/orders';
 import type { Tender } from '../../rules/tender';
+import { isWalkIn } from '../../rules/walkIn';
 import type { Books } from '../books';
 import type { Sql } from '../database';
-import { survivorIdOf } from '../merges';
-import { liveDeliveriesOf, livePaymentsFor, requireRow, rowsById } from '../readRows';
-import { selectDues } from './bags';
+import { findSurvivor, IN_LIST, requireRow, selectRows } from '../readRows';
+import { unpaidPaiseOf } from './bags';
+import { balancePaiseOf } from './customers';
 
 /** What one save at the counter did. It is not stored: it lasts as long as its Undo is on offer. */
 export interface Visit {
@@ -14,15 +16,32 @@ export interface Visit {
   made: Record<'orders' | 'deliveries' | 'payments', string[]>;
 }
 
+/** A visit's first order, and the live entries that the visit made or that an order which it made has had since. */
+interface VisitRows {
+  order: OrderWithState;
+  deliveries: Delivery[];
+  payments: Payment[];
+}
+
+export async function selectVisitRows(sql: Sql, { orderIds, made }: Visit): Promise<VisitRows> {
+  const live = <Table extends 'deliveries' | 'payments'>(table: Table) =>
+    selectRows(
+      sql,
+      table,
+      `WHERE NOT deleted AND id IN (SELECT value FROM json_each(?)
+         UNION SELECT id FROM ${table} WHERE deleted = 0 AND orderId ${IN_LIST})`,
+      [JSON.stringify(made[table]), JSON.stringify(made.orders)],
+    );
+  const order = await requireRow(sql, 'orders', orderIds[0]!);
+  return { order, deliveries: await live('deliveries'), payments: await live('payments') };
+}
+
 /** Whether an order that the visit made has had more work or money since, which Undo would take with it. */
-export async function isOvertaken(sql: Sql, { made }: Visit): Promise<boolean> {
+export function isOvertaken({ made }: Visit, { order, deliveries, payments }: VisitRows): boolean {
+  const wasOnlyLeft = !made.deliveries.length;
+  if (wasOnlyLeft && order.groundAt !== null) return true;
   const own = [...made.deliveries, ...made.payments];
-  for (const id of made.orders) {
-    const isGroundSince = !made.deliveries.length && (await requireRow(sql, 'orders', id)).groundAt !== null;
-    const entries = [...(await liveDeliveriesOf(sql, id)), ...(await livePaymentsFor(sql, id))];
-    if (isGroundSince || entries.some((entry) => !own.includes(entry.id))) return true;
-  }
-  return false;
+  return [...deliveries, ...payments].some(({ id }) => !own.includes(id));
 }
 
 /** A visit as the books have it now, after any change. */
@@ -40,13 +59,12 @@ export interface VisitOutcome extends Tender {
 
 export function readVisit(books: Books, visit: Visit): Promise<VisitOutcome> {
   return books.database.read(async (sql) => {
-    const live = async <Table extends 'deliveries' | 'payments'>(table: Table) =>
-      [...(await rowsById(sql, table, visit.made[table])).values()].filter(({ deleted }) => !deleted);
-    const order = await requireRow(sql, 'orders', visit.orderIds[0]!);
-    const customer = await requireRow(sql, 'customers', await survivorIdOf(sql, order.customerId));
-    const payments = await live('payments');
+    const rows = await selectVisitRows(sql, visit);
+    const { order } = rows;
+    const customer = (await findSurvivor(sql, order.customerId)) ?? refuse('not_found');
+    const payments = rows.payments.filter(({ id }) => visit.made.payments.includes(id));
     const isRemoved = order.deleted || order.status === 'cancelled';
-    const isAllThere = (await live('deliveries')).length === visit.made.deliveries.length;
+    const isAllThere = visit.made.deliveries.every((id) => rows.deliveries.some((delivery) => delivery.id === id));
     return {
       order,
       customerId: customer.id,
@@ -54,8 +72,8 @@ export function readVisit(books: Books, visit: Visit): Promise<VisitOutcome> {
       amountPaise: payments.reduce((sum, { amountPaise }) => sum + amountPaise, 0),
       roundOffPaise: payments.reduce((sum, { roundOffPaise }) => sum + roundOffPaise, 0),
       method: payments[0]?.method,
-      owedPaise: (await selectDues(sql, { customerId: customer.id, orderId: order.id })).all,
-      stands: !isRemoved && isAllThere && !(await isOvertaken(sql, visit)),
+      owedPaise: await (isWalkIn(customer.id) ? unpaidPaiseOf(sql, order) : balancePaiseOf(sql, customer.id)),
+      stands: !isRemoved && isAllThere && !isOvertaken(visit, rows),
     };
   });
 }
