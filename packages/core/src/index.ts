@@ -58,7 +58,7 @@ export * from './store/commands/merging';
 export * from './store/commands/mill';
 export { addOrder, editOrder, enterOrderAgain, nameWalkIn, type OrderInput } from './store/commands/orders';
 export { addPayment, editPayment, type PaymentInput } from './store/commands/payments';
-export { bringBackEntry, cancelOrder, deleteEntry } from './store/commands/removal';
+export { bringBackEntry, cancelOrder, deleteEntry, deleteOrderAndPayments } from './store/commands/removal';
 export * from './store/commands/toCheck';
 export * from './store/commands/visits';
 export { refundWalkIn } from './store/commands/walkIns';

@@ -10,7 +10,7 @@ import type { Books } from '../books';
 import { selectDues } from '../queries/bags';
 import { readCustomer } from '../queries/customers';
 import { readOrder } from '../queries/orders';
-import { findRow, requireRow, selectRows } from '../readRows';
+import { findRow, livePaymentsFor, requireRow, selectRows } from '../readRows';
 import { act } from './act';
 import { checkWriteOff, refuseSecondOpening } from './adjustments';
 import { deleteOrder } from './deleteOrder';
@@ -27,6 +27,13 @@ export async function deleteIfLive(action: Action, table: EntryTable, id: string
 /** The row stays, marked deleted, so that the deletion reaches the other phones and can be undone. */
 export const deleteEntry = (books: Books, table: EntryTable, id: string) =>
   act(books, (action) => deleteIfLive(action, table, id));
+
+/** For a job that will be entered afresh, whose money would otherwise count twice. */
+export const deleteOrderAndPayments = (books: Books, orderId: string) =>
+  act(books, async (action) => {
+    for (const { id } of await livePaymentsFor(action.sql, orderId)) await deleteIfLive(action, 'payments', id);
+    await deleteIfLive(action, 'orders', orderId);
+  });
 
 async function paymentToFit({ sql }: Action, payment: Payment): Promise<Partial<Payment>> {
   const order = payment.orderId ? await findRow(sql, 'orders', payment.orderId) : undefined;
@@ -54,7 +61,7 @@ export async function bringBack(action: Action, table: EntryTable, id: string): 
 
 const deletedAt = (table: EntryTable, row: Booked) => stampOf(row, groupOf(table, 'deleted'));
 
-/** What an Undo, or the deletion of a walk-in job, took along with an order. A refund comes before the payment that it evens. */
+/** What was deleted in the same tap as an order. A refund comes before the payment that it evens. */
 async function deletedWith({ sql }: Action, order: Order): Promise<[EntryTable, string][]> {
   const links = [
     ['deliveries', 'orderId'],

@@ -10,7 +10,7 @@ import { readSubject } from '../readSubject';
 import { act } from './act';
 import { deleteOrder } from './deleteOrder';
 import { correctOrder } from './orders';
-import { bringBack } from './removal';
+import { bringBack, deleteIfLive } from './removal';
 
 async function settleDoubt(action: Action, { kind, subjectId, wanted }: Doubt): Promise<void> {
   const clauses = 'WHERE subjectId = ? AND kind = ? AND wanted = ? AND NOT settled';
@@ -50,9 +50,8 @@ async function mend(action: Action, item: Mendable): Promise<void> {
       return correctOrder(action, item.order.id, { rateMilliPerKg: item.millRateMilliPerKg });
     case 'deliveredTwice':
     case 'sameFlour':
-      return action.edit('deliveries', await action.rowFor('delete', 'deliveries', item.delivery.id), {
-        deleted: true,
-      });
+      if (item.payment) await deleteIfLive(action, 'payments', item.payment.id);
+      return deleteIfLive(action, 'deliveries', item.delivery.id);
     case 'strayPayment': {
       const order = await readSubject(action.sql, 'orders', item.order.id);
       if (order.deleted) await bringBack(action, 'orders', order.id);

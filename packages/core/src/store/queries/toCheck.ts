@@ -1,4 +1,4 @@
-import type { Instant } from '../../periods';
+import { dayOf, type Instant } from '../../periods';
 import type { Change } from '../../rows/history';
 import { isEntryTable, TABLE_NAMES } from '../../rows/tableLists';
 import {
@@ -18,14 +18,22 @@ import { only, type Sql } from '../database';
 import { wantedValues } from '../doubts/refusedChange';
 import { correctionsFor } from '../doubts/writeOffs';
 import { survivorIdOf } from '../merges';
-import { findRow, liveDeliveriesOf, readMill, requireRow, selectRows } from '../readRows';
+import { findRow, liveDeliveriesOf, livePaymentsFor, readMill, requireRow, selectRows } from '../readRows';
 import { namesFor, type NamedChange } from './history';
+
+/** A hand-over that may repeat another. */
+interface Repeat {
+  order: OrderWithState;
+  delivery: Delivery;
+  /** The money that was taken with it, if money was taken with the other hand-over too. */
+  payment?: Payment;
+}
 
 type Details =
   | { kind: Exclude<OrderConflict, 'offRate' | 'deliveredAboveFlour'> | 'stepsOutOfOrder'; order: OrderWithState }
   | { kind: 'offRate'; order: OrderWithState; millRateMilliPerKg: number }
   | { kind: 'deliveredAboveFlour'; order: OrderWithState }
-  | { kind: 'deliveredTwice' | 'sameFlour'; order: OrderWithState; delivery: Delivery }
+  | ({ kind: 'deliveredTwice' | 'sameFlour' } & Repeat)
   | { kind: 'strayPayment'; order: OrderWithState; payment: Payment; orderCustomerName: string | null }
   | { kind: 'writeOff'; paise: number }
   | { kind: 'refused'; change: NamedChange }
@@ -48,6 +56,17 @@ const ITEMS_SHOWN = 30;
 
 const customerNameOf = async (sql: Sql, id: unknown) =>
   (typeof id === 'string' && (await findRow(sql, 'customers', await survivorIdOf(sql, id)))?.name) || null;
+
+/** Give flour saves a hand-over and its payment together, so entering it twice doubles both. */
+async function repeatOf(sql: Sql, order: OrderWithState, delivery: Delivery): Promise<Repeat> {
+  const payments = await livePaymentsFor(sql, order.id);
+  const takenWith = ({ createdBy, deliveredAt }: Delivery) =>
+    payments.filter((taken) => taken.createdBy === createdBy && dayOf(taken.paidAt) === dayOf(deliveredAt)).pop();
+  const payment = takenWith(delivery);
+  const others = (await liveDeliveriesOf(sql, order.id)).map(takenWith);
+  const isPaidTwice = others.some((other) => other && other !== payment);
+  return { order, delivery, payment: isPaidTwice ? payment : undefined };
+}
 
 /** How one kind of doubt is listed. `isHere` is SQL: a doubt waits until the rows that it speaks of have reached this phone. */
 interface Listing {
@@ -91,8 +110,7 @@ const LISTINGS: Record<DoubtKind, Listing> = {
   }),
   sameFlour: about(['deliveries'], WITH_ORDER, async (sql, delivery) => ({
     kind: 'sameFlour',
-    delivery,
-    order: await requireRow(sql, 'orders', delivery.orderId),
+    ...(await repeatOf(sql, await requireRow(sql, 'orders', delivery.orderId), delivery)),
   })),
   stepsOutOfOrder: about(['orders'], 'true', async (_, order) => ({ kind: 'stepsOutOfOrder', order })),
 };
@@ -107,7 +125,7 @@ async function conflictDetails(sql: Sql, order: OrderWithState, kind: OrderConfl
   const deliveries = await liveDeliveriesOf(sql, order.id);
   const delivery = deliveries.filter(({ flourGrams }) => flourGrams > 0).pop()!;
   const isTwice = deliveries.length > 1 && order.flourProducedGrams !== null;
-  return isTwice ? { kind: 'deliveredTwice', order, delivery } : { kind, order };
+  return isTwice ? { kind: 'deliveredTwice', ...(await repeatOf(sql, order, delivery)) } : { kind, order };
 }
 
 async function namesOf(sql: Sql, { table, row }: Subject, memberId: unknown) {
