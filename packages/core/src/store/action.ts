@@ -9,14 +9,13 @@ import { subjectOf, type Deed, type Subjects } from '../rules/deeds';
 import { additionRefusal, editRefusal, onThisPhone, roleRefusal, whyNot, type Occasion } from '../rules/permissions';
 import { nowIn, type Books } from './books';
 import type { Transaction } from './database';
-import { enqueue, startAction, type Batch } from './outbox';
+import { enqueueRows } from './outbox';
 import { readMill } from './readRows';
 import { readSubject } from './readSubject';
 import { saveRows, type RowChange } from './saveRows';
 
-/** One thing that is done to the books. Each row that it writes is checked, stamped and queued in one transaction. */
+/** One thing that is done to the books. Each row that it writes is checked, stamped and saved in one transaction. */
 export class Action {
-  readonly changes: RowChange[] = [];
   private readonly occasion: Occasion;
   private millRead?: Promise<Mill>;
 
@@ -24,14 +23,15 @@ export class Action {
     readonly sql: Transaction,
     readonly books: Books,
     readonly now: Instant,
-    private readonly batch: Batch,
+    /** Each row as it was written, in order. Whoever starts the action puts them in the outbox at its end. */
+    readonly changes: RowChange[] = [],
   ) {
     this.occasion = onThisPhone(books.actor, now);
   }
 
   /** The same action, once the time is known better. */
   at(now: Instant): Action {
-    return new Action(this.sql, this.books, now, this.batch);
+    return new Action(this.sql, this.books, now, this.changes);
   }
 
   /** The fields that every new entry starts with. */
@@ -84,14 +84,15 @@ export class Action {
       if (problem) throw new RuleError(problem, field.name);
     }
     await saveRows(this.sql, table, [row]);
-    await enqueue(this.sql, this.batch, table, [row]);
     this.changes.push({ table, row, held } as RowChange);
   }
 }
 
 /** A transaction of the sync's own. Whatever it adds is dated by a time that the server has just confirmed. */
 export function actForSync(books: Books, work: (action: Action) => Promise<void>): Promise<void> {
-  return books.database.write(async (transaction) =>
-    work(new Action(transaction, books, nowIn(books), await startAction(transaction))),
-  );
+  return books.database.write(async (transaction) => {
+    const action = new Action(transaction, books, nowIn(books));
+    await work(action);
+    await enqueueRows(transaction, {}, action.changes);
+  });
 }

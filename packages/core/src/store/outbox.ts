@@ -17,20 +17,28 @@ export interface Batch {
 /** A row as it stood after one change, waiting to be sent. */
 export type OutboxEntry = TableRow & Batch & { id: number };
 
+const NEXT_ACTION = 'SELECT ifnull(max(action), 0) + 1 AS action FROM outbox';
+
 export async function startAction(sql: Sql, resent = false): Promise<Batch> {
-  const { action } = await only<Batch>(sql, 'SELECT ifnull(max(action), 0) + 1 AS action FROM outbox');
-  return { action, resent };
+  return { ...(await only<Pick<Batch, 'action'>>(sql, NEXT_ACTION)), resent };
 }
 
-export async function enqueue(transaction: Transaction, batch: Batch, table: TableName, rows: Rows[TableName][]) {
+/** Without an `action` to join, the rows are a new one. */
+export async function enqueueRows(transaction: Transaction, batch: Partial<Batch>, rows: TableRow[]) {
   if (!rows.length) return;
   transaction.effects.queued = true;
-  const { action, resent, guess } = batch;
+  const { action = null, resent = false, guess } = batch;
+  const pairs = JSON.stringify(rows.map(({ table, row }) => [table, row]));
   await transaction.run(
     `INSERT INTO outbox (action, resent, reading, guessedAt, tableName, rowId, payload)
-       SELECT ?, ?, ?, ?, ?, value ->> 'id', value FROM json_each(?)`,
-    [action, Number(resent), guess?.reading ?? null, guess?.guessedAt ?? null, table, JSON.stringify(rows)],
+       SELECT ifnull(?, (${NEXT_ACTION})), ?, ?, ?, value ->> 0, value ->> '$[1].id', value -> 1 FROM json_each(?)`,
+    [action, Number(resent), guess?.reading ?? null, guess?.guessedAt ?? null, pairs],
   );
+}
+
+export function enqueue(transaction: Transaction, batch: Batch, table: TableName, rows: Rows[TableName][]) {
+  const tableRows = rows.map((row) => tableRow(table, row));
+  return enqueueRows(transaction, batch, tableRows);
 }
 
 /** For the Owner's bulk writes: queues rows without a second copy of each, which would double the books' size. */
@@ -54,7 +62,7 @@ interface StoredEntry {
   payload: string | null;
 }
 
-async function selectEntries(sql: Sql, clauses: string, parameters: SqlValue[] = []): Promise<OutboxEntry[]> {
+async function selectOutbox(sql: Sql, clauses: string, parameters: SqlValue[] = []): Promise<OutboxEntry[]> {
   const found = await sql.all<StoredEntry>(
     `SELECT id, action, resent, reading, guessedAt, tableName, rowId, payload FROM outbox ${clauses}`,
     parameters,
@@ -75,13 +83,13 @@ async function selectEntries(sql: Sql, clauses: string, parameters: SqlValue[] =
 }
 
 export const entriesAfter = (sql: Sql, afterId: number, limit: number) =>
-  selectEntries(sql, 'WHERE id > ? ORDER BY id LIMIT ?', [afterId, limit]);
+  selectOutbox(sql, 'WHERE id > ? ORDER BY id LIMIT ?', [afterId, limit]);
 
 /** An id is unique only within its table. */
 export const entriesForRows = (sql: Sql, table: TableName, rowIds: string[]) =>
-  selectEntries(sql, `WHERE tableName = ? AND rowId ${IN_LIST} ORDER BY id`, [table, JSON.stringify(rowIds)]);
+  selectOutbox(sql, `WHERE tableName = ? AND rowId ${IN_LIST} ORDER BY id`, [table, JSON.stringify(rowIds)]);
 
-export const undatedEntries = (sql: Sql) => selectEntries(sql, 'WHERE reading IS NOT NULL ORDER BY id');
+export const undatedEntries = (sql: Sql) => selectOutbox(sql, 'WHERE reading IS NOT NULL ORDER BY id');
 
 export const replacePayload = (sql: Sql, entryId: number, row: Rows[TableName]) =>
   sql.run('UPDATE outbox SET payload = ? WHERE id = ?', [JSON.stringify(row), entryId]);

@@ -3,7 +3,7 @@ import type { TableName } from '../../rows/types';
 import { Action } from '../action';
 import { rememberClock, type Books } from '../books';
 import { reviewOwnChanges } from '../doubts/review';
-import { startAction } from '../outbox';
+import { enqueueRows } from '../outbox';
 import { findRow } from '../readRows';
 
 /** Runs what a user does as one transaction, with all that must follow from it. */
@@ -12,9 +12,10 @@ export function act(books: Books, work: (action: Action) => Promise<void>): Prom
     const reading = books.clock();
     const memory = afterAction(books.clockMemory, reading);
     const guess = { reading, guessedAt: memory.lastActionAt };
-    const action = new Action(transaction, books, guess.guessedAt, { ...(await startAction(transaction)), guess });
+    const action = new Action(transaction, books, guess.guessedAt);
     await work(action);
     await reviewOwnChanges(action);
+    await enqueueRows(transaction, { guess }, action.changes);
     await rememberClock(transaction, books, memory);
   });
 }

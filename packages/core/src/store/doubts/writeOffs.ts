@@ -3,9 +3,9 @@ import { differ } from '../../rows/stamps';
 import { ACCOUNT_TABLES, eventTimeOf, FIELD_GROUPS, isEntry } from '../../rows/tableLists';
 import { fieldsOf } from '../../rows/types';
 import { BEFORE_ALL_ENTRIES } from '../../rules/balance';
-import { writeOffCorrections, type WriteOffCorrection } from '../../rules/writeOffs';
+import { writeOffCorrections, type AccountTotals, type WriteOffCorrection } from '../../rules/writeOffs';
 import type { Action } from '../action';
-import type { Sql } from '../database';
+import { only, type Sql } from '../database';
 import { survivorOf } from '../merges';
 import { selectAccountLines } from '../queries/ledger';
 import { findRow, IN_LIST, requireRow } from '../readRows';
@@ -51,8 +51,16 @@ export function touchedAccounts(sql: Sql, changes: RowChange[]): Promise<Account
 export const regroupedAccounts = (sql: Sql, customerIds: string[]) =>
   withWriteOffs(sql, new Map(customerIds.map((id) => [id, BEFORE_ALL_ENTRIES])));
 
-export const correctionsFor = async (sql: Sql, customerId: string, since: Instant) =>
-  writeOffCorrections(await selectAccountLines(sql, customerId), since);
+const ACCOUNT_NOW = `SELECT ifnull((SELECT balancePaise FROM accounts WHERE customerId = survivor.id), 0) AS balancePaise,
+    (SELECT ifnull(sum(amountPaise), 0) FROM adjustments
+      WHERE customerId = survivor.id AND deleted = 0 AND kind = 'writeOff') AS forgivenPaise
+  FROM (SELECT ${survivorOf('?1')} AS id) survivor`;
+
+/** Reads only the lines from `since` on, so a save today does not grow slower with the ledger. */
+export async function correctionsFor(sql: Sql, customerId: string, since: Instant): Promise<WriteOffCorrection[]> {
+  const lines = await selectAccountLines(sql, customerId, since);
+  return writeOffCorrections(lines, await only<AccountTotals>(sql, ACCOUNT_NOW, [customerId]));
+}
 
 async function apply(action: Action, { kind, id, at, paise }: WriteOffCorrection) {
   const held = await findRow(action.sql, 'adjustments', id);

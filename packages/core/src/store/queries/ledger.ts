@@ -1,4 +1,4 @@
-import { ALL_TIME, type TimeRange } from '../../periods';
+import { ALL_TIME, type Instant, type TimeRange } from '../../periods';
 import type { Books } from '../books';
 import type { Sql } from '../database';
 import { PAGE_ROWS, pageOf, type Page } from './conditions';
@@ -8,9 +8,13 @@ import { selectEntries, type Entry, type EntryKind, type EntryPlace } from './en
 export const MONEY_KINDS: readonly EntryKind[] = ['opening', 'charge', 'writeBack', 'payment', 'writeOff', 'refund'];
 const LEDGER_KINDS: readonly EntryKind[] = [...MONEY_KINDS, 'cancelled', 'delivery'];
 
-/** Every entry that moves a customer's balance, oldest first. */
-export const selectAccountLines = (sql: Sql, customerId: string) =>
-  selectEntries(sql, { kinds: MONEY_KINDS, customerId }, { order: 'oldestFirst', limit: -1 });
+/** The entries that move a customer's balance, oldest first. */
+export const selectAccountLines = (sql: Sql, customerId: string, from: Instant = ALL_TIME.from) =>
+  selectEntries(
+    sql,
+    { kinds: MONEY_KINDS, customerId, range: { ...ALL_TIME, from } },
+    { order: 'oldestFirst', limit: -1 },
+  );
 
 /** `balancePaise` is the balance just after the entry. */
 export type LedgerLine = Entry & { balancePaise: number };
