@@ -20,7 +20,7 @@ async function largeBackup(payments) {
 }
 
 test("another mill's file needs a confirmation that names both, and a bad file changes nothing", async ({ owner }) => {
-  await owner.settings('Mill name');
+  await owner.settings('Mill and rate');
   await owner.save({ 'Mill name': 'Pali Mill' });
   await owner.addCustomer('Imran');
   const file = await backupOf(scratch('good.json'), playMonthEnd);
@@ -48,7 +48,7 @@ test("another mill's file needs a confirmation that names both, and a bad file c
 });
 
 test('a new, empty mill takes the settings of the file, and has one Owner', async ({ owner }) => {
-  await owner.settings('Mill name');
+  await owner.settings('Mill and rate');
   await owner.save({ 'Mill name': 'Pali Mill', 'Rate per kg': 9 });
   const file = await backupOf(scratch('former.json'), playMonthEnd);
   await owner.pickBackup(file);

@@ -183,13 +183,13 @@ test('an expense from the Month view is dated today, or on a day that the Owner 
 
 test("saving the mill's form abroad keeps its time zone, unless the Owner picks the new one", async ({ owner }) => {
   await owner.moveTo('Asia/Dubai');
-  await owner.settings('Mill name');
+  await owner.settings('Mill and rate');
   await owner.save({ 'Rate per kg': 3 });
-  await owner.settings('Mill name');
+  await owner.settings('Mill and rate');
   await expect(owner.role('radio', 'Asia/Dubai')).not.toBeChecked();
   await owner.choose('Asia/Dubai');
   await owner.save();
-  await owner.settings('Mill name');
+  await owner.settings('Mill and rate');
   await owner.field('Mill name').waitFor();
   await expect(owner.role('radiogroup', 'Time zone')).toHaveCount(0);
 });

@@ -143,7 +143,7 @@ test('a settled customer is archived, found and brought back', async ({ owner })
 
 test('a new rate and yield apply to new intakes', async ({ owner }) => {
   await owner.addCustomer('Ramu');
-  await owner.settings('Mill name');
+  await owner.settings('Mill and rate');
   await owner.save({ 'Mill name': 'Hari Atta Chakki', 'Rate per kg': '2.75', 'Expected flour yield': '90' });
   await owner.intake('Ramu', 10.7);
   await owner.shows('Charge: ₹29.43');

@@ -119,13 +119,13 @@ test('Home leads from an empty mill to its waiting bags, and Orders opens with c
   });
 
   await test.step('the mill takes a round-off limit and a pasted UPI ID', async () => {
-    await owner.settings('Mill name');
+    await owner.settings('Mill and rate');
     const upiId = 'The mill’s UPI ID (optional)';
     await owner.fill({ 'Most that staff may round off': '2', [upiId]: 'hari@gmail.com' });
     await owner.tap('Save');
     await expect(owner.text('This is not a UPI ID')).toBeVisible();
     await owner.save({ [upiId]: 'UPI ID: Hari@okaxis ' });
-    await owner.row('Mill name').click();
+    await owner.row('Mill and rate').click();
     await expect(owner.field(upiId)).toHaveValue('hari@okaxis');
     await expect(owner.field('Most that staff may round off')).toHaveValue('2');
   });

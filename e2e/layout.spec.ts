@@ -52,8 +52,8 @@ for (const [width, colorScheme] of [
       await phone.tap('Filter');
       await check('order-filters', phone.role('radio', 'Cancelled'));
       await phone.settings();
-      await check('settings', phone.row('Mill name'));
-      await phone.row('Mill name').click();
+      await check('settings', phone.row('Mill and rate'));
+      await phone.row('Mill and rate').click();
       await check('mill', phone.button('Save'));
     }
   });

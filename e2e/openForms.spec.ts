@@ -7,7 +7,7 @@ test('a staff member’s open intake form follows a new rate that a sync brings'
   await staff.fill({ Wheat: 10 });
   await staff.shows('Charge: ₹25.00');
 
-  await owner.settings('Mill name');
+  await owner.settings('Mill and rate');
   await owner.save({ 'Rate per kg': 3 });
 
   // Reconnecting starts a sync, which otherwise waits for up to 30 seconds.

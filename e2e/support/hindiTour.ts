@@ -68,8 +68,8 @@ export async function tourInHindi(phone, { visit, shared }) {
   }
 
   async function settings() {
-    await visit('Settings', phone.row(hi.fields.millName));
-    await peek(hi.fields.millName, 'MillForm', phone.field(hi.settings.upiId));
+    await visit('Settings', phone.row(titles.MillForm));
+    await peek(titles.MillForm, 'MillForm', phone.field(hi.settings.upiId));
     await open(titles.Members);
     await phone.tap(hi.members.newInvite);
     await visit('Members', phone.button(hi.members.cancel));

@@ -13,6 +13,7 @@ import { useFreshRead } from '../../data/queries';
 import { layout } from '../../design/layout';
 import { deviceTimeZone } from '../../native/device';
 import { useScreenForm } from '../../shared/useScreenForm';
+import { distinctZones } from './distinctZones';
 
 const typedUpiId = z.string().transform((input, context) => {
   const upiId = readUpiId(input);
@@ -44,10 +45,10 @@ function MillForm({ mill }: { mill: Mill }) {
     },
     save: (_, changes) => editMill(books, changes),
   });
-  const zones = [...new Set([mill.timeZone, deviceTimeZone()])].map((zone) => ({ value: zone, label: zone }));
+  const zones = distinctZones(mill.timeZone, deviceTimeZone()).map((zone) => ({ value: zone, label: zone }));
   return (
     <Form {...entryForm}>
-      <TextField name="name" label={t('fields.millName')} autoCapitalize="words" autoFocus />
+      <TextField name="name" label={t('fields.millName')} autoCapitalize="words" />
       <QuantityField
         name="defaultRateMilliPerKg"
         label={t('fields.defaultRate')}

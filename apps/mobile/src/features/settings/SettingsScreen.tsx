@@ -25,25 +25,27 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Page>
       <Loaded query={useMill()}>
         {(mill) => (
-          <Card>
-            <FigureLine label={t('fields.millName')} value={mill.name} onPress={editMill} />
-            <FigureLine
-              label={t('fields.defaultRate')}
-              value={formatRate(mill.defaultRateMilliPerKg)}
-              onPress={editMill}
-            />
-            <FigureLine
-              label={t('fields.expectedYield')}
-              value={formatPercent(mill.expectedYieldBps)}
-              onPress={editMill}
-            />
-          </Card>
+          <Section title={mill.name}>
+            <Card>
+              <FigureLine
+                label={t('fields.defaultRate')}
+                value={formatRate(mill.defaultRateMilliPerKg)}
+                onPress={editMill}
+              />
+              <FigureLine
+                label={t('fields.expectedYield')}
+                value={formatPercent(mill.expectedYieldBps)}
+                onPress={editMill}
+              />
+            </Card>
+          </Section>
         )}
       </Loaded>
       <Section title={t('language.title')}>
         <LanguageChips offersPhones />
       </Section>
       <Card>
+        {editMill && <ListRow icon="storefront-outline" title={t('titles.MillForm')} onPress={editMill} />}
         {owns && (
           <ListRow
             icon="account-multiple-plus-outline"
