@@ -12,14 +12,13 @@ const isOffline = ({ isConnected, failure }: SyncStatus) =>
 export function badgeOf(status: SyncStatus): { icon: IconName; label: string } {
   const { pending, refused, failure } = status;
   if (failure instanceof DateDisputeError) return { icon: 'calendar-alert', label: t('sync.checkDate') };
-  if (pending)
-    return {
-      icon: isOffline(status) ? 'cloud-off-outline' : 'cloud-upload-outline',
-      label: t('sync.pending', { count: pending }),
-    };
+  if (isApiFailure(failure, 'app_too_old')) return { icon: 'update', label: t('sync.update') };
+  if (pending) {
+    const icon = isOffline(status) ? 'cloud-off-outline' : 'cloud-upload-outline';
+    return { icon, label: t('sync.pending', { count: pending }) };
+  }
   if (refused) return { icon: 'alert-circle-outline', label: t('sync.refused', { count: refused }) };
   if (isOffline(status)) return { icon: 'cloud-off-outline', label: t('sync.offline') };
-  if (isApiFailure(failure, 'app_too_old')) return { icon: 'update', label: t('sync.update') };
   if (failure) return { icon: 'cloud-alert-outline', label: t('sync.failed') };
   return { icon: 'cloud-check-outline', label: t('sync.synced') };
 }
@@ -27,9 +26,12 @@ export function badgeOf(status: SyncStatus): { icon: IconName; label: string } {
 export const describeLastSync = (lastSyncedAt: number | null, today: Day) =>
   lastSyncedAt === null ? t('sync.never') : t('sync.last', { when: formatWhen(lastSyncedAt, today) });
 
-/** Why the figures may lack entries, or may not be on the other phones. Undefined when all is synced. */
+/**
+ * Why the figures may lack other phones' entries. Undefined while syncing works, even with an entry on its way:
+ * a line that came and went after each save would move the buttons under the user's thumb.
+ */
 export function describeLag(status: SyncStatus, today: Day): string | undefined {
-  if (!status.pending && !status.failure && status.isConnected) return undefined;
+  if (!status.failure && status.isConnected) return undefined;
   return dotted(
     isOffline(status) && t('sync.offline'),
     status.pending > 0 && t('sync.waiting', { count: status.pending }),
