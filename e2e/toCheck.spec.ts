@@ -73,6 +73,33 @@ test('work outranks a deletion, a cancellation and an archiving that had not see
   }
 });
 
+test('two bags that were each given and paid for on two phones', async ({ owner, staff }) => {
+  const bags = [
+    ['Ramu', 40],
+    ['Sita', 20],
+  ];
+  for (const [name, wheatKg] of bags) {
+    await owner.addCustomer(name);
+    await owner.intake(name, wheatKg);
+  }
+  await goOffline(owner, staff);
+  for (const phone of [staff, owner]) {
+    for (const [name, wheatKg] of bags) {
+      await phone.row(`${name}, Received`).click();
+      await phone.tap(`Done, paid ₹${wheatKg * 2.5}`);
+      await phone.shows(`Paid ₹${wheatKg * 2.5} in cash`);
+    }
+  }
+  await meet(owner, staff);
+
+  await owner.shows('Cash collected: ₹300.00');
+  await owner.tap(/2 things to check/);
+  await settle(owner, /^Ramu/, /^Delete the last 38.8\skg and its ₹100.00$/);
+  await settle(owner, /^Sita/, 'Delete only the flour');
+  await owner.home();
+  await owner.shows('Cash collected: ₹200.00', 'Flour out: 58.2 kg');
+});
+
 test('old rates, a paid write-off, unfit weights and a refused correction are each settled in a tap or two', async ({
   owner,
   staff,

@@ -1,114 +1,17 @@
-import {
-  isMendable,
-  letStand,
-  listToCheck,
-  putRight,
-  type Books,
-  type EntryTable,
-  type TableRow,
-  type ToCheck,
-} from '@mill/core';
+import { listToCheck, type Books } from '@mill/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, type ButtonProps } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { attempt } from '../../components/questions';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
 import { useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
-import { layout } from '../../design/layout';
-import { size } from '../../design/tokens';
-import { formatEntryDate } from '../../i18n/dates';
-import { useNavigator } from '../../navigation/routes';
-import { openCorrection, openEntry } from '../../shared/entries/openEntry';
-import { wordsFor } from './itemWords';
-
-/** The forms that put an item right, where something must be typed. */
-function useFormsFor(item: ToCheck): Pick<ButtonProps, 'icon' | 'label' | 'onPress'>[] {
-  const { t } = useTranslation();
-  const navigator = useNavigator();
-  const entry = item.subject as TableRow<EntryTable>;
-  const icon = 'pencil-outline';
-  const correct = () => openCorrection(navigator, entry);
-  const regrind = () => navigator.navigate('GrindForm', { orderId: entry.row.id });
-  const flour = { icon: 'grain', label: t('order.correctFlour'), onPress: regrind } as const;
-  if (item.kind === 'flourAboveWheat') return [{ icon, label: t('order.correctWheat'), onPress: correct }, flour];
-  if (item.kind === 'deliveredAboveFlour') return [flour];
-  if (item.kind !== 'date') return [];
-  const isGrinding = entry.table === 'orders' && entry.row.receivedAt !== item.at;
-  return [{ icon, label: t('toCheck.date.change'), onPress: isGrinding ? regrind : correct }];
-}
+import { ToCheckItem } from './ToCheckItem';
 
 /** The next item slides into a settled one's place. A second tap that lands this soon was not meant for it. */
 const SECOND_TAP_MS = 600;
-
-interface ItemProps {
-  item: ToCheck;
-  /** Undefined while the last item is still being settled. */
-  settle?(work: (books: Books) => Promise<void>): void;
-}
-
-function Item({ item, settle }: ItemProps) {
-  const { t } = useTranslation();
-  const navigator = useNavigator();
-  const forms = useFormsFor(item);
-  const { says, details = [], mend, stand } = wordsFor(item);
-  const { table, row } = item.subject;
-  const open = () =>
-    table === 'customers'
-      ? navigator.push('Customer', { id: row.id })
-      : openEntry(navigator, table as EntryTable, row.id);
-  const button = { isPaired: true, kind: 'tinted', disabled: !settle } as const;
-  return (
-    <Card role="region" aria-label={says} style={layout.padded}>
-      <Tappable label={[t('toCheck.open'), says, ...details].join(', ')} onPress={open} style={layout.row}>
-        <View style={[layout.fill, layout.tight]}>
-          {item.kind !== 'date' && (
-            <Text variant="caption" tone="muted">
-              {formatEntryDate(item.at)}
-            </Text>
-          )}
-          <Text>{says}</Text>
-          {details.map((line) => (
-            <Text key={line} variant="strong">
-              {line}
-            </Text>
-          ))}
-        </View>
-        <Icon name="chevron-right" dp={size.smallIcon} />
-      </Tappable>
-      <View style={layout.wrap}>
-        {!!mend && isMendable(item) && (
-          <Button
-            {...button}
-            icon="wrench-outline"
-            label={mend}
-            onPress={() => settle?.((books) => putRight(books, item))}
-          />
-        )}
-        {forms.map((form) => (
-          <Button {...button} key={form.label} {...form} />
-        ))}
-        {!!stand && (
-          <Button
-            {...button}
-            kind="outlined"
-            icon="check"
-            label={stand}
-            onPress={() => settle?.((books) => letStand(books, item))}
-          />
-        )}
-      </View>
-    </Card>
-  );
-}
 
 /** Everything that may be wrong in the books, for the Owner to settle. */
 export function ToCheckScreen() {
@@ -125,7 +28,7 @@ export function ToCheckScreen() {
       <Loaded query={useRead(queryKeys.toCheck(), listToCheck)}>
         {(items) =>
           items.length ? (
-            items.map((item) => <Item key={item.id} item={item} settle={isSettling ? undefined : settle} />)
+            items.map((item) => <ToCheckItem key={item.id} item={item} settle={isSettling ? undefined : settle} />)
           ) : (
             <Notice icon="check-circle-outline" title={t('toCheck.none')} body={t('toCheck.noneBody')} />
           )

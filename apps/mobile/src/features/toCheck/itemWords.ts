@@ -19,7 +19,9 @@ export interface ItemWords {
   says: string;
   /** Lines under the sentence, where it needs them. */
   details?: string[];
+  /** The button that puts it right. */
   mend?: string;
+  /** The button that lets it stand. */
   stand?: string;
 }
 
@@ -61,7 +63,10 @@ export function wordsFor(item: ToCheck): ItemWords {
     case 'sameFlour': {
       const values = { ...people, ...figuresOf(item.order), weight: formatKg(item.delivery.flourGrams) };
       const stand = item.kind === 'sameFlour' ? t('toCheck.bothRight') : undefined;
-      return { says: t(`toCheck.${item.kind}`, values), mend: t('toCheck.deleteLast', values), stand };
+      const says = t(`toCheck.${item.kind}`, values);
+      if (!item.payment) return { says, mend: t('toCheck.deleteLast', values), stand };
+      const mend = t('toCheck.deleteLastAndPayment', { ...values, amount: formatMoney(item.payment.amountPaise) });
+      return { says, details: [t('toCheck.paidTwice')], mend, stand };
     }
     case 'cancellationOutranked':
     case 'deletionOutranked':

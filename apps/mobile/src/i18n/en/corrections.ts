@@ -34,7 +34,7 @@ export const corrections = {
     sameFlour:
       'Two people each entered a hand-over of {{weight}} to {{customer}} on one day. It may be the same flour.',
     deleteLast: 'Delete the last {{weight}}',
-    paidTwice: 'Both of them took money for it, too.',
+    paidTwice: 'Each hand-over has a payment with it.',
     deleteLastAndPayment: 'Delete the last {{weight}} and its {{amount}}',
     deleteFlourOnly: 'Delete only the flour',
     bothRight: 'Both are right',

@@ -35,7 +35,7 @@ export const corrections: Translation<typeof english> = {
       '{{customer}} को कुल {{delivered}} आटा दिया लिखा है, पर निकला सिर्फ़ {{flour}} था। शायद एक ही एंट्री दो फ़ोनों से हो गई।',
     sameFlour: 'एक ही दिन दो लोगों ने लिखा कि {{customer}} को {{weight}} आटा दिया। शायद यह एक ही आटा है।',
     deleteLast: 'आखिरी {{weight}} मिटाएँ',
-    paidTwice: 'दोनों ने इसके पैसे भी जमा लिखे हैं।',
+    paidTwice: 'दोनों बार पैसे भी जमा लिखे गए हैं।',
     deleteLastAndPayment: 'आखिरी {{weight}} और उसके {{amount}} मिटाएँ',
     deleteFlourOnly: 'सिर्फ़ आटा मिटाएँ',
     bothRight: 'दोनों सही हैं',
