@@ -1,5 +1,4 @@
-import { withLaterFields } from '../packages/core/test/laterFields';
-import { makeBooks, writeBooks } from '../packages/core/test/makeBooks';
+import { makeBooks, withLaterFields, writeBooks } from '../packages/core/test/makeBooks';
 import { recount } from '../packages/core/test/recount';
 import { unfold } from './support/reports';
 import { expect, test } from './support/test';

@@ -30,7 +30,6 @@ export { CASH_FLOWS, drawerAmountOf, isCashMove, type CashFlow } from './rules/d
 export { isOwner, type Actor } from './rules/members';
 export * from './rules/orders';
 export { mayRead, mayWrite, roleRefusal, whyNot, type Occasion } from './rules/permissions';
-export * from './rules/roundOffLimit';
 export * from './rules/tender';
 export { readUpiId } from './rules/upiId';
 export * from './rules/walkIn';
@@ -39,7 +38,9 @@ export { isPhoneLike } from './search/keys';
 export { nowIn, occasionIn, openBooks, type Books, type Device } from './store/books';
 export type { EntryFacts } from './store/changes/facts';
 export type { ChangeKind } from './store/changes/replay';
-export { addAdjustment, editAdjustment, type AdjustmentInput } from './store/commands/adjustments';
+export { addAdjustment, editAdjustment } from './store/commands/adjustments';
+export { bringBackEntry } from './store/commands/bringingBack';
+export { cancelOrder } from './store/commands/cancelling';
 export {
   addCustomer,
   addToCustomer,
@@ -47,18 +48,17 @@ export {
   bringBackCustomer,
   deleteCustomer,
   editCustomer,
-  type CustomerInput,
   type NewCustomerInput,
 } from './store/commands/customers';
-export { deliverOrder, editDelivery, type DeliveryInput } from './store/commands/deliveries';
+export { deleteEntry, deleteOrderAndPayments } from './store/commands/deleting';
+export { deliverOrder, editDelivery } from './store/commands/deliveries';
 export * from './store/commands/drawer';
 export * from './store/commands/expenses';
-export { grindOrder, type GrindingInput } from './store/commands/grinding';
+export { grindOrder } from './store/commands/grinding';
 export * from './store/commands/merging';
 export * from './store/commands/mill';
-export { addOrder, editOrder, enterOrderAgain, nameWalkIn, type OrderInput } from './store/commands/orders';
-export { addPayment, editPayment, type PaymentInput } from './store/commands/payments';
-export { bringBackEntry, cancelOrder, deleteEntry, deleteOrderAndPayments } from './store/commands/removal';
+export { editOrder, enterOrderAgain, nameWalkIn } from './store/commands/orders';
+export { addPayment, editPayment } from './store/commands/payments';
 export * from './store/commands/toCheck';
 export * from './store/commands/visits';
 export { refundWalkIn } from './store/commands/walkIns';
@@ -77,13 +77,17 @@ export {
 } from './store/queries/bags';
 export * from './store/queries/changes';
 export type { Page } from './store/queries/conditions';
-export * from './store/queries/customers';
+export type { CustomerLine } from './store/queries/customerLine';
+export * from './store/queries/customerLists';
+export { listMergedInto, readCustomer, readOpening, type CustomerAccount } from './store/queries/customers';
 export * from './store/queries/drawer';
-export * from './store/queries/entries';
+export { listEntries, type Entry, type EntryFilter, type EntryPlace } from './store/queries/entries';
+export * from './store/queries/entryKinds';
 export type { EntrySearch } from './store/queries/entrySearch';
 export { readHistory, type NamedChange } from './store/queries/history';
-export * from './store/queries/ledger';
+export { listLedger, MONEY_KINDS, readStatement, type LedgerLine, type Statement } from './store/queries/ledger';
 export { listPossibleDoubles } from './store/queries/namesakes';
+export * from './store/queries/orderLists';
 export * from './store/queries/orders';
 export * from './store/queries/records';
 export * from './store/queries/toCheck';
@@ -95,12 +99,11 @@ export * from './store/summary/ageing';
 export type { MethodTotals, Taker } from './store/summary/breakdown';
 export type { Changes, ChangeTotals, PersonChanges } from './store/summary/changes';
 export type { Comparison } from './store/summary/comparison';
-export type { Drawer } from './store/summary/drawer';
 export { listDues, readDuesTotal, type DuesSide } from './store/summary/dues';
 export * from './store/summary/summary';
+export { readTakings, type DayTotals, type Takings } from './store/summary/takings';
 export type { ComparedTotals, Totals } from './store/summary/totals';
 export { DateDisputeError, dateDisputeIn, settleDateDispute } from './store/timekeeping';
-export { WALK_IN_VALUES } from './store/walkInRow';
 export * from './sync/phone/engine';
 export * from './sync/phone/recovery';
 export * from './sync/protocol';

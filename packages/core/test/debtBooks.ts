@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import * as core from '../src';
-import { doSomething, seeded } from './randomWork';
+import { doSomething, seeded, unlessRefused } from './randomWork';
 import { scaled, sum } from './recountDebts';
 import { at, testMill } from './testMill';
 
@@ -35,10 +35,6 @@ async function serveStranger(owner, random) {
   const orderId = await owner.intake(core.WALK_IN_ID, 20);
   if (random.chance(0.8)) await owner.pay(core.WALK_IN_ID, random.pick([15, 40]), { orderId });
   if (random.chance(0.3)) await core.cancelOrder(owner.books, orderId);
-}
-
-function unlessRefused(error) {
-  if (!(error instanceof core.RuleError)) throw error;
 }
 
 export const readCsv = (text) => Papa.parse(text, { header: true, skipEmptyLines: true }).data;

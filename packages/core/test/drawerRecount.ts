@@ -1,5 +1,6 @@
 // The drawer and what was changed, worked out the plain way with none of core's code. It reads no history and no
 // count's list of entries: it is shown the stored rows before and after each thing that is done.
+import { sum } from './recountDebts';
 
 const TIMES = {
   orders: 'receivedAt',
@@ -25,8 +26,6 @@ function dayIn(timeZone, at) {
   if (!calendars.has(timeZone)) calendars.set(timeZone, new Intl.DateTimeFormat('en-CA', { timeZone }));
   return calendars.get(timeZone).format(at);
 }
-
-const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
 
 function flowOf({ table, kind, method, deleted }) {
   if (deleted) return undefined;

@@ -1,6 +1,6 @@
 import * as core from '../src';
 import { rowsOn, Witness } from './drawerRecount';
-import { doSomething } from './randomWork';
+import { doSomething, unlessRefused } from './randomWork';
 import { rupees } from './testMill';
 
 export const todayOn = ({ books }) => core.dayOf(core.nowIn(books));
@@ -12,11 +12,6 @@ export async function record(phone, kind, amount, more = {}) {
   await core.addDrawerRecord(phone.books, id, input);
   return id;
 }
-
-export const allowingRefusal = (work) =>
-  work.catch((error) => {
-    if (!(error instanceof core.RuleError)) throw error;
-  });
 
 const recentDay = ({ books }, { pick }) => core.dayOf(core.nowIn(books) - pick([0, 0, 0, 1, 1, 2, 5]) * core.DAY_MS);
 
@@ -36,7 +31,7 @@ export async function doDrawerWork(phone, random) {
     () => core.editDrawerRecord(books, held, pick([{ amountPaise: below(9000) }, { isBeforeCount: chance(0.5) }])),
     () => pick([core.deleteDrawerRecord, core.bringBackDrawerRecord])(books, held),
   ]);
-  await allowingRefusal(work());
+  await work().catch(unlessRefused);
 }
 
 /** Any everyday work, with far more of what moves the cash of the last few days. */
@@ -63,7 +58,7 @@ export async function doCashWork(phone, random) {
       ...dated,
     };
     const visit = await core.doWholeJob(books, books.newId(), { ...intake, payment });
-    return chance(0.4) ? () => allowingRefusal(core.undoVisit(books, visit)) : undefined;
+    return chance(0.4) ? () => core.undoVisit(books, visit).catch(unlessRefused) : undefined;
   }
   const work = pick([
     ...[pay, pay, pay, doJob, doJob],
@@ -75,7 +70,7 @@ export async function doCashWork(phone, random) {
     () => pick([core.deleteEntry, core.deleteEntry, core.bringBackEntry])(books, table, id),
     ...Array(3).fill(() => doSomething(phone, random)),
   ]);
-  const result = await allowingRefusal(work());
+  const result = await work().catch(unlessRefused);
   /** Set where the same person goes on to undo it. */
   return typeof result === 'function' ? result : undefined;
 }

@@ -1,9 +1,8 @@
 import { expect } from 'vitest';
 import * as core from '../src';
 import { accountOf } from './recount';
+import { sum } from './recountDebts';
 import { allPages } from './testMill';
-
-const sum = (rows, valueOf) => rows.reduce((total, row) => total + valueOf(row), 0);
 
 /** The books counted the slow way, straight from the rows, with none of the stored totals. */
 async function recounter(phone) {

@@ -22,7 +22,7 @@ export function clerk(books) {
     books,
     customer: (name, more = {}) => making(core.addCustomer)({ name, phone: null, village: null, notes: '', ...more }),
     intake: (customerId, wheat, more = {}) =>
-      making(core.addOrder)({ customerId, wheatGrams: kg(wheat), extraPaise: 0, note: '', ...more }),
+      making(core.leaveBag)({ customerId, wheatGrams: kg(wheat), extraPaise: 0, note: '', ...more }),
     grind: (orderId, flour, more = {}) => core.grindOrder(books, orderId, { flourProducedGrams: kg(flour), ...more }),
     deliver: (orderId, flour, more = {}) =>
       making(core.deliverOrder)({ orderId, flourGrams: kg(flour), completes: false, ...more }),

@@ -5,7 +5,8 @@ import { KG, MONEY, QUANTITIES } from '../quantities/limits';
 import type { Category, Customer, Method } from '../rows/types';
 import { BEFORE_ALL_ENTRIES } from '../rules/balance';
 import { isWalkIn } from '../rules/walkIn';
-import type { Entry, EntryKind } from '../store/queries/entries';
+import type { Entry } from '../store/queries/entries';
+import type { EntryKind } from '../store/queries/entryKinds';
 import { asText, type Columns } from './csv';
 
 const TYPES: Partial<Record<EntryKind, string>> = {

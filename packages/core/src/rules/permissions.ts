@@ -78,7 +78,7 @@ function isClosed({ actor, isToday, isPast }: Occasion, { table, row }: Subject)
 }
 
 /** Why this person may not do this deed, if there is a reason. For 'add', the subject is the new row. */
-export function refusalOf(occasion: Occasion, deed: Deed, subject: Subject): ProblemCode | undefined {
+function refusalOf(occasion: Occasion, deed: Deed, subject: Subject): ProblemCode | undefined {
   const { actor } = occasion;
   if (deed === 'changeAuthor') return 'fixed_field';
   if (subject.table === 'customers' && isWalkIn(subject.row.id) && deed !== 'add') return 'walk_in_fixed';

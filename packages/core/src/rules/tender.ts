@@ -2,7 +2,6 @@
 import { scaleHalfUp } from '../quantities/decimal';
 import type { Method, Payment } from '../rows/types';
 import { isOwner, type Actor } from './members';
-import { mayRoundOff } from './roundOffLimit';
 import { isWalkIn } from './walkIn';
 
 const RUPEE_PAISE = 100;
@@ -29,6 +28,10 @@ export interface Rounder {
   actor: Pick<Actor, 'role'>;
   limitPaise: number;
 }
+
+/** The Owner may round a payment by any amount, and staff by up to the mill's limit, either way. */
+export const mayRoundOff = (actor: Pick<Actor, 'role'>, roundOffPaise: number, limitPaise: number) =>
+  isOwner(actor) || Math.abs(roundOffPaise) <= limitPaise;
 
 export const settledPaiseOf = ({ amountPaise, roundOffPaise }: Tender) => amountPaise + roundOffPaise;
 

@@ -1,8 +1,9 @@
+// Finds the entries behind "What was changed". Each query returns one JSON value, which crosses from SQLite fastest.
 import type { Instant, TimeRange } from '../../periods';
 import { TABLES } from '../../rows/tables';
 import type { Category, EntryTable, Method, Stamped } from '../../rows/types';
 import { only, type Sql } from '../database';
-import type { EntryKind } from '../queries/entries';
+import type { EntryKind } from '../queries/entryKinds';
 
 /** Enough of an entry, deleted or not, to name it and to replay its history. */
 export interface EntryFacts extends Stamped {
@@ -47,6 +48,7 @@ const NAMING_COLUMNS: Columns = {
 
 const ENTRY_TABLES = Object.keys(COLUMNS) as EntryTable[];
 
+/** SQL for one table's facts. `clauses` is given the name of its event time. */
 function branch(table: EntryTable, clauses: (at: string) => string, isNamed = true): string {
   const at = TABLES[table].eventTime;
   const columns = Object.entries({ table: `'${table}'`, at, stamps: 'json(stamps)', history: 'json(history)' })
@@ -64,12 +66,15 @@ function factsQuery(branches: string[]) {
 
 const inRange = (at: string) => `${at} >= ?1 AND ${at} < ?2`;
 
+/** The clauses that read a table's small index of entries that were ever deleted, changed or dated by hand. */
 const touched = (table: EntryTable, where: string) => (at: string) =>
   `INDEXED BY ${table}_touched WHERE (deleted = 1 OR dayOnly = 1 OR history IS NOT NULL) AND ${inRange(at)} AND ${where}`;
 
+/** The clauses that find the entries which were re-dated out of the range. */
 const movedAway = (at: string) =>
   `WHERE id IN (SELECT entryId FROM former_dates WHERE ${inRange('at')}) AND NOT (${inRange(at)})`;
 
+/** The payments that were rounded off and are otherwise untouched. */
 const ONLY_ROUNDED = `INDEXED BY payments_only_rounded
   WHERE roundOffPaise != 0 AND deleted = 0 AND dayOnly = 0 AND history IS NULL AND ${inRange('paidAt')}`;
 

@@ -4,7 +4,7 @@ import { dayOf, type Instant, type TimeRange } from '../../periods';
 import { changesOf, type Change } from '../../rows/history';
 import { baseStampOf, isSameTap } from '../../rows/stamps';
 import { TABLES } from '../../rows/tables';
-import { MONEY_DIRECTIONS, type EntryKind } from '../queries/entries';
+import { MONEY_DIRECTIONS, type EntryKind } from '../queries/entryKinds';
 import type { EntryFacts } from './facts';
 
 export const CHANGE_KINDS = ['deleted', 'changed', 'backDated', 'roundedOff'] as const;

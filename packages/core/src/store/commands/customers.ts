@@ -3,13 +3,12 @@ import { formatMoney } from '../../quantities/format';
 import type { Customer } from '../../rows/types';
 import type { Deed } from '../../rules/deeds';
 import { roleRefusal } from '../../rules/permissions';
-import { isWalkIn } from '../../rules/walkIn';
+import { isWalkIn, WALK_IN_VALUES } from '../../rules/walkIn';
 import type { Action } from '../action';
 import type { Books } from '../books';
 import { survivorIdOf } from '../merges';
 import { balancePaiseOf, countOrdersOf } from '../queries/customers';
 import { findSurvivor } from '../readRows';
-import { WALK_IN_VALUES } from '../walkInRow';
 import { act, actOnce } from './act';
 import { addOpening } from './adjustments';
 

@@ -2,7 +2,8 @@ import { dayOf, HOUR_MS, rangeOfDays, type Day, type Instant } from '../../perio
 import { refuse } from '../../problem';
 import { BEFORE_ALL_ENTRIES } from '../../rules/balance';
 import type { Action } from '../action';
-import { ENTRY_KINDS, selectEntries } from '../queries/entries';
+import { selectEntries } from '../queries/entries';
+import { ENTRY_KINDS } from '../queries/entryKinds';
 
 /** An entry's time, and whether only its day is real. */
 export interface Dating {

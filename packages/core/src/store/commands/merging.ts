@@ -1,6 +1,5 @@
 import { refuse } from '../../problem';
 import type { Books } from '../books';
-import { selectRows } from '../readRows';
 import { act } from './act';
 import { survivorFor, welcomeCustomer, withLackingDetails } from './customers';
 
@@ -26,15 +25,4 @@ export function mergeCustomer(books: Books, id: string, intoId: string) {
 export const separateCustomer = (books: Books, id: string) =>
   act(books, async (action) =>
     action.edit('customers', await action.rowFor('merge', 'customers', id), { mergedInto: null }),
-  );
-
-/** The customers whose entries count as this one's. */
-export const listMergedInto = (books: Books, id: string) =>
-  books.database.read((sql) =>
-    selectRows(
-      sql,
-      'customers',
-      'WHERE id IN (SELECT customerId FROM merges WHERE survivorId = ?) ORDER BY createdAt',
-      [id],
-    ),
   );

@@ -1,6 +1,5 @@
 import type { Mill } from '../../rows/types';
 import type { Books } from '../books';
-import { readMill } from '../readRows';
 import { act } from './act';
 
 export type MillInput = Pick<
@@ -9,4 +8,4 @@ export type MillInput = Pick<
 >;
 
 export const editMill = (books: Books, changes: Partial<MillInput>) =>
-  act(books, async (action) => action.edit('mills', await readMill(action.sql), changes));
+  act(books, async (action) => action.edit('mills', await action.mill(), changes));

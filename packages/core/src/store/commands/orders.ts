@@ -1,9 +1,7 @@
-import type { Day } from '../../periods';
+// Changing an order's intake, and all that must follow it.
 import { refuse } from '../../problem';
-import { formatKilos, formatMoney } from '../../quantities/format';
-import { MONEY } from '../../quantities/limits';
+import { formatKilos } from '../../quantities/format';
 import type { Order, Values } from '../../rows/types';
-import { chargePaiseOf } from '../../rules/charge';
 import type { OrderWithState } from '../../rules/orders';
 import { isWalkIn } from '../../rules/walkIn';
 import { expectedFlourGrams, expectedYieldBpsOf } from '../../rules/yield';
@@ -15,47 +13,11 @@ import { act, actOnce } from './act';
 import { isFlourFreeToFollow, reweighHandOver } from './assumedFlour';
 import { welcomeCustomer } from './customers';
 import { dateEntry, keepInOrder } from './dating';
-import { markDeleted } from './deleteOrder';
+import { markDeleted } from './deleting';
+import { checkCharge, UNQUESTIONED, type OrderInput } from './intake';
 import { refusingAs } from './refusingAs';
 import { dropRoundOffsFor } from './roundOffs';
 import { refuseWalkInAdvance, refuseWalkInDebt } from './walkIns';
-
-export interface OrderInput extends Pick<Order, 'customerId' | 'wheatGrams' | 'extraPaise' | 'note'> {
-  /** The mill's default rate, unless given. */
-  rateMilliPerKg?: number;
-  /** Today, unless given. */
-  day?: Day;
-}
-
-const NOT_GROUND = {
-  flourProducedGrams: null,
-  groundAt: null,
-  groundDayOnly: false,
-  expectedYieldBps: null,
-  assumedFlourGrams: null,
-};
-
-/** An order that nobody has removed or questioned. */
-const STANDING = { cancelledAt: null, cancelsGrinding: false, workSeen: null, rateFlagged: false };
-
-/** Asked after the write, so that a weight or a rate that is wrong by itself is named first. */
-function checkCharge(order: Values<Order>): void {
-  if (chargePaiseOf(order) > MONEY.max) refuse('charge_too_large', 'wheatGrams', { max: formatMoney(MONEY.max) });
-}
-
-export async function receiveWheat(action: Action, id: string, { day, ...input }: OrderInput): Promise<void> {
-  const { defaultRateMilliPerKg } = await action.mill();
-  const rateMilliPerKg = input.rateMilliPerKg ?? defaultRateMilliPerKg;
-  if (rateMilliPerKg !== defaultRateMilliPerKg) action.allow('reprice', 'rateMilliPerKg');
-  await welcomeCustomer(action, input.customerId);
-  const { at, dayOnly } = await dateEntry(action, { day, side: 'first', customerId: input.customerId });
-  const values = { ...input, ...action.booked, ...NOT_GROUND, ...STANDING, rateMilliPerKg, receivedAt: at, dayOnly };
-  await action.add('orders', id, values);
-  checkCharge(values);
-}
-
-export const addOrder = (books: Books, id: string, input: OrderInput) =>
-  actOnce(books, 'orders', id, (action) => receiveWheat(action, id, input));
 
 /** The flour of an order whose wheat is corrected. Flour that was only assumed is worked out again. */
 async function flourFor(action: Action, order: OrderWithState, wheatGrams = order.wheatGrams) {
@@ -140,7 +102,7 @@ export function enterOrderAgain(books: Books, id: string, closedId: string, chan
   return actOnce(books, 'orders', id, async (action) => {
     action.allow('redate', 'day');
     const closed = await action.rowFor('delete', 'orders', closedId);
-    const values: Values<Order> = { ...closed, ...(await corrected(action, closed, changes)), ...STANDING };
+    const values: Values<Order> = { ...closed, ...(await corrected(action, closed, changes)), ...UNQUESTIONED };
     await action.add('orders', id, values);
     for (const delivery of await liveDeliveriesOf(action.sql, closedId)) {
       await action.add('deliveries', books.newId(), { ...delivery, orderId: id });

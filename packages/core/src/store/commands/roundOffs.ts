@@ -3,8 +3,7 @@ import { formatMoney } from '../../quantities/format';
 import { baseStampOf } from '../../rows/stamps';
 import type { Payment } from '../../rows/types';
 import type { OrderWithState } from '../../rules/orders';
-import { mayRoundOff } from '../../rules/roundOffLimit';
-import { isRoundOffUnfounded, settledPaiseOfAll, type AmountsDue, type Tender } from '../../rules/tender';
+import { isRoundOffUnfounded, mayRoundOff, settledPaiseOfAll, type AmountsDue, type Tender } from '../../rules/tender';
 import { isWalkIn } from '../../rules/walkIn';
 import type { Action } from '../action';
 import { survivorOf } from '../merges';
@@ -37,6 +36,8 @@ const roundedSince = ({ sql }: Action, order: OrderWithState) =>
  * `order` has the charge as it was.
  */
 export async function dropRoundOffsFor(action: Action, order: OrderWithState): Promise<void> {
+  // Its charge went when it was cancelled, so a round-off that stands now is some other job's.
+  if (order.status === 'cancelled') return;
   const drop = async (payments: Payment[]) => {
     for (const payment of payments) {
       await refusingAs('round_off_not_yours', action.edit('payments', payment, { roundOffPaise: 0 }));

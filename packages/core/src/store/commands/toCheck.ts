@@ -8,9 +8,9 @@ import type { ToCheck } from '../queries/toCheck';
 import { selectRows } from '../readRows';
 import { readSubject } from '../readSubject';
 import { act } from './act';
-import { deleteOrder } from './deleteOrder';
+import { bringBack } from './bringingBack';
+import { deleteIfLive, deleteOrder } from './deleting';
 import { correctOrder } from './orders';
-import { bringBack, deleteIfLive } from './removal';
 
 async function settleDoubt(action: Action, { kind, subjectId, wanted }: Doubt): Promise<void> {
   const clauses = 'WHERE subjectId = ? AND kind = ? AND wanted = ? AND NOT settled';

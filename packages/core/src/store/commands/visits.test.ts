@@ -161,6 +161,47 @@ describe('bringing a job back', () => {
     await expectInStep();
   });
 
+  async function deleteAndBringBack(table, id, meanwhile = async () => undefined) {
+    setTime('2026-01-31 09:00');
+    await core.deleteEntry(owner.books, table, id);
+    setTime('2026-01-31 09:01');
+    await meanwhile();
+    setTime('2026-01-31 09:02');
+    await core.bringBackEntry(owner.books, table, id);
+  }
+
+  test.each([
+    ['let go for it', (orderId) => owner.pay(ramu, 101, { orderId, roundOffPaise: 25 })],
+    ['kept for it', (orderId) => owner.pay(ramu, 102, { orderId, roundOffPaise: -75 })],
+    ['let go for the whole balance', () => owner.pay(ramu, 100, { roundOffPaise: 125 })],
+    ['written off', () => owner.adjust(ramu, 'writeOff', 101.25)],
+    [
+      'written off, with an older debt',
+      () => owner.adjust(ramu, 'opening', 5).then(() => owner.adjust(ramu, 'writeOff', 106.25)),
+    ],
+    ['written off and then paid', () => owner.adjust(ramu, 'writeOff', 101.25).then(() => owner.pay(ramu, 60))],
+  ])('owes nothing again of what was %s', async (_, settle) => {
+    const orderId = await owner.intake(ramu, 40.5);
+    await settle(orderId);
+    await deleteAndBringBack('orders', orderId);
+    expect(await owner.balance(ramu)).toBe(0);
+    await expectInStep();
+  });
+
+  test('has its like in a paper-book balance that was written off', async () => {
+    const id = await owner.adjust(ramu, 'opening', 500);
+    await owner.adjust(ramu, 'writeOff', 500);
+    await deleteAndBringBack('adjustments', id);
+    expect(await owner.balance(ramu)).toBe(0);
+  });
+
+  test('leaves out the round-off of a payment whose amount has changed since', async () => {
+    const { made } = await job(owner, ramu, cash(101, 0.25));
+    const change = () => core.editPayment(owner.books, made.payments[0], { amountPaise: 5000 });
+    await deleteAndBringBack('orders', made.orders[0], change);
+    expect(await owner.balance(ramu)).toBe(51.25);
+  });
+
   test('leaves out a payment that was deleted by itself', async () => {
     const { made } = await job(owner, ramu, cash(101, 0.25));
     await core.deleteEntry(owner.books, 'payments', made.payments[0]);
@@ -279,6 +320,16 @@ describe('round-offs', () => {
     const waiting = await owner.intake(ramu, 4.1);
     await job(owner, ramu, cash(60, 0.25), { wheatGrams: kg(20) });
     expect(await core.cancelOrder(owner.books, waiting)).toEqual({ refundablePaise: 1000 });
+  });
+
+  test('stay when an earlier job that was already cancelled is deleted', async () => {
+    const cancelled = await owner.intake(ramu, 10);
+    await core.cancelOrder(owner.books, cancelled);
+    await owner.intake(ramu, 40.5);
+    await owner.pay(ramu, 101, { roundOffPaise: 25 });
+    await owner.pay(ramu, 500);
+    await core.deleteEntry(owner.books, 'orders', cancelled);
+    expect(await owner.balance(ramu)).toBe(-500);
   });
 
   test('stay when a forgotten job from before them is entered and undone', async () => {

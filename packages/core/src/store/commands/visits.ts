@@ -12,11 +12,12 @@ import { duesForBags, withUnpaid } from '../queries/bags';
 import { balancePaiseOf } from '../queries/customers';
 import { isOvertaken, selectVisitRows, type Visit } from '../queries/visits';
 import { act, actOnce } from './act';
+import { deleteIfLive } from './deleting';
 import { handOver } from './deliveries';
 import { recordGrinding } from './grinding';
-import { moveWalkIn, receiveWheat, type OrderInput } from './orders';
+import { receiveWheat, type OrderInput } from './intake';
+import { moveWalkIn } from './orders';
 import { writePayment } from './payments';
-import { deleteIfLive } from './removal';
 import { checkRoundOff } from './roundOffs';
 import { refuseWalkInDebt } from './walkIns';
 
@@ -79,22 +80,20 @@ async function give(action: Action, firstDeliveryId: string, giving: Giving): Pr
 }
 
 /** Resolves to what was done, or to undefined for a second tap, which does nothing. */
-async function visitOnce(
+function visitOnce(
   books: Books,
   table: 'orders' | 'deliveries',
   id: string,
   orderIds: string[],
   work: (action: Action) => Promise<void>,
 ): Promise<Visit | undefined> {
-  let visit: Visit | undefined;
-  await actOnce(books, table, id, async (action) => {
+  return actOnce(books, table, id, async (action) => {
     await work(action);
     const added = (name: string) =>
       action.changes.filter((change) => change.table === name && !change.held).map(({ row }) => row.id);
     const made = { orders: added('orders'), deliveries: added('deliveries'), payments: added('payments') };
-    visit = { orderIds, made };
+    return { orderIds, made };
   });
-  return visit;
 }
 
 /** An intake that can be undone. */

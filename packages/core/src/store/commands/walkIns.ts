@@ -2,6 +2,8 @@
 import { refuse } from '../../problem';
 import { formatMoney } from '../../quantities/format';
 import type { Order } from '../../rows/types';
+import type { OrderWithState } from '../../rules/orders';
+import { mayWrite } from '../../rules/permissions';
 import { isWalkIn } from '../../rules/walkIn';
 import type { Action } from '../action';
 import type { Books } from '../books';
@@ -9,6 +11,7 @@ import { refundFor, unpaidPaiseOf, type Payer } from '../queries/bags';
 import { findRow, livePaymentsFor, requireRow } from '../readRows';
 import { act } from './act';
 import { refusingAs } from './refusingAs';
+import { dropRoundOffsFor } from './roundOffs';
 
 /** Asked after a payment is written. */
 export async function refuseWalkInAdvance({ sql }: Action, { customerId, orderId }: Payer): Promise<void> {
@@ -37,7 +40,7 @@ export async function deleteMoneyFor(action: Action, orderId: string): Promise<v
 }
 
 /** Records that what was paid beyond a job's charge went back as it came. Resolves to that amount. */
-export async function refundExcess(action: Action, orderId: string): Promise<number> {
+async function refundExcess(action: Action, orderId: string): Promise<number> {
   const { sql } = action;
   const order = await requireRow(sql, 'orders', orderId);
   const payment = (await livePaymentsFor(sql, orderId)).pop();
@@ -57,11 +60,13 @@ export async function refundExcess(action: Action, orderId: string): Promise<num
   return excessPaise;
 }
 
-/** For a job that a later change, or a second phone, has left overpaid. */
-export async function refundWalkIn(books: Books, orderId: string): Promise<number> {
-  let refundedPaise = 0;
-  await act(books, async (action) => {
-    refundedPaise = await refundExcess(action, orderId);
-  });
-  return refundedPaise;
+/** For a job that has just been cancelled. `open` is the job as it was. */
+export async function handBackMoneyFor(action: Action, open: OrderWithState): Promise<void> {
+  // Staff cannot record a refund, so a payment that they took today is deleted instead.
+  if (!mayWrite(action.books.actor, 'adjustments')) return deleteMoneyFor(action, open.id);
+  await dropRoundOffsFor(action, open);
+  await refundExcess(action, open.id);
 }
+
+/** For a job that a later change, or a second phone, has left overpaid. */
+export const refundWalkIn = (books: Books, orderId: string) => act(books, (action) => refundExcess(action, orderId));

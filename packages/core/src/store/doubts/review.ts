@@ -6,7 +6,7 @@ import { survivorOf } from '../merges';
 import { IN_LIST, selectRows } from '../readRows';
 import type { RowChange } from '../saveRows';
 import { holds, type Suspicion } from './holds';
-import { lateSurvivorsIn, regroupedIn } from './merges';
+import { lateSurvivorsIn, regroupedIn } from './regrouping';
 import { sameFlourSuspects, stepsOutOfOrderSuspects, strayPaymentSuspects, writeOffSuspects } from './suspects';
 import { correctWriteOffs, regroupedAccounts, touchedAccounts } from './writeOffs';
 

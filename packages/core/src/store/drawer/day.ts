@@ -2,13 +2,13 @@ import { rangeOfDays, type Day, type TimeRange } from '../../periods';
 import { cutAt, isBefore, type CashFlow, type CashLine } from '../../rules/drawer';
 import type { Sql } from '../database';
 import { selectCashBefore, selectCashLines, type FlowLine } from './cashLines';
-import { selectDayReadings, type Reading } from './readings';
+import { selectDayReadings, type DrawerReading } from './readings';
 import { changesSince, selectSeen, type LineChange } from './seen';
 
 /** Each is 0 or more. `netPaise` is what they added to the drawer. */
 export type Flows = Record<`${CashFlow}Paise` | 'netPaise', number>;
 
-export interface DayCount extends Reading {
+export interface DayCount extends DrawerReading {
   /** Below 0 when the drawer was short. Null when the morning's cash is not known. */
   overPaise: number | null;
   after: Flows;
@@ -25,7 +25,7 @@ export interface DrawerDay {
   unit: 'day';
   day: Day;
   /** The reading that the morning's cash comes from. */
-  base: Reading | null;
+  base: DrawerReading | null;
   morningPaise: number | null;
   /** Up to the count, or for the whole day if there is none. */
   flows: Flows;
@@ -47,14 +47,20 @@ function flowsOf(lines: FlowLine[]): Flows {
   return flows;
 }
 
-async function selectMorningPaise(sql: Sql, base: Reading, { from }: TimeRange): Promise<number> {
+async function selectMorningPaise(sql: Sql, base: DrawerReading, { from }: TimeRange): Promise<number> {
   // After a change of time zone, a typed morning can lie inside the day.
   const isEarlier = base.at <= from;
   const [first, second] = await selectCashBefore(sql, isEarlier ? [base, cutAt(from)] : [cutAt(from), base]);
   return base.paise + (isEarlier ? second! - first! : first! - second!);
 }
 
-async function selectChanges(sql: Sql, range: TimeRange, dayLines: CashLine[], count: Reading, base?: Reading) {
+async function selectLineChanges(
+  sql: Sql,
+  range: TimeRange,
+  dayLines: CashLine[],
+  count: DrawerReading,
+  base?: DrawerReading,
+) {
   const seen = await selectSeen(sql, count.id);
   if (!seen) return [];
   const earlierLines = await selectCashLines(sql, { from: seen.from, until: range.from });
@@ -62,7 +68,7 @@ async function selectChanges(sql: Sql, range: TimeRange, dayLines: CashLine[], c
   return changesSince(seen, [...dayLines, ...earlierLines], span);
 }
 
-function countOf(count: Reading, expectedPaise: number | null, after: Flows, changes: LineChange[]): DayCount {
+function countOf(count: DrawerReading, expectedPaise: number | null, after: Flows, changes: LineChange[]): DayCount {
   const explainedPaise = changes.reduce((sum, { thenPaise, nowPaise }) => sum + nowPaise - thenPaise, 0);
   const { expectedThenPaise } = count;
   const isComparable = expectedPaise !== null && expectedThenPaise !== null;
@@ -88,6 +94,6 @@ export async function selectDrawerDay(sql: Sql, day: Day): Promise<DrawerDay> {
   if (!count) return { ...equation, count: null, leftPaise: expectedPaise };
 
   const after = flowsOf(lines.filter((line) => !isBefore(line, count)));
-  const changes = await selectChanges(sql, range, lines, count, base);
+  const changes = await selectLineChanges(sql, range, lines, count, base);
   return { ...equation, count: countOf(count, expectedPaise, after, changes), leftPaise: count.paise + after.netPaise };
 }

@@ -3,7 +3,7 @@ import { DAY_MS, localTimeOf, startOfDay, toIso, type Day, type Instant, type Ti
 import type { Cut } from '../../rules/drawer';
 import type { Sql } from '../database';
 
-export interface Reading extends Cut {
+export interface DrawerReading extends Cut {
   id: string;
   kind: 'morning' | 'count';
   day: Day;
@@ -28,9 +28,9 @@ function dayAround(at: Instant): { day: Day; until: Instant } {
 }
 
 /** The last reading before the range, then those in it, oldest first. Of a day's counts only the last stands. */
-export async function selectReadings(sql: Sql, { from, until }: TimeRange): Promise<Reading[]> {
-  const found = await sql.all<Omit<Reading, 'day' | 'anyTimeUntil'>>(SELECT_READINGS, [from, until]);
-  const readings = found.map(({ id, kind, at, paise, expectedThenPaise }): Reading => {
+export async function selectReadings(sql: Sql, { from, until }: TimeRange): Promise<DrawerReading[]> {
+  const found = await sql.all<Omit<DrawerReading, 'day' | 'anyTimeUntil'>>(SELECT_READINGS, [from, until]);
+  const readings = found.map(({ id, kind, at, paise, expectedThenPaise }): DrawerReading => {
     const { day, until } = dayAround(at);
     return { id, kind, at, paise, expectedThenPaise, day, anyTimeUntil: kind === 'count' ? until : at };
   });
@@ -39,7 +39,10 @@ export async function selectReadings(sql: Sql, { from, until }: TimeRange): Prom
 }
 
 /** A day's count, and the reading that its cash is carried from. */
-export async function selectDayReadings(sql: Sql, range: TimeRange): Promise<{ base?: Reading; count?: Reading }> {
+export async function selectDayReadings(
+  sql: Sql,
+  range: TimeRange,
+): Promise<{ base?: DrawerReading; count?: DrawerReading }> {
   const readings = await selectReadings(sql, range);
   const count = readings.find(({ kind, at }) => kind === 'count' && at >= range.from);
   return { count, base: readings[(count ? readings.indexOf(count) : readings.length) - 1] };

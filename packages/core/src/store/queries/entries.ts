@@ -1,41 +1,12 @@
 import { ALL_TIME, type Instant, type TimeRange } from '../../periods';
 import { TABLES } from '../../rows/tables';
-import type { AdjustmentKind, Category, EntryTable, Method, TableRow } from '../../rows/types';
-import { isWriteBack } from '../../rules/balance';
+import type { Category, EntryTable, Method } from '../../rows/types';
 import type { Books } from '../books';
 import type { Sql } from '../database';
 import { allOf, condition, inAccountOf, PAGE_ROWS, pageOf, type Page } from './conditions';
+import { ENTRY_KINDS, type EntryKind } from './entryKinds';
 import { entryMatching, type EntrySearch } from './entrySearch';
-
-/** In the order that entries of one instant are listed, the same on every phone. */
-export const ENTRY_KINDS = [
-  'opening',
-  'charge',
-  'cancelled',
-  'ground',
-  'delivery',
-  'writeBack',
-  'payment',
-  'writeOff',
-  'refund',
-  'expense',
-] as const;
-
-export type EntryKind = (typeof ENTRY_KINDS)[number];
-
-/** The way that each kind moves the mill's money: 1 in, -1 out, and 0 for those that move none. */
-export const MONEY_DIRECTIONS: Record<EntryKind, 1 | -1 | 0> = {
-  opening: 0,
-  charge: 0,
-  cancelled: 0,
-  ground: 0,
-  delivery: 0,
-  writeBack: 0,
-  payment: 1,
-  writeOff: 0,
-  refund: -1,
-  expense: -1,
-};
+import { COLUMNS, SOURCES, type Columns } from './entrySources';
 
 /** One event in the books. An order is up to two: its charge and its grinding. */
 export interface Entry {
@@ -70,84 +41,6 @@ export interface Entry {
   isDeleted: boolean;
 }
 
-export function kindOf({ table, row }: TableRow<EntryTable>): EntryKind {
-  if (table === 'adjustments') return isWriteBack(row) ? 'writeBack' : row.kind;
-  return ({ orders: 'charge', deliveries: 'delivery', payments: 'payment', expenses: 'expense' } as const)[table];
-}
-
-const COLUMNS = [
-  'customerId',
-  'grams',
-  'paise',
-  'roundOffPaise',
-  'rateMilliPerKg',
-  'extraPaise',
-  'groundWheatGrams',
-  'isAssumed',
-  'note',
-  'changePaise',
-  'method',
-  'category',
-  'createdBy',
-] as const;
-
-type Columns = Record<(typeof COLUMNS)[number], string>;
-
-/** Where a kind's entries are, and the SQL for each column that it has. */
-type Source = { table: EntryTable; where?: string; at?: string; dayOnly?: string } & Partial<Columns>;
-
-/** Flour that was only worked out from the expected yield says nothing about the real yield. */
-export const IS_WEIGHED = 'assumedFlourGrams IS NOT flourProducedGrams';
-
-const own = { customerId: 'customerId', changePaise: 'changePaise', createdBy: 'createdBy', note: 'note' };
-const intake = {
-  ...own,
-  table: 'orders',
-  grams: 'wheatGrams',
-  paise: 'chargePaise',
-  rateMilliPerKg: 'rateMilliPerKg',
-  extraPaise: 'extraPaise',
-} as const;
-const money = { ...own, paise: 'amountPaise', method: 'method' };
-const adjustment = (kind: AdjustmentKind): Source => ({ ...money, table: 'adjustments', where: `kind = '${kind}'` });
-
-const SOURCES: Record<EntryKind, Source> = {
-  opening: adjustment('opening'),
-  charge: { ...intake, where: 'cancelled = 0' },
-  cancelled: { ...intake, where: 'cancelled = 1' },
-  ground: {
-    table: 'orders',
-    where: 'cancelled = 0',
-    at: 'groundAt',
-    dayOnly: 'groundDayOnly',
-    customerId: 'customerId',
-    grams: 'flourProducedGrams',
-    paise: 'chargePaise',
-    groundWheatGrams: 'wheatGrams',
-    isAssumed: `NOT (${IS_WEIGHED})`,
-  },
-  delivery: {
-    table: 'deliveries',
-    where: 'customerId IS NOT NULL',
-    customerId: 'customerId',
-    createdBy: 'createdBy',
-    grams: 'flourGrams',
-    isAssumed: `EXISTS (SELECT 1 FROM orders WHERE orders.id = orderId AND NOT (${IS_WEIGHED}))`,
-  },
-  payment: { ...money, table: 'payments', roundOffPaise: 'roundOffPaise' },
-  writeBack: { ...adjustment('writeOff'), where: "kind = 'writeOff' AND amountPaise < 0" },
-  writeOff: { ...adjustment('writeOff'), where: "kind = 'writeOff' AND amountPaise > 0" },
-  refund: adjustment('refund'),
-  expense: {
-    table: 'expenses',
-    paise: 'amountPaise',
-    method: 'method',
-    category: 'category',
-    createdBy: 'createdBy',
-    note: 'note',
-  },
-};
-
 export interface EntryFilter {
   kinds: readonly EntryKind[];
   /** Live entries only, unless given. */
@@ -164,6 +57,7 @@ export interface EntryFilter {
 
 export type EntryPlace = Pick<Entry, 'at' | 'kind' | 'id'>;
 
+/** Which part of the entries to read. */
 interface Walk {
   order: 'oldestFirst' | 'newestFirst';
   after?: EntryPlace;
@@ -175,6 +69,7 @@ interface Walk {
 const IS_CHANGED = `history IS NOT NULL AND EXISTS (SELECT 1 FROM json_each(history)
   WHERE value ->> 'field' NOT IN ('cancelledAt', 'deleted'))`;
 
+/** The first `limit` entries of one kind. Each kind is cut short by its own index, before the kinds are merged. */
 function branchFor(kind: EntryKind, deleted: 0 | 1, filter: EntryFilter, { order, after, limit }: Walk) {
   const source = SOURCES[kind];
   const at = source.at ?? TABLES[source.table].eventTime;
@@ -250,9 +145,6 @@ export async function listEntries(
   after?: EntryPlace,
 ): Promise<Page<Entry, EntryPlace>> {
   const walk: Walk = { order: 'oldestFirst', after, limit: PAGE_ROWS + 1 };
-  return pageOf(await books.database.read((sql) => selectEntries(sql, filter, walk)), ({ at, kind, id }) => ({
-    at,
-    kind,
-    id,
-  }));
+  const found = await books.database.read((sql) => selectEntries(sql, filter, walk));
+  return pageOf(found, ({ at, kind, id }) => ({ at, kind, id }));
 }

@@ -3,7 +3,8 @@ import type { Books } from '../books';
 import type { Sql } from '../database';
 import { PAGE_ROWS, pageOf, type Page } from './conditions';
 import { balancePaiseOf } from './customers';
-import { selectEntries, type Entry, type EntryKind, type EntryPlace } from './entries';
+import { selectEntries, type Entry, type EntryPlace } from './entries';
+import type { EntryKind } from './entryKinds';
 
 export const MONEY_KINDS: readonly EntryKind[] = ['opening', 'charge', 'writeBack', 'payment', 'writeOff', 'refund'];
 const LEDGER_KINDS: readonly EntryKind[] = [...MONEY_KINDS, 'cancelled', 'delivery'];

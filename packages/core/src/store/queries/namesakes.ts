@@ -2,7 +2,7 @@ import type { Customer } from '../../rows/types';
 import { nameKeysOf, nationalNumberOf } from '../../search/keys';
 import type { Books } from '../books';
 import { survivorOf } from '../merges';
-import { IS_DELETED, IS_NAMED, LINE, type CustomerLine } from './customers';
+import { IS_DELETED, IS_NAMED, LINE, type CustomerLine } from './customerLine';
 
 type Details = Pick<Customer, 'name' | 'village' | 'phone'>;
 

@@ -3,7 +3,7 @@ import type { Books } from '../books';
 import { only, type Sql, type SqlValue } from '../database';
 import { stillOwed } from '../oldestFirst';
 import { PAGE_ROWS, pageOf, type Page } from '../queries/conditions';
-import { IS_NAMESAKE, STANDING, type CustomerLine } from '../queries/customers';
+import { IS_NAMESAKE, STANDING, type CustomerLine } from '../queries/customerLine';
 import { debtPaiseBetween, owingSince, type AccountAt } from '../queries/debts';
 import { selectBalances } from './dues';
 

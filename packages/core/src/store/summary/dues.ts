@@ -4,7 +4,7 @@ import { TABLES } from '../../rows/tables';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
 import { PAGE_ROWS, pageOf, type Page } from '../queries/conditions';
-import { IS_NAMESAKE, STANDING, type CustomerLine } from '../queries/customers';
+import { IS_NAMESAKE, STANDING, type CustomerLine } from '../queries/customerLine';
 
 export type DuesSide = 'owed' | 'advance' | 'both';
 

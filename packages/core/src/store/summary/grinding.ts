@@ -25,6 +25,7 @@ export function perKgOf(takings: Takings): PerKg | null {
   };
 }
 
+/** Averaged by wheat. A grinding from 0.1.0 kept no expected yield, and takes the mill's at the start of the period. */
 export async function selectExpectedYield(sql: Sql, takings: Takings): Promise<number | null> {
   const { weighedWheatGrams, wheatWithYieldGrams, expectedFlourGramBps, range } = takings;
   if (!weighedWheatGrams) return null;

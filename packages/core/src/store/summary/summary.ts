@@ -1,14 +1,13 @@
 import type { Period } from '../../periods';
 import { nowIn, type Books } from '../books';
 import type { Sql } from '../database';
+import { selectDrawerDay, type DrawerDay } from '../drawer/day';
+import { selectDrawerMonth, type DrawerMonth } from '../drawer/month';
 import { selectChanges, type Changes } from './changes';
 import { selectComparisons, type Comparison } from './comparison';
-import { selectDrawer, type Drawer } from './drawer';
 import { selectDuesTotals, type DuesTotals } from './dues';
 import { perKgOf, selectExpectedYield, type PerKg } from './grinding';
 import { selectTakings, type Takings } from './takings';
-
-export { readTakings, type DayTotals, type Takings } from './takings';
 
 export interface Dues extends DuesTotals {
   openingPaise: number;
@@ -22,12 +21,12 @@ export interface Summary extends Takings {
   perKg: PerKg | null;
   dues: Dues;
   comparisons: Comparison[];
-  drawer: Drawer;
+  drawer: DrawerDay | DrawerMonth;
   /** Null when nothing was deleted, changed, back-dated or rounded off. */
   changes: Changes | null;
 }
 
-async function selectDues(sql: Sql, takings: Takings): Promise<Dues> {
+async function selectPeriodDues(sql: Sql, takings: Takings): Promise<Dues> {
   const { owedPaise, advancePaise } = await selectDuesTotals(sql, takings.range.until);
   const closingPaise = owedPaise - advancePaise;
   const risePaise =
@@ -47,9 +46,9 @@ export function readSummary(books: Books, period: Period): Promise<Summary> {
       ...takings,
       expectedYieldBps: await selectExpectedYield(sql, takings),
       perKg: perKgOf(takings),
-      dues: await selectDues(sql, takings),
+      dues: await selectPeriodDues(sql, takings),
       comparisons: await selectComparisons(sql, takings, nowIn(books)),
-      drawer: await selectDrawer(sql, takings),
+      drawer: await (period.unit === 'day' ? selectDrawerDay(sql, period.day) : selectDrawerMonth(sql, takings.range)),
       changes: await selectChanges(sql, takings.range),
     };
   });

@@ -1,6 +1,6 @@
 import type { TimeRange } from '../../periods';
 import type { Sql } from '../database';
-import { IS_WEIGHED } from '../queries/entries';
+import { IS_WEIGHED } from '../queries/entrySources';
 
 /** Each figure is a sum over some live rows of one table, by one event time. A `where` is quicker than a test in each sum. */
 const SUMS = [

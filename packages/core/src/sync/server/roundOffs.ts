@@ -3,7 +3,7 @@ import type { Instant } from '../../periods';
 import { valueAt } from '../../rows/history';
 import type { Mill, Payment } from '../../rows/types';
 import type { Actor } from '../../rules/members';
-import { mayRoundOff } from '../../rules/roundOffLimit';
+import { mayRoundOff } from '../../rules/tender';
 
 /** A phone may not have heard that the limit was lowered, so it is held to the highest since its last contact. */
 function highestLimitSince(mill: Mill, since: Instant): number {

@@ -1,39 +1,20 @@
+import type { Instant } from '../../periods';
+import { changesOf } from '../../rows/history';
 import { isSameTap, stampOf } from '../../rows/stamps';
 import { groupOf } from '../../rows/tableLists';
 import { tableRow, type Booked, type EntryTable, type Order, type Payment, type TableRow } from '../../rows/types';
-import { cancelDeedFor } from '../../rules/deeds';
-import { mayWrite } from '../../rules/permissions';
 import { isRoundOffUnfounded } from '../../rules/tender';
-import { isWalkIn } from '../../rules/walkIn';
 import type { Action } from '../action';
 import type { Books } from '../books';
+import { survivorOf } from '../merges';
 import { selectDues } from '../queries/bags';
-import { readCustomer } from '../queries/customers';
-import { readOrder } from '../queries/orders';
-import { findRow, livePaymentsFor, requireRow, selectRows } from '../readRows';
+import { findRow, requireRow, selectRows } from '../readRows';
 import { act } from './act';
 import { checkWriteOff, refuseSecondOpening } from './adjustments';
-import { deleteOrder } from './deleteOrder';
 import { checkRoomFor } from './deliveries';
-import { dropRoundOffsFor } from './roundOffs';
-import { deleteMoneyFor, refundExcess, refuseWalkInAdvance } from './walkIns';
+import { refuseWalkInAdvance } from './walkIns';
 
-export async function deleteIfLive(action: Action, table: EntryTable, id: string): Promise<void> {
-  if ((await requireRow(action.sql, table, id)).deleted) return;
-  if (table === 'orders') await deleteOrder(action, await action.rowFor('delete', table, id));
-  else await action.edit(table, await action.rowFor('delete', table, id), { deleted: true });
-}
-
-/** The row stays, marked deleted, so that the deletion reaches the other phones and can be undone. */
-export const deleteEntry = (books: Books, table: EntryTable, id: string) =>
-  act(books, (action) => deleteIfLive(action, table, id));
-
-/** For a job that will be entered afresh, whose money would otherwise count twice. */
-export const deleteOrderAndPayments = (books: Books, orderId: string) =>
-  act(books, async (action) => {
-    for (const { id } of await livePaymentsFor(action.sql, orderId)) await deleteIfLive(action, 'payments', id);
-    await deleteIfLive(action, 'orders', orderId);
-  });
+const deletedAt = (table: EntryTable, row: Booked) => stampOf(row, groupOf(table, 'deleted'));
 
 async function paymentToFit({ sql }: Action, payment: Payment): Promise<Partial<Payment>> {
   const order = payment.orderId ? await findRow(sql, 'orders', payment.orderId) : undefined;
@@ -51,15 +32,48 @@ async function changesToFit(action: Action, { table, row }: TableRow<EntryTable>
   return table === 'payments' ? paymentToFit(action, row) : {};
 }
 
+/** The rows that can forgive a debt, and the field that its deletion takes from them. */
+const FORGIVING = [
+  { table: 'payments', where: 'deleted = 0', field: 'roundOffPaise' },
+  { table: 'adjustments', where: "deleted = 0 AND kind = 'writeOff' AND amountPaise > 0", field: 'amountPaise' },
+  { table: 'adjustments', where: "deleted = 1 AND kind = 'writeOff' AND amountPaise > 0", field: 'deleted' },
+] as const;
+
+const MONEY_FIELDS = ['customerId', 'amountPaise', 'roundOffPaise', 'deleted'];
+
+/**
+ * Deleting a debt dropped its round-off and shrank its write-off. Without them the customer would owe what had been let go.
+ * A row whose money has changed again since then stays as it is.
+ */
+async function forgiveAgain(action: Action, customerId: string, debtDeletedAt: Instant): Promise<void> {
+  for (const { table, where, field } of FORGIVING) {
+    const clauses = `WHERE customerId = ${survivorOf('?1')} AND ${where} AND history IS NOT NULL`;
+    for (const row of await selectRows(action.sql, table, clauses, [customerId])) {
+      const last = changesOf(row)
+        .filter(({ fields }) => fields.some((each) => MONEY_FIELDS.includes(each.field)))
+        .pop();
+      if (!last || !isSameTap(last.at, debtDeletedAt)) continue;
+      const taken = last.fields.find((each) => each.field === field);
+      if (taken) await action.edit(table, row, { [field]: taken.before });
+    }
+  }
+}
+
+function debtorOf({ table, row }: TableRow<EntryTable>): string | undefined {
+  const isDebt = table === 'orders' || (table === 'adjustments' && row.kind !== 'writeOff');
+  return isDebt ? row.customerId : undefined;
+}
+
 export async function bringBack(action: Action, table: EntryTable, id: string): Promise<void> {
   if (!(await requireRow(action.sql, table, id)).deleted) return;
   const row = await action.rowFor('bringBack', table, id);
-  const changes: Partial<Booked> = await changesToFit(action, tableRow(table, row) as TableRow<EntryTable>);
+  const entry = tableRow(table, row) as TableRow<EntryTable>;
+  const changes: Partial<Booked> = await changesToFit(action, entry);
   await action.edit(table, row, { ...changes, deleted: false });
+  const debtorId = debtorOf(entry);
+  if (debtorId) await forgiveAgain(action, debtorId, deletedAt(table, row));
   if (table === 'payments') await refuseWalkInAdvance(action, await requireRow(action.sql, table, id));
 }
-
-const deletedAt = (table: EntryTable, row: Booked) => stampOf(row, groupOf(table, 'deleted'));
 
 /** What was deleted in the same tap as an order. A refund comes before the payment that it evens. */
 async function deletedWith({ sql }: Action, order: Order): Promise<[EntryTable, string][]> {
@@ -84,23 +98,4 @@ export function bringBackEntry(books: Books, table: EntryTable, id: string) {
     await bringBack(action, table, id);
     for (const [itsTable, itsId] of along) await bringBack(action, itsTable, itsId);
   });
-}
-
-/** Returns how much of the customer's advance was paid for this order, and can now be refunded. A walk-in's money goes back at once. */
-export async function cancelOrder(books: Books, id: string): Promise<{ refundablePaise: number }> {
-  await act(books, async (action) => {
-    if ((await requireRow(action.sql, 'orders', id)).status === 'cancelled') return;
-    const open = await action.rowFor(cancelDeedFor, 'orders', id);
-    // The flour's weight stays. If another phone has delivered it meanwhile, the order stands, and needs it.
-    await action.edit('orders', open, { cancelledAt: action.now, cancelsGrinding: open.groundAt !== null });
-    const isStranger = isWalkIn(open.customerId);
-    // Staff cannot record a refund, so a payment that they took today is deleted instead.
-    if (isStranger && !mayWrite(books.actor, 'adjustments')) await deleteMoneyFor(action, id);
-    await dropRoundOffsFor(action, open);
-    if (isStranger) await refundExcess(action, id);
-  });
-  const { order, paidPaise } = await readOrder(books, id);
-  if (isWalkIn(order.customerId)) return { refundablePaise: 0 };
-  const advancePaise = Math.max(0, -(await readCustomer(books, order.customerId)).balancePaise);
-  return { refundablePaise: Math.min(advancePaise, Math.max(paidPaise, order.chargePaise)) };
 }
