@@ -33,6 +33,7 @@ test('nothing is clipped on the counter’s screens at 320 dp, at 100% and 200% 
     await check('give', phone.row('Venkat').last());
     await phone.tap('All 2 bags');
     await phone.fill({ 'Amount paid, if different': 80 });
+    if (percent === 100) await expect(phone.button('Round off ₹1.25')).toBeInViewport({ ratio: 1 });
     await phone.tap('Round off ₹1.25');
     await check('give-rounded', phone.button('Do not round'));
     await phone.tap('Done, paid ₹80');

@@ -8,7 +8,7 @@ import { Chips } from '../../components/Choices';
 import { Text } from '../../components/Text';
 import { layout } from '../../design/layout';
 import { dotted } from '../../i18n/describe';
-import { AmountField } from '../../shared/tender/AmountField';
+import { AmountField, RoundOff } from '../../shared/tender/AmountField';
 import { describeRoundOff, formatRupees, type Till } from '../../shared/tender/tender';
 import { useTenders, type Ending } from './finishing';
 
@@ -33,11 +33,11 @@ export function DueChips({ till }: TillProps) {
 }
 
 /** What the app proposes is only a placeholder, so a typed digit can never join it. */
-export function OtherAmountField({ till, autoFocus }: TillProps & { autoFocus?: boolean }) {
+export function OtherAmountField({ till }: TillProps) {
   const { t } = useTranslation();
   const cashPaise = useTenders(till)?.cash.amountPaise;
   const placeholder = cashPaise ? toTyped(QUANTITIES.amount, cashPaise) : undefined;
-  return <AmountField label={t('finish.otherAmount')} {...{ till, placeholder, autoFocus }} />;
+  return <AmountField label={t('finish.otherAmount')} placeholder={placeholder} />;
 }
 
 /** Says what is rounded, and what will be owed, before the tap. */
@@ -89,6 +89,8 @@ export function Endings({ till, children, ...shared }: EndingsProps) {
   const hasMoney = cashPaise !== 0;
   return (
     <>
+      {/* Under its field, the offer would be hidden by these buttons or the keyboard. */}
+      {till && <RoundOff till={till} />}
       <FinishNote till={till} />
       {hasMoney && (
         <View style={layout.wrap}>

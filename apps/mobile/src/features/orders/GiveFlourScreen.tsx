@@ -18,7 +18,7 @@ import { z } from 'zod';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Choices';
 import { FigureLine } from '../../components/FigureLine';
-import { Form, useIsEndingPinned } from '../../components/form/Form';
+import { Form } from '../../components/form/Form';
 import { optionalQuantity } from '../../components/form/schemas';
 import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
@@ -78,7 +78,6 @@ function GiveFlourForm({ customerId, orderId, bags, balancePaise, mill }: GiveFl
   const navigator = useNavigator();
   const newId = useNewId();
   const requireName = useRequireName();
-  const isEndingPinned = useIsEndingPinned();
   const allIds = bags.map(({ id }) => id);
   const entryForm = useScreenForm({
     schema,
@@ -122,15 +121,10 @@ function GiveFlourForm({ customerId, orderId, bags, balancePaise, mill }: GiveFl
     <Form
       {...entryForm}
       isCloseSet
-      ending={
-        <>
-          {/* Among the fields, its focus would scroll the customer and the bags out of view. */}
-          <OtherAmountField till={till} autoFocus={isEndingPinned} />
-          <Endings till={till} submit={submit} />
-        </>
-      }
+      ending={<Endings till={till} submit={submit} />}
       details={
         <>
+          <OtherAmountField till={till} />
           {weightFields}
           <DayField />
         </>

@@ -9,7 +9,8 @@ import { Text } from '../../components/Text';
 import { layout } from '../../design/layout';
 import { describeRoundOff, typedTender, type Till } from './tender';
 
-function RoundOff({ till }: { till: Till }) {
+/** Near what is due, one tap rounds the rest off. */
+export function RoundOff({ till }: { till: Till }) {
   const { t } = useTranslation();
   const { setValue } = useFormContext();
   const [typed, roundsTo] = useWatch({ name: ['amountPaise', 'roundsTo'] });
@@ -43,12 +44,13 @@ function RoundOff({ till }: { till: Till }) {
 
 interface AmountFieldProps {
   label: string;
-  till: Till | undefined;
+  /** Left out where the form shows `RoundOff` elsewhere. */
+  till?: Till;
   placeholder?: string;
   autoFocus?: boolean;
 }
 
-/** A form's `amountPaise`. Near what is due, one tap rounds the rest off. */
+/** A form's `amountPaise`. */
 export function AmountField({ till, ...field }: AmountFieldProps) {
   const { setValue } = useFormContext();
   return (
