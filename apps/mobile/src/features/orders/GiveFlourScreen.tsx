@@ -89,7 +89,8 @@ function GiveFlourForm({ customerId, orderId, bags, balancePaise, mill }: GiveFl
         orderId: bag.id,
         flourGrams: isUnweighed(bag) ? values.weights[bag.id] : undefined,
       }));
-      showLastJob(books, await giveFlour(books, newId, { bags: given, payment, day: values.day, namedCustomerId }));
+      const { day } = values;
+      showLastJob(books, await giveFlour(books, newId, { bags: given, payment, day, namedCustomerId }), day);
     },
     savedMessage: () => null,
     onSaved: () => goHome(navigator),

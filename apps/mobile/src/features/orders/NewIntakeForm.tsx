@@ -53,10 +53,10 @@ export function NewIntakeForm({ mill, fromCustomerId }: { mill: Mill; fromCustom
       const payment = paymentFor(values, till);
       if (values.ending === 'left') {
         if (flourGrams) throw new FormMessage('flourGrams', t('finish.flourUnused'));
-        return showLastJob(books, await leaveBag(books, newId, intake));
+        return showLastJob(books, await leaveBag(books, newId, intake), day);
       }
       if (needsName(customerId, till.dues, payment)) intake.customerId = await requireName();
-      showLastJob(books, await doWholeJob(books, newId, { ...intake, flourGrams, payment }));
+      showLastJob(books, await doWholeJob(books, newId, { ...intake, flourGrams, payment }), day);
     },
     fieldFor: (error) =>
       error instanceof RuleError && error.field === 'flourProducedGrams' ? 'flourGrams' : undefined,

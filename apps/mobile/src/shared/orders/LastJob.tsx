@@ -1,4 +1,13 @@
-import { formatMoney, MINUTE_MS, readVisit, undoVisit, type Books, type Visit, type VisitOutcome } from '@mill/core';
+import {
+  formatMoney,
+  MINUTE_MS,
+  readVisit,
+  undoVisit,
+  type Books,
+  type Day,
+  type Visit,
+  type VisitOutcome,
+} from '@mill/core';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +20,12 @@ import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
 import { useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { useToday } from '../../data/today';
 import { layout } from '../../design/layout';
 import { useTheme } from '../../design/theme';
 import { radius, size, space } from '../../design/tokens';
 import { customerNameOf } from '../../i18n/customerName';
+import { formatShortDate } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { formatKg } from '../../i18n/weights';
 import { showToast } from '../../native/toast';
@@ -24,14 +35,26 @@ import { describeRoundOff, formatRupees } from '../tender/tender';
 /** Long enough to notice a slip. Any longer, and a stray tap would undo a job whose customer has gone. */
 const SHOWN_FOR_MS = 5 * MINUTE_MS;
 
-const useLastJob = create<{ books: Books; visit: Visit; shownAt: number } | null>(() => null);
-
-/** Puts a save on Home's top line, in place of the one before. */
-export function showLastJob(books: Books, visit: Visit | undefined): void {
-  if (visit) useLastJob.setState({ books, visit, shownAt: Date.now() }, true);
+interface SavedJob {
+  visit: Visit;
+  /** Only if it was dated by hand. */
+  day?: Day;
 }
 
+const useLastJob = create<(SavedJob & { books: Books; shownAt: number }) | null>(() => null);
+
 const dismiss = () => useLastJob.setState(null, true);
+
+/** Puts a save on Home's top line. The next save of any kind takes it away, or Undo would seem to be for that one. */
+export function showLastJob(books: Books, visit: Visit | undefined, day: Day | undefined): void {
+  if (!visit) return;
+  useLastJob.setState({ books, visit, day, shownAt: Date.now() }, true);
+  const stopWatching = books.database.onCommit(({ queued }) => {
+    if (!queued) return;
+    stopWatching();
+    dismiss();
+  });
+}
 
 function describeDone({ made }: Visit, { order, method, amountPaise }: VisitOutcome): string {
   if (method) return t(`lastJob.paid.${method}`, { amount: formatRupees(amountPaise) });
@@ -44,16 +67,18 @@ function describeOwed({ customerId, customerName, owedPaise }: VisitOutcome): st
   return t(`lastJob.${standing}`, { name, amount: formatMoney(Math.abs(owedPaise)) });
 }
 
-function VisitLine({ visit }: { visit: Visit }) {
+function VisitLine({ visit, day }: SavedJob) {
   const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
   const { colors, textScale } = useTheme();
+  const today = useToday();
   const outcome = useRead(queryKeys.visit(visit), (books) => readVisit(books, visit)).data;
   if (!outcome?.stands) return null;
   const done = describeDone(visit, outcome);
   const owed = describeOwed(outcome);
   const rounded = describeRoundOff(outcome.roundOffPaise);
+  const dated = !!day && day !== today && t('lastJob.dated', { date: formatShortDate(day) });
   const undo = () =>
     attempt(async () => {
       await undoVisit(books, visit);
@@ -63,7 +88,7 @@ function VisitLine({ visit }: { visit: Visit }) {
     <View role="region" aria-label={t('lastJob.title')} style={[styles.line, { backgroundColor: colors.primaryTint }]}>
       <Tappable
         aria-live="polite"
-        label={`${done}, ${dotted(owed, rounded)}`}
+        label={`${done}, ${dotted(owed, rounded, dated)}`}
         onPress={() => navigator.push('Order', { id: outcome.order.id })}
         style={[layout.start, styles.words, { flexBasis: size.column * textScale }]}
       >
@@ -72,6 +97,7 @@ function VisitLine({ visit }: { visit: Visit }) {
         </Text>
         <Text variant="caption">{owed}</Text>
         {rounded && <Text variant="caption">{rounded}</Text>}
+        {dated && <Text variant="caption">{dated}</Text>}
       </Tappable>
       <Button kind="outlined" icon="undo" label={t('lastJob.undo')} onPress={undo} />
     </View>
@@ -87,7 +113,7 @@ export function LastJob() {
     const timer = setTimeout(dismiss, last.shownAt + SHOWN_FOR_MS - Date.now());
     return () => clearTimeout(timer);
   }, [last]);
-  return last?.books === books ? <VisitLine visit={last.visit} /> : null;
+  return last?.books === books ? <VisitLine visit={last.visit} day={last.day} /> : null;
 }
 
 const styles = StyleSheet.create({
