@@ -20,4 +20,20 @@ test('a slip at the counter is seen, and putting it right never counts money twi
     await owner.shows('Cash collected: ₹50.00');
     await expect(owner.button('Undo')).toHaveCount(0);
   });
+
+  for (const [answer, cash] of [
+    ['Delete order and payment', '₹50.00'],
+    ['Delete only the order', '₹151.00'],
+  ]) {
+    await test.step(answer, async () => {
+      await owner.startIntake('Ramu');
+      await owner.fill({ Wheat: 40.5 });
+      await owner.tap('Done, paid ₹101');
+      await owner.row('Paid ₹101').click();
+      await owner.tap('Delete');
+      await expect(owner.text('₹101.00 was paid for this order.')).toBeVisible();
+      await owner.tap(answer);
+      await owner.shows('Wheat in: 0 kg', `Cash collected: ${cash}`);
+    });
+  }
 });

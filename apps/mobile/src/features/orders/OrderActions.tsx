@@ -8,8 +8,8 @@ import { useBooks } from '../../data/books';
 import { useWhyNot } from '../../data/queries';
 import { layout } from '../../design/layout';
 import { useNavigator } from '../../navigation/routes';
-import { confirmDelete } from '../../shared/entries/confirmDelete';
 import { confirmCancel } from './confirmCancel';
+import { confirmDeleteOrder } from './confirmDeleteOrder';
 import { useAskForName } from './useAskForName';
 
 type Props = { order: Subjects['orders'] };
@@ -113,15 +113,7 @@ export function OtherActions({ order, paidPaise }: Props & { paidPaise: number }
             kind="danger"
             icon="delete-outline"
             label={t('common.delete')}
-            onPress={() =>
-              confirmDelete(
-                books,
-                'orders',
-                id,
-                navigator.goBack,
-                t(isStranger ? 'walkIn.deleteBody' : 'order.deleteBody'),
-              )
-            }
+            onPress={() => confirmDeleteOrder(books, order, paidPaise, navigator.goBack)}
           />
         )}
       </View>
