@@ -22,6 +22,8 @@ interface ListRowProps {
   /** A word or two on how the row stands, under its figures. */
   mark?: { text: string; tone: Tone };
   isStruck?: boolean;
+  /** False where the words need the arrow's room. */
+  hasArrow?: boolean;
   onPress(): unknown;
 }
 
@@ -36,6 +38,7 @@ export function ListRow({
   underFigure,
   mark,
   isStruck,
+  hasArrow = true,
   onPress,
 }: ListRowProps) {
   const { colors, pageWidth, textScale } = useTheme();
@@ -43,7 +46,11 @@ export function ListRow({
     <Tappable
       label={[title, subtitle, note, figure, underFigure, mark?.text].filter(Boolean).join(', ')}
       onPress={() => onPress()}
-      style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      style={[
+        styles.row,
+        hasArrow && styles.withArrow,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
     >
       {pageWidth / textScale >= ICON_NEEDS_WIDTH && <IconTile name={icon} tint={tint} />}
       <View style={[layout.fill, layout.spread]}>
@@ -80,7 +87,7 @@ export function ListRow({
           )}
         </View>
       </View>
-      <Icon name="chevron-right" dp={size.smallIcon} />
+      {hasArrow && <Icon name="chevron-right" dp={size.smallIcon} />}
     </Tappable>
   );
 }
@@ -91,10 +98,10 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: size.row,
     paddingVertical: space.xs,
-    paddingLeft: space.md,
-    paddingRight: space.xs,
+    paddingHorizontal: space.md,
     borderTopWidth: size.line,
     // In a card, the first row's line hides under the card's own edge.
     marginTop: -size.line,
   },
+  withArrow: { paddingRight: space.xs },
 });

@@ -87,6 +87,7 @@ export function LedgerRow({ line }: { line: LedgerLine }) {
       subtitle={dotted(formatEntryTime(at, dayOnly), roundOff, unweighed, mark)}
       figure={amount}
       underFigure={t('balance.running', { balance: describeBalance(line.balancePaise) })}
+      hasArrow={false}
     />
   );
 }
