@@ -26,7 +26,7 @@ const wordsFollowTheLanguage = {
   'no-restricted-syntax': [
     'error',
     {
-      selector: 'CallExpression[callee.name=/^(t|translate)$/]:not(:function *)',
+      selector: 'CallExpression[callee.name="t"]:not(:function *)',
       message: 'A word that is read when the module loads stays in the first language. Call t inside a function.',
     },
     {

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { radius, size, space, TINTS, type Tint } from '../design/tokens';
+import { View } from '../native/elements';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -14,7 +15,7 @@ interface BannerProps {
 }
 
 export function Banner({ text, tint = 'accent', icon = 'alert-circle-outline', onPress }: BannerProps) {
-  const style = [styles.banner, { backgroundColor: useTheme().colors[TINTS[tint]] }];
+  const style = [styles.banner, useTheme().grounds[TINTS[tint]]];
   const content = (
     <>
       <Icon name={icon} tone={tint} />
@@ -26,7 +27,7 @@ export function Banner({ text, tint = 'accent', icon = 'alert-circle-outline', o
   return onPress ? (
     <Tappable onPress={() => onPress()} style={style}>
       {content}
-      <Icon name="chevron-right" tone={tint} dp={size.smallIcon} />
+      <Icon name="chevron-right" tone={tint} scale="small" />
     </Tappable>
   ) : (
     <View role={tint === 'muted' ? 'note' : 'alert'} style={style}>

@@ -26,7 +26,7 @@ export interface ButtonProps {
 }
 
 export function Button({ icon, label, onPress, kind = 'main', disabled, isPaired, style }: ButtonProps) {
-  const { colors } = useTheme();
+  const { grounds, edges } = useTheme();
   const { ground, tone } = KINDS[kind];
   return (
     <Tappable
@@ -34,8 +34,8 @@ export function Button({ icon, label, onPress, kind = 'main', disabled, isPaired
       disabled={disabled}
       style={[
         styles.button,
-        ground && { backgroundColor: colors[ground], minHeight: size.button },
-        kind === 'outlined' && [styles.outlined, { borderColor: colors.border }],
+        ground && [styles.filled, grounds[ground]],
+        kind === 'outlined' && [styles.outlined, edges.border],
         isPaired && styles.paired,
         style,
       ]}
@@ -55,17 +55,12 @@ interface TileButtonProps extends Pick<ButtonProps, 'icon' | 'label' | 'onPress'
 
 /** A lesser action, with its word under its icon so that three share a line. */
 export function TileButton({ icon, label, spokenLabel, onPress, isPaired }: TileButtonProps) {
-  const { colors } = useTheme();
+  const { grounds, edges } = useTheme();
   return (
     <Tappable
       label={spokenLabel}
       onPress={() => onPress()}
-      style={[
-        styles.tile,
-        styles.outlined,
-        isPaired && styles.paired,
-        { backgroundColor: colors.surface, borderColor: colors.border },
-      ]}
+      style={[styles.tile, styles.outlined, isPaired && styles.paired, grounds.surface, edges.border]}
     >
       <Icon name={icon} tone="primary" />
       <Text variant="caption" tone="primary" isCentered>
@@ -84,7 +79,7 @@ export function IconButton({
 }: Pick<ButtonProps, 'icon' | 'label' | 'onPress' | 'disabled'> & { tone?: Tone }) {
   return (
     <Tappable label={label} onPress={() => onPress()} disabled={disabled} style={layout.centered}>
-      <Icon name={icon} tone={tone} dp={space.xl} />
+      <Icon name={icon} tone={tone} scale="alone" />
     </Tappable>
   );
 }
@@ -98,6 +93,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.medium,
   },
   tile: { ...layout.centered, minWidth: size.button, padding: space.xxs, borderRadius: radius.medium },
+  filled: { minHeight: size.button },
   outlined: { minHeight: size.target, borderWidth: size.line },
   paired: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { radius, size, space } from '../design/tokens';
+import type { ViewProps } from '../native/elementProps';
+import { View } from '../native/elements';
 import { Text } from './Text';
 
 export function Card({ style, ...props }: ViewProps) {
-  const { colors } = useTheme();
-  return (
-    <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }, style]} {...props} />
-  );
+  const { grounds, edges } = useTheme();
+  return <View style={[styles.card, grounds.surface, edges.border, style]} {...props} />;
 }
 
 export function Rule() {
-  return <View style={{ height: size.line, backgroundColor: useTheme().colors.border }} />;
+  return <View style={[styles.rule, useTheme().grounds.border]} />;
 }
 
 export function Heading({ children }: { children: string }) {
@@ -35,5 +35,6 @@ export function Section({ title, children }: { title: string; children: ReactNod
 
 const styles = StyleSheet.create({
   card: { borderWidth: size.line, borderRadius: radius.medium, overflow: 'hidden' },
+  rule: { height: size.line },
   heading: { marginTop: space.xs },
 });

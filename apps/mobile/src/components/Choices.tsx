@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { radius, size, space } from '../design/tokens';
+import { View } from '../native/elements';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -23,19 +24,19 @@ interface ChipProps {
 }
 
 export function Chip({ label, icon, isChosen, disabled, onPress }: ChipProps) {
-  const { colors } = useTheme();
+  const { grounds, edges } = useTheme();
   const isShortcut = isChosen === undefined;
   const tone = isChosen ? 'onPrimary' : isShortcut ? 'primary' : 'text';
-  const backgroundColor = isChosen ? colors.primary : isShortcut ? colors.primaryTint : colors.surface;
+  const ground = isChosen ? 'primary' : isShortcut ? 'primaryTint' : 'surface';
   return (
     <Tappable
       role={isShortcut ? 'button' : 'radio'}
       aria-checked={isChosen}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.chip, { backgroundColor, borderColor: isChosen === false ? colors.border : backgroundColor }]}
+      style={[styles.chip, grounds[ground], edges[isChosen === false ? 'border' : ground]]}
     >
-      {icon && <Icon name={icon} tone={tone} dp={size.smallIcon} />}
+      {icon && <Icon name={icon} tone={tone} scale="small" />}
       <Text variant="strong" tone={tone} fit style={layout.shrink}>
         {label}
       </Text>
@@ -59,9 +60,9 @@ export function Chips<Value>({ label, options, value, onChange }: ChoicesProps<V
 }
 
 export function Toggle<Value extends string>({ label, options, value, onChange }: ChoicesProps<Value>) {
-  const { colors } = useTheme();
+  const { grounds, edges } = useTheme();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, grounds.surfaceMuted]}>
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -70,7 +71,7 @@ export function Toggle<Value extends string>({ label, options, value, onChange }
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isChosen && { backgroundColor: colors.surface, borderColor: colors.primary }]}
+            style={[styles.segment, isChosen && [grounds.surface, edges.primary]]}
           >
             <Text variant="strong" tone={isChosen ? 'primary' : 'muted'} isCentered>
               {option.label}

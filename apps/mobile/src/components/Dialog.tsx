@@ -1,23 +1,19 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { radius, size, space } from '../design/tokens';
 import { useBackButton } from '../native/backButton';
+import { View } from '../native/elements';
 import { Card } from './Card';
 
 /** Covers its parent. Not a Modal: iOS cannot open one, or a share sheet, while another is closing. */
 export function Dialog({ label, onClose, children }: { label: string; onClose(): void; children: ReactNode }) {
-  const { colors } = useTheme();
+  const { grounds } = useTheme();
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={label}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-    >
+    <View role="dialog" aria-modal aria-label={label} style={[StyleSheet.absoluteFill, grounds.scrim]}>
       <ScrollView contentContainerStyle={styles.scrim}>
         <Card style={styles.sheet}>{children}</Card>
       </ScrollView>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { size, space, type Tone } from '../design/tokens';
+import { View } from '../native/elements';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -22,19 +23,15 @@ interface FigureLineProps {
 
 /** A label and its value, on one line of a card. */
 export function FigureLine({ label, value, note, sign, tone, isRuled, onPress, children }: FigureLineProps) {
-  const { colors, textScale } = useTheme();
+  const { grounds, edges, starts } = useTheme();
   const isTotal = sign === '=';
   const title = sign ? `${sign} ${label}` : label;
   const spoken = [`${title}: ${value}`, note].filter(Boolean).join(', ');
-  const style = [
-    styles.line,
-    isTotal && { backgroundColor: colors.surfaceMuted },
-    isRuled && { borderTopWidth: size.line, borderColor: colors.border },
-  ];
+  const style = [styles.line, isTotal && grounds.surfaceMuted, isRuled && [styles.ruled, edges.border]];
   const content = (
     <View style={layout.fill}>
       <View style={layout.spread}>
-        <Text variant={isTotal ? 'strong' : 'body'} style={[layout.start, { flexBasis: size.label * textScale }]}>
+        <Text variant={isTotal ? 'strong' : 'body'} style={starts.label}>
           {title}
         </Text>
         <Text variant={isTotal ? 'headline' : 'strong'} tone={tone} fit style={layout.end}>
@@ -52,7 +49,7 @@ export function FigureLine({ label, value, note, sign, tone, isRuled, onPress, c
   return onPress ? (
     <Tappable label={spoken} onPress={() => onPress()} style={[style, styles.opens]}>
       {content}
-      <Icon name="chevron-right" dp={size.smallIcon} />
+      <Icon name="chevron-right" scale="small" />
     </Tappable>
   ) : (
     <View accessible role="group" aria-label={spoken} style={style}>
@@ -69,6 +66,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     paddingHorizontal: space.md,
   },
+  ruled: { borderTopWidth: size.line },
   under: { marginVertical: space.xxs },
   opens: { paddingRight: space.xs },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { layout } from '../design/layout';
 import { useBackButton } from '../native/backButton';
+import { View } from '../native/elements';
 import { Header } from './Header';
 
 /** The frame of a screen that comes before the books: signing in, the PIN, the first sync. */

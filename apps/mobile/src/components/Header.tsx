@@ -1,10 +1,11 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { size, space } from '../design/tokens';
+import { View } from '../native/elements';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -19,11 +20,10 @@ interface HeaderProps {
 }
 
 export function Header({ title, onBack, children }: HeaderProps) {
-  const { t } = useTranslation();
-  const { colors, pageWidth } = useTheme();
+  const { grounds, pageWidth } = useTheme();
   const titleWidth = children ? pageWidth / 2 - space.xxl : pageWidth - size.header;
   return (
-    <View style={{ backgroundColor: colors.header, paddingTop: useSafeAreaInsets().top }}>
+    <View style={[grounds.header, { paddingTop: useSafeAreaInsets().top }]}>
       <View style={[styles.bar, !onBack && styles.withoutBack]}>
         {onBack && <IconButton icon="arrow-left" tone="onHeader" label={t('common.back')} onPress={onBack} />}
         <Text

@@ -1,9 +1,10 @@
+import { t } from 'i18next';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { radius, size, space, TYPE } from '../design/tokens';
+import { View } from '../native/elements';
 import { selectOnFocus } from '../native/selectOnFocus';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -114,7 +115,6 @@ export function SearchBox({
   onChangeText(text: string): void;
   autoFocus?: boolean;
 }) {
-  const { t } = useTranslation();
   return (
     <Input
       {...{ label, value, onChangeText, autoFocus }}

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { size, space, type Tint, type Tone } from '../design/tokens';
+import { View } from '../native/elements';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -41,20 +42,16 @@ export function ListRow({
   hasArrow = true,
   onPress,
 }: ListRowProps) {
-  const { colors, pageWidth, textScale } = useTheme();
+  const { grounds, edges, starts, pageWidth, textScale } = useTheme();
   return (
     <Tappable
       label={[title, subtitle, note, figure, underFigure, mark?.text].filter(Boolean).join(', ')}
       onPress={() => onPress()}
-      style={[
-        styles.row,
-        hasArrow && styles.withArrow,
-        { backgroundColor: colors.surface, borderColor: colors.border },
-      ]}
+      style={[styles.row, hasArrow && styles.withArrow, grounds.surface, edges.border]}
     >
       {pageWidth / textScale >= ICON_NEEDS_WIDTH && <IconTile name={icon} tint={tint} />}
       <View style={[layout.fill, layout.spread]}>
-        <View style={[layout.start, { flexBasis: size.label * textScale }]}>
+        <View style={starts.label}>
           <Text variant="strong" isStruck={isStruck}>
             {title}
           </Text>
@@ -87,7 +84,7 @@ export function ListRow({
           )}
         </View>
       </View>
-      {hasArrow && <Icon name="chevron-right" dp={size.smallIcon} />}
+      {hasArrow && <Icon name="chevron-right" scale="small" />}
     </Tappable>
   );
 }

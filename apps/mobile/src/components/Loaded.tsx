@@ -1,5 +1,5 @@
-import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
+import { Fragment, useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../design/theme';
 import { space } from '../design/tokens';
@@ -14,20 +14,23 @@ interface Loading<Data> {
   refetch(): unknown;
 }
 
+/** Most reads end sooner. A spinner would only flash, and drawing it would hold them up. */
+const SPINNER_AFTER_MS = 400;
+
 export function Spinner() {
-  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDue(true), SPINNER_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isDue) return null;
   return (
-    <ActivityIndicator
-      size="large"
-      aria-label={t('common.loading')}
-      color={useTheme().colors.primary}
-      style={styles.spinner}
-    />
+    <ActivityIndicator size="large" aria-label={t('common.loading')} color={colors.primary} style={styles.spinner} />
   );
 }
 
 export function Failure({ error, onRetry }: { error: unknown; onRetry(): unknown }) {
-  const { t } = useTranslation();
   return (
     <Notice icon="alert-circle-outline" tint="danger" title={t('errors.couldNotOpen')} body={describeError(error)}>
       <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { t } from 'i18next';
+import { StyleSheet } from 'react-native';
 import { layout } from '../design/layout';
 import { space } from '../design/tokens';
 import { useSwitchToNewVersion } from '../native/appVersion';
+import { View } from '../native/elements';
 import { Button } from './Button';
 import { useIsAnyFormOpen } from './form/openForms';
 import { Text } from './Text';
 
 /** Switching reloads the page, so it is never offered while a form is open. */
 export function NewVersionBar() {
-  const { t } = useTranslation();
   const switchToNewVersion = useSwitchToNewVersion();
   const isFormOpen = useIsAnyFormOpen();
   if (!switchToNewVersion || isFormOpen) return null;

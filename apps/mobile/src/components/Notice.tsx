@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '../design/layout';
 import { space, type Tint } from '../design/tokens';
+import { View } from '../native/elements';
 import { IconTile, type IconName } from './Icon';
 import { Text } from './Text';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { layout } from '../design/layout';
+import { View } from '../native/elements';
 import { NewVersionBar } from './NewVersionBar';
 import { ProgressDialog, useProgress } from './progress';
 import { QuestionDialog, useQuestion } from './questions';

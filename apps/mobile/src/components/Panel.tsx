@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
-import { size, space } from '../design/tokens';
+import { space } from '../design/tokens';
+import { View } from '../native/elements';
 import { Card, Rule } from './Card';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -20,9 +21,9 @@ interface PanelProps {
 /** A card with its title inside. */
 export function Panel({ title, subtitle, fold, children }: PanelProps) {
   const [isUnfolded, setIsUnfolded] = useState(false);
-  const { textScale } = useTheme();
+  const { starts } = useTheme();
   const heading = (
-    <View style={!!fold && [layout.start, { flexBasis: size.column * textScale }]}>
+    <View style={!!fold && starts.column}>
       <Text role="heading" variant="headline" fit>
         {title}
       </Text>
@@ -42,7 +43,7 @@ export function Panel({ title, subtitle, fold, children }: PanelProps) {
             <Text variant="caption" tone="primary" style={layout.shrink}>
               {fold.label}
             </Text>
-            <Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} tone="primary" dp={size.smallIcon} />
+            <Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} tone="primary" scale="small" />
           </View>
         </Tappable>
       ) : (

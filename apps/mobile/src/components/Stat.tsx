@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { layout } from '../design/layout';
-import { sized } from '../design/textStyles';
+import { sized } from '../design/themedStyles';
 import { size, space, type Tone } from '../design/tokens';
 import { dotted } from '../i18n/describe';
+import { View } from '../native/elements';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -41,7 +42,7 @@ export function Stat(props: StatProps & Placing) {
         <Text variant="caption" tone="muted" style={layout.shrink}>
           {dotted(label, share)}
         </Text>
-        {onPress && !isNarrow && <Icon name="chevron-right" dp={size.smallIcon} />}
+        {onPress && !isNarrow && <Icon name="chevron-right" scale="small" />}
       </View>
       <Text variant={isLarge ? 'amount' : 'section'} tone={tone} fit style={!!fontSize && sized(fontSize)}>
         {value}

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../design/theme';
 import { size, space, TYPE } from '../design/tokens';
+import { View } from '../native/elements';
 import { Stat, type StatProps } from './Stat';
 
 /** Of a bold digit, in the widest font that phones ship with. Commas and points take half as much. */

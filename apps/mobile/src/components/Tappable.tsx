@@ -1,27 +1,26 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { opacity, size } from '../design/tokens';
+import { StyleSheet } from 'react-native';
+import { DISABLED_OPACITY, size } from '../design/tokens';
+import type { TouchableProps } from '../native/elementProps';
+import { Touchable } from '../native/elements';
 import { hideToast } from '../native/toast';
 
-interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TappableProps extends TouchableProps {
   /** What a screen reader says, where the text inside is not enough. */
   label?: string;
-  style?: StyleProp<ViewStyle>;
-  children: ReactNode;
 }
 
-/** Large enough for a thumb, and dims while it is pressed. */
+/** Large enough for a thumb. */
 export function Tappable({ label, style, onPress, ...props }: TappableProps) {
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
-      onPress={(event) => {
+      onPress={() => {
         // The last form's "Saved" must not stand over the next form's button.
         hideToast();
-        onPress?.(event);
+        onPress();
       }}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={[styles.target, style, props.disabled && styles.disabled]}
       {...props}
     />
   );
@@ -29,6 +28,5 @@ export function Tappable({ label, style, onPress, ...props }: TappableProps) {
 
 const styles = StyleSheet.create({
   target: { minHeight: size.target, minWidth: size.target },
-  pressed: { opacity: opacity.pressed },
-  disabled: { opacity: opacity.disabled },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,15 +1,16 @@
-import { memo } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { scriptOf, sized } from '../design/textStyles';
+import { StyleSheet } from 'react-native';
+import { scriptOf, sized } from '../design/themedStyles';
 import { useTheme } from '../design/theme';
 import { space, TYPE, type Tone } from '../design/tokens';
+import type { WordsProps } from '../native/elementProps';
+import { Words } from '../native/elements';
 
 /** Of a bold digit, in the widest font that phones ship with. */
 const CHARACTER_WIDTH_EM = 0.62;
 /** The page's gutters, a card's padding and an arrow. */
 const USUAL_INSET = 4 * space.md + space.xl;
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends WordsProps {
   variant?: keyof typeof TYPE;
   tone?: Tone;
   isCentered?: boolean;
@@ -23,24 +24,14 @@ function fittingSize(text: string, width: number): number {
   return Math.max(width / (longest * CHARACTER_WIDTH_EM), TYPE.caption.fontSize);
 }
 
-export const Text = memo(function Text({
-  variant = 'body',
-  tone = 'text',
-  isCentered,
-  isStruck,
-  fit,
-  style,
-  ...props
-}: TextProps) {
+export function Text({ variant = 'body', tone = 'text', isCentered, isStruck, fit, style, ...props }: TextProps) {
   const { tones, variants, textScale, pageWidth } = useTheme();
   const text = String(props.children);
   const script = scriptOf(text);
   const largest = fit ? fittingSize(text, fit === true ? pageWidth - USUAL_INSET : fit) : Infinity;
   const shrunk = largest < TYPE[variant].fontSize * textScale && sized(largest, script);
   return (
-    <NativeText
-      // The theme scales it instead, so that `fit` knows the size that is drawn.
-      allowFontScaling={false}
+    <Words
       style={[
         variants[script][variant],
         tones[tone],
@@ -52,6 +43,6 @@ export const Text = memo(function Text({
       {...props}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' }, struck: { textDecorationLine: 'line-through' } });

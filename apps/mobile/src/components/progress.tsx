@@ -1,7 +1,7 @@
 import { formatPercent } from '@mill/core';
-import { View } from 'react-native';
 import { create } from 'zustand';
 import { layout } from '../design/layout';
+import { View } from '../native/elements';
 import { Bar } from './Bar';
 import { Dialog } from './Dialog';
 import { Text } from './Text';

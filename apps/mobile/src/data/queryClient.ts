@@ -1,4 +1,5 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
+import { answerTogether } from './answerTogether';
 
 /** Queries read the phone's own books, so they run offline, and go stale only when something is written. */
 export const queryClient = new QueryClient({
@@ -9,3 +10,12 @@ export const queryClient = new QueryClient({
 export function refreshQueries(): void {
   void queryClient.cancelQueries().then(() => queryClient.invalidateQueries());
 }
+
+const isBehind = ({ state }: Query) => state.isInvalidated || state.data === undefined;
+
+/** Only the screen in view reads again after a write. Any other does so here, when it comes into view. */
+export function readWhatWasMissed(): void {
+  void queryClient.refetchQueries({ type: 'active', predicate: isBehind }, { cancelRefetch: false });
+}
+
+answerTogether(queryClient);

@@ -1,13 +1,13 @@
 import { createContext, use, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { textScaleOf } from '../native/textScale';
-import { textStylesFor } from './textStyles';
+import { stylesFor } from './themedStyles';
 import { PALETTES, size } from './tokens';
 
 /** `textScale` is the user's text size: 2 at 200%. */
 function themeFor(isDark: boolean, textScale: number, width: number) {
   const colors = PALETTES[isDark ? 'dark' : 'light'];
-  return { colors, isDark, textScale, pageWidth: Math.min(width, size.page), ...textStylesFor(colors, textScale) };
+  return { colors, isDark, textScale, pageWidth: Math.min(width, size.page), ...stylesFor(colors, textScale) };
 }
 
 const ThemeContext = createContext(themeFor(false, 1, size.page));

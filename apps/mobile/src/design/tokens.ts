@@ -82,7 +82,7 @@ export const size = {
   dialog: 400,
 };
 
-export const opacity = { pressed: 0.6, disabled: 0.38 };
+export const DISABLED_OPACITY = 0.38;
 
 export const TYPE = {
   amount: { fontSize: 32, fontWeight: '700' },

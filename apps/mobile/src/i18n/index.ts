@@ -1,7 +1,6 @@
 // The phone's engine has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { followCalendar } from './calendar';
 import * as catalogues from './languages';
 
@@ -22,7 +21,7 @@ export const nameOfLanguage = (language: Language): string => catalogues[languag
 
 i18next.on('languageChanged', followCalendar);
 
-void i18next.use(initReactI18next).init({
+void i18next.init({
   lng: DEFAULT_LANGUAGE,
   resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: catalogues[language] }])),
   initAsync: false,

@@ -16,21 +16,34 @@ const UNANCHORED = { ...STRETCHING, overflowAnchor: 'none' } as const;
 
 type Watch = (element: Element, onChange: (sighting: IntersectionObserverEntry) => void) => () => void;
 
-const isOnScreen = ({ top, bottom }: DOMRectReadOnly) => bottom > 0 && top < innerHeight;
+/** Rows that are out of sight wait for the tap that brought the list to be answered, unless it is being scrolled. */
+const DRAW_NEAR_AFTER_MS = 300;
 
 /** Tells each element when it comes near the scroller's view, and when it goes far from it. */
 function watchIn(scroller: Element): Watch {
   const listeners = new Map<Element, Parameters<Watch>[1]>();
+  const untold = new Map<Element, IntersectionObserverEntry>();
+
+  function tell(sighting: IntersectionObserverEntry) {
+    untold.delete(sighting.target);
+    listeners.get(sighting.target)?.(sighting);
+  }
+
+  const tellTheRest = () => startTransition(() => untold.forEach(tell));
+
   const observer = new IntersectionObserver(
     (sightings) => {
-      // Under another screen nothing has a size, and the list must stay as it was left.
-      const laidOut = sightings.filter(({ boundingClientRect }) => boundingClientRect.width > 0);
-      for (const sighting of laidOut) {
-        const tell = () => listeners.get(sighting.target)?.(sighting);
+      const view = scroller.getBoundingClientRect();
+      for (const sighting of sightings) {
+        const { top, bottom, width } = sighting.boundingClientRect;
+        // Under another screen nothing has a size, and the list must stay as it was left.
+        if (width === 0) continue;
         // After a fling the screen is blank until its rows are drawn. The others can give way to a tap.
-        if (isOnScreen(sighting.boundingClientRect)) tell();
-        else startTransition(tell);
+        if (bottom > view.top && top < view.bottom) tell(sighting);
+        else untold.set(sighting.target, sighting);
       }
+      if (scroller.scrollTop > 0) tellTheRest();
+      else setTimeout(tellTheRest, DRAW_NEAR_AFTER_MS);
     },
     { root: scroller, rootMargin: NEAR_MARGIN },
   );

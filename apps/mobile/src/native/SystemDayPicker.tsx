@@ -1,7 +1,7 @@
 import { dayOf, startOfDay, type Day } from '@mill/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import i18next, { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 
 export interface DayPickerProps {
@@ -24,7 +24,6 @@ export interface SystemDayPickerProps extends DayPickerProps {
 const dateOf = (day: Day) => new Date(startOfDay(day));
 
 export function SystemDayPicker({ latest, day = latest, onPick, button, dialog }: SystemDayPickerProps) {
-  const { t, i18n } = useTranslation();
   // iOS reports each turn of the month, so the choice waits for Done.
   const [draft, setDraft] = useState<Date>();
   const limits = { mode: 'date', maximumDate: dateOf(latest) } as const;
@@ -50,7 +49,7 @@ export function SystemDayPicker({ latest, day = latest, onPick, button, dialog }
           <DateTimePicker
             {...limits}
             display="inline"
-            locale={i18n.language}
+            locale={i18next.language}
             value={draft}
             onValueChange={(_, date) => setDraft(date)}
           />,

@@ -1,10 +1,9 @@
-import type { TFunction } from 'i18next';
 import type { ComponentType } from 'react';
 import type { Routes, ScreenProps } from './routes';
 
 interface StackScreen<Name extends keyof Routes> {
   component: ComponentType<ScreenProps<Name>>;
-  title(t: TFunction, params: Routes[Name]): string;
+  title(params: Routes[Name]): string;
   /** Staff cannot open it. */
   isOwners?: boolean;
 }

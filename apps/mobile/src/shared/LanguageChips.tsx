@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Chips } from '../components/Choices';
 import { attempt } from '../components/questions';
 import { LANGUAGES, nameOfLanguage } from '../i18n';
@@ -6,7 +6,6 @@ import { chooseLanguage, useLanguage, type LanguageChoice } from '../i18n/langua
 
 /** Without `offersPhones`, the language in use is shown as the chosen one. */
 export function LanguageChips({ offersPhones }: { offersPhones?: boolean }) {
-  const { t } = useTranslation();
   const { choice, language = choice } = useLanguage();
   const languages = LANGUAGES.map((value) => ({ value, label: nameOfLanguage(value) }));
   return (

@@ -1,14 +1,15 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Button, type ButtonProps } from '../components/Button';
 import { Rule } from '../components/Card';
 import { Loaded } from '../components/Loaded';
 import { useShownZone } from '../components/shownZone';
 import { Toast } from '../components/Toast';
-import type { Pages } from '../data/queries';
+import type { Pages } from '../data/usePages';
 import { layout } from '../design/layout';
 import { size, space } from '../design/tokens';
+import { View } from '../native/elements';
 import { LongList } from '../native/LongList';
 import { usePullToSync } from './sync/usePullToSync';
 

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { t } from 'i18next';
+import { useRef, useState } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useEntryForm } from '../components/form/useEntryForm';
 import { confirm } from '../components/questions';
 import { saveAndStopReading } from '../data/savingScreen';
@@ -24,24 +24,24 @@ export function useScreenForm<Typed extends FieldValues, Values extends FieldVal
   savedMessage,
   ...options
 }: Options<Typed, Values>) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
-  const [isSaved, setIsSaved] = useState(false);
+  const isSaved = useRef(false);
   const entryForm = useEntryForm<Typed, Values>({
     ...options,
     async save(values, changes) {
-      if (isSaved) return;
+      if (isSaved.current) return;
       await saveAndStopReading(route.key, () => save(values, changes));
+      isSaved.current = true;
       const message = savedMessage?.(values);
       if (message !== null) showToast(message || t('common.saved'));
-      setIsSaved(true);
+      (onSaved ?? navigation.goBack)();
     },
   });
   const { isDirty } = useFormState({ control: entryForm.form.control });
 
-  usePreventRemove(isDirty && !isSaved, async ({ data }) => {
-    const isSure = await confirm({
+  const confirmLeaving = () =>
+    confirm({
       title: t('common.leaveTitle'),
       body: t('common.leaveBody'),
       icon: 'delete-outline',
@@ -49,14 +49,9 @@ export function useScreenForm<Typed extends FieldValues, Values extends FieldVal
       label: t('common.leave'),
       closeLabel: t('common.keepTyping'),
     });
-    if (isSure) navigation.dispatch(data.action);
-  });
 
-  const hasLeft = useRef(false);
-  useEffect(() => {
-    if (!isSaved || hasLeft.current) return;
-    hasLeft.current = true;
-    (onSaved ?? navigation.goBack)();
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isSaved.current || (await confirmLeaving())) navigation.dispatch(data.action);
   });
 
   return entryForm;

@@ -1,10 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
+import { t } from 'i18next';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Gateway } from '../components/Gateway';
+import { useAreIconsReady } from '../components/Icon';
 import { Failure, Spinner } from '../components/Loaded';
 import { queryClient } from '../data/queryClient';
 import { layout } from '../design/layout';
@@ -20,7 +21,6 @@ import { InLanguage } from './InLanguage';
 import { OpenBooks } from './OpenBooks';
 
 function Stage() {
-  const { t } = useTranslation();
   const state = useSessionState();
   switch (state.stage) {
     case 'open':
@@ -42,9 +42,9 @@ function Stage() {
 
 /** Keeps every screen clear of the keyboard and the home bar. Headers keep clear of the status bar themselves. */
 function Frame() {
-  const { colors } = useTheme();
+  const { grounds } = useTheme();
   return (
-    <SafeAreaView edges={['bottom', 'left', 'right']} style={[layout.fill, { backgroundColor: colors.background }]}>
+    <SafeAreaView edges={['bottom', 'left', 'right']} style={[layout.fill, grounds.background]}>
       <StatusBar style="light" />
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <InLanguage>
@@ -63,6 +63,7 @@ export function App() {
     // To the user, the next mount is the app opening.
     return lock;
   }, []);
+  if (!useAreIconsReady()) return null;
   return (
     <SafeAreaProvider>
       <ThemeProvider>

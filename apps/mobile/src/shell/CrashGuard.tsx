@@ -1,19 +1,17 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { Gateway } from '../components/Gateway';
 import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { queryClient } from '../data/queryClient';
-import { SkippedWhenCovered } from '../native/SkippedWhenCovered';
 import { useNavigator } from '../navigation/routes';
 
 /** A cached answer may be what crashed the screen, and would do so again before it was refreshed. */
 const forgetUnusedAnswers = () => queryClient.removeQueries({ type: 'inactive' });
 
 function CrashNotice({ onBack }: { onBack?(): void }) {
-  const { t } = useTranslation();
   const { resetBoundary } = useErrorBoundary();
   return (
     <Page>
@@ -29,16 +27,17 @@ function CrashedScreen() {
   return <CrashNotice onBack={navigator.canGoBack() ? navigator.goBack : undefined} />;
 }
 
-/** A navigator's `screenLayout`. A crash takes only its own screen, and leaves the header and the tabs. */
-export const guardScreen = ({ children }: { children: ReactNode }) => (
-  <ErrorBoundary FallbackComponent={CrashedScreen} onReset={forgetUnusedAnswers}>
-    <SkippedWhenCovered>{children}</SkippedWhenCovered>
-  </ErrorBoundary>
-);
+/** A crash takes only its own screen, and leaves the header and the tabs. */
+export function ScreenGuard({ children }: { children: ReactNode }) {
+  return (
+    <ErrorBoundary FallbackComponent={CrashedScreen} onReset={forgetUnusedAnswers}>
+      {children}
+    </ErrorBoundary>
+  );
+}
 
 /** For a crash outside the screens. */
 export function CrashGuard({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
   const notice = (
     <Gateway title={t('appName')}>
       <CrashNotice />

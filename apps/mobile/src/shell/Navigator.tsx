@@ -8,19 +8,17 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useTranslation } from 'react-i18next';
-import { IconButton } from '../components/Button';
-import { Header } from '../components/Header';
 import { useBooks } from '../data/books';
+import { readWhatWasMissed } from '../data/queryClient';
 import { useTheme } from '../design/theme';
 import { CustomersScreen } from '../features/customers/CustomersScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { OrdersScreen } from '../features/orders/OrdersScreen';
 import { ReportsScreen } from '../features/reports/ReportsScreen';
-import { SyncBadge } from '../features/sync/SyncBadge';
 import { carriedOver } from '../i18n/carriedOver';
-import type { Routes, ScreenProps, TabRoutes } from '../navigation/routes';
-import { guardScreen } from './CrashGuard';
+import { COVERING } from '../native/coveredScreens';
+import type { Routes, TabRoutes } from '../navigation/routes';
+import { bareFrame, StackFrame, TabsFrame } from './frames';
 import { STACK_SCREENS } from './stackScreens';
 import { TabBar } from './TabBar';
 
@@ -29,26 +27,16 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const [useCarriedPlace, useCarryPlace] = carriedOver<NavigationState | undefined>();
 
-function Tabs({ navigation }: ScreenProps<'Tabs'>) {
-  const { t } = useTranslation();
+function Tabs() {
   const { actor } = useBooks();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={guardScreen}
-      screenOptions={({ route }) => ({
-        header: () => (
-          <Header title={t(`titles.${route.name}`)}>
-            <SyncBadge />
-            <IconButton
-              icon="cog-outline"
-              tone="onHeader"
-              label={t('titles.Settings')}
-              onPress={() => navigation.navigate('Settings')}
-            />
-          </Header>
-        ),
-      })}
+      layout={({ state, children }) => (
+        <TabsFrame tab={state.routeNames[state.index] as keyof TabRoutes}>{children}</TabsFrame>
+      )}
+      screenLayout={bareFrame}
+      screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Customers" component={CustomersScreen} />
@@ -59,7 +47,6 @@ function Tabs({ navigation }: ScreenProps<'Tabs'>) {
 }
 
 export function Navigator() {
-  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const { actor } = useBooks();
   const base = isDark ? DarkTheme : DefaultTheme;
@@ -72,21 +59,17 @@ export function Navigator() {
       ref={container}
       initialState={place}
       theme={{ ...base, colors: { ...base.colors, background: colors.background } }}
+      onStateChange={readWhatWasMissed}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenLayout={guardScreen}>
-        <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+      <Stack.Navigator screenOptions={{ ...COVERING, headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} layout={bareFrame} />
         {STACK_SCREENS.filter(({ isOwners }) => !isOwners || isOwner(actor)).map(({ name, component, title }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
-            options={({ route }) => ({
-              // A screen that knows a better title, such as its customer's name, sets the `title` option.
-              header: ({ options, navigation }) => (
-                <Header title={options.title ?? title(t, route.params)} onBack={navigation.goBack} />
-              ),
-            })}
+            layout={({ route, children }) => <StackFrame title={title(route.params)}>{children}</StackFrame>}
           />
         ))}
       </Stack.Navigator>

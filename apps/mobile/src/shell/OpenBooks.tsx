@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Spinner } from '../components/Loaded';
 import { Overlays } from '../components/Overlays';
@@ -13,6 +13,7 @@ import { LockScreen } from '../features/pin/LockScreen';
 import { PinSetupScreen } from '../features/pin/PinSetupScreen';
 import { FirstSyncScreen } from '../features/sync/FirstSyncScreen';
 import { CONCEALED } from '../native/concealed';
+import { View } from '../native/elements';
 import { findEarlierBooks, useOffer } from '../session/earlierBooks';
 import { appPin, usePin } from '../session/pin';
 import { OpenSessionContext, type OpenSession } from '../session/sessionState';
@@ -28,7 +29,7 @@ function SyncedBooks() {
 
 /** The books behind their PIN. Once open they stay mounted under the lock screen, so a half-typed form survives it. */
 export function OpenBooks({ session }: { session: OpenSession }) {
-  const { colors } = useTheme();
+  const { grounds } = useTheme();
   const hasPin = useStore(appPin.store, (security) => security !== null);
   const isLocked = usePin((pin) => pin.isLocked);
   const hasSynced = useSyncStatus((status) => status.lastSyncedAt !== null);
@@ -51,7 +52,7 @@ export function OpenBooks({ session }: { session: OpenSession }) {
           </View>
         )}
         {isLocked && (hasPin ? <LockScreen /> : <PinSetupScreen />)}
-        {isAway && <View testID="cover" style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]} />}
+        {isAway && <View testID="cover" style={[StyleSheet.absoluteFill, grounds.background]} />}
       </BooksContext>
     </OpenSessionContext>
   );

@@ -1,14 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { radius, size, space } from '../design/tokens';
+import { View } from '../native/elements';
 import type { TabRoutes } from '../navigation/routes';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
@@ -39,14 +40,13 @@ function useDrawAhead(names: string[], navigation: BottomTabBarProps['navigation
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   useDrawAhead(state.routeNames, navigation);
-  const { t } = useTranslation();
-  const { colors, pageWidth } = useTheme();
+  const { grounds, edges, pageWidth } = useTheme();
   const labelOf = (name: string) => t(`titles.${name as keyof TabRoutes}`);
   // In large text, every label shrinks as far as the longest must.
   const widthPerLetter =
     pageWidth / state.routeNames.length / Math.max(...state.routeNames.map((name) => labelOf(name).length));
   return (
-    <View role="tablist" style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+    <View role="tablist" style={[styles.bar, grounds.surface, edges.border]}>
       {state.routeNames.map((route, index) => {
         const name = route as keyof TabRoutes;
         const isActive = index === state.index;
@@ -59,7 +59,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <View style={[styles.pill, isActive && { backgroundColor: colors.primaryTint }]}>
+            <View style={[styles.pill, isActive && grounds.primaryTint]}>
               <Icon name={ICONS[name]} tone={tone} />
             </View>
             <Text variant="caption" tone={tone} fit={widthPerLetter * labelOf(name).length}>

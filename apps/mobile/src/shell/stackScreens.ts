@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ComponentType } from 'react';
 import { backupScreens } from '../features/backup/screens';
 import { collectScreens } from '../features/collect/screens';
@@ -18,7 +17,7 @@ import type { Routes } from '../navigation/routes';
 interface AnyScreen {
   name: keyof Routes;
   component: ComponentType;
-  title(t: TFunction, params: unknown): string;
+  title(params: unknown): string;
   isOwners?: boolean;
 }
 

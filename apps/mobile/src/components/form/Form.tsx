@@ -1,10 +1,11 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '../../design/layout';
 import { useTheme } from '../../design/theme';
 import { space } from '../../design/tokens';
+import { View } from '../../native/elements';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Rule } from '../Card';
@@ -37,7 +38,6 @@ export const useIsEndingPinned = () => useTheme().textScale < LARGE_TEXT_SCALE;
 export function Form<Typed extends FieldValues, Values extends FieldValues>(props: FormProps<Typed, Values>) {
   const { form, submit, submitLabel, submitIcon = 'check', isDisabled, pinned, children } = props;
   const { moreButtons, ending, details, isCloseSet } = props;
-  const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const isPinned = useIsEndingPinned();
   const scrollsEnding = !isPinned && !!ending;

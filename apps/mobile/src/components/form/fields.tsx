@@ -1,6 +1,6 @@
 import { METHODS, type Method, type Quantity } from '@mill/core';
+import { t } from 'i18next';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Chips, type ChoicesProps } from '../Choices';
 import { Input, Labelled, type InputProps } from '../Input';
 import { Text } from '../Text';
@@ -28,7 +28,6 @@ export function TextField({ name, hint, onType, ...input }: TextFieldProps) {
 }
 
 export function QuantityField({ quantity: { unit }, ...field }: TextFieldProps & { quantity: Quantity }) {
-  const { t } = useTranslation();
   const mark = (text: string) => !!text && <Text tone="muted">{text}</Text>;
   return (
     <TextField
@@ -43,7 +42,6 @@ export function QuantityField({ quantity: { unit }, ...field }: TextFieldProps &
 }
 
 export function NoteField() {
-  const { t } = useTranslation();
   return <TextField name="note" label={t('fields.note')} variant="body" multiline />;
 }
 
@@ -70,7 +68,6 @@ export function ChoiceField<Value>({
 }
 
 export function MethodField({ onChoose }: { onChoose?(method: Method): void }) {
-  const { t } = useTranslation();
   return (
     <ChoiceField
       name="method"

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
@@ -9,7 +9,6 @@ import { describeLastBackup } from '../../i18n/describeBackup';
 import { exportAndShare, pickAndRestore } from '../../shared/backup/backupActions';
 
 export function BackupScreen() {
-  const { t } = useTranslation();
   const books = useBooks();
   return (
     <Page>

@@ -1,7 +1,6 @@
 import { SPAN_UNITS, spanAround, writeBalancesCsv, writeEntriesCsv, type Books, type Day, type Span } from '@mill/core';
-import { t as translate } from 'i18next';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Choices';
@@ -21,7 +20,7 @@ const KINDS = ['entries', 'balances'] as const;
 
 function share(books: Books, kind: keyof typeof WRITERS, span: Span): Promise<void> {
   return attempt(() =>
-    withProgress(translate('accountant.writing'), (report) =>
+    withProgress(t('accountant.writing'), (report) =>
       shareFile(kind, `flour-mill-${kind}-${span.name}.csv`, (write) => WRITERS[kind](books, span, write, report)),
     ),
   );
@@ -30,11 +29,10 @@ function share(books: Books, kind: keyof typeof WRITERS, span: Span): Promise<vo
 function labelOf(day: Day, unit: Span['unit']): string {
   if (unit !== 'year') return formatPeriod({ unit, day });
   const [first, last] = spanAround(day, unit).name.split('-') as [string, string];
-  return translate('accountant.year', { first, last });
+  return t('accountant.year', { first, last });
 }
 
 export function AccountantScreen({ route: { params } }: ScreenProps<'Accountant'>) {
-  const { t } = useTranslation();
   const books = useBooks();
   const today = useToday();
   const { day } = params.period;

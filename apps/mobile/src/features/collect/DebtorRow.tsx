@@ -1,7 +1,6 @@
 import { BEFORE_ALL_ENTRIES, dialNumberOf, formatMoney, isWalkIn, type Debtor } from '@mill/core';
-import { t as translate } from 'i18next';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { t } from 'i18next';
+import { StyleSheet } from 'react-native';
 import { TileButton } from '../../components/Button';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
@@ -13,29 +12,26 @@ import { customerNameOf } from '../../i18n/customerName';
 import { formatDate } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { tellApart } from '../../i18n/namesakes';
+import { View } from '../../native/elements';
 import { useNavigator } from '../../navigation/routes';
 import { call, remind } from './chase';
 
 function detailsOf(debtor: Debtor): string[] {
   const { id, standing, balancePaise, partPaise, owingSince, lastPaidAt } = debtor;
-  const paid =
-    lastPaidAt === null
-      ? translate('collect.neverPaid')
-      : translate('collect.lastPaid', { date: formatDate(lastPaidAt) });
+  const paid = lastPaidAt === null ? t('collect.neverPaid') : t('collect.lastPaid', { date: formatDate(lastPaidAt) });
   return [
-    dotted(tellApart(debtor), standing !== 'active' && translate(`standings.${standing}`)),
-    partPaise !== balancePaise && translate('collect.inAll', { amount: formatMoney(balancePaise) }),
+    dotted(tellApart(debtor), standing !== 'active' && t(`standings.${standing}`)),
+    partPaise !== balancePaise && t('collect.inAll', { amount: formatMoney(balancePaise) }),
     owingSince === BEFORE_ALL_ENTRIES
-      ? translate('collect.sinceBeforeTheApp')
-      : translate('collect.since', { date: formatDate(owingSince) }),
+      ? t('collect.sinceBeforeTheApp')
+      : t('collect.since', { date: formatDate(owingSince) }),
     // What one stranger paid says nothing about another.
-    isWalkIn(id) ? translate('collect.walkIn') : paid,
+    isWalkIn(id) ? t('collect.walkIn') : paid,
   ].filter((line): line is string => !!line);
 }
 
 export function DebtorRow({ debtor }: { debtor: Debtor }) {
-  const { t } = useTranslation();
-  const { colors, pageWidth, textScale } = useTheme();
+  const { grounds, edges, pageWidth, textScale } = useTheme();
   const books = useBooks();
   const navigator = useNavigator();
   const { id } = debtor;
@@ -44,7 +40,7 @@ export function DebtorRow({ debtor }: { debtor: Debtor }) {
   const wordsWidth = Math.min(size.column * textScale, pageWidth - 2 * space.md);
   const number = dialNumberOf(debtor.phone);
   return (
-    <View style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+    <View style={[styles.row, grounds.surface, edges.border]}>
       <Tappable
         label={[name, amount, ...details].join(', ')}
         onPress={() => navigator.push('Customer', { id })}

@@ -10,16 +10,17 @@ import {
   type Debtor,
   type DebtorOrder,
 } from '@mill/core';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, Rule } from '../../components/Card';
 import { Toggle } from '../../components/Choices';
 import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Stat, StatRow } from '../../components/Stat';
-import { usePages, useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
 import { useToday } from '../../data/today';
+import { usePages } from '../../data/usePages';
+import { useRead } from '../../data/useRead';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
 import { PagedList } from '../../shared/PagedList';
 import { DebtorRow } from './DebtorRow';
@@ -27,7 +28,6 @@ import { DebtorRow } from './DebtorRow';
 const debtorRow = (debtor: Debtor) => <DebtorRow debtor={debtor} />;
 
 function DebtorList({ age, totals }: { age?: DebtAge; totals(ageing: Ageing): ReactNode }) {
-  const { t } = useTranslation();
   const today = useToday();
   const [order, setOrder] = useState<DebtorOrder>('largest');
   const ageing = useRead(queryKeys.ageing(today), (books) => readAgeing(books, today), { keepsLast: true });
@@ -61,7 +61,6 @@ function DebtorList({ age, totals }: { age?: DebtAge; totals(ageing: Ageing): Re
 }
 
 function Totals({ debtors, owedPaise, paiseByAge }: Ageing) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   return (
     <>
@@ -93,7 +92,6 @@ export const ToCollectScreen = () => <DebtorList totals={(ageing) => <Totals {..
 
 /** The customers behind one age's total, each with their part of it. */
 export function DebtsOfAgeScreen({ route: { params } }: ScreenProps<'DebtsOfAge'>) {
-  const { t } = useTranslation();
   return (
     <DebtorList
       age={params.age}

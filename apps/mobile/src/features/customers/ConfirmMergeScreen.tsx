@@ -1,6 +1,6 @@
 import { mergeCustomer, readCustomer, readOpening, type Books } from '@mill/core';
+import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -10,7 +10,7 @@ import { Form } from '../../components/form/Form';
 import { Loaded } from '../../components/Loaded';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
-import { useFreshRead } from '../../data/queries';
+import { useFreshRead } from '../../data/useRead';
 import { describeBalance, dotted } from '../../i18n/describe';
 import { tellApart } from '../../i18n/namesakes';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
@@ -33,7 +33,6 @@ function SideLine({ side, sign }: { side: Side; sign?: '+' }) {
 }
 
 function MergeForm({ viewed, other }: { viewed: Side; other: Side }) {
-  const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
   const sidesFor = (keepsOther: boolean) =>

@@ -1,14 +1,14 @@
 import { archiveCustomer, editCustomer, formatMoney, readCustomer, type CustomerAccount } from '@mill/core';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { t } from 'i18next';
 import { Button } from '../../components/Button';
 import { Form } from '../../components/form/Form';
 import { Loaded } from '../../components/Loaded';
 import { attempt } from '../../components/questions';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
-import { useFreshRead } from '../../data/queries';
+import { useFreshRead } from '../../data/useRead';
 import { layout } from '../../design/layout';
+import { View } from '../../native/elements';
 import { showToast } from '../../native/toast';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
 import { useScreenForm } from '../../shared/useScreenForm';
@@ -16,7 +16,6 @@ import { CustomerFields, customerSchema } from './customerFields';
 import { NewCustomerForm } from './NewCustomerForm';
 
 function ArchiveButton({ customer: { id, balancePaise } }: { customer: CustomerAccount }) {
-  const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
 

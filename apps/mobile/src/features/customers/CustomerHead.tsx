@@ -1,7 +1,7 @@
 import { bringBackCustomer, formatMoney, isOwner, listOrders, type CustomerAccount } from '@mill/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, Heading } from '../../components/Card';
@@ -9,10 +9,12 @@ import { attempt } from '../../components/questions';
 import { Stat } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
-import { useRead, useWhyNot } from '../../data/queries';
+import { useWhyNot } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { query, useRead } from '../../data/useRead';
 import { layout } from '../../design/layout';
 import { dotted } from '../../i18n/describe';
+import { View } from '../../native/elements';
 import { useNavigator } from '../../navigation/routes';
 import { TakeButtons } from '../../shared/customers/TakeButtons';
 import { OrderRow } from '../../shared/orders/OrderRow';
@@ -25,7 +27,6 @@ type Props = { customer: CustomerAccount };
 const NOTE_LINES = 2;
 
 function BalanceCard({ customer: { id, village, phone, notes, balancePaise, standing } }: Props) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const side = balancePaise > 0 ? 'owed' : balancePaise < 0 ? 'advance' : 'settled';
   return (
@@ -59,7 +60,6 @@ function BalanceCard({ customer: { id, village, phone, notes, balancePaise, stan
 }
 
 function PutAwayNotice({ customer }: Props) {
-  const { t } = useTranslation();
   const books = useBooks();
   const whyNot = useWhyNot({ table: 'customers', row: customer });
   const text = t(customer.standing === 'deleted' ? 'customers.isDeleted' : 'customers.isArchived');
@@ -77,13 +77,14 @@ function PutAwayNotice({ customer }: Props) {
   );
 }
 
+export const openOrdersQuery = (customerId: string) =>
+  query(queryKeys.openOrders(customerId), (books) => listOrders(books, { customerId, status: 'open' }));
+
 /** Of several only the latest shows at first, which leaves room for the ledger's start. */
 function OpenOrders({ customerId }: { customerId: string }) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const [showsAll, setShowsAll] = useState(false);
-  const orders = useRead(queryKeys.openOrders(customerId), (books) => listOrders(books, { customerId, status: 'open' }))
-    .data?.items;
+  const orders = useRead(...openOrdersQuery(customerId)).data?.items;
   if (!orders?.length) return null;
   const shown = showsAll ? orders : orders.slice(0, 1);
   return (
@@ -117,7 +118,6 @@ function OpenOrders({ customerId }: { customerId: string }) {
 
 /** All that stands above a customer's ledger. */
 export function CustomerHead({ customer }: Props) {
-  const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
   return (

@@ -1,29 +1,30 @@
 import { isWalkIn, listLedger, type LedgerLine } from '@mill/core';
-import { useLayoutEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
-import { useCustomer, usePages } from '../../data/queries';
+import { useCustomer } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
-import { useNavigator, type ScreenProps } from '../../navigation/routes';
+import { usePages } from '../../data/usePages';
+import { useRead } from '../../data/useRead';
+import type { ScreenProps } from '../../navigation/routes';
+import { useScreenTitle } from '../../navigation/screenTitle';
 import { LedgerRow } from '../../shared/entries/EntryRow';
 import { PagedList } from '../../shared/PagedList';
-import { CustomerHead } from './CustomerHead';
+import { CustomerHead, openOrdersQuery } from './CustomerHead';
 import { WalkInJobs } from './WalkInJobs';
 
 const ledgerRow = (line: LedgerLine) => <LedgerRow line={line} />;
 
 function Ledger({ namedId }: { namedId: string }) {
-  const { t } = useTranslation();
-  const navigator = useNavigator();
   const account = useCustomer(namedId);
   // A merged customer's entries are in the survivor's ledger.
   const id = account.data?.id ?? namedId;
   const ledger = usePages(queryKeys.ledger(id), (books, after: Parameters<typeof listLedger>[2]) =>
     listLedger(books, id, after),
   );
-  const title = account.data?.name;
-  useLayoutEffect(() => navigator.setOptions({ title }), [navigator, title]);
+  // Asked for now, and not when the head is drawn, or its answer would push the ledger down.
+  useRead(...openOrdersQuery(id));
+  useScreenTitle(account.data?.name);
   return (
     <Loaded query={account}>
       {(customer) => (

@@ -1,23 +1,23 @@
 import { formatMoney, readCustomerTotals, type CustomerFilter } from '@mill/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Choices';
 import { SearchBox } from '../../components/Input';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { useCustomerPages, useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { useRead } from '../../data/useRead';
 import { useNavigator } from '../../navigation/routes';
 import { customerRow } from '../../shared/customers/CustomerRow';
 import { RoughMatchNote } from '../../shared/customers/RoughMatchNote';
 import { PagedList } from '../../shared/PagedList';
+import { useCustomerPages } from './useCustomerPages';
 
 const FILTERS = ['all', 'owing', 'openOrders'] as const;
 
 export function CustomersScreen() {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<CustomerFilter>('all');

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../components/Loaded';
 import { useCustomer } from '../../data/queries';
 import type { ScreenProps } from '../../navigation/routes';
@@ -7,7 +7,6 @@ import { CustomerPicker } from '../../shared/customers/CustomerPicker';
 
 /** Asks who else is this customer, starting from those with the same name. */
 export function MergeCustomerScreen({ navigation, route: { params } }: ScreenProps<'MergeCustomer'>) {
-  const { t } = useTranslation();
   const { id } = params;
   const pick = useCallback((otherId: string) => navigation.navigate('ConfirmMerge', { id, otherId }), [navigation, id]);
   return (

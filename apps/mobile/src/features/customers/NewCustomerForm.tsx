@@ -1,7 +1,7 @@
 import { addCustomer, addToCustomer, isPhoneLike, mayWrite, QUANTITIES } from '@mill/core';
+import { t } from 'i18next';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { ChoiceField, QuantityField } from '../../components/form/fields';
@@ -25,7 +25,6 @@ const schema = customerSchema
   }));
 
 function OpeningFields() {
-  const { t } = useTranslation();
   const isTyped = !!useWatch({ name: 'openingPaise' });
   const sides = [
     { value: false, label: t('adjustments.theyOwe') },
@@ -40,7 +39,6 @@ function OpeningFields() {
 }
 
 export function NewCustomerForm({ askerId, search = '' }: Routes['CustomerForm']) {
-  const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
   const newId = useNewId();

@@ -1,13 +1,12 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SearchBox } from '../../components/Input';
 import { Notice } from '../../components/Notice';
-import { useCustomerPages } from '../../data/queries';
 import { customerRow } from '../../shared/customers/CustomerRow';
 import { PagedList } from '../../shared/PagedList';
+import { useCustomerPages } from './useCustomerPages';
 
 export function PutAwayCustomersScreen() {
-  const { t } = useTranslation();
   const [search, setSearch] = useState('');
   return (
     <PagedList

@@ -1,12 +1,13 @@
 import { formatMoney, listOrders, listUnevenWalkInJobs, WALK_IN_ID, type OrderLine } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Banner } from '../../components/Banner';
 import { Card, Heading, Section } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { usePages, useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { usePages } from '../../data/usePages';
+import { useRead } from '../../data/useRead';
 import { formatDate } from '../../i18n/dates';
 import { formatKg } from '../../i18n/weights';
 import { useNavigator } from '../../navigation/routes';
@@ -16,7 +17,6 @@ import { PagedList } from '../../shared/PagedList';
 const jobRow = (order: OrderLine) => <OrderRow order={order} isCustomerKnown />;
 
 function UnevenJobs() {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const jobs = useRead(queryKeys.unevenWalkInJobs(), listUnevenWalkInJobs).data;
   if (!jobs?.length) return null;
@@ -47,7 +47,6 @@ function UnevenJobs() {
 
 /** Each job is another stranger's, so there is no balance and no ledger. */
 export function WalkInJobs() {
-  const { t } = useTranslation();
   const jobs = usePages(queryKeys.walkInJobs(), (books, after: Parameters<typeof listOrders>[2]) =>
     listOrders(books, { customerId: WALK_IN_ID }, after),
   );

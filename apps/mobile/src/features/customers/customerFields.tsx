@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from '@mill/core';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { TextField } from '../../components/form/fields';
 import { optionalText, typedName, typedNote } from '../../components/form/schemas';
@@ -15,7 +15,6 @@ export const customerSchema = z.object({
 
 /** `children` come after the village. The keyboard's Next key leads from there to the field named `next`. */
 export function CustomerFields({ next = 'notes', children }: { next?: string; children?: ReactNode }) {
-  const { t } = useTranslation();
   const { setFocus } = useFormContext();
   const leadingTo = (name: string) =>
     ({ enterKeyHint: 'next', blurOnSubmit: false, onSubmitEditing: () => setFocus(name) }) as const;

@@ -9,8 +9,7 @@ import {
   toTyped,
   type Adjustment,
 } from '@mill/core';
-import { t as translate } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { z } from 'zod';
 import { ChoiceField, MethodField, NoteField, QuantityField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
@@ -46,11 +45,11 @@ async function askingAboutExcess(amountPaise: number, save: (isExcessConfirmed: 
   await save(false).catch(async (error: unknown) => {
     if (!(error instanceof RuleError) || error.problem.code !== 'more_than_advance') throw error;
     const isMeant = await confirm({
-      title: translate('adjustments.refundTitle', { amount: formatMoney(amountPaise) }),
+      title: t('adjustments.refundTitle', { amount: formatMoney(amountPaise) }),
       body: describeProblem(error.problem),
       icon: 'cash-refund',
       kind: 'danger',
-      label: translate('adjustments.refund.action'),
+      label: t('adjustments.refund.action'),
     });
     if (!isMeant) throw error;
     await save(true);
@@ -62,7 +61,6 @@ function AdjustmentForm({
   customerId,
   kind,
 }: Routes['AdjustmentForm'] & { adjustment: Adjustment | null }) {
-  const { t } = useTranslation();
   const books = useBooks();
   const newId = useNewId();
   const customer = useCustomer(customerId).data;

@@ -9,8 +9,7 @@ import {
   type Books,
   type TableRow,
 } from '@mill/core';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { t } from 'i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -19,12 +18,14 @@ import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useBooks } from '../../data/books';
-import { useMembers, useRead, useWhyNot } from '../../data/queries';
+import { useMembers, useWhyNot } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { useRead } from '../../data/useRead';
 import { layout } from '../../design/layout';
 import { customerNameOf } from '../../i18n/customerName';
 import { formatEntryTime } from '../../i18n/dates';
 import { formatKg } from '../../i18n/weights';
+import { View } from '../../native/elements';
 import { useNavigator, type Routes, type ScreenProps } from '../../navigation/routes';
 import { confirmDelete } from '../../shared/entries/confirmDelete';
 import { DeletedNotice } from '../../shared/entries/DeletedNotice';
@@ -46,7 +47,6 @@ async function readEntry(books: Books, { table, id }: Routes['Entry']) {
 }
 
 function Actions({ entry }: { entry: ShownEntry }) {
-  const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
   const { table, row } = entry;
@@ -72,7 +72,6 @@ function Actions({ entry }: { entry: ShownEntry }) {
 }
 
 export function EntryScreen({ route: { params }, navigation }: ScreenProps<'Entry'>) {
-  const { t } = useTranslation();
   const members = useMembers().data;
   return (
     <Loaded query={useRead(queryKeys.entry(params.table, params.id), (books) => readEntry(books, params))}>

@@ -10,7 +10,7 @@ import {
   type Expense,
   type Period,
 } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { z } from 'zod';
 import { ChoiceField, MethodField, NoteField, QuantityField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
@@ -34,7 +34,6 @@ const schema = z.object({
 
 /** `period` is the report that the form was opened from. */
 function ExpenseForm({ expense, period }: { expense: Expense | null; period?: Period }) {
-  const { t } = useTranslation();
   const books = useBooks();
   const newId = useNewId();
   const today = useToday();

@@ -15,23 +15,23 @@ import {
   type Payment,
   type Rounder,
 } from '@mill/core';
+import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ChoiceField, NoteField } from '../../components/form/fields';
 import { typedNote, typedQuantity } from '../../components/form/schemas';
 import { Loaded } from '../../components/Loaded';
 import { useBooks } from '../../data/books';
-import { useFreshRead, useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { query, useFreshRead, useRead } from '../../data/useRead';
 import { formatShortDate } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { formatKg } from '../../i18n/weights';
 import type { Routes, ScreenProps } from '../../navigation/routes';
-import { CustomerFirstForm } from '../../shared/customers/CustomerFirstForm';
+import { CustomerFirstForm, readStartAhead } from '../../shared/customers/CustomerFirstForm';
 import { DayField } from '../../shared/days/dayFields';
 import { PaymentFields } from '../../shared/tender/PaymentFields';
-import { rounderFor, roundsToSchema, typedTender, usePayersDues, type Till } from '../../shared/tender/tender';
+import { duesQuery, rounderFor, roundsToSchema, typedTender, type Till } from '../../shared/tender/tender';
 import { useNewId, useScreenForm } from '../../shared/useScreenForm';
 
 const ORDERS_OFFERED = 3;
@@ -47,14 +47,16 @@ const schema = z.object({
 });
 
 /** The customer's latest orders that are charged for, and the linked one however old it is. */
-function OrderField({ customerId, linkedId }: { customerId: string; linkedId: string | null }) {
-  const { t } = useTranslation();
-  const { data: orders } = useRead(queryKeys.linkableOrders(customerId, linkedId), async (books) => {
+const linkableOrdersQuery = (customerId: string, linkedId: string | null) =>
+  query(queryKeys.linkableOrders(customerId, linkedId), async (books) => {
     const { items } = await listOrders(books, { customerId });
     const latest = items.filter(({ status }) => status !== 'cancelled').slice(0, ORDERS_OFFERED);
     const isMissing = linkedId && !latest.some(({ id }) => id === linkedId);
     return isMissing ? [...latest, await readRow(books, 'orders', linkedId)] : latest;
   });
+
+function OrderField({ customerId, linkedId }: { customerId: string; linkedId: string | null }) {
+  const orders = useRead(...linkableOrdersQuery(customerId, linkedId)).data;
   if (!orders?.length) return null;
   const options = orders.map((order) => ({
     value: order.id,
@@ -76,6 +78,11 @@ function tillFor(dues: AmountsDue, rounder: Rounder, held: Payment | null): Till
   return { dues: { ...dues, job: settledPaiseOf(held) }, rounder: { ...rounder, limitPaise } };
 }
 
+const firstPayer = (payment: Payment | null, params: Routes['PaymentForm']) => ({
+  customerId: payment?.customerId ?? params.customerId ?? '',
+  orderId: payment?.orderId ?? params.orderId ?? null,
+});
+
 interface PaymentFormProps {
   payment: Payment | null;
   mill: Mill;
@@ -83,13 +90,9 @@ interface PaymentFormProps {
 }
 
 function PaymentForm({ payment, mill, params }: PaymentFormProps) {
-  const { t } = useTranslation();
   const books = useBooks();
   const newId = useNewId();
-  const first = {
-    customerId: payment?.customerId ?? params.customerId ?? '',
-    orderId: payment?.orderId ?? params.orderId ?? null,
-  };
+  const first = firstPayer(payment, params);
   const entryForm = useScreenForm({
     schema,
     initial: {
@@ -109,7 +112,7 @@ function PaymentForm({ payment, mill, params }: PaymentFormProps) {
   });
   const [customerId, orderId] = useWatch({ control: entryForm.form.control, name: ['customerId', 'orderId'] });
   const isSamePayer = customerId === first.customerId;
-  const dues = usePayersDues({ customerId, orderId }, payment?.id);
+  const dues = useRead(...duesQuery({ customerId, orderId }, payment?.id)).data;
   const till: Till | undefined = dues && tillFor(dues, rounderFor(books, mill), isSamePayer ? payment : null);
   return (
     <CustomerFirstForm {...entryForm} withoutWalkIn isDisabled={!till}>
@@ -122,9 +125,14 @@ function PaymentForm({ payment, mill, params }: PaymentFormProps) {
 }
 
 export function PaymentFormScreen({ route: { params } }: ScreenProps<'PaymentForm'>) {
-  const start = useFreshRead(async (books) => ({
-    payment: params.id ? await readRow(books, 'payments', params.id) : null,
-    mill: await readMillSettings(books),
-  }));
+  const start = useFreshRead(async (books) => {
+    const payment = params.id ? await readRow(books, 'payments', params.id) : null;
+    const { customerId, orderId } = firstPayer(payment, params);
+    await readStartAhead(books, customerId, [
+      duesQuery({ customerId, orderId }, params.id),
+      linkableOrdersQuery(customerId, orderId),
+    ]);
+    return { payment, mill: await readMillSettings(books) };
+  });
   return <Loaded query={start}>{(found) => <PaymentForm {...found} params={params} />}</Loaded>;
 }

@@ -1,6 +1,6 @@
 import { formatCount, isOwner, type OrderFilter, type Stock } from '@mill/core';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { t } from 'i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FigureLine } from '../../components/FigureLine';
@@ -9,12 +9,12 @@ import { useBooks } from '../../data/books';
 import { layout } from '../../design/layout';
 import { size } from '../../design/tokens';
 import { formatKg } from '../../i18n/weights';
+import { View } from '../../native/elements';
 import { useNavigator } from '../../navigation/routes';
 import { OrderRow } from '../../shared/orders/OrderRow';
 import type { Home } from './readHome';
 
 function FirstStep() {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const owns = isOwner(useBooks().actor);
   return (
@@ -32,7 +32,6 @@ function FirstStep() {
 }
 
 function Bags({ home: { oldestBags, hasCustomers } }: { home: Home }) {
-  const { t } = useTranslation();
   if (!oldestBags.length) return hasCustomers ? <Text tone="muted">{t('home.noBags')}</Text> : <FirstStep />;
   return (
     <Card>
@@ -44,7 +43,6 @@ function Bags({ home: { oldestBags, hasCustomers } }: { home: Home }) {
 }
 
 function StockLines({ stock }: { stock: Stock }) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const opening = (status: OrderFilter['status']) => () =>
     navigator.navigate('Tabs', { screen: 'Orders', params: { status } });
@@ -63,7 +61,6 @@ function StockLines({ stock }: { stock: Stock }) {
 
 /** The bags that have waited longest, and the stock that all of them add up to. */
 export function AtTheMill({ home }: { home: Home }) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const { stock, oldestBags } = home;
   return (

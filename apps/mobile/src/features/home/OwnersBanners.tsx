@@ -1,12 +1,12 @@
 import { countToCheck } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Banner } from '../../components/Banner';
-import { useBackupStanding, useRead } from '../../data/queries';
+import { useBackupStanding } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { useRead } from '../../data/useRead';
 import { useNavigator } from '../../navigation/routes';
 
 export function OwnersBanners() {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const { data: count } = useRead(queryKeys.toCheckCount(), countToCheck);
   const { data: backup } = useBackupStanding();

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { t } from 'i18next';
 import { Button, TileButton } from '../../components/Button';
 import { useToday } from '../../data/today';
 import { layout } from '../../design/layout';
+import { View } from '../../native/elements';
 import { useNavigator } from '../../navigation/routes';
 
 export function OwnersButtons() {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const day = useToday();
   return (
@@ -35,7 +34,6 @@ export function OwnersButtons() {
 
 /** The paper book is brought over a customer at a time, for weeks after Home has stopped being empty. */
 export function AddCustomerButton() {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   return (
     <Button

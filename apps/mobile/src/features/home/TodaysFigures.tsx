@@ -1,6 +1,6 @@
 import { formatMoney, type Takings } from '@mill/core';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { t } from 'i18next';
+import { StyleSheet } from 'react-native';
 import { Card, Section } from '../../components/Card';
 import { FigureLine } from '../../components/FigureLine';
 import { Stat } from '../../components/Stat';
@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { layout } from '../../design/layout';
 import { space } from '../../design/tokens';
 import { formatKg } from '../../i18n/weights';
+import { View } from '../../native/elements';
 
 function SmallFigure({ label, value }: { label: string; value: string }) {
   return (
@@ -24,7 +25,6 @@ function SmallFigure({ label, value }: { label: string; value: string }) {
 
 /** Each method's payments less its refunds, as Reports has them. */
 export function TodaysMoney({ takings: { byMethod } }: { takings: Takings }) {
-  const { t } = useTranslation();
   const { paymentsPaise, refundsPaise } = byMethod.cash;
   return (
     <Card style={[layout.spread, styles.money]}>
@@ -49,7 +49,6 @@ export function TodaysMoney({ takings: { byMethod } }: { takings: Takings }) {
 }
 
 export function TodaysWork({ takings }: { takings: Takings }) {
-  const { t } = useTranslation();
   return (
     <Section title={t('home.today')}>
       <Card>

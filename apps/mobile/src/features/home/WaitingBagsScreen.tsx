@@ -1,10 +1,10 @@
 import { listOrders, type OrderLine, type OrderPlace } from '@mill/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SearchBox } from '../../components/Input';
 import { Notice } from '../../components/Notice';
-import { usePages } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { usePages } from '../../data/usePages';
 import { OrderRow } from '../../shared/orders/OrderRow';
 import { PagedList } from '../../shared/PagedList';
 
@@ -12,7 +12,6 @@ const bagRow = (order: OrderLine) => <OrderRow order={order} givesFlour />;
 
 /** Every bag at the mill, oldest first, for when Home cannot show them all. */
 export function WaitingBagsScreen() {
-  const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const pages = usePages(queryKeys.waitingBags(search), (books, after?: OrderPlace) =>
     listOrders(books, { status: 'open', isOldestFirst: true, search }, after),

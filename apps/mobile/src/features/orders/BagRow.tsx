@@ -1,7 +1,6 @@
 import { dayOf, expectedFlourGrams, flourHeldGrams, formatMoney, isFlourAssumed, type Bag } from '@mill/core';
 import { t } from 'i18next';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
@@ -12,6 +11,7 @@ import { size, space } from '../../design/tokens';
 import { formatShortDate, formatTime } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { formatKg } from '../../i18n/weights';
+import { View } from '../../native/elements';
 import { useNavigator } from '../../navigation/routes';
 
 function describeFlour(bag: Bag, yieldBps: number): string {
@@ -30,7 +30,6 @@ interface BagRowProps {
 }
 
 export function BagRow({ bag, yieldBps, isTicked, isWeighed, onPress }: BagRowProps) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const today = useToday();
   const wheat = formatKg(bag.wheatGrams);
@@ -47,7 +46,7 @@ export function BagRow({ bag, yieldBps, isTicked, isWeighed, onPress }: BagRowPr
         onPress={onPress}
         style={styles.tick}
       >
-        <Icon name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'} tone="primary" dp={space.xl} />
+        <Icon name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'} tone="primary" scale="alone" />
         <View style={layout.fill}>
           <Text variant="strong">{title}</Text>
           <Text variant="caption" tone="muted">

@@ -15,15 +15,15 @@ import {
   type Mill,
   type OrderWithState,
 } from '@mill/core';
+import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ChoiceField, QuantityField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { soFar, typedQuantity } from '../../components/form/schemas';
 import { Loaded } from '../../components/Loaded';
 import { useBooks } from '../../data/books';
-import { useFreshRead } from '../../data/queries';
+import { useFreshRead } from '../../data/useRead';
 import { formatKg } from '../../i18n/weights';
 import type { ScreenProps } from '../../navigation/routes';
 import { CustomerCard } from '../../shared/customers/CustomerRow';
@@ -51,7 +51,6 @@ interface DeliveryFormProps {
 }
 
 function DeliveryForm({ order, delivery, dues, mill }: DeliveryFormProps) {
-  const { t } = useTranslation();
   const books = useBooks();
   const newId = useNewId();
   const requireName = useRequireName();

@@ -1,13 +1,13 @@
 import { DUE_NAMES, formatMoney, QUANTITIES, settledPaiseOf, toTyped, type DueName } from '@mill/core';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
 import { Chips } from '../../components/Choices';
 import { Text } from '../../components/Text';
 import { layout } from '../../design/layout';
 import { dotted } from '../../i18n/describe';
+import { View } from '../../native/elements';
 import { AmountField, RoundOff } from '../../shared/tender/AmountField';
 import { describeRoundOff, formatRupees, type Till } from '../../shared/tender/tender';
 import { useTenders, type Ending } from './finishing';
@@ -16,7 +16,6 @@ type TillProps = { till: Till | undefined };
 
 /** This job alone, or with all that was owed before. Absent when those are the same. */
 export function DueChips({ till }: TillProps) {
-  const { t } = useTranslation();
   const { setValue } = useFormContext();
   const [pays, typed] = useWatch({ name: ['pays', 'amountPaise'] });
   if (!till || till.dues.all <= till.dues.job) return null;
@@ -34,7 +33,6 @@ export function DueChips({ till }: TillProps) {
 
 /** What the app proposes is only a placeholder, so a typed digit can never join it. */
 export function OtherAmountField({ till }: TillProps) {
-  const { t } = useTranslation();
   const cashPaise = useTenders(till)?.cash.amountPaise;
   const placeholder = cashPaise ? toTyped(QUANTITIES.amount, cashPaise) : undefined;
   return <AmountField label={t('finish.otherAmount')} placeholder={placeholder} />;
@@ -42,7 +40,6 @@ export function OtherAmountField({ till }: TillProps) {
 
 /** Says what is rounded, and what will be owed, before the tap. */
 function FinishNote({ till }: TillProps) {
-  const { t } = useTranslation();
   const tenders = useTenders(till);
   if (!till || !tenders) return null;
   const { cash, upi } = tenders;
@@ -83,7 +80,6 @@ interface EndingsProps extends TillProps, Submit {
 
 /** One button for each way to pay, so that choosing it and saving are one tap. */
 export function Endings({ till, children, ...shared }: EndingsProps) {
-  const { t } = useTranslation();
   const cashPaise = useTenders(till)?.cash.amountPaise;
   const paid = cashPaise ? t('finish.paidAmount', { amount: formatRupees(cashPaise) }) : t('finish.paid');
   const hasMoney = cashPaise !== 0;

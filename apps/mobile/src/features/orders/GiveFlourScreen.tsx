@@ -11,9 +11,8 @@ import {
   type Mill,
   type OpenBags,
 } from '@mill/core';
+import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Choices';
@@ -24,9 +23,11 @@ import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useBooks } from '../../data/books';
-import { useFreshRead } from '../../data/queries';
+import { customerQuery } from '../../data/queries';
+import { readAhead, useFreshRead } from '../../data/useRead';
 import { layout } from '../../design/layout';
 import { formatKg } from '../../i18n/weights';
+import { View } from '../../native/elements';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
 import { CustomerCard } from '../../shared/customers/CustomerRow';
 import { DayField } from '../../shared/days/dayFields';
@@ -50,14 +51,12 @@ const isUnweighed = (bag: Bag) => bag.status === 'received' || (isFlourAssumed(b
 
 /** With earlier dues, the chips below give this job's part. */
 function DueLine({ till: { dues }, hasOtherBags }: { till: Till; hasOtherBags: boolean }) {
-  const { t } = useTranslation();
   if (dues.all <= dues.job) return <FigureLine isRuled label={t('giveFlour.job')} value={formatMoney(dues.job)} />;
   const label = t(hasOtherBags ? 'giveFlour.earlierAndOthers' : 'giveFlour.earlier');
   return <FigureLine isRuled label={label} value={formatMoney(dues.all - dues.job)} tone="accent" />;
 }
 
 function NoBags() {
-  const { t } = useTranslation();
   return (
     <Page>
       <Notice icon="sack-outline" title={t('giveFlour.none')} body={t('giveFlour.noneBody')} />
@@ -73,7 +72,6 @@ interface GiveFlourFormProps extends OpenBags {
 }
 
 function GiveFlourForm({ customerId, orderId, bags, balancePaise, mill }: GiveFlourFormProps) {
-  const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
   const newId = useNewId();
@@ -158,9 +156,9 @@ function GiveFlourForm({ customerId, orderId, bags, balancePaise, mill }: GiveFl
 }
 
 export function GiveFlourScreen({ route: { params } }: ScreenProps<'GiveFlour'>) {
-  const open = useFreshRead(async (books) => ({
-    ...(await readOpenBags(books, params.customerId, params.orderId)),
-    mill: await readMillSettings(books),
-  }));
+  const open = useFreshRead(async (books) => {
+    await readAhead(books, customerQuery(params.customerId));
+    return { ...(await readOpenBags(books, params.customerId, params.orderId)), mill: await readMillSettings(books) };
+  });
   return <Loaded query={open}>{(found) => <GiveFlourForm {...found} {...params} />}</Loaded>;
 }

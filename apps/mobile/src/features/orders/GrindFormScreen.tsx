@@ -11,9 +11,8 @@ import {
   type Mill,
   type Order,
 } from '@mill/core';
+import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Choices';
@@ -22,9 +21,10 @@ import { Form } from '../../components/form/Form';
 import { soFar, typedQuantity } from '../../components/form/schemas';
 import { Loaded } from '../../components/Loaded';
 import { useBooks } from '../../data/books';
-import { useFreshRead } from '../../data/queries';
+import { useFreshRead } from '../../data/useRead';
 import { layout } from '../../design/layout';
 import { formatKg } from '../../i18n/weights';
+import { View } from '../../native/elements';
 import type { ScreenProps } from '../../navigation/routes';
 import { CustomerCard } from '../../shared/customers/CustomerRow';
 import { DayField } from '../../shared/days/dayFields';
@@ -39,7 +39,6 @@ const schema = z.object({
 });
 
 function GrindForm({ order, mill }: { order: Order; mill: Mill }) {
-  const { t } = useTranslation();
   const books = useBooks();
   const yieldBps = expectedYieldBpsOf(order, mill);
   const warningFor = (flourGrams: number | undefined, isAssumed: boolean) =>

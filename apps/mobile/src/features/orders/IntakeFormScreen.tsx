@@ -7,14 +7,15 @@ import {
   type Mill,
   type OrderDetail,
 } from '@mill/core';
+import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Loaded } from '../../components/Loaded';
 import { useBooks } from '../../data/books';
-import { useFreshRead } from '../../data/queries';
+import { useFreshRead } from '../../data/useRead';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
-import { CustomerFirstForm } from '../../shared/customers/CustomerFirstForm';
+import { CustomerFirstForm, readStartAhead } from '../../shared/customers/CustomerFirstForm';
+import { duesQuery } from '../../shared/tender/tender';
 import { useNewId, useScreenForm } from '../../shared/useScreenForm';
 import { IntakeDetails, intakeSchema, intakeStart, LiveCharge, WheatField } from './intakeFields';
 import { NewIntakeForm } from './NewIntakeForm';
@@ -26,7 +27,6 @@ interface ChangeIntakeFormProps {
 }
 
 function ChangeIntakeForm({ detail: { order, paidPaise }, mill, isEnteredAgain }: ChangeIntakeFormProps) {
-  const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
   const newId = useNewId();
@@ -52,10 +52,12 @@ function ChangeIntakeForm({ detail: { order, paidPaise }, mill, isEnteredAgain }
 }
 
 export function IntakeFormScreen({ route: { params } }: ScreenProps<'IntakeForm'>) {
-  const start = useFreshRead(async (books) => ({
-    detail: params.id ? await readOrder(books, params.id) : null,
-    mill: await readMillSettings(books),
-  }));
+  const start = useFreshRead(async (books) => {
+    const detail = params.id ? await readOrder(books, params.id) : null;
+    const customerId = detail?.order.customerId ?? params.customerId ?? '';
+    await readStartAhead(books, customerId, [duesQuery({ customerId, orderId: null })]);
+    return { detail, mill: await readMillSettings(books) };
+  });
   return (
     <Loaded query={start}>
       {({ detail, mill }) =>

@@ -1,14 +1,15 @@
 import { chargePaiseOf, doWholeJob, duesOf, leaveBag, QUANTITIES, RuleError, type Mill } from '@mill/core';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { optionalQuantity, soFar } from '../../components/form/schemas';
 import { FormMessage } from '../../components/form/useEntryForm';
 import { useBooks } from '../../data/books';
+import { useRead } from '../../data/useRead';
 import { useNavigator } from '../../navigation/routes';
 import { CustomerFirstForm } from '../../shared/customers/CustomerFirstForm';
 import { showLastJob } from '../../shared/orders/LastJob';
-import { rounderFor, usePayersDues, type Till } from '../../shared/tender/tender';
+import { duesQuery, rounderFor, type Till } from '../../shared/tender/tender';
 import { useNewId, useScreenForm } from '../../shared/useScreenForm';
 import { FINISHING_START, finishingSchema, goHome, needsName, paymentFor } from './finishing';
 import { DueChips, EndingButton, Endings, OtherAmountField } from './FinishParts';
@@ -30,14 +31,12 @@ function WithTill({ tillFor, children }: WithTillProps) {
 }
 
 function FlourField({ yieldBps }: { yieldBps: number }) {
-  const { t } = useTranslation();
   const wheatGrams = soFar(QUANTITIES.weight, useWatch({ name: 'wheatGrams' }));
   return <WeighedFlourField name="flourGrams" label={t('finish.flour')} {...{ wheatGrams, yieldBps }} />;
 }
 
 /** Save leaves the wheat at the mill. The other buttons do the whole job. `fromCustomerId` is the screen that opened it. */
 export function NewIntakeForm({ mill, fromCustomerId }: { mill: Mill; fromCustomerId?: string }) {
-  const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
   const newId = useNewId();
@@ -67,7 +66,7 @@ export function NewIntakeForm({ mill, fromCustomerId }: { mill: Mill; fromCustom
   const opensOrder = (): boolean => !!fromCustomerId && form.getValues('ending') === 'left';
 
   const customerId: string = useWatch({ control: form.control, name: 'customerId' });
-  const earlier = usePayersDues({ customerId, orderId: null });
+  const earlier = useRead(...duesQuery({ customerId, orderId: null })).data;
   const tillFor = (chargePaise: number): Till => ({
     dues: duesOf(customerId, (earlier?.all ?? 0) + chargePaise, chargePaise),
     rounder: rounderFor(books, mill),

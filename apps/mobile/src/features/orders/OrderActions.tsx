@@ -1,12 +1,12 @@
 import { cancelDeedFor, isWalkIn, nameWalkIn, subjectOf, type Subjects } from '@mill/core';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { t } from 'i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { attempt } from '../../components/questions';
 import { useBooks } from '../../data/books';
 import { useWhyNot } from '../../data/queries';
 import { layout } from '../../design/layout';
+import { View } from '../../native/elements';
 import { useNavigator } from '../../navigation/routes';
 import { confirmCancel } from './confirmCancel';
 import { confirmDeleteOrder } from './confirmDeleteOrder';
@@ -16,7 +16,6 @@ type Props = { order: Subjects['orders'] };
 
 /** The short way, and beside it the next of the separate steps. */
 export function NextSteps({ order }: Props) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const whyNot = useWhyNot(subjectOf('orders', order));
   const { id: orderId, customerId } = order;
@@ -43,7 +42,6 @@ export function NextSteps({ order }: Props) {
 }
 
 export function OtherActions({ order, paidPaise }: Props & { paidPaise: number }) {
-  const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
   const whyNot = useWhyNot(subjectOf('orders', order));

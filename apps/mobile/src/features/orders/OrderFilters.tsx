@@ -1,15 +1,13 @@
 import { ORDER_STATUSES, type Day, type OrderFilter } from '@mill/core';
-import type { TFunction } from 'i18next';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button, TileButton } from '../../components/Button';
 import { Chip, Chips } from '../../components/Choices';
 import { SearchBox } from '../../components/Input';
 import { layout } from '../../design/layout';
 import { useTheme } from '../../design/theme';
-import { size } from '../../design/tokens';
 import { formatDate } from '../../i18n/dates';
+import { View } from '../../native/elements';
 import { DayButton } from '../../shared/days/dayFields';
 
 interface Days {
@@ -31,7 +29,6 @@ interface FiltersProps {
 const STATUSES: Filters['status'][] = [undefined, 'open', ...ORDER_STATUSES];
 
 function DaysFilter({ days: { first, last }, onChange }: { days: Days; onChange(days: Days): void }) {
-  const { t } = useTranslation();
   // Picking an end beyond the other moves that one too, so the range is never backwards.
   return (
     <View style={layout.wrap}>
@@ -54,7 +51,7 @@ function DaysFilter({ days: { first, last }, onChange }: { days: Days; onChange(
   );
 }
 
-function describeDays(t: TFunction, { first, last }: Days): string | undefined {
+function describeDays({ first, last }: Days): string | undefined {
   if (first && last) return t('orders.between', { first: formatDate(first), last: formatDate(last) });
   if (first) return t('orders.since', { first: formatDate(first) });
   if (last) return t('orders.upTo', { last: formatDate(last) });
@@ -62,8 +59,7 @@ function describeDays(t: TFunction, { first, last }: Days): string | undefined {
 
 /** A filter that is on stays in sight, or the list would seem to have lost orders. A tap takes it off. */
 function FiltersInUse({ filters: { status, days }, onChange }: FiltersProps) {
-  const { t } = useTranslation();
-  const daysText = describeDays(t, days);
+  const daysText = describeDays(days);
   if (!status && !daysText) return null;
   return (
     <View style={layout.wrap}>
@@ -75,13 +71,12 @@ function FiltersInUse({ filters: { status, days }, onChange }: FiltersProps) {
 
 /** One line, until it is opened. */
 export function OrderFilters({ filters, onChange }: FiltersProps) {
-  const { t } = useTranslation();
-  const { textScale } = useTheme();
+  const { starts } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View style={layout.stack}>
       <View style={layout.wrap}>
-        <View style={[layout.start, { flexBasis: size.column * textScale }]}>
+        <View style={starts.column}>
           <SearchBox
             label={t('orders.search')}
             value={filters.search}

@@ -8,10 +8,10 @@ import {
   readOrder,
   subjectOf,
   type OrderWithState,
+  type Books,
   type OrderDetail,
 } from '@mill/core';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { t } from 'i18next';
 import { Banner } from '../../components/Banner';
 import { Card, Section } from '../../components/Card';
 import { FigureLine } from '../../components/FigureLine';
@@ -20,16 +20,18 @@ import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { useMembers, useMill, useRead, useWhyNot } from '../../data/queries';
+import { customerQuery, membersQuery, millQuery, useMembers, useMill, useWhyNot } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { readAhead, useRead } from '../../data/useRead';
 import { layout } from '../../design/layout';
 import { formatEntryTime } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { formatKg } from '../../i18n/weights';
+import { View } from '../../native/elements';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
 import { CustomerCard } from '../../shared/customers/CustomerRow';
 import { DeletedNotice } from '../../shared/entries/DeletedNotice';
-import { EntryHistory } from '../../shared/entries/EntryHistory';
+import { EntryHistory, historyQuery } from '../../shared/entries/EntryHistory';
 import { KIND_LOOKS } from '../../shared/entries/kindLooks';
 import { STATUS_LOOKS } from '../../shared/orders/OrderRow';
 import { describeRoundOff } from '../../shared/tender/tender';
@@ -38,7 +40,6 @@ import { WalkInDue } from './WalkInDue';
 import { yieldWarning } from './yieldWarning';
 
 function Warnings({ order }: Pick<OrderDetail, 'order'>) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const mill = useMill().data;
   const whyNot = useWhyNot(subjectOf('orders', order));
@@ -58,7 +59,6 @@ function Warnings({ order }: Pick<OrderDetail, 'order'>) {
 }
 
 function Facts({ order }: { order: OrderWithState }) {
-  const { t } = useTranslation();
   const author = useMembers().data?.find(({ id }) => id === order.createdBy);
   const isAssumed = isFlourAssumed(order);
   const flourOf = (grams: number) => (isAssumed ? t('order.about', { weight: formatKg(grams) }) : formatKg(grams));
@@ -93,7 +93,6 @@ function Facts({ order }: { order: OrderWithState }) {
 }
 
 function DeliveriesAndPayments({ order, deliveries, payments }: OrderDetail) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   if (!deliveries.length && !payments.length) return null;
   return (
@@ -126,10 +125,15 @@ function DeliveriesAndPayments({ order, deliveries, payments }: OrderDetail) {
   );
 }
 
+async function readWholeScreen(books: Books, id: string) {
+  const detail = await readOrder(books, id);
+  await readAhead(books, customerQuery(detail.order.customerId), millQuery, membersQuery, historyQuery('orders', id));
+  return detail;
+}
+
 export function OrderScreen({ route: { params } }: ScreenProps<'Order'>) {
-  const { t } = useTranslation();
   return (
-    <Loaded query={useRead(queryKeys.order(params.id), (books) => readOrder(books, params.id))}>
+    <Loaded query={useRead(queryKeys.order(params.id), (books) => readWholeScreen(books, params.id))}>
       {(detail) => {
         const { order } = detail;
         const { icon, tint } = STATUS_LOOKS[order.status];

@@ -1,10 +1,10 @@
 import { ALL_TIME, listOrders, rangeOfDays, type OrderLine, type OrderPlace } from '@mill/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { usePages } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { usePages } from '../../data/usePages';
 import { useNavigator, type TabRoutes } from '../../navigation/routes';
 import { OrderRow } from '../../shared/orders/OrderRow';
 import { PagedList } from '../../shared/PagedList';
@@ -13,7 +13,6 @@ import { OrderFilters, type Filters } from './OrderFilters';
 const orderRow = (order: OrderLine) => <OrderRow order={order} />;
 
 function OrderList({ firstStatus }: { firstStatus: Filters['status'] }) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const [filters, setFilters] = useState<Filters>({ status: firstStatus, search: '', days: {} });
   const { status, search, days } = filters;

@@ -1,16 +1,15 @@
 import { formatMoney, mayWrite, readWalkInJob, refundWalkIn, type OrderWithState } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { attempt } from '../../components/questions';
 import { useBooks } from '../../data/books';
-import { useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { useRead } from '../../data/useRead';
 import { useNavigator } from '../../navigation/routes';
 
 /** A walk-in has no balance, so the order says what is left, and offers to even it up however old it is. */
 export function WalkInDue({ order: { id, customerId, finishedAt } }: { order: OrderWithState }) {
-  const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
   const job = useRead(queryKeys.walkInJob(id), (books) => readWalkInJob(books, id)).data;

@@ -1,6 +1,6 @@
 import { expectedFlourGrams, QUANTITIES } from '@mill/core';
+import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { QuantityField } from '../../components/form/fields';
 import { soFar } from '../../components/form/schemas';
@@ -16,7 +16,6 @@ interface WeighedFlourFieldProps {
 
 /** Left blank, the flour is the expected weight, and is marked as not weighed. */
 export function WeighedFlourField({ name, label, wheatGrams, yieldBps }: WeighedFlourFieldProps) {
-  const { t } = useTranslation();
   const flourGrams = soFar(QUANTITIES.weight, useWatch({ name }) ?? '');
   const expected = wheatGrams && formatKg(expectedFlourGrams(wheatGrams, yieldBps));
   const warning = !!wheatGrams && yieldWarning(flourGrams, wheatGrams, yieldBps);

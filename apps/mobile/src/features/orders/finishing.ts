@@ -61,4 +61,9 @@ export function paymentFor(values: Finishing, till: Till): Giving['payment'] {
 export const needsName = (customerId: string, { job }: AmountsDue, payment: Tender | undefined) =>
   isWalkIn(customerId) && (payment ? settledPaiseOf(payment) : 0) < job;
 
-export const goHome = (navigator: ReturnType<typeof useNavigator>) => navigator.popTo('Tabs', { screen: 'Home' });
+export function goHome(navigator: ReturnType<typeof useNavigator>): void {
+  const isHomeUnderneath = !navigator.getState().routes[0]?.state?.index;
+  // Naming the tab draws all the tabs twice more.
+  if (isHomeUnderneath) navigator.popToTop();
+  else navigator.popTo('Tabs', { screen: 'Home' });
+}

@@ -1,15 +1,15 @@
 // What a new intake and a changed one have in common.
 import { chargePaiseOf, dayOf, formatMoney, QUANTITIES, roleRefusal, toTyped, type Mill, type Order } from '@mill/core';
+import { t } from 'i18next';
 import { useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { NoteField, QuantityField } from '../../components/form/fields';
 import { soFar, typedNote, typedQuantity } from '../../components/form/schemas';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
 import { layout } from '../../design/layout';
+import { View } from '../../native/elements';
 import { DayField } from '../../shared/days/dayFields';
 
 export const intakeSchema = z.object({
@@ -41,7 +41,6 @@ export function useTypedChargePaise(): number | undefined {
 }
 
 export function LiveCharge() {
-  const { t } = useTranslation();
   const chargePaise = useTypedChargePaise();
   const charge = chargePaise === undefined ? '—' : formatMoney(chargePaise);
   return (
@@ -61,13 +60,11 @@ export function LiveCharge() {
 }
 
 export function WheatField() {
-  const { t } = useTranslation();
   return <QuantityField name="wheatGrams" label={t('fields.wheat')} quantity={QUANTITIES.weight} autoFocus />;
 }
 
 /** `rate` is the one that staff get, as it would be typed. */
 export function IntakeDetails({ rate }: { rate: string }) {
-  const { t } = useTranslation();
   const { setValue } = useFormContext();
   const setsRate = !roleRefusal(useBooks().actor, 'reprice');
   // Staff cannot type a rate, so theirs follows a new one that a sync brings while the form is open.

@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import type { StackScreens } from '../../navigation/stackScreen';
 import { DeliveryFormScreen } from './DeliveryFormScreen';
 import { GiveFlourScreen } from './GiveFlourScreen';
@@ -6,12 +7,12 @@ import { IntakeFormScreen } from './IntakeFormScreen';
 import { OrderScreen } from './OrderScreen';
 
 export const ordersScreens: StackScreens = {
-  Order: { component: OrderScreen, title: (t) => t('titles.Order') },
-  IntakeForm: { component: IntakeFormScreen, title: (t, { id }) => t(id ? 'entry.correct' : 'titles.IntakeForm') },
-  GiveFlour: { component: GiveFlourScreen, title: (t) => t('giveFlour.title') },
-  GrindForm: { component: GrindFormScreen, title: (t) => t('titles.GrindForm') },
+  Order: { component: OrderScreen, title: () => t('titles.Order') },
+  IntakeForm: { component: IntakeFormScreen, title: ({ id }) => t(id ? 'entry.correct' : 'titles.IntakeForm') },
+  GiveFlour: { component: GiveFlourScreen, title: () => t('giveFlour.title') },
+  GrindForm: { component: GrindFormScreen, title: () => t('titles.GrindForm') },
   DeliveryForm: {
     component: DeliveryFormScreen,
-    title: (t, { id }) => t(id ? 'entry.correct' : 'titles.DeliveryForm'),
+    title: ({ id }) => t(id ? 'entry.correct' : 'titles.DeliveryForm'),
   },
 };

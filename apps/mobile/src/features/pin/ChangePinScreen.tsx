@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { z } from 'zod';
 import { Form } from '../../components/form/Form';
 import { FormMessage } from '../../components/form/useEntryForm';
@@ -7,7 +7,6 @@ import { useScreenForm } from '../../shared/useScreenForm';
 import { checkPin, NewPinFields, newPinSchema, PinField, typedPin } from './pinFields';
 
 export function ChangePinScreen() {
-  const { t } = useTranslation();
   const entryForm = useScreenForm({
     schema: z.object({ current: typedPin }).and(newPinSchema),
     initial: { current: '', pin: '', again: '' },

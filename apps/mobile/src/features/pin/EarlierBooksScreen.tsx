@@ -1,6 +1,6 @@
 import { isOwner } from '@mill/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Gateway } from '../../components/Gateway';
@@ -15,7 +15,6 @@ import type { ShelvedBooks } from '../../session/stored';
 import { PinForm } from './PinForm';
 
 export function EarlierBooksScreen({ earlier }: { earlier: ShelvedBooks }) {
-  const { t } = useTranslation();
   const session = useSession();
   const guard = keptPin(earlier.fileName);
   const hasPin = useStore(guard.store, (security) => security !== null);

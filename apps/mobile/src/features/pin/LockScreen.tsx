@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Gateway } from '../../components/Gateway';
 import { Notice } from '../../components/Notice';
@@ -9,7 +9,6 @@ import { SignInScreen } from '../../shared/signIn/SignInScreen';
 import { PinForm } from './PinForm';
 
 export function LockScreen() {
-  const { t } = useTranslation();
   const { account } = useSession();
   const [hasForgotten, setHasForgotten] = useState(false);
 

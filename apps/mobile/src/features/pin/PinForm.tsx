@@ -1,6 +1,6 @@
 import { countsOnlySeenTime } from '@mill/core';
+import { t } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
@@ -25,7 +25,6 @@ interface PinFormProps {
 
 /** Asks for a PIN, and shows its lockout. */
 export function PinForm({ guard, label, onAccepted, notice, children, ...button }: PinFormProps) {
-  const { t } = useTranslation();
   const { sync } = useSession();
   const security = useStore(guard.store);
   const isLockedOut = !!security?.lockoutLeftMs;

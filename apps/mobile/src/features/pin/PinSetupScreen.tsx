@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Banner } from '../../components/Banner';
 import { Form } from '../../components/form/Form';
 import { useEntryForm } from '../../components/form/useEntryForm';
@@ -9,7 +9,6 @@ import { useSession } from '../../session/sessionState';
 import { NewPinFields, newPinSchema } from './pinFields';
 
 export function PinSetupScreen() {
-  const { t } = useTranslation();
   const { otherPhoneCount } = useSession();
   const entryForm = useEntryForm({
     schema: newPinSchema,

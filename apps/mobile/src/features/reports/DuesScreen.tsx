@@ -1,8 +1,9 @@
 import { formatMoney, listDues, rangeOf, readDuesTotal } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Notice } from '../../components/Notice';
-import { usePages, useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { usePages } from '../../data/usePages';
+import { useRead } from '../../data/useRead';
 import { formatPeriod } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/routes';
 import { customerRow } from '../../shared/customers/CustomerRow';
@@ -11,7 +12,6 @@ import { ListTotal } from './ListTotal';
 
 /** The customers behind a dues figure, each with their balance at the period's start or end. */
 export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>) {
-  const { t } = useTranslation();
   const { period, edge, side } = params;
   const instant = rangeOf(period)[edge === 'opening' ? 'from' : 'until'];
   const pages = usePages(queryKeys.dues(instant, side), (books, offset?: number) =>

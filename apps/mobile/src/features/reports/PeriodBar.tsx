@@ -1,6 +1,6 @@
 import { containsDay, type Day, type Period } from '@mill/core';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { t } from 'i18next';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Chip, Toggle } from '../../components/Choices';
 import { Icon } from '../../components/Icon';
@@ -9,6 +9,7 @@ import { layout } from '../../design/layout';
 import { useTheme } from '../../design/theme';
 import { size, space } from '../../design/tokens';
 import { formatPeriodFrom } from '../../i18n/dates';
+import { View } from '../../native/elements';
 import { DayPicker } from '../../shared/days/DayPicker';
 
 interface PeriodBarProps {
@@ -22,8 +23,7 @@ interface PeriodBarProps {
 }
 
 export function PeriodBar({ period, shown, today, onShow, onStep, onUnit }: PeriodBarProps) {
-  const { t } = useTranslation();
-  const { colors, pageWidth, textScale } = useTheme();
+  const { edges, pageWidth, textScale } = useTheme();
   const { unit } = period;
   const isCurrent = containsDay(period, today);
   const title = formatPeriodFrom(today, shown);
@@ -36,7 +36,7 @@ export function PeriodBar({ period, shown, today, onShow, onStep, onUnit }: Peri
     onPress: () => onShow({ unit, day: today }),
   } as const;
   return (
-    <View style={[styles.bar, { borderColor: colors.border }]}>
+    <View style={[styles.bar, edges.border]}>
       <View style={layout.row}>
         <View style={layout.fill}>
           <Toggle label={t('reports.unit')} options={units} value={unit} onChange={onUnit} />

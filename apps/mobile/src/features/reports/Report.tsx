@@ -1,6 +1,6 @@
 import type { Day } from '@mill/core';
+import { t } from 'i18next';
 import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { attempt } from '../../components/questions';
 import { apartFromCash } from '../../data/figures';
@@ -28,7 +28,6 @@ interface ReportProps extends ReportData {
 }
 
 export function Report({ summary, mill, today, onOpenDay, onOpenFor }: ReportProps) {
-  const { t } = useTranslation();
   const { period } = summary;
   const { unit } = period;
   // The first screenful is drawn first, and what lies under it a moment later.

@@ -1,12 +1,13 @@
 import type { Day } from '@mill/core';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { useToday } from '../../data/today';
 import { layout } from '../../design/layout';
 import { space } from '../../design/tokens';
+import { View } from '../../native/elements';
 import { useNavigator } from '../../navigation/routes';
 import { useSyncStatus } from '../../session/syncRunner';
 import { describeLag } from '../../shared/sync/syncWords';

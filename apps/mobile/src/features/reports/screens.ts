@@ -3,6 +3,6 @@ import { DuesScreen } from './DuesScreen';
 import { FigureEntriesScreen } from './FigureEntriesScreen';
 
 export const reportsScreens: StackScreens = {
-  FigureEntries: { component: FigureEntriesScreen, title: (_, { title }) => title, isOwners: true },
-  Dues: { component: DuesScreen, title: (_, { title }) => title, isOwners: true },
+  FigureEntries: { component: FigureEntriesScreen, title: ({ title }) => title, isOwners: true },
+  Dues: { component: DuesScreen, title: ({ title }) => title, isOwners: true },
 };

@@ -1,5 +1,5 @@
 import type { CutPeriod, Takings } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { textOf, type Figure, type FigureName } from '../../data/figures';
 import { useNavigator } from '../../navigation/routes';
 
@@ -11,12 +11,9 @@ export function useOpenEntries(period: CutPeriod) {
 
 /** Gives a figure's label, its value and the tap that opens its entries, so the three cannot disagree. */
 export function useFigure(takings: Takings) {
-  const { t } = useTranslation();
   const open = useOpenEntries(takings.period);
-  return (
-    name: FigureName,
-    { label = t(`figures.${name}`), ...narrowing }: Omit<Figure, 'name'> & { label?: string } = {},
-  ) => {
+  return (name: FigureName, { label: ownLabel, ...narrowing }: Omit<Figure, 'name'> & { label?: string } = {}) => {
+    const label = ownLabel ?? t(`figures.${name}`);
     const figure = { name, ...narrowing };
     return { label, value: textOf(takings, figure), onPress: open(figure, label) };
   };

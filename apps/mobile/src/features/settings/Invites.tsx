@@ -1,21 +1,20 @@
 import { listOpenInvites, type Invite } from '@mill/core';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { t } from 'i18next';
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { attempt, confirm } from '../../components/questions';
 import { Text } from '../../components/Text';
-import { useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { useRead } from '../../data/useRead';
 import { layout } from '../../design/layout';
 import { formatDate } from '../../i18n/dates';
+import { View } from '../../native/elements';
 import { shareText } from '../../native/shareText';
 import { useSession } from '../../session/sessionState';
 import { TitledAction } from './TitledAction';
 import { useAskServer } from './useAskServer';
 
 export function Invites() {
-  const { t } = useTranslation();
   const { api, account } = useSession();
   const invites = useRead(queryKeys.invites(), listOpenInvites);
   const { askServer, isBusy } = useAskServer();

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/Text';
 import { changeSeat } from '../../session/session';
 import { useSession } from '../../session/sessionState';
@@ -7,7 +7,6 @@ import { JoinMillForm } from '../../shared/signIn/JoinMillForm';
 
 /** For someone who chose "I own a mill" by mistake. */
 export function JoinMillScreen() {
-  const { t } = useTranslation();
   const session = useSession();
   const { sync, account } = session;
   // Once the server has taken the code, a sync of these books would sign out someone who is still waiting for the reply.

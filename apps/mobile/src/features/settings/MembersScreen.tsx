@@ -1,13 +1,14 @@
 import { isOwner, type Member } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, Rule } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { confirm } from '../../components/questions';
-import { useFreshRead, useMembers } from '../../data/queries';
+import { useMembers } from '../../data/queries';
 import { useToday } from '../../data/today';
+import { useFreshRead } from '../../data/useRead';
 import { describeError, dotted } from '../../i18n/describe';
 import { useSession } from '../../session/sessionState';
 import { Invites } from './Invites';
@@ -16,7 +17,6 @@ import { TitledAction } from './TitledAction';
 import { useAskServer } from './useAskServer';
 
 export function MembersScreen() {
-  const { t } = useTranslation();
   const { api } = useSession();
   const today = useToday();
   const access = useFreshRead(() => Promise.all([api.listMembers(), api.listPhones()]));

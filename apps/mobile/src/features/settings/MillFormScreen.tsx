@@ -1,7 +1,5 @@
 import { editMill, QUANTITIES, readMillSettings, readUpiId, toTyped, type Mill } from '@mill/core';
 import { t } from 'i18next';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { ChoiceField, QuantityField, TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
@@ -9,9 +7,10 @@ import { typedName, typedQuantity } from '../../components/form/schemas';
 import { Loaded } from '../../components/Loaded';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
-import { useFreshRead } from '../../data/queries';
+import { useFreshRead } from '../../data/useRead';
 import { layout } from '../../design/layout';
 import { deviceTimeZone } from '../../native/device';
+import { View } from '../../native/elements';
 import { useScreenForm } from '../../shared/useScreenForm';
 import { distinctZones } from './distinctZones';
 
@@ -31,7 +30,6 @@ const schema = z.object({
 });
 
 function MillForm({ mill }: { mill: Mill }) {
-  const { t } = useTranslation();
   const books = useBooks();
   const entryForm = useScreenForm({
     schema,

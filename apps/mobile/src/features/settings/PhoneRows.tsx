@@ -1,6 +1,6 @@
 import type { Day, Phone } from '@mill/core';
+import { t } from 'i18next';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Rule } from '../../components/Card';
 import { confirm } from '../../components/questions';
@@ -15,7 +15,6 @@ export const describeSyncOf = ({ lastSyncedAt }: Pick<Phone, 'lastSyncedAt'>, to
 
 /** One person's phones, in the order that they signed in. */
 export function PhoneRows({ phones, onSignedOut }: { phones: Phone[]; onSignedOut(): unknown }) {
-  const { t } = useTranslation();
   const { api } = useSession();
   const today = useToday();
   const { askServer, isBusy } = useAskServer();

@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { useFreshRead } from '../../data/queries';
+import { useFreshRead } from '../../data/useRead';
 import { useSession } from '../../session/sessionState';
 import { PhoneRows } from './PhoneRows';
 
 export function PhonesScreen() {
-  const { t } = useTranslation();
   const { api, account } = useSession();
   const phones = useFreshRead(() => api.listPhones());
   return (

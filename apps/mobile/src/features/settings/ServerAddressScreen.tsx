@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { z } from 'zod';
 import { Form } from '../../components/form/Form';
 import { Text } from '../../components/Text';
@@ -8,7 +8,6 @@ import { ServerField, typedServer } from '../../shared/signIn/serverField';
 import { useScreenForm } from '../../shared/useScreenForm';
 
 export function ServerAddressScreen() {
-  const { t } = useTranslation();
   const session = useSession();
   const entryForm = useScreenForm({
     schema: z.object({ server: typedServer }),

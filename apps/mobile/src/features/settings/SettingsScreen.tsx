@@ -1,5 +1,5 @@
 import { formatPercent, formatRate, isOwner, isUnusedMill } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { FigureLine } from '../../components/FigureLine';
@@ -7,7 +7,8 @@ import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { useFreshRead, useMill } from '../../data/queries';
+import { useMill } from '../../data/queries';
+import { useFreshRead } from '../../data/useRead';
 import type { ScreenProps } from '../../navigation/routes';
 import { showOffer, useOffer } from '../../session/earlierBooks';
 import { useSession } from '../../session/sessionState';
@@ -15,7 +16,6 @@ import { LanguageChips } from '../../shared/LanguageChips';
 import { confirmSignOut } from '../../shared/signIn/confirmSignOut';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const { t } = useTranslation();
   const { account } = useSession();
   const owns = isOwner(account.actor);
   const mayJoin = useFreshRead(async (books) => owns && isUnusedMill(books)).data;

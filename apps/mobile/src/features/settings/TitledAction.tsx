@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { layout } from '../../design/layout';
+import { View } from '../../native/elements';
 
 interface TitledActionProps {
   title: string;

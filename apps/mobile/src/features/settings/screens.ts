@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import type { StackScreens } from '../../navigation/stackScreen';
 import { JoinMillScreen } from './JoinMillScreen';
 import { MembersScreen } from './MembersScreen';
@@ -7,10 +8,10 @@ import { ServerAddressScreen } from './ServerAddressScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 export const settingsScreens: StackScreens = {
-  Settings: { component: SettingsScreen, title: (t) => t('titles.Settings') },
-  Phones: { component: PhonesScreen, title: (t) => t('titles.Phones') },
-  ServerAddress: { component: ServerAddressScreen, title: (t) => t('titles.ServerAddress') },
-  MillForm: { component: MillFormScreen, title: (t) => t('titles.MillForm'), isOwners: true },
-  Members: { component: MembersScreen, title: (t) => t('titles.Members'), isOwners: true },
-  JoinMill: { component: JoinMillScreen, title: (t) => t('titles.JoinMill'), isOwners: true },
+  Settings: { component: SettingsScreen, title: () => t('titles.Settings') },
+  Phones: { component: PhonesScreen, title: () => t('titles.Phones') },
+  ServerAddress: { component: ServerAddressScreen, title: () => t('titles.ServerAddress') },
+  MillForm: { component: MillFormScreen, title: () => t('titles.MillForm'), isOwners: true },
+  Members: { component: MembersScreen, title: () => t('titles.Members'), isOwners: true },
+  JoinMill: { component: JoinMillScreen, title: () => t('titles.JoinMill'), isOwners: true },
 };

@@ -1,6 +1,6 @@
 import { QUANTITIES, toDecimal } from '@mill/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { httpApi } from '../../api/httpApi';
 import { Banner } from '../../components/Banner';
@@ -18,7 +18,6 @@ import type { Account } from '../../session/stored';
 import { JoinMillForm } from '../../shared/signIn/JoinMillForm';
 
 function CreateMillForm({ account }: { account: Account }) {
-  const { t } = useTranslation();
   const entryForm = useEntryForm({
     schema: z.object({ name: typedName, rate: typedQuantity(QUANTITIES.rate), displayName: typedName }),
     initial: { name: '', rate: '', displayName: '' },
@@ -41,7 +40,6 @@ function CreateMillForm({ account }: { account: Account }) {
 }
 
 export function ChooseMillScreen({ account, unsentAtRemoval }: { account: Account; unsentAtRemoval?: number }) {
-  const { t } = useTranslation();
   const [choice, setChoice] = useState<'create' | 'join'>();
   return (
     <Gateway

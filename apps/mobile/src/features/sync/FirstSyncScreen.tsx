@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Button } from '../../components/Button';
 import { Gateway } from '../../components/Gateway';
 import { Failure, Spinner } from '../../components/Loaded';
@@ -11,7 +11,6 @@ import { confirmSignOut } from '../../shared/signIn/confirmSignOut';
 import { DateQuestion } from '../../shared/sync/DateQuestion';
 
 function Fetching({ fraction }: { fraction: number | undefined }) {
-  const { t } = useTranslation();
   const title = t('sync.firstTitle');
   const isAllHere = fraction === 1;
   return (
@@ -28,7 +27,6 @@ function Fetching({ fraction }: { fraction: number | undefined }) {
 
 /** Half of the books would show wrong balances, so nothing opens until all of them are here. */
 export function FirstSyncScreen() {
-  const { t } = useTranslation();
   const { sync } = useSession();
   const { progress, failure } = useSyncStatus();
   return (

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { t } from 'i18next';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
@@ -7,13 +7,13 @@ import { Text } from '../../components/Text';
 import { layout } from '../../design/layout';
 import { useTheme } from '../../design/theme';
 import { radius, size, space } from '../../design/tokens';
+import { View } from '../../native/elements';
 import { useNavigator } from '../../navigation/routes';
 import { useSyncStatus } from '../../session/syncRunner';
 import { badgeOf } from '../../shared/sync/syncWords';
 
 export function SyncBadge() {
-  const { t } = useTranslation();
-  const { colors, pageWidth } = useTheme();
+  const { edges, pageWidth } = useTheme();
   const navigator = useNavigator();
   const { icon, label } = useSyncStatus(useShallow(badgeOf));
   return (
@@ -22,8 +22,8 @@ export function SyncBadge() {
       onPress={() => navigator.navigate('Sync')}
       style={styles.target}
     >
-      <View style={[styles.pill, { borderColor: colors.onHeader }]}>
-        <Icon name={icon} tone="onHeader" dp={size.smallIcon} />
+      <View style={[styles.pill, edges.onHeader]}>
+        <Icon name={icon} tone="onHeader" scale="small" />
         <Text variant="caption" tone="onHeader" fit={pageWidth / 5} style={layout.shrink}>
           {label}
         </Text>

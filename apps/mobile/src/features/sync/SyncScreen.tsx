@@ -1,5 +1,5 @@
 import { dismissRefusal, listRefusals, type Refusal } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
@@ -8,9 +8,9 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { attempt } from '../../components/questions';
 import { Text } from '../../components/Text';
-import { useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
 import { useToday } from '../../data/today';
+import { useRead } from '../../data/useRead';
 import { layout } from '../../design/layout';
 import { formatDateTime } from '../../i18n/dates';
 import { describeError, describeProblem } from '../../i18n/describe';
@@ -21,7 +21,6 @@ import { badgeOf, describeLastSync, describeProgress } from '../../shared/sync/s
 import { describeRefusedRow } from './refusalWords';
 
 function RefusalCard({ refusal }: { refusal: Refusal }) {
-  const { t } = useTranslation();
   const { books } = useSession();
   return (
     <Card style={layout.padded}>
@@ -41,7 +40,6 @@ function RefusalCard({ refusal }: { refusal: Refusal }) {
 }
 
 export function SyncScreen() {
-  const { t } = useTranslation();
   const { sync } = useSession();
   const status = useSyncStatus();
   const today = useToday();

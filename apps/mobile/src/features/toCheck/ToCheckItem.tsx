@@ -1,21 +1,19 @@
 import { isMendable, letStand, putRight, type Books, type EntryTable, type TableRow, type ToCheck } from '@mill/core';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { t } from 'i18next';
 import { Button, type ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { layout } from '../../design/layout';
-import { size } from '../../design/tokens';
 import { formatEntryDate } from '../../i18n/dates';
+import { View } from '../../native/elements';
 import { useNavigator } from '../../navigation/routes';
 import { openCorrection, openEntry } from '../../shared/entries/openEntry';
 import { wordsFor } from './itemWords';
 
 /** The forms that put an item right, where something must be typed. */
 function useFormsFor(item: ToCheck): Pick<ButtonProps, 'icon' | 'label' | 'onPress'>[] {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const entry = item.subject as TableRow<EntryTable>;
   const icon = 'pencil-outline';
@@ -36,7 +34,6 @@ interface ToCheckItemProps {
 }
 
 export function ToCheckItem({ item, settle }: ToCheckItemProps) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const forms = useFormsFor(item);
   const { says, details = [], mend, stand } = wordsFor(item);
@@ -62,7 +59,7 @@ export function ToCheckItem({ item, settle }: ToCheckItemProps) {
             </Text>
           ))}
         </View>
-        <Icon name="chevron-right" dp={size.smallIcon} />
+        <Icon name="chevron-right" scale="small" />
       </Tappable>
       <View style={layout.wrap}>
         {!!mend && isMendable(item) && (

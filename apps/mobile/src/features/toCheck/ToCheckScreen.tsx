@@ -1,13 +1,13 @@
 import { listToCheck, type Books } from '@mill/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { attempt } from '../../components/questions';
 import { useBooks } from '../../data/books';
-import { useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { useRead } from '../../data/useRead';
 import { ToCheckItem } from './ToCheckItem';
 
 /** The next item slides into a settled one's place. A second tap that lands this soon was not meant for it. */
@@ -15,7 +15,6 @@ const SECOND_TAP_MS = 600;
 
 /** Everything that may be wrong in the books, for the Owner to settle. */
 export function ToCheckScreen() {
-  const { t } = useTranslation();
   const books = useBooks();
   const [isSettling, setIsSettling] = useState(false);
   async function settle(work: (books: Books) => Promise<void>) {

@@ -1,10 +1,20 @@
+import type { Books } from '@mill/core';
 import { useCallback, type ComponentProps } from 'react';
 import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Form } from '../../components/form/Form';
+import { customerQuery } from '../../data/queries';
+import { readFirstPageAhead } from '../../data/usePages';
+import { readAhead, type Query } from '../../data/useRead';
 import { useNavigator } from '../../navigation/routes';
 import { useChosenCustomer } from './chosenCustomer';
-import { CustomerPicker } from './CustomerPicker';
+import { choicesQuery, CustomerPicker } from './CustomerPicker';
 import { CustomerCard } from './CustomerRow';
+
+/** What such a form starts with: the picker's first page, or the customer's card and `more`. */
+export function readStartAhead(books: Books, customerId: string, more: Query<unknown>[]) {
+  if (!customerId) return readFirstPageAhead(books, choicesQuery(''));
+  return readAhead(books, customerQuery(customerId), ...more);
+}
 
 /** A form with a `customerId`. It starts as the picker until it has one. */
 export function CustomerFirstForm<Typed extends FieldValues, Values extends FieldValues>({

@@ -1,11 +1,11 @@
 import { listRecentCustomers, WALK_IN_ID, type CustomerLine } from '@mill/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SearchBox } from '../../components/Input';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { usePages } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { usePages, type PagedQuery } from '../../data/usePages';
 import { useNavigator } from '../../navigation/routes';
 import { PagedList } from '../PagedList';
 import { useChosenCustomer } from './chosenCustomer';
@@ -20,12 +20,15 @@ interface CustomerPickerProps {
   otherThan?: Pick<CustomerLine, 'id' | 'name'>;
 }
 
+export const choicesQuery = (search: string, leftOutId?: string): PagedQuery<CustomerLine, number> => [
+  queryKeys.customerChoices(search, leftOutId),
+  (books, offset) => listRecentCustomers(books, search, offset, leftOutId),
+];
+
 export function CustomerPicker({ onPick, title, withoutWalkIn, otherThan }: CustomerPickerProps) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const [search, setSearch] = useState(otherThan?.name ?? '');
-  const key = otherThan ? queryKeys.otherCustomers(search, otherThan.id) : queryKeys.recentCustomers(search);
-  const pages = usePages(key, (books, offset?: number) => listRecentCustomers(books, search, offset, otherThan?.id));
+  const pages = usePages(...choicesQuery(search, otherThan?.id));
   const askerId = useChosenCustomer(onPick);
   // Above a name that was found, Walk-in would catch the tap that was meant for it.
   const showsWalkIn = !withoutWalkIn && (!search.trim() || pages.data?.length === 0);

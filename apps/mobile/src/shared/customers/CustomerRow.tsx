@@ -1,6 +1,5 @@
 import { formatMoney, isWalkIn, type CustomerLine } from '@mill/core';
-import { t as translate } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useCustomer } from '../../data/queries';
@@ -14,12 +13,12 @@ import { useNavigator } from '../../navigation/routes';
 export function customerLooks(customer: CustomerLine) {
   const { id, name, balancePaise, standing } = customer;
   const side = balancePaise > 0 ? 'owes' : 'advance';
-  const sideWords = translate(isWalkIn(id) ? `customers.walkInSides.${side}` : `balance.${side}`);
+  const sideWords = t(isWalkIn(id) ? `customers.walkInSides.${side}` : `balance.${side}`);
   return {
     icon: isWalkIn(id) ? 'walk' : 'account-outline',
     tint: standing === 'active' ? 'primary' : 'muted',
     title: customerNameOf(id, name),
-    subtitle: dotted(tellApart(customer), standing !== 'active' && translate(`standings.${standing}`)),
+    subtitle: dotted(tellApart(customer), standing !== 'active' && t(`standings.${standing}`)),
     figure: formatMoney(Math.abs(balancePaise)),
     figureTone: balancePaise > 0 ? 'accent' : balancePaise < 0 ? 'primary' : 'muted',
     underFigure: balancePaise ? sideWords : undefined,
@@ -46,7 +45,6 @@ interface CustomerCardProps {
 
 /** With no figure: that would be other strangers' money. */
 function WalkInRow({ id, onPress }: CustomerCardProps) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   return (
     <ListRow

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { t } from 'i18next';
 import { Button } from '../../components/Button';
 import { layout } from '../../design/layout';
+import { View } from '../../native/elements';
 import { useNavigator } from '../../navigation/routes';
 
 /** The counter's two jobs: taking wheat and taking money. */
 export function TakeButtons({ customerId }: { customerId?: string }) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   return (
     <View style={layout.wrap}>

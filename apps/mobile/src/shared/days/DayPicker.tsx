@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Modal } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -9,7 +9,6 @@ import { usePin } from '../../session/pin';
 
 /** The platform's calendar, with the app's own button and dialog. */
 export function DayPicker(props: DayPickerProps) {
-  const { t } = useTranslation();
   const { label, style, children } = props;
   const isLocked = usePin((pin) => pin.isLocked);
   return (

@@ -1,6 +1,6 @@
 import { daysOf, roleRefusal, type Day, type Period } from '@mill/core';
+import { t } from 'i18next';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { inputStyles, Labelled } from '../../components/Input';
 import { Text } from '../../components/Text';
@@ -25,9 +25,9 @@ export function DayButton({
   latest?: Day;
   onPick(day: Day): void;
 }) {
-  const { colors } = useTheme();
+  const { grounds, edges } = useTheme();
   const today = useToday();
-  const style = [inputStyles.frame, { borderColor: colors.outline, backgroundColor: colors.surface }];
+  const style = [inputStyles.frame, grounds.surface, edges.outline];
   return (
     <DayPicker
       label={day ? `${label}: ${text}` : label}
@@ -47,7 +47,6 @@ export function DayButton({
  * With `toPickIn` it starts empty, and its calendar opens in that month.
  */
 export function DayField({ toPickIn }: { toPickIn?: Period }) {
-  const { t } = useTranslation();
   const today = useToday();
   const { field, fieldState } = useController({ name: 'day' });
   const day: Day | undefined = field.value ?? (toPickIn ? undefined : today);

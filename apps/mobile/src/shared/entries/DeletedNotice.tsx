@@ -1,5 +1,5 @@
 import { bringBackEntry, type EntryTable, type Subject } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { attempt } from '../../components/questions';
@@ -7,7 +7,6 @@ import { useBooks } from '../../data/books';
 import { useWhyNot } from '../../data/queries';
 
 export function DeletedNotice({ entry }: { entry: Subject & { table: EntryTable } }) {
-  const { t } = useTranslation();
   const books = useBooks();
   const whyNot = useWhyNot(entry);
   return (

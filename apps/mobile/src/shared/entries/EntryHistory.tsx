@@ -1,20 +1,22 @@
 import { readHistory, type EntryTable } from '@mill/core';
+import { t } from 'i18next';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card, Rule, Section } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { query, useRead } from '../../data/useRead';
 import { layout } from '../../design/layout';
 import { formatDateTime } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
+import { View } from '../../native/elements';
 import { describeChange } from './changeWords';
+
+export const historyQuery = (table: EntryTable, id: string) =>
+  query(queryKeys.history(table, id), (books) => readHistory(books, table, id));
 
 /** Who changed or deleted an entry, when, and what it was before. Absent for one that was never changed. */
 export function EntryHistory({ table, id }: { table: EntryTable; id: string }) {
-  const { t } = useTranslation();
-  const { data: history = [] } = useRead(queryKeys.history(table, id), (books) => readHistory(books, table, id));
+  const { data: history = [] } = useRead(...historyQuery(table, id));
   const changes = history
     .map((change) => ({ ...change, lines: describeChange(change) }))
     .filter(({ lines }) => lines.length);

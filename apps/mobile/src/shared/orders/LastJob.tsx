@@ -10,24 +10,24 @@ import {
 } from '@mill/core';
 import { t } from 'i18next';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { Button } from '../../components/Button';
 import { attempt } from '../../components/questions';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useBooks } from '../../data/books';
-import { useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
 import { useToday } from '../../data/today';
+import { useRead } from '../../data/useRead';
 import { layout } from '../../design/layout';
 import { useTheme } from '../../design/theme';
-import { radius, size, space } from '../../design/tokens';
+import { radius, space } from '../../design/tokens';
 import { customerNameOf } from '../../i18n/customerName';
 import { formatShortDate } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { formatKg } from '../../i18n/weights';
+import { View } from '../../native/elements';
 import { showToast } from '../../native/toast';
 import { useNavigator } from '../../navigation/routes';
 import { describeRoundOff, formatRupees } from '../tender/tender';
@@ -68,10 +68,9 @@ function describeOwed({ customerId, customerName, owedPaise }: VisitOutcome): st
 }
 
 function VisitLine({ visit, day }: SavedJob) {
-  const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
-  const { colors, textScale } = useTheme();
+  const { grounds, starts } = useTheme();
   const today = useToday();
   const outcome = useRead(queryKeys.visit(visit), (books) => readVisit(books, visit)).data;
   if (!outcome?.stands) return null;
@@ -85,12 +84,12 @@ function VisitLine({ visit, day }: SavedJob) {
       showToast(t(visit.made.orders.length ? 'lastJob.undone' : 'lastJob.undoneGiving'));
     });
   return (
-    <View role="region" aria-label={t('lastJob.title')} style={[styles.line, { backgroundColor: colors.primaryTint }]}>
+    <View role="region" aria-label={t('lastJob.title')} style={[styles.line, grounds.primaryTint]}>
       <Tappable
         aria-live="polite"
         label={`${done}, ${dotted(owed, rounded, dated)}`}
         onPress={() => navigator.push('Order', { id: outcome.order.id })}
-        style={[layout.start, styles.words, { flexBasis: size.column * textScale }]}
+        style={[starts.column, styles.words]}
       >
         <Text variant="strong" tone="primary">
           {done}

@@ -1,5 +1,5 @@
 import { dayOf, formatMoney, type OrderLine, type OrderStatus } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useToday } from '../../data/today';
@@ -26,7 +26,6 @@ interface OrderRowProps {
 }
 
 export function OrderRow({ order, isCustomerKnown, givesFlour }: OrderRowProps) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const today = useToday();
   const { id, customerId, payment, unpaidPaise } = order;

@@ -1,5 +1,5 @@
 import { isApiFailure } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { z } from 'zod';
 import { httpApi } from '../../api/httpApi';
 import { TextField } from '../../components/form/fields';
@@ -10,7 +10,6 @@ import { finishSignIn } from '../../session/session';
 import type { Address, CodeSource } from './ContactForm';
 
 export function CodeForm({ server, contact, source }: Address & { source: CodeSource }) {
-  const { t } = useTranslation();
   const entryForm = useEntryForm({
     schema: z.object({ code: z.string().trim().min(1, t('signIn.enterCode')) }),
     initial: { code: '' },

@@ -1,6 +1,6 @@
 import { isApiFailure, type CodeDelivery } from '@mill/core';
+import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { httpApi } from '../../api/httpApi';
 import { Button } from '../../components/Button';
@@ -32,7 +32,6 @@ interface ContactFormProps {
 const [useCarriedAddress, useCarryAddress] = carriedOver<Address>();
 
 export function ContactForm({ known, isFixed, onCodeComing, children }: ContactFormProps) {
-  const { t } = useTranslation();
   const initial = useCarriedAddress() ?? { contact: known.contact ?? '', server: known.server ?? DEFAULT_SERVER };
   const { server } = initial;
   const [isServerShown, setIsServerShown] = useState(!typedServer.safeParse(server).success);

@@ -1,6 +1,6 @@
 import { isApiFailure, type WireRow } from '@mill/core';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { httpApi } from '../../api/httpApi';
 import { TextField } from '../../components/form/fields';
@@ -16,7 +16,6 @@ interface JoinMillFormProps {
 }
 
 export function JoinMillForm({ account, onJoined, children }: JoinMillFormProps) {
-  const { t } = useTranslation();
   const entryForm = useEntryForm({
     schema: z.object({ code: typedName, displayName: typedName }),
     initial: { code: '', displayName: '' },

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Gateway } from '../../components/Gateway';
 import { queryKeys } from '../../data/queryKeys';
@@ -17,7 +17,6 @@ interface SignInScreenProps {
 }
 
 export function SignInScreen({ notice, onlyAs, onBack }: SignInScreenProps) {
-  const { t } = useTranslation();
   const [asked, setAsked] = useState<Address>();
   const [source, setSource] = useState<CodeSource>();
   const shelf = useQuery({ queryKey: queryKeys.shelf(), queryFn: readShelf, gcTime: 0 });

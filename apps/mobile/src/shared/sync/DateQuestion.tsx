@@ -1,5 +1,5 @@
 import { DateDisputeError, dateDisputeIn, dayOf, settleDateDispute } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { attempt } from '../../components/questions';
@@ -12,14 +12,13 @@ import { useSyncStatus } from '../../session/syncRunner';
 
 /** Shown while the phone and the server disagree by days, and nothing tells which of them is right. */
 export function DateQuestion() {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { edges } = useTheme();
   const { books, sync } = useSession();
   const dispute = useSyncStatus(({ failure }) => failure) instanceof DateDisputeError && dateDisputeIn(books);
   if (!dispute) return null;
   const choose = (side: 'phone' | 'server') => attempt(() => settleDateDispute(books, side).then(() => sync.syncNow()));
   return (
-    <Card role="alert" style={[layout.padded, { borderColor: colors.accent }]}>
+    <Card role="alert" style={[layout.padded, edges.accent]}>
       <Text role="heading" variant="section" fit>
         {t('dateQuestion.title')}
       </Text>

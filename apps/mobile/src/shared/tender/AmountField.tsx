@@ -1,17 +1,16 @@
 import { formatMoney, nearestDue, QUANTITIES, type DueName } from '@mill/core';
+import { t } from 'i18next';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Chip } from '../../components/Choices';
 import { QuantityField } from '../../components/form/fields';
 import { soFar } from '../../components/form/schemas';
 import { Text } from '../../components/Text';
 import { layout } from '../../design/layout';
+import { View } from '../../native/elements';
 import { describeRoundOff, typedTender, type Till } from './tender';
 
 /** Near what is due, one tap rounds the rest off. */
 export function RoundOff({ till }: { till: Till }) {
-  const { t } = useTranslation();
   const { setValue } = useFormContext();
   const [typed, roundsTo] = useWatch({ name: ['amountPaise', 'roundsTo'] });
   const amountPaise = soFar(QUANTITIES.amount, typed) ?? 0;

@@ -1,11 +1,11 @@
 import { formatMoney, proposedTender, QUANTITIES, toTyped, type DueName, type Method } from '@mill/core';
+import { t } from 'i18next';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Chip } from '../../components/Choices';
 import { MethodField } from '../../components/form/fields';
 import { soFar } from '../../components/form/schemas';
 import { layout } from '../../design/layout';
+import { View } from '../../native/elements';
 import { AmountField } from './AmountField';
 import type { Till } from './tender';
 
@@ -18,7 +18,6 @@ interface PaymentFieldsProps {
 
 /** The amount and method of a form that ends in Save. A chip fills in what is due: whole rupees for cash, else exactly. */
 export function PaymentFields({ label, till, withoutChips }: PaymentFieldsProps) {
-  const { t } = useTranslation();
   const { setValue, getValues } = useFormContext();
   const method: Method = useWatch({ name: 'method' });
   const proposedPaise = (due: DueName, by: Method) =>

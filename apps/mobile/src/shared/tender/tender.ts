@@ -14,8 +14,8 @@ import {
 } from '@mill/core';
 import { t } from 'i18next';
 import { z } from 'zod';
-import { useRead } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
+import { query } from '../../data/useRead';
 
 /** What is due, and how far the person at the counter may round it. */
 export interface Till {
@@ -26,8 +26,8 @@ export interface Till {
 export const rounderFor = ({ actor }: Books, mill: Mill): Rounder => ({ actor, limitPaise: mill.roundOffLimitPaise });
 
 /** `paymentId` is the payment that is being changed, which counts as not yet made. */
-export const usePayersDues = (payer: Payer, paymentId?: string) =>
-  useRead(queryKeys.payersDues(payer, paymentId), (books) => readPayersDues(books, payer, paymentId)).data;
+export const duesQuery = (payer: Payer, paymentId?: string) =>
+  query(queryKeys.payersDues(payer, paymentId), (books) => readPayersDues(books, payer, paymentId));
 
 /** A form's `roundsTo`: the due that its amount is agreed to settle. Only a tap sets it, and typing clears it. */
 export const roundsToSchema = z.enum(DUE_NAMES).nullable();

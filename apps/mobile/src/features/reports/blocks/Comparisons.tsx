@@ -1,5 +1,5 @@
 import type { Comparison, Summary } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { FigureLine } from '../../../components/FigureLine';
 import { Panel } from '../../../components/Panel';
 import { StatGrid } from '../../../components/StatGrid';
@@ -23,7 +23,6 @@ const toneOf = (change: number): Tone => (change ? (change > 0 ? 'primary' : 'ac
 
 /** Three changes at a glance. Unfolded, the earlier figures themselves. Each opens the earlier period's entries. */
 function ComparisonStrip({ comparison }: { comparison: Comparison }) {
-  const { t } = useTranslation();
   const { span, earlier, change } = comparison;
   const open = useOpenEntries(span);
   const named = (name: Compared) => ({ label: t(`figures.${name}`), onPress: open({ name }, t(`figures.${name}`)) });

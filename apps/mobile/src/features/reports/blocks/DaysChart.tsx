@@ -1,12 +1,13 @@
 import { formatMoney, type DayTotals } from '@mill/core';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { t } from 'i18next';
+import { StyleSheet } from 'react-native';
 import { lengthOf } from '../../../components/Bar';
 import { Text } from '../../../components/Text';
 import { layout } from '../../../design/layout';
 import { useTheme } from '../../../design/theme';
 import { size, space } from '../../../design/tokens';
 import { formatShortDate } from '../../../i18n/dates';
+import { View } from '../../../native/elements';
 
 type Series = 'payments' | 'expenses';
 
@@ -22,8 +23,7 @@ function peakOf(days: DayTotals[], series: Series) {
 
 /** Payments rise from the line and expenses hang under it, on one scale, so they differ by more than colour. */
 export function DaysChart({ days }: { days: DayTotals[] }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { grounds } = useTheme();
   const peaks = { payments: peakOf(days, 'payments'), expenses: peakOf(days, 'expenses') };
   const isBroken = peaks.payments.paise > 0 && peaks.expenses.paise > TOWERING * peaks.payments.paise;
   const reachPaise = {
@@ -33,13 +33,13 @@ export function DaysChart({ days }: { days: DayTotals[] }) {
   const spanPaise = reachPaise.payments + reachPaise.expenses;
   if (!spanPaise) return null;
 
-  const bars = (series: Series, backgroundColor: string) => (
+  const bars = (series: Series, ground: 'primary' | 'accent') => (
     <View style={[styles.side, styles[series], { height: (HEIGHT * reachPaise[series]) / spanPaise }]}>
       {days.map((day, place) => {
         const [paise, reach] = [day[`${series}Paise`], reachPaise[series]];
         return (
-          <View key={place} style={[styles.bar, { backgroundColor, height: lengthOf(Math.min(paise, reach), reach) }]}>
-            {paise > reach && <View style={[styles.gap, { backgroundColor: colors.surface }]} />}
+          <View key={place} style={[styles.bar, grounds[ground], { height: lengthOf(Math.min(paise, reach), reach) }]}>
+            {paise > reach && <View style={[styles.gap, grounds.surface]} />}
           </View>
         );
       })}
@@ -61,9 +61,9 @@ export function DaysChart({ days }: { days: DayTotals[] }) {
     >
       {!!above && <Text variant="caption" tone="primary" fit>{`▲ ${above}`}</Text>}
       <View>
-        {bars('payments', colors.primary)}
-        <View style={[styles.axis, { backgroundColor: colors.outline }]} />
-        {bars('expenses', colors.accent)}
+        {bars('payments', 'primary')}
+        <View style={[styles.axis, grounds.outline]} />
+        {bars('expenses', 'accent')}
         <View style={styles.ends}>
           {[days[0]!, days[days.length - 1]!].map(({ day }) => (
             <Text key={day} variant="caption" tone="muted">

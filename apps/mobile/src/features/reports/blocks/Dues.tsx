@@ -1,6 +1,6 @@
 import { formatMoney, type Summary } from '@mill/core';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { t } from 'i18next';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/Choices';
 import { FigureLine } from '../../../components/FigureLine';
 import { Panel } from '../../../components/Panel';
@@ -8,6 +8,7 @@ import { Stat } from '../../../components/Stat';
 import { amountOf } from '../../../data/figures';
 import { layout } from '../../../design/layout';
 import { space } from '../../../design/tokens';
+import { View } from '../../../native/elements';
 import { useNavigator, type Routes } from '../../../navigation/routes';
 import { useFigure } from '../useFigure';
 
@@ -25,7 +26,6 @@ const MOVES = [
 ] as const;
 
 export function Dues({ summary }: { summary: Summary }) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const figure = useFigure(summary);
   const { period, dues } = summary;

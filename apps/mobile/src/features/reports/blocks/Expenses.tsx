@@ -1,12 +1,11 @@
 import { CATEGORIES, formatShare, type Summary } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Bar } from '../../../components/Bar';
 import { Panel } from '../../../components/Panel';
 import { StatGrid } from '../../../components/StatGrid';
 import { useFigure } from '../useFigure';
 
 export function Expenses({ summary }: { summary: Summary }) {
-  const { t } = useTranslation();
   const figure = useFigure(summary);
   const { expensesByCategory: spent, expensesPaise } = summary;
   const categories = CATEGORIES.filter((category) => spent[category] > 0).sort((a, b) => spent[b] - spent[a]);

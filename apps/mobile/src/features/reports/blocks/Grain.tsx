@@ -1,5 +1,5 @@
 import { formatMoney, formatPercent, isYieldUnusual, type Summary } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { FigureLine } from '../../../components/FigureLine';
 import { Panel } from '../../../components/Panel';
 import { StatGrid } from '../../../components/StatGrid';
@@ -8,7 +8,6 @@ import { formatKg } from '../../../i18n/weights';
 import { useFigure } from '../useFigure';
 
 function Yield({ summary }: { summary: Summary }) {
-  const { t } = useTranslation();
   const figure = useFigure(summary);
   const { yieldBps, expectedYieldBps, weighedFlourGrams, weighedWheatGrams, unweighedFlourGrams } = summary;
   if (yieldBps === null || expectedYieldBps === null) return null;
@@ -26,7 +25,6 @@ function Yield({ summary }: { summary: Summary }) {
 }
 
 function GrainLines({ summary }: { summary: Summary }) {
-  const { t } = useTranslation();
   const figure = useFigure(summary);
   const { orders, cancelledOrders, unweighedFlourGrams, wheatGroundGrams } = summary;
   const flourNote = dotted(
@@ -45,7 +43,6 @@ function GrainLines({ summary }: { summary: Summary }) {
 
 /** A day has no figures for each kg, since one bill pays for a month of grinding. */
 export function Grain({ summary }: { summary: Summary }) {
-  const { t } = useTranslation();
   const figure = useFigure(summary);
   const { period, perKg, orders, cancelledOrders, wheatGroundGrams } = summary;
   if (!orders && !cancelledOrders && !wheatGroundGrams) return null;

@@ -1,12 +1,13 @@
 import { formatMoney, type Summary } from '@mill/core';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { t } from 'i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card, Rule } from '../../../components/Card';
 import { StatGrid } from '../../../components/StatGrid';
 import { layout } from '../../../design/layout';
 import { useTheme } from '../../../design/theme';
 import { space } from '../../../design/tokens';
+import { View } from '../../../native/elements';
 import { useFigure } from '../useFigure';
 
 interface HeadlineProps {
@@ -17,15 +18,14 @@ interface HeadlineProps {
 
 /** The six totals that answer "how did we do?". */
 export function Headline({ summary, onAddExpense, onShare }: HeadlineProps) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { grounds } = useTheme();
   const figure = useFigure(summary);
   const { netPaise, paymentsPaise, refundsPaise } = summary;
   const toneOf = (paise: number) => (paise < 0 ? 'accent' : 'primary');
   const refundsNote = refundsPaise > 0 && t('reports.afterRefunds', { amount: formatMoney(refundsPaise) });
   return (
     <Card role="region" aria-label={t('reports.totals')}>
-      <View style={[styles.band, { backgroundColor: colors.surfaceMuted }]}>
+      <View style={[styles.band, grounds.surfaceMuted]}>
         <StatGrid
           variant="title"
           stats={[

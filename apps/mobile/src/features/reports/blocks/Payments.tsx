@@ -1,11 +1,12 @@
 import { formatMoney, type Summary } from '@mill/core';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FigureLine } from '../../../components/FigureLine';
 import { Text } from '../../../components/Text';
 import { apartFromCash } from '../../../data/figures';
 import { space } from '../../../design/tokens';
+import { View } from '../../../native/elements';
 import { useFigure } from '../useFigure';
 
 function Group({ title, lines }: { title: string; lines: ReactNode[] }) {
@@ -22,7 +23,6 @@ function Group({ title, lines }: { title: string; lines: ReactNode[] }) {
 
 /** Who should hand in what, and the money that went round the drawer. */
 export function Payments({ summary }: { summary: Summary }) {
-  const { t } = useTranslation();
   const figure = useFigure(summary);
   const { takers, refundsPaise } = summary;
   const takerLines = takers.map(({ memberId, name, cashPaise }) => (

@@ -1,5 +1,5 @@
 import type { Period } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import type { ButtonProps } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -27,7 +27,6 @@ function Tile({ icon, label, onPress }: Pick<ButtonProps, 'icon' | 'label' | 'on
 
 /** The books themselves: to read here, to give the accountant, or to keep safe. */
 export function Records({ period, onOpenAccountant }: { period: Period; onOpenAccountant(): void }) {
-  const { t } = useTranslation();
   const books = useBooks();
   const open = useOpenEntries(period);
   const entries = t(`reports.${period.unit}.entries`);

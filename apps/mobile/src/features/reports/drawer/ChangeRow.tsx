@@ -1,11 +1,11 @@
 import { formatMoney, type EntryFacts, type ListedChange } from '@mill/core';
 import { t } from 'i18next';
-import { View } from 'react-native';
 import { FigureLine } from '../../../components/FigureLine';
 import { useTheme } from '../../../design/theme';
 import { formatShortDate, formatShortDateTime } from '../../../i18n/dates';
 import { dotted } from '../../../i18n/describe';
 import { formatKg } from '../../../i18n/weights';
+import { View } from '../../../native/elements';
 import { useNavigator } from '../../../navigation/routes';
 import { describeRoundOff } from '../../../shared/entries/amountWords';
 import { describeChange } from '../../../shared/entries/changeWords';
@@ -30,7 +30,7 @@ function detailsOf(change: ListedChange): string[] {
 
 export function ChangeRow({ change }: { change: ListedChange }) {
   const navigator = useNavigator();
-  const { colors } = useTheme();
+  const { grounds } = useTheme();
   const { entry, along, at, byName } = change;
   const when = formatShortDateTime(at);
   const lines = [
@@ -40,7 +40,7 @@ export function ChangeRow({ change }: { change: ListedChange }) {
     byName ? t('changes.doneBy', { name: byName, when }) : when,
   ];
   return (
-    <View style={{ backgroundColor: colors.surface }}>
+    <View style={grounds.surface}>
       <FigureLine
         isRuled
         label={t(`changes.kinds.${change.kind}`)}

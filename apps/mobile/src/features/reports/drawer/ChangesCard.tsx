@@ -1,5 +1,5 @@
 import { formatCount, type Summary } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Card } from '../../../components/Card';
 import { FigureLine } from '../../../components/FigureLine';
 import { dotted } from '../../../i18n/describe';
@@ -7,7 +7,6 @@ import { useNavigator } from '../../../navigation/routes';
 import { effectOf, personOf } from './effectWords';
 
 export function ChangesCard({ summary: { period, changes } }: { summary: Summary }) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   if (!changes) return null;
   const counts = changes.people.map(({ name, count }) =>

@@ -9,12 +9,13 @@ import {
   type Period,
   type PersonChanges,
 } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Card, Heading, Section } from '../../../components/Card';
 import { FigureLine } from '../../../components/FigureLine';
 import { Notice } from '../../../components/Notice';
-import { usePages, useRead } from '../../../data/queries';
 import { queryKeys } from '../../../data/queryKeys';
+import { usePages } from '../../../data/usePages';
+import { useRead } from '../../../data/useRead';
 import { formatPeriod } from '../../../i18n/dates';
 import { useNavigator, type ScreenProps } from '../../../navigation/routes';
 import { describeRoundOff } from '../../../shared/entries/amountWords';
@@ -25,7 +26,6 @@ import { effectOf, personOf } from './effectWords';
 
 /** With a filter, only that line of the person's. */
 function Person({ person, period, filter }: { person: PersonChanges; period: Period; filter?: ChangeFilter }) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const kinds = person.kinds.filter(({ kind }) => !filter || kind === filter.kind);
   const open = ({ kind }: Pick<ChangeFilter, 'kind'>) =>
@@ -48,7 +48,6 @@ function Person({ person, period, filter }: { person: PersonChanges; period: Per
 }
 
 function People({ changes, period, filter }: { changes?: Changes | null; period: Period; filter?: ChangeFilter }) {
-  const { t } = useTranslation();
   const people = changes?.people.filter(({ memberId }) => !filter || memberId === filter.by);
   return (
     <>
@@ -71,7 +70,6 @@ const row = (change: ListedChange) => <ChangeRow change={change} />;
 
 /** A period's deleted, changed, back-dated and rounded-off entries, under each person's totals. */
 export function ChangesScreen({ route: { params } }: ScreenProps<'Changes'>) {
-  const { t } = useTranslation();
   const { period, filter } = params;
   const changes = useRead(queryKeys.changes(period), (books) => readChanges(books, period)).data;
   const pages = usePages(queryKeys.changeList(period, filter), (books, offset?: number) =>

@@ -1,17 +1,17 @@
 import { formatMoney, isCashMove, readClosingDay, type ClosingDay, type DrawerDay, type DrawerKind } from '@mill/core';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { t } from 'i18next';
 import { Banner } from '../../../components/Banner';
 import { Button, type ButtonProps } from '../../../components/Button';
 import { Card, Section } from '../../../components/Card';
 import { FigureLine } from '../../../components/FigureLine';
 import { Loaded } from '../../../components/Loaded';
 import { Page } from '../../../components/Page';
-import { useRead } from '../../../data/queries';
 import { queryKeys } from '../../../data/queryKeys';
 import { useToday } from '../../../data/today';
+import { useRead } from '../../../data/useRead';
 import { layout } from '../../../design/layout';
 import { formatPeriodFrom } from '../../../i18n/dates';
+import { View } from '../../../native/elements';
 import { useNavigator, type ScreenProps } from '../../../navigation/routes';
 import { useSyncStatus } from '../../../session/syncRunner';
 import { describeLag } from '../../../shared/sync/syncWords';
@@ -33,7 +33,6 @@ function DaySum({ drawer }: { drawer: DrawerDay }) {
 }
 
 function Counted({ drawer: { day, count, leftPaise } }: { drawer: DrawerDay }) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const flowTerms = useFlowTerms();
   if (!count) return null;
@@ -59,7 +58,6 @@ function Counted({ drawer: { day, count, leftPaise } }: { drawer: DrawerDay }) {
 }
 
 function Actions({ drawer }: { drawer: DrawerDay }) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const { day, base, count } = drawer;
   const today = useToday();
@@ -91,7 +89,6 @@ function Actions({ drawer }: { drawer: DrawerDay }) {
 }
 
 function Records({ drawer: { base, count }, records }: ClosingDay) {
-  const { t } = useTranslation();
   if (!records.length) return null;
   return (
     <Section title={t('drawer.records')}>
@@ -106,7 +103,6 @@ function Records({ drawer: { base, count }, records }: ClosingDay) {
 }
 
 export function CloseDayScreen({ route: { params } }: ScreenProps<'CloseDay'>) {
-  const { t } = useTranslation();
   const { day } = params;
   const today = useToday();
   const closing = useRead(queryKeys.closingDay(day), (books) => readClosingDay(books, day));

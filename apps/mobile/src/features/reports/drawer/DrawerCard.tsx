@@ -1,6 +1,6 @@
 import { formatMoney, type DrawerDay, type DrawerMonth, type Period, type Summary } from '@mill/core';
+import { t } from 'i18next';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FigureLine } from '../../../components/FigureLine';
@@ -27,7 +27,6 @@ const Terms = ({ stats }: { stats: StatProps[] }) => (
 );
 
 function DayDrawer({ drawer }: { drawer: DrawerDay }) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const { day, count, leftPaise } = drawer;
   const onPress = () => navigator.push('CloseDay', { day });
@@ -60,7 +59,6 @@ function DayDrawer({ drawer }: { drawer: DrawerDay }) {
 const NAMED_DAYS = 3;
 
 function UnevenLine({ drawer, period }: { drawer: DrawerMonth; period: Period }) {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const { checkedDays, unevenDays, overPaise } = drawer;
   const label = t('drawer.month.uneven');
@@ -96,7 +94,6 @@ function MonthDrawer({ drawer, period, byMethod }: Pick<Summary, 'period' | 'byM
 type DrawerCardProps = { summary: Summary } & Pick<ComponentProps<typeof Panel>, 'fold'>;
 
 export function DrawerCard({ summary: { drawer, period, byMethod }, fold }: DrawerCardProps) {
-  const { t } = useTranslation();
   const carriedFrom = drawer.unit === 'day' && isMorningWorkedOut(drawer) && drawer.base;
   return (
     <Panel

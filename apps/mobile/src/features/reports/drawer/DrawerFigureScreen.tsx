@@ -6,11 +6,12 @@ import {
   type Entry,
   type EntryPlace,
 } from '@mill/core';
+import { t } from 'i18next';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
-import { usePages, useRead } from '../../../data/queries';
 import { queryKeys } from '../../../data/queryKeys';
+import { usePages } from '../../../data/usePages';
+import { useRead } from '../../../data/useRead';
 import { formatPeriod } from '../../../i18n/dates';
 import type { ScreenProps } from '../../../navigation/routes';
 import { EntryRow } from '../../../shared/entries/EntryRow';
@@ -20,7 +21,6 @@ import { RecordRow } from './RecordRow';
 
 /** The entries behind one of the drawer's figures, under that figure as it stands now. */
 export function DrawerFigureScreen({ route: { params: figure } }: ScreenProps<'DrawerFigure'>) {
-  const { t } = useTranslation();
   const { period, side } = figure;
   const totalPaise = useRead(queryKeys.drawerFigure(figure), (books) => readDrawerFigure(books, figure)).data;
   const pages = usePages(queryKeys.drawerFigureList(figure), (books, after?: EntryPlace) =>

@@ -12,9 +12,9 @@ import {
   type DrawerKind,
   type DrawerRecord,
 } from '@mill/core';
+import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../../components/Button';
 import { Card, Heading } from '../../../components/Card';
@@ -25,9 +25,10 @@ import { soFar, typedNote, typedQuantity } from '../../../components/form/schema
 import { Loaded } from '../../../components/Loaded';
 import { attempt, confirm } from '../../../components/questions';
 import { useBooks } from '../../../data/books';
-import { useRead, useRowToCorrect } from '../../../data/queries';
+import { useRowToCorrect } from '../../../data/queries';
 import { queryKeys } from '../../../data/queryKeys';
 import { useToday } from '../../../data/today';
+import { useRead } from '../../../data/useRead';
 import { formatPeriodFrom } from '../../../i18n/dates';
 import { showToast } from '../../../native/toast';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -36,7 +37,6 @@ import { verdictOf } from './drawerWords';
 
 /** Short or over, as the count is typed. */
 function CountSoFar({ expectedPaise }: { expectedPaise: number }) {
-  const { t } = useTranslation();
   const countedPaise = soFar(drawerAmountOf('count'), useWatch({ name: 'amountPaise' }));
   return (
     <Card>
@@ -47,7 +47,6 @@ function CountSoFar({ expectedPaise }: { expectedPaise: number }) {
 }
 
 function DeleteButton({ id, onDeleted }: { id: string; onDeleted(): void }) {
-  const { t } = useTranslation();
   const books = useBooks();
   const button = { icon: 'delete-outline', kind: 'danger', label: t('common.delete') } as const;
   async function remove() {
@@ -74,7 +73,6 @@ interface DrawerFormProps {
 }
 
 function DrawerForm({ kind, drawer, record, onDeleted }: DrawerFormProps) {
-  const { t } = useTranslation();
   const books = useBooks();
   const newId = useNewId();
   const today = useToday();

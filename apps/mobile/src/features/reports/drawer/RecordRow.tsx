@@ -1,5 +1,5 @@
 import { bringBackDrawerRecord, dayOf, formatMoney, type DrawerKind, type DrawerRecord } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { attempt, confirm } from '../../../components/questions';
@@ -17,7 +17,6 @@ export const RECORD_ICONS: Record<DrawerKind, IconName> = {
 
 /** Opens a record to change it, or offers to bring a deleted one back. */
 export function useOpenRecord() {
-  const { t } = useTranslation();
   const books = useBooks();
   const navigator = useNavigator();
   return async ({ id, kind, madeAt, deleted }: DrawerRecord) => {
@@ -32,7 +31,6 @@ export function useOpenRecord() {
 }
 
 export function RecordRow({ record, isReplaced }: { record: DrawerRecord; isReplaced?: boolean }) {
-  const { t } = useTranslation();
   const open = useOpenRecord();
   const { kind, amountPaise, madeAt, dayOnly, note, deleted, history } = record;
   const firstPaise = (history?.find(({ field }) => field === 'amountPaise')?.value ?? amountPaise) as number;

@@ -1,12 +1,12 @@
 import { formatMoney, readDrawerMonth } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Loaded } from '../../../components/Loaded';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
-import { useRead } from '../../../data/queries';
 import { queryKeys } from '../../../data/queryKeys';
+import { useRead } from '../../../data/useRead';
 import { formatPeriod, formatWeekday } from '../../../i18n/dates';
 import { dotted } from '../../../i18n/describe';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -15,7 +15,6 @@ import { describeMonthOver, describeOver, toneOfOver } from './drawerWords';
 
 /** The days of a month that were short or over, under their sum. */
 export function UnevenDaysScreen({ route: { params }, navigation }: ScreenProps<'UnevenDays'>) {
-  const { t } = useTranslation();
   const { period } = params;
   const month = useRead(queryKeys.drawerMonth(period.day), (books) => readDrawerMonth(books, period.day));
   return (

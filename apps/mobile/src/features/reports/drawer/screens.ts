@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import type { StackScreens } from '../../../navigation/stackScreen';
 import { ChangesScreen } from './ChangesScreen';
 import { CloseDayScreen } from './CloseDayScreen';
@@ -6,13 +7,13 @@ import { DrawerFormScreen } from './DrawerFormScreen';
 import { UnevenDaysScreen } from './UnevenDaysScreen';
 
 export const drawerScreens: StackScreens = {
-  CloseDay: { component: CloseDayScreen, title: (t) => t('drawer.close'), isOwners: true },
+  CloseDay: { component: CloseDayScreen, title: () => t('drawer.close'), isOwners: true },
   DrawerForm: {
     component: DrawerFormScreen,
-    title: (t, { id, kind }) => t(id ? `drawer.kinds.${kind}` : `drawer.actions.${kind}`),
+    title: ({ id, kind }) => t(id ? `drawer.kinds.${kind}` : `drawer.actions.${kind}`),
     isOwners: true,
   },
-  DrawerFigure: { component: DrawerFigureScreen, title: (t, { flow }) => t(`drawer.flows.${flow}`), isOwners: true },
-  UnevenDays: { component: UnevenDaysScreen, title: (t) => t('drawer.month.uneven'), isOwners: true },
-  Changes: { component: ChangesScreen, title: (t) => t('changes.title'), isOwners: true },
+  DrawerFigure: { component: DrawerFigureScreen, title: ({ flow }) => t(`drawer.flows.${flow}`), isOwners: true },
+  UnevenDays: { component: UnevenDaysScreen, title: () => t('drawer.month.uneven'), isOwners: true },
+  Changes: { component: ChangesScreen, title: () => t('changes.title'), isOwners: true },
 };

@@ -1,6 +1,6 @@
 // The terms of the drawer's sums, each with the tap that opens what is behind it.
 import { type CashFlow, type DrawerDay, type DrawerFigure, type Flows } from '@mill/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import type { Tone } from '../../../design/tokens';
 import { useNavigator } from '../../../navigation/routes';
 import { dayBefore, describeMorning, flowLines } from './drawerWords';
@@ -28,7 +28,6 @@ export function useFlowTerms() {
 
 /** Morning cash + cash in − cash out, which come to what should be in the drawer. */
 export function useDayTerms(drawer: DrawerDay): Term[] {
-  const { t } = useTranslation();
   const navigator = useNavigator();
   const flowTerms = useFlowTerms();
   const { day, base, flows, count } = drawer;

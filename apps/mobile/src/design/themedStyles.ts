@@ -1,5 +1,5 @@
 import { StyleSheet, type TextStyle } from 'react-native';
-import { LINE_HEIGHT, TYPE, type Colors } from './tokens';
+import { LINE_HEIGHT, size, TYPE, type Colors } from './tokens';
 
 type Script = keyof typeof LINE_HEIGHT;
 
@@ -11,9 +11,12 @@ export const sized = (fontSize: number, script: Script = 'latin') => ({
   lineHeight: Math.round(fontSize * LINE_HEIGHT[script]),
 });
 
-function styleEach<Name extends string, Token>(tokens: Record<Name, Token>, styleOf: (token: Token) => TextStyle) {
+function styleEach<Name extends string, Token, Style extends TextStyle>(
+  tokens: Record<Name, Token>,
+  styleOf: (token: Token) => Style,
+) {
   const styles = Object.entries<Token>(tokens).map(([name, token]) => [name, styleOf(token)]);
-  return StyleSheet.create(Object.fromEntries(styles)) as Record<Name, TextStyle>;
+  return StyleSheet.create(Object.fromEntries(styles)) as Record<Name, Style>;
 }
 
 const variantsFor = (textScale: number, script: Script) =>
@@ -23,8 +26,16 @@ const variantsFor = (textScale: number, script: Script) =>
     fontVariant: ['tabular-nums'],
   }));
 
-/** Made once for each theme. A screen has hundreds of texts, and styles built in each cost a visible delay. */
-export const textStylesFor = (colors: Colors, textScale: number) => ({
+/** Made once for each theme. A screen has hundreds of parts, and styles built in each cost a visible delay. */
+export const stylesFor = (colors: Colors, textScale: number) => ({
   tones: styleEach(colors, (color) => ({ color })),
+  grounds: styleEach(colors, (backgroundColor) => ({ backgroundColor })),
+  edges: styleEach(colors, (borderColor) => ({ borderColor })),
+  /** The start of a spread, which keeps room for a label or a column in the user's text size. */
+  starts: styleEach({ label: size.label, column: size.column }, (width) => ({
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: width * textScale,
+  })),
   variants: { latin: variantsFor(textScale, 'latin'), indian: variantsFor(textScale, 'indian') },
 });

@@ -1,0 +1,42 @@
+import type { Books } from '@mill/core';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useId } from 'react';
+import { useBooks } from './books';
+import { queryClient } from './queryClient';
+import { queryKeys, type NamedKey } from './queryKeys';
+import { useShouldRead } from './useShouldRead';
+
+type Read<Data> = (books: Books) => Promise<Data>;
+
+/** What to read, after the name that its answer is kept under. */
+export type Query<Data> = [queryKey: NamedKey, read: Read<Data>];
+
+export const query = <Data>(...parts: Query<Data>) => parts;
+
+export function useRead<Data>(queryKey: NamedKey, read: Read<Data>, { keepsLast = false } = {}) {
+  const books = useBooks();
+  return useQuery({
+    queryKey,
+    queryFn: () => read(books),
+    enabled: useShouldRead(),
+    placeholderData: keepsLast ? keepPreviousData : undefined,
+  });
+}
+
+/** For a form's starting values, which must never come from an earlier visit's cache. */
+export function useFreshRead<Data>(read: Read<Data>) {
+  const books = useBooks();
+  return useQuery({
+    queryKey: queryKeys.fresh(useId()),
+    queryFn: () => read(books),
+    enabled: useShouldRead(),
+    gcTime: 0,
+  });
+}
+
+/** Reads what the parts of a screen will ask for. The screen is then drawn once, and nothing on it jumps. */
+export async function readAhead(books: Books, ...queries: Query<unknown>[]): Promise<void> {
+  await Promise.all(
+    queries.map(([queryKey, read]) => queryClient.prefetchQuery({ queryKey, queryFn: () => read(books) })),
+  );
+}
