@@ -1,23 +1,27 @@
 const { readdirSync } = require('node:fs');
-const { CodeGenerator, withMainActivity } = require('expo/config-plugins');
+const { CodeGenerator, withAppBuildGradle, withMainActivity } = require('expo/config-plugins');
+const HERMES_FLAGS = require('./hermesFlags');
 
 // Android can take its picture for the app switcher before JavaScript hears that the app has left.
 // Before Android 13, the only way to stop that picture also stops screenshots.
 const HIDE_FROM_APP_SWITCHER = `    if (android.os.Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false)
     else window.addFlags(android.view.WindowManager.LayoutParams.FLAG_SECURE)`;
 
+/** Puts `code` under the line that matches `anchor`. The tag lets a second prebuild replace it. */
+const insertion = (tag, anchor, code) => (file) => {
+  const merge = { src: file.modResults.contents, newSrc: code, anchor, offset: 1, tag, comment: '    //' };
+  file.modResults.contents = CodeGenerator.mergeContents(merge).contents;
+  return file;
+};
+
 const hiddenFromAppSwitcher = (config) =>
-  withMainActivity(config, (activity) => {
-    activity.modResults.contents = CodeGenerator.mergeContents({
-      src: activity.modResults.contents,
-      newSrc: HIDE_FROM_APP_SWITCHER,
-      anchor: /super\.onCreate\(/,
-      offset: 1,
-      tag: 'hide-from-app-switcher',
-      comment: '    //',
-    }).contents;
-    return activity;
-  });
+  withMainActivity(config, insertion('hide-from-app-switcher', /super\.onCreate\(/, HIDE_FROM_APP_SWITCHER));
+
+const withHermesFlags = (config) =>
+  withAppBuildGradle(
+    config,
+    insertion('hermes-flags', /^react \{/, `    hermesFlags = ${JSON.stringify(HERMES_FLAGS.android)}`),
+  );
 
 const LANGUAGES = readdirSync(`${__dirname}/src/i18n`, { withFileTypes: true })
   .filter((entry) => entry.isDirectory())
@@ -34,4 +38,4 @@ function withLanguages(config) {
 }
 
 /** Adds to app.json what it has no setting for. */
-module.exports = ({ config }) => hiddenFromAppSwitcher(withLanguages(config));
+module.exports = ({ config }) => withHermesFlags(hiddenFromAppSwitcher(withLanguages(config)));
