@@ -1,14 +1,14 @@
+const babel = (platform, caller) => ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, ...caller } }];
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   rootDir: __dirname,
   testMatch: ['<rootDir>/test/*.test.tsx'],
-  // As the preset has it, but with the React Compiler, which Metro turns on from app.json.
+  // As in Metro, the React Compiler takes our own code and leaves libraries alone. The first pattern that fits is used.
   transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
-    ],
+    '/node_modules/.+\\.[jt]sx?$': babel(platform),
+    '\\.[jt]sx?$': babel(platform, { supportsReactCompiler: true }),
   },
   setupFiles: ['<rootDir>/test/standIns.ts'],
   // These ship as ES modules, which Jest must compile as Metro does.

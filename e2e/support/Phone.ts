@@ -25,7 +25,8 @@ export class Phone {
   async launch() {
     this.context = await chromium.launchPersistentContext(this.profile, {
       executablePath: findChromium(),
-      args: ['--disable-gpu', '--disable-quic'],
+      // An app's window has no address bar, whose own pages would double the work of each launch.
+      args: ['--app=data:,', '--disable-gpu', '--disable-quic'],
       viewport: { width: 360, height: 740 },
       permissions: ['clipboard-read', 'clipboard-write'],
       ...this.options,
