@@ -36,6 +36,12 @@ const wordsFollowTheLanguage = {
   ],
 };
 
+const lightElements = {
+  regex: '^react-native$',
+  importNames: ['View', 'Text', 'Pressable'],
+  message: 'Use native/elements, which is lighter in a browser.',
+};
+
 const APP = 'apps/mobile/src';
 
 /** The app's folders, lowest first. Each imports only from those before it, and no feature imports another. */
@@ -66,6 +72,7 @@ const appFolder = (folder, forbidden, message) => ({
   rules: forbidImports(
     coreByName,
     { group: ['node:*', '**/server/**', '@mill/server'], message: 'Apps share code through core.' },
+    ...(folder === 'native' ? [] : [lightElements]),
     ...forbidden.map((name) => ({ regex: `^(\\.\\./)+(src/)?${name}(/|$)`, caseSensitive: true, message })),
   ),
 });

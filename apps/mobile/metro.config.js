@@ -28,8 +28,6 @@ const UNUSED_FILES = [
   /\/zod\/v4\/\w+\/(compile|(de)?serialize|from-json-schema|json-schema-generator)\.c?js$/,
   // UUIDs of other versions than 7.
   /\/uuid\/dist\/v[1-6]\w*\.js$/,
-  // <Trans>, for sentences with markup in them.
-  /\/react-i18next\/dist\/es\/(Icu)?Trans(WithoutContext)?\.js$/,
   // expo-sqlite's inspector, which it loads only in development.
   /\/expo\/devtools\.js$/,
 ];

@@ -7,6 +7,12 @@ const eslint = new ESLint({
   ruleFilter: ({ ruleId }) => ruleId === 'no-restricted-imports',
 });
 
+async function verdictOn(file, code) {
+  const [{ messages }] = await eslint.lintText(code, { filePath: `apps/mobile/src/${file}` });
+  expect(messages.filter(({ fatal }) => fatal)).toEqual([]);
+  return messages.length ? 'refused' : 'allowed';
+}
+
 test.each([
   ['native/a.ts', '../design/tokens', 'refused'],
   ['components/form/a.ts', '../../data/queries', 'refused'],
@@ -23,6 +29,14 @@ test.each([
   ['session/a.ts', '../data/queryClient', 'allowed'],
   ['shell/a.ts', '../features/home/HomeScreen', 'allowed'],
 ])('%s importing %s is %s', async (file, path, verdict) => {
-  const [{ messages }] = await eslint.lintText(`import { a } from '${path}';`, { filePath: `apps/mobile/src/${file}` });
-  expect(messages.map(({ ruleId }) => ruleId)).toEqual(verdict === 'refused' ? ['no-restricted-imports'] : []);
+  expect(await verdictOn(file, `import { a } from '${path}';`)).toBe(verdict);
+});
+
+test.each([
+  ['components/a.ts', 'View', 'refused'],
+  ['features/home/a.ts', 'Pressable', 'refused'],
+  ['features/home/a.ts', 'StyleSheet', 'allowed'],
+  ['native/a.ts', 'Text', 'allowed'],
+])('%s importing React Native’s %s is %s', async (file, name, verdict) => {
+  expect(await verdictOn(file, `import { ${name} } from 'react-native';`)).toBe(verdict);
 });
