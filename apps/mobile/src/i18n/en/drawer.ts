@@ -47,6 +47,7 @@ export const drawer = {
     atCount: 'In the drawer at the count',
     left: 'Left for the next morning',
     leftNote: '{{amount}} left for the next morning',
+    moreThanHeld: 'The drawer should hold only {{amount}}. Check the amount.',
     countAgain: 'Count again',
     changed: 'The cash changed after the count.',
     changedAdvice:

@@ -40,6 +40,7 @@ export const drawer: Translation<typeof english> = {
     atCount: 'गिनती के समय गल्ले में',
     left: 'अगली सुबह के लिए बचे',
     leftNote: 'अगली सुबह के लिए {{amount}} बचे',
+    moreThanHeld: 'हिसाब से गल्ले में सिर्फ़ {{amount}} हैं। रकम देख लें।',
     countAgain: 'फिर से गिनें',
     changed: 'गिनती के बाद नकद बदला है।',
     changedAdvice: 'गिनती के बाद नकद बदला है। जो नकद बाद में लिखा गया, अगर उसमें से कुछ गिनती के समय गल्ले में ही था, तो फिर से गिनें।',

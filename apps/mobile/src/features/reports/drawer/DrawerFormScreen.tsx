@@ -16,6 +16,7 @@ import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card, Heading } from '../../../components/Card';
 import { FigureLine } from '../../../components/FigureLine';
@@ -44,6 +45,15 @@ function CountSoFar({ expectedPaise }: { expectedPaise: number }) {
       {countedPaise !== undefined && <FigureLine {...verdictOf(countedPaise - expectedPaise)} />}
     </Card>
   );
+}
+
+/** Catches a 0 too many. It does not stop the save, because another phone's cash may not have arrived yet. */
+function MoreThanHeld({ heldPaise }: { heldPaise: number }) {
+  const { t } = useTranslation();
+  const [typed, isBeforeCount] = useWatch({ name: ['amountPaise', 'isBeforeCount'] });
+  const takenPaise = soFar(drawerAmountOf('takenHome'), typed);
+  if (!takenPaise || isBeforeCount || takenPaise <= heldPaise) return null;
+  return <Banner text={t('drawer.moreThanHeld', { amount: formatMoney(heldPaise) })} />;
 }
 
 function DeleteButton({ id, onDeleted }: { id: string; onDeleted(): void }) {
@@ -76,7 +86,7 @@ function DrawerForm({ kind, drawer, record, onDeleted }: DrawerFormProps) {
   const books = useBooks();
   const newId = useNewId();
   const today = useToday();
-  const { day, count } = drawer;
+  const { day, count, leftPaise } = drawer;
   const quantity = drawerAmountOf(kind);
   const entryForm = useScreenForm({
     schema: z.object({ amountPaise: typedQuantity(quantity), isBeforeCount: z.boolean(), note: typedNote }),
@@ -106,6 +116,7 @@ function DrawerForm({ kind, drawer, record, onDeleted }: DrawerFormProps) {
         autoFocus
       />
       {expectedPaise !== null && <CountSoFar expectedPaise={expectedPaise} />}
+      {kind === 'takenHome' && !record && leftPaise !== null && <MoreThanHeld heldPaise={leftPaise} />}
       {isCashMove(kind) && count && (
         <ChoiceField
           name="isBeforeCount"
