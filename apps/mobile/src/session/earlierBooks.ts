@@ -21,7 +21,10 @@ export const showOffer = () => useOffer.setState({ isShown: true });
 /** A user's id follows from their contact. The server gives a random one only when the account was moved away from it. */
 const isRandomId = (userId: string) => /^[0-9a-f]{8}-[0-9a-f]{4}-4/.test(userId);
 
-/** 0.1.0 dropped the PIN at sign-out. Such books go by the sign-in, unless it may be a lost SIM's after `move-account`. */
+/**
+ * 0.1.0 dropped the PIN at sign-out, so only the sign-in can vouch for such books. It cannot after `move-account`:
+ * whoever holds the lost SIM could then sign in as a new user, and carry them off.
+ */
 function isTrustedWithoutPin(shelved: ShelvedBooks, account: Account): boolean {
   if (shelved.server !== account.server) return false;
   return shelved.userId === account.userId || !isRandomId(account.userId);

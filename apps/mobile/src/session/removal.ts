@@ -2,7 +2,7 @@ import { clearMillRows, isOwner, type Books } from '@mill/core';
 import { noteOnShelf, readShelf, withShelved } from './shelf';
 import type { Account } from './stored';
 
-/** Returns how many entries are unsent, which the shelf remembers for the notice. */
+/** Erases all but a removed member's own work. Returns how many entries are unsent, which the sign-in screen shows. */
 export async function eraseAfterRemoval(books: Books, fileName: string): Promise<number> {
   const unsentAtRemoval = await clearMillRows(books);
   await noteOnShelf(fileName, { unsentAtRemoval });

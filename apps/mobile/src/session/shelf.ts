@@ -1,13 +1,12 @@
+// The shelf lists the books that this phone holds. A set of books belongs to one server, one user and one mill.
+// Each has its own file, and no other sign-in opens it.
 import { openBooks, type Books } from '@mill/core';
 import { device, sha256 } from '../native/device';
 import { deleteSql, openSql } from '../native/sqlite';
 import { keptPin } from './pin';
-import { readStored, writeStored, type Account, type Seat, type ShelvedBooks } from './stored';
+import { readStored, writeStored, type Account, type Membership, type ShelvedBooks } from './stored';
 
-// Books belong to one server, one user and one mill. Each set has its own file, and no other sign-in opens it.
-
-// The shelf is stored twice. Books that moved to a new address keep their old file, which only the shelf can find.
-
+/** It is stored twice: books that moved to a new address keep their old file, which a damaged shelf would lose. */
 export async function readShelf(): Promise<ShelvedBooks[]> {
   const shelf = (await readStored('shelf')) ?? [];
   const copy = (await readStored('shelfCopy')) ?? [];
@@ -23,7 +22,7 @@ async function changeShelf(change: (shelf: ShelvedBooks[]) => ShelvedBooks[]): P
 
 const without = (shelf: ShelvedBooks[], fileName: string) => shelf.filter((books) => books.fileName !== fileName);
 
-export async function fileNameFor({ server, userId, millId }: Account & Seat): Promise<string> {
+export async function fileNameFor({ server, userId, millId }: Account & Membership): Promise<string> {
   const shelf = await readShelf();
   const own = shelf.find((books) => books.server === server && books.userId === userId && books.millId === millId);
   if (own) return own.fileName;

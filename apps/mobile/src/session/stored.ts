@@ -10,11 +10,11 @@ const text = z.string().min(1);
 const account = z.object({ server: text, contact: text, userId: text, token: text });
 
 /** Someone's place in a mill. */
-const seat = z.object({ millId: text, actor: z.object({ id: text, role: z.enum(ROLES) }) });
+const membership = z.object({ millId: text, actor: z.object({ id: text, role: z.enum(ROLES) }) });
 
 /** One set of books on this phone, and whose it is. */
 const shelvedBooks = account.omit({ token: true }).extend({
-  ...seat.shape,
+  ...membership.shape,
   fileName: text,
   /** Set once they are erased after a removal: how many entries wait for a new invite. */
   unsentAtRemoval: z.int().nonnegative().optional(),
@@ -22,7 +22,7 @@ const shelvedBooks = account.omit({ token: true }).extend({
   declinedFor: text.optional(),
 });
 
-const seatedAccount = account.extend({ ...seat.shape, fileName: text.optional() });
+const memberAccount = account.extend({ ...membership.shape, fileName: text.optional() });
 
 /** One damaged entry must not take the other books off the shelf. */
 const shelf = z
@@ -40,14 +40,14 @@ const security = z.object({
 });
 
 export type Account = z.infer<typeof account>;
-export type Seat = z.infer<typeof seat>;
-export type SeatedAccount = z.infer<typeof seatedAccount>;
+export type Membership = z.infer<typeof membership>;
+export type MemberAccount = z.infer<typeof memberAccount>;
 export type ShelvedBooks = z.infer<typeof shelvedBooks>;
 export type DeviceSecurity = z.infer<typeof security>;
 /** The PIN of whoever is signed in, or the one that the books in a file were kept under. */
 export type PinKey = 'security' | `pin.${string}`;
 
-const SCHEMAS = { account: seatedAccount, shelf, shelfCopy: shelf };
+const SCHEMAS = { account: memberAccount, shelf, shelfCopy: shelf };
 
 const schemaOf = (key: string) => SCHEMAS[key as keyof typeof SCHEMAS] ?? security;
 

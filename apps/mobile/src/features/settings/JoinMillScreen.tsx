@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { Text } from '../../components/Text';
-import { changeSeat } from '../../session/session';
+import { switchMill } from '../../session/session';
 import { useSession } from '../../session/sessionState';
 import { JoinMillForm } from '../../shared/signIn/JoinMillForm';
 
@@ -12,7 +12,7 @@ export function JoinMillScreen() {
   // Once the server has taken the code, a sync of these books would sign out someone who is still waiting for the reply.
   useEffect(() => sync.pause(), [sync]);
   return (
-    <JoinMillForm account={account} onJoined={(member) => changeSeat(session, member)}>
+    <JoinMillForm account={account} onJoined={(member) => switchMill(session, member)}>
       <Text>{t('settings.joinBody')}</Text>
     </JoinMillForm>
   );

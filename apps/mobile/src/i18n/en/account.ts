@@ -64,18 +64,6 @@ export const account = {
       'This phone may hold their only copy. They stay on it, and you can carry them over later in Settings, with their PIN.',
     leaveThem: 'Leave them for now',
   },
-  phones: {
-    body: 'You are signed in on these phones. Sign out one that is lost, sold or no longer used.',
-    this: 'This phone',
-    other: 'Phone {{number}}',
-    others_one: 'You are also signed in on 1 other phone. If it is lost, sign it out in Settings, under Your phones.',
-    others_other:
-      'You are also signed in on {{count}} other phones. If one is lost, sign it out in Settings, under Your phones.',
-    signOutTitle: 'Sign that phone out?',
-    signOutBody:
-      'It stops syncing, and invite codes made on it stop working. Entries that it has not sent wait there for a new sign-in.',
-    notListed: 'The phones cannot be listed.',
-  },
   blocked: {
     otherTab: {
       title: 'Open in another tab',
@@ -104,20 +92,5 @@ export const account = {
     lockedOutAgain: 'Too many wrong PINs. You can try again in {{time}}. With no internet, keep the app open.',
     forgot: 'Forgot PIN',
     forgotBody: 'Sign in again, then choose a new PIN. Your entries stay.',
-  },
-  members: {
-    remove: 'Remove',
-    removeTitle: 'Remove {{name}}?',
-    removeBody: 'Entries that their phone has not sent yet will not reach the books, unless you invite them again.',
-    invites: 'Invite codes',
-    invitesBody: 'A code lets one person join as staff, within seven days.',
-    expires: 'Works until {{date}}',
-    share: 'Share',
-    cancel: 'Cancel code',
-    cancelTitle: 'Cancel {{code}}?',
-    cancelBody: 'Nobody will be able to join with it.',
-    newInvite: 'New invite code',
-    message: 'Join our mill in Flour Mill Ledger.\nServer address: {{server}}\nInvite code: {{code}}',
-    unknown: 'Former member',
   },
 } as const;

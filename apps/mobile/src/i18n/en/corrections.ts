@@ -71,9 +71,4 @@ export const corrections = {
       stand: 'The date is right',
     },
   },
-  dateQuestion: {
-    title: 'What is today’s date?',
-    body: 'This phone and the server disagree. Your entries are safe here, and are sent once you choose.',
-    waiting: 'Sync is waiting for you to choose today’s date.',
-  },
 } as const;

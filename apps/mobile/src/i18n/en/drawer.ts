@@ -86,7 +86,6 @@ export const drawer = {
       restated: 'Changed after the count',
       none: 'No day was short or over',
     },
-    line: '{{label}}: {{value}}',
   },
   changes: {
     title: 'What was changed',

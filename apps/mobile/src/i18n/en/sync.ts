@@ -23,4 +23,9 @@ export const sync = {
     firstBody: 'Keep the app open. If it stops, it will carry on from here.',
     firstArranging: 'Everything is here. Putting it in order…',
   },
+  dateQuestion: {
+    title: 'What is today’s date?',
+    body: 'This phone and the server disagree. Your entries are safe here, and are sent once you choose.',
+    waiting: 'Sync is waiting for you to choose today’s date.',
+  },
 } as const;

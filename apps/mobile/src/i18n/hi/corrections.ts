@@ -66,9 +66,4 @@ export const corrections: Translation<typeof english> = {
       stand: 'तारीख सही है',
     },
   },
-  dateQuestion: {
-    title: 'आज क्या तारीख है?',
-    body: 'इस फ़ोन और सर्वर की तारीख अलग है। आपकी एंट्री यहाँ सुरक्षित हैं, और तारीख चुनते ही भेज दी जाएँगी।',
-    waiting: 'सिंक रुका हुआ है। आज की तारीख चुनें।',
-  },
 };

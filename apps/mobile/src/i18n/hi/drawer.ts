@@ -78,7 +78,6 @@ export const drawer: Translation<typeof english> = {
       restated: 'गिनती के बाद बदला',
       none: 'किसी दिन कम या ज़्यादा नहीं निकला',
     },
-    line: '{{label}}: {{value}}',
   },
   changes: {
     title: 'क्या-क्या बदला',

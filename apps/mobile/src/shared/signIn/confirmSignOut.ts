@@ -5,14 +5,6 @@ import { useSyncStatus } from '../../session/syncRunner';
 
 export async function confirmSignOut(): Promise<void> {
   const body = t('settings.signOutBody', { count: useSyncStatus.getState().pending });
-  if (
-    await confirm({
-      title: t('settings.signOutTitle'),
-      body,
-      icon: 'logout',
-      kind: 'danger',
-      label: t('settings.signOut'),
-    })
-  )
-    await signOut();
+  const [title, label] = [t('settings.signOutTitle'), t('settings.signOut')];
+  if (await confirm({ title, body, icon: 'logout', kind: 'danger', label })) await signOut();
 }

@@ -49,7 +49,6 @@ function CountSoFar({ expectedPaise }: { expectedPaise: number }) {
 
 /** Catches a 0 too many. It does not stop the save, because another phone's cash may not have arrived yet. */
 function MoreThanHeld({ heldPaise }: { heldPaise: number }) {
-  const { t } = useTranslation();
   const [typed, isBeforeCount] = useWatch({ name: ['amountPaise', 'isBeforeCount'] });
   const takenPaise = soFar(drawerAmountOf('takenHome'), typed);
   if (!takenPaise || isBeforeCount || takenPaise <= heldPaise) return null;

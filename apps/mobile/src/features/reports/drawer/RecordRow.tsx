@@ -1,12 +1,10 @@
-import { bringBackDrawerRecord, dayOf, formatMoney, type DrawerKind, type DrawerRecord } from '@mill/core';
+import { formatMoney, type DrawerKind, type DrawerRecord } from '@mill/core';
 import { t } from 'i18next';
 import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { attempt, confirm } from '../../../components/questions';
-import { useBooks } from '../../../data/books';
 import { formatShortDate, formatShortDateTime } from '../../../i18n/dates';
 import { dotted } from '../../../i18n/describe';
-import { useNavigator } from '../../../navigation/routes';
+import { useOpenRecord } from './useOpenRecord';
 
 export const RECORD_ICONS: Record<DrawerKind, IconName> = {
   morning: 'weather-sunset-up',
@@ -14,21 +12,6 @@ export const RECORD_ICONS: Record<DrawerKind, IconName> = {
   takenHome: 'home-export-outline',
   putIn: 'cash-plus',
 };
-
-/** Opens a record to change it, or offers to bring a deleted one back. */
-export function useOpenRecord() {
-  const books = useBooks();
-  const navigator = useNavigator();
-  return async ({ id, kind, madeAt, deleted }: DrawerRecord) => {
-    if (!deleted) return navigator.push('DrawerForm', { id, kind, day: dayOf(madeAt) });
-    const isSure = await confirm({
-      title: t('drawer.bringBackTitle'),
-      icon: 'restore',
-      label: t('customers.bringBack'),
-    });
-    if (isSure) await attempt(() => bringBackDrawerRecord(books, id));
-  };
-}
 
 export function RecordRow({ record, isReplaced }: { record: DrawerRecord; isReplaced?: boolean }) {
   const open = useOpenRecord();

@@ -11,15 +11,17 @@ import { KIND_LOOKS } from '../../../shared/entries/kindLooks';
 import { openEntry } from '../../../shared/entries/openEntry';
 import { titleOf } from './entryWords';
 import { FirstRows } from './FirstRows';
-import { RECORD_ICONS, useOpenRecord } from './RecordRow';
+import { RECORD_ICONS } from './RecordRow';
+import { useOpenRecord } from './useOpenRecord';
 
-interface Standing {
+/** An entry or a drawer record, as it is now. */
+interface RowNow {
   at: number;
   isDeleted: boolean;
   isCash: boolean;
 }
 
-function describeHow({ thenPaise, nowPaise }: NamedLineChange, { at, isDeleted, isCash }: Standing, day: Day): string {
+function describeHow({ thenPaise, nowPaise }: NamedLineChange, { at, isDeleted, isCash }: RowNow, day: Day): string {
   if (!thenPaise) return t('drawer.since.added');
   if (isDeleted) return t('drawer.since.deleted');
   if (!isCash) return t('drawer.since.notCash');
@@ -37,32 +39,32 @@ function ChangedLine({ change, day }: { change: NamedLineChange; day: Day }) {
   const { entry, record, thenPaise, nowPaise } = change;
   const figure = formatSignedMoney(nowPaise - thenPaise);
   if (record) {
-    const standing = { at: record.madeAt, isDeleted: record.deleted, isCash: true };
+    const rowNow = { at: record.madeAt, isDeleted: record.deleted, isCash: true };
     return (
       <ListRow
         icon={RECORD_ICONS[record.kind]}
         tint="muted"
         title={t(`drawer.kinds.${record.kind}`)}
-        subtitle={dotted(formatShortDate(record.madeAt), describeHow(change, standing, day))}
+        subtitle={dotted(formatShortDate(record.madeAt), describeHow(change, rowNow, day))}
         figure={figure}
         onPress={() => openRecord(record)}
       />
     );
   }
   if (!entry) return <FigureLine label={t('drawer.since.missing')} value={figure} />;
-  const standing = { at: entry.at, isDeleted: !!entry.deleted, isCash: entry.method === 'cash' };
+  const rowNow = { at: entry.at, isDeleted: !!entry.deleted, isCash: entry.method === 'cash' };
   return (
     <ListRow
       {...KIND_LOOKS[entry.kind]}
       title={titleOf(entry)}
-      subtitle={dotted(t(`kinds.${entry.kind}`), formatShortDate(entry.at), describeHow(change, standing, day))}
+      subtitle={dotted(t(`kinds.${entry.kind}`), formatShortDate(entry.at), describeHow(change, rowNow, day))}
       figure={figure}
       onPress={() => openEntry(navigator, entry.table, entry.id)}
     />
   );
 }
 
-/** What has moved the cash that the count is held against, and the cash that came and went after it. */
+/** Two lists: changes to the cash from before the count, and cash that came or went after it. */
 export function SinceCount({ drawer: { day, base, count }, changes, entriesAfterCount }: ClosingDay) {
   const navigator = useNavigator();
   const earlierPaise = count?.earlierChangePaise;

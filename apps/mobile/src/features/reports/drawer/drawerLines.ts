@@ -11,7 +11,7 @@ import {
   monthFlowsOf,
 } from './drawerWords';
 
-const line = ({ label, value }: { label: string; value: string }): string => t('drawer.line', { label, value });
+const line = ({ label, value }: { label: string; value: string }): string => t('reports.text.line', { label, value });
 
 const moneyLine = (label: string, paise: number) => line({ label, value: formatMoney(paise) });
 
