@@ -1,6 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Instant } from '@mill/core';
-import { readNamespace } from '../database/namespace';
+import { readSecret } from '../database/secret';
 import type { Db, RevocationKind } from '../database/schema';
 import type { MillWriter } from '../mills/writer';
 
@@ -8,7 +8,7 @@ import type { MillWriter } from '../mills/writer';
  * A record that some access has ended. Phones keep these, and hand them back to a server that was put back to an
  * older copy. The signature lets the server believe any phone, and stops a lost phone from making one up.
  */
-export interface Revocation {
+interface Revocation {
   millId: string;
   kind: RevocationKind;
   /** The id of the phone, of the invite, or of the member's user. */
@@ -26,7 +26,7 @@ function signed(secret: string, { millId, kind, subjectId, at }: Revocation): st
 
 /** Leaves out any line that this server did not sign. */
 export async function readRevocations(db: Db, lines: string[]): Promise<Revocation[]> {
-  const secret = await readNamespace(db);
+  const secret = await readSecret(db);
   return lines.flatMap((line) => {
     const [millId, kind, subjectId, at] = line.split('.');
     const revocation = { millId, kind, subjectId, at: Number(at) } as Revocation;
@@ -69,6 +69,6 @@ export async function revocationsBetween(db: Db, millId: string, afterCursor: In
     .orderBy('cursor')
     .execute();
   if (!found.length) return undefined;
-  const secret = await readNamespace(db);
+  const secret = await readSecret(db);
   return found.map((revocation) => signed(secret, revocation));
 }

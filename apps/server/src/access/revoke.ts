@@ -11,7 +11,7 @@ const endToken = (db: Db, phoneId: string) => db.deleteFrom('sessions').where('p
 
 async function endPhone(writer: MillWriter, phoneId: string, at: Instant): Promise<void> {
   const { db, millId } = writer;
-  const isOwners = await db
+  const isOwnersPhone = await db
     .selectFrom('sessions as s')
     .innerJoin('memberships as m', 'm.user_id', 's.user_id')
     .select('m.role')
@@ -26,7 +26,7 @@ async function endPhone(writer: MillWriter, phoneId: string, at: Instant): Promi
     .execute();
   for (const { invite_id, phone_id } of invites) {
     // An invite whose phone is not known may have been made on any of the Owner's.
-    const isFromThisPhone = phone_id === null ? isOwners : phone_id === phoneId;
+    const isFromThisPhone = phone_id === null ? isOwnersPhone : phone_id === phoneId;
     if (isFromThisPhone) await revoke(writer, 'invite', invite_id, at);
   }
   await endToken(db, phoneId);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { v5 as uuidFromName } from 'uuid';
 import { revoke } from '../access/revoke';
-import { readNamespace } from '../database/namespace';
+import { readSecret } from '../database/secret';
 import type { Db } from '../database/schema';
 import { MillWriter } from '../mills/writer';
 
@@ -13,8 +13,8 @@ const findUser = (db: Db, contact: string) =>
  * gets the same id again, and their phone's entries are still theirs.
  */
 export async function userIdFor(db: Db, contact: string): Promise<string> {
-  // The usual id is taken only when an account was moved away from this contact.
-  for (const id of [uuidFromName(contact, await readNamespace(db)), randomUUID()]) {
+  // The random id is for when an account that was moved away from this contact still holds the usual one.
+  for (const id of [uuidFromName(contact, await readSecret(db)), randomUUID()]) {
     await db
       .insertInto('users')
       .values({ id, contact })
@@ -41,6 +41,7 @@ async function signOutEverywhere(transaction: Db, userId: string): Promise<void>
 /** Signs the account's phones out, since a lost phone is the usual reason to move. */
 export async function moveAccount(db: Db, oldContact: string, newContact: string): Promise<void> {
   await db.transaction().execute(async (transaction) => {
+    // An update that changes nothing locks the row, and SQLite has no SELECT FOR UPDATE.
     const user = await transaction
       .updateTable('users')
       .set({ contact: oldContact })

@@ -1,11 +1,8 @@
-import type { Instant } from '@mill/core';
+import { DAY_MS, HOUR_MS, type Instant } from '@mill/core';
 import type { Db, Schema } from '../database/schema';
 import { LIMITS, tooMany } from '../limits';
 
-const HOUR_MS = 60 * 60_000;
-const DAY_MS = 24 * HOUR_MS;
-
-export const SHORT_CODE_DIGITS = 6;
+const SHORT_CODE_DIGITS = 6;
 export const LONG_CODE_DIGITS = 8;
 
 /** Who wants a code. `address` is the client's, so that one client cannot use up everybody's share. */
@@ -21,10 +18,11 @@ function waitMsFor(sent: Sent[], limit: number, windowMs: number, now: Instant):
   return sent.length < limit ? 0 : sent[sent.length - limit]!.sent_at + windowMs - now;
 }
 
-const from = (address: string, sent: Sent[]) => sent.filter((each) => each.address === address);
+const askedFrom = (address: string, sent: Sent[]) => sent.filter((each) => each.address === address);
 
 /** A stranger's guesses never close sign-in. They make the next codes longer, so that more guesses gain nothing. */
 function digitsAfter(codes: Schema['sign_in_codes'][], now: Instant): number {
+  // A live code counts for all of its tries, and an expired one for those that were used.
   const triesGiven = codes
     .filter(({ digits }) => digits === SHORT_CODE_DIGITS)
     .reduce((sum, code) => sum + LIMITS.triesACode - (code.expires_at > now ? 0 : code.tries_left), 0);
@@ -61,9 +59,9 @@ export async function allowCode(transaction: Db, { contact, address }: CodeReque
     : await transaction.selectFrom('newcomer_codes').selectAll().orderBy('sent_at').execute();
 
   const waitMs = Math.max(
-    waitMsFor(from(address, codes), LIMITS.codesAnHourFromAnAddress, HOUR_MS, now),
+    waitMsFor(askedFrom(address, codes), LIMITS.codesAnHourFromAnAddress, HOUR_MS, now),
     waitMsFor(codes, LIMITS.codesAnHour, HOUR_MS, now),
-    waitMsFor(from(address, toNewcomers), LIMITS.newcomerCodesADayFromAnAddress, DAY_MS, now),
+    waitMsFor(askedFrom(address, toNewcomers), LIMITS.newcomerCodesADayFromAnAddress, DAY_MS, now),
     waitMsFor(toNewcomers, LIMITS.newcomerCodesADay, DAY_MS, now),
   );
   if (waitMs) throw tooMany('Too many codes were asked for.', waitMs);

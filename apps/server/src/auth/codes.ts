@@ -1,21 +1,21 @@
 import { createHmac, randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as wait } from 'node:timers/promises';
-import { ApiError, plainCharacters, type CodeDelivery, type Instant } from '@mill/core';
+import { ApiError, MINUTE_MS, plainCharacters, type CodeDelivery, type Instant } from '@mill/core';
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import { readNamespace } from '../database/namespace';
+import { readSecret } from '../database/secret';
 import type { Db } from '../database/schema';
 import { LIMITS } from '../limits';
 import { allowCode, LONG_CODE_DIGITS, type CodeRequest } from './codeLimits';
 
-const CODE_LIFE_MS = 10 * 60_000;
+const CODE_LIFE_MS = 10 * MINUTE_MS;
 /** Under the app's own 15 seconds, so that the user hears why. */
 const ANSWER_WITHIN_MS = 10_000;
 
 const randomCode = (digits: number) => String(randomInt(10 ** digits)).padStart(digits, '0');
 
 async function hashOf(db: Db, contact: string, code: string): Promise<string> {
-  return createHmac('sha256', await readNamespace(db))
+  return createHmac('sha256', await readSecret(db))
     .update(`${contact} ${code}`)
     .digest('hex');
 }

@@ -3,7 +3,8 @@ import type { Db } from './schema';
 
 /**
  * A list as a table with one JSON column, `value`. It is the only SQL that differs between the two databases.
- * One parameter costs far less to build, send and plan than thousands.
+ * One parameter costs far less to build, send and plan than thousands. The LIMIT makes SQLite parse each item once,
+ * and not once for each column that is read from it.
  */
 export function listTable(db: Db, items: unknown[]) {
   const list = JSON.stringify(items);

@@ -3,9 +3,10 @@ import type { FastifyInstance } from 'fastify';
 import { ownerFor } from '../auth/sessions';
 import type { Context } from '../context';
 import { LIMITS } from '../limits';
+import { createMill } from '../mills/create';
 import { cancelInvite, createInvite } from '../mills/invites';
 import { redeemInvite } from '../mills/join';
-import { createMill, listMembers, removeMember } from '../mills/members';
+import { listMembers, removeMember } from '../mills/members';
 import { perMinute, signedIn, typed } from './guards';
 import { NO_CONTENT, repliesWith, SECURED } from './openApi';
 

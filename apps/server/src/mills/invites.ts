@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { ApiError, tableRow, toWire, type Invite, type WireRow } from '@mill/core';
+import { ApiError, DAY_MS, tableRow, toWire, type Invite, type WireRow } from '@mill/core';
 import { revoke } from '../access/revoke';
 import { ownerFor, type Session } from '../auth/sessions';
 import type { Context } from '../context';
@@ -9,7 +9,7 @@ import { writeAs } from './writeAs';
 /** Without the characters that are mistaken for each other: 0 O, 1 I L, 2 Z, 5 S, 8 B, U V. */
 const ALPHABET = '34679ACDEFGHJKMNPQRTWXY';
 const CODE_LENGTH = 8;
-const INVITE_LIFE_MS = 7 * 24 * 60 * 60_000;
+const INVITE_LIFE_MS = 7 * DAY_MS;
 
 export function createInvite(context: Context, session: Session): Promise<WireRow> {
   return writeAs(context, session, ownerFor, async (writer) => {

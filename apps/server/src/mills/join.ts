@@ -1,13 +1,4 @@
-import {
-  ApiError,
-  editRow,
-  isOwner,
-  plainCharacters,
-  TABLE_NAMES,
-  tableRow,
-  type Membership,
-  type TableName,
-} from '@mill/core';
+import { ApiError, editRow, isOwner, plainCharacters, tableRow, WORK_TABLES, type Membership } from '@mill/core';
 import { recordRevocation } from '../access/revocations';
 import { findCaller, type Caller, type Session } from '../auth/sessions';
 import type { Context } from '../context';
@@ -16,13 +7,9 @@ import { admitMember, readMembership } from './members';
 import { readRow } from './rows';
 import { MillWriter, writeToMill } from './writer';
 
-/** What a mill has before anyone has entered anything. */
-const SET_UP_TABLES: TableName[] = ['mills', 'members', 'invites'];
-const ENTRY_TABLES = TABLE_NAMES.filter((table) => !SET_UP_TABLES.includes(table));
-
-/** Frees someone who chose "I own a mill" by mistake. Staff would keep it, as their phones may hold unsent entries. */
+/** Frees someone who chose "I own a mill" by mistake. A mill with staff stays, as their phones may hold unsent entries. */
 async function leaveMillIfEmpty({ db, now }: MillWriter, { millId, userId, tokenHash }: Caller): Promise<void> {
-  // Or a push that is under way could add entries to a mill that nobody can open.
+  // Without the lock, a push that is under way could add entries to a mill that nobody can open.
   await MillWriter.lock(db, millId, now);
   const members = await db.selectFrom('memberships').select('user_id').where('mill_id', '=', millId).execute();
   if (members.length > 1) return;
@@ -30,7 +17,7 @@ async function leaveMillIfEmpty({ db, now }: MillWriter, { millId, userId, token
     .selectFrom('mill_rows')
     .select('id')
     .where('mill_id', '=', millId)
-    .where('table_name', 'in', ENTRY_TABLES)
+    .where('table_name', 'in', WORK_TABLES)
     .limit(1)
     .executeTakeFirst();
   if (entry) return;

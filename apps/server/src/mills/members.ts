@@ -1,26 +1,22 @@
-import { randomUUID } from 'node:crypto';
 import {
   ApiError,
-  MILL_DEFAULTS,
   editRow,
   isOwner,
-  isTimeZone,
   tableRow,
   toIso,
   toWire,
   type Member,
   type MemberContact,
   type Membership,
-  type Mill,
   type Role,
 } from '@mill/core';
 import { v5 as uuidFromName } from 'uuid';
 import { revoke } from '../access/revoke';
-import { ownerFor, refuseIfRemoved, type Caller, type Session } from '../auth/sessions';
+import { ownerFor, type Caller, type Session } from '../auth/sessions';
 import type { Context } from '../context';
 import { readRow } from './rows';
 import { writeAs } from './writeAs';
-import { MillWriter } from './writer';
+import type { MillWriter } from './writer';
 
 export async function readMembership({ db, millId }: MillWriter, memberId: string): Promise<Membership> {
   const mill = (await readRow(db, millId, 'mills', millId))!;
@@ -59,33 +55,6 @@ export async function admitMember(
     : { ...values, id, updatedAt: now, stamps: null };
   await writer.store([tableRow('members', member)]);
   return readMembership(writer, id);
-}
-
-export async function createMill(
-  { db, clock, settings }: Context,
-  session: Session,
-  details: Pick<Mill, 'name' | 'defaultRateMilliPerKg' | 'timeZone'>,
-  displayName: string,
-): Promise<Membership> {
-  if (!isTimeZone(details.timeZone)) throw new ApiError('bad_request', 'timeZone is not a known time zone');
-  await refuseIfRemoved(db, session);
-  if (settings.SIGN_UP === 'invited')
-    throw new ApiError('sign_up_closed', 'This server takes no new mills. Join one with an invite code.');
-  const [id, now] = [randomUUID(), clock()];
-  const mill: Mill = {
-    ...details,
-    id,
-    ...MILL_DEFAULTS,
-    createdAt: now,
-    updatedAt: now,
-    stamps: null,
-  };
-  return db.transaction().execute(async (transaction) => {
-    await transaction.insertInto('mills').values({ id, cursor: 0, commit_token: '', size_bytes: 0 }).execute();
-    const writer = await MillWriter.lock(transaction, id, now);
-    await writer.store([tableRow('mills', mill)]);
-    return admitMember(writer, session, 'owner', displayName);
-  });
 }
 
 /** Removing someone who is already removed does nothing, so a phone can safely repeat it. */

@@ -1,5 +1,4 @@
 import {
-  ApiError,
   readStoredRow,
   type Delivery,
   type MillCopy,
@@ -18,7 +17,8 @@ export const fromStored = ({ table_name, body }: { table_name: TableName; body: 
   readStoredRow(table_name, body);
 
 /**
- * Joining '' keeps a planner from walking the mill's whole cursor index, which looks short before it has statistics.
+ * `mill_id = ?`, written so that no index can serve it. A planner without statistics would otherwise walk all of the
+ * mill's rows by cursor, and not look them up by id.
  */
 const ofMill = (millId: string) => sql<boolean>`mill_id || '' = ${millId}`;
 
@@ -73,20 +73,4 @@ export function millCopy(db: Db, millId: string): MillCopy {
     },
     newId: timeOrderedId,
   };
-}
-
-/** A token that this database never issued shows that it was put back to an older copy. */
-export async function checkCommit(db: Db, millId: string, token: string | undefined): Promise<void> {
-  if (!token) return;
-  const known = await db
-    .selectFrom('commits')
-    .select('token')
-    .where('mill_id', '=', millId)
-    .where('token', '=', token)
-    .executeTakeFirst();
-  if (!known)
-    throw new ApiError(
-      'unknown_commit',
-      'The server was put back to an older copy. Send every row, and pull from the start.',
-    );
 }

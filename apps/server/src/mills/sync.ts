@@ -1,5 +1,6 @@
 import {
   admitRows,
+  ApiError,
   mayRead,
   TABLE_NAMES,
   toIso,
@@ -12,8 +13,24 @@ import { revocationsBetween } from '../access/revocations';
 import { callerFor, type Caller, type Session } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
-import { checkCommit, fromStored, millCopy } from './rows';
+import { fromStored, millCopy } from './rows';
 import { writeAs } from './writeAs';
+
+/** A token that this database never issued shows that it was put back to an older copy. */
+async function checkCommit(db: Db, millId: string, token: string | undefined): Promise<void> {
+  if (!token) return;
+  const known = await db
+    .selectFrom('commits')
+    .select('token')
+    .where('mill_id', '=', millId)
+    .where('token', '=', token)
+    .executeTakeFirst();
+  if (!known)
+    throw new ApiError(
+      'unknown_commit',
+      'The server was put back to an older copy. Send every row, and pull from the start.',
+    );
+}
 
 export function pushRows(context: Context, session: Session, rows: unknown[], commit?: string): Promise<PushReply> {
   return writeAs(context, session, callerFor, async (writer, sender) => {
@@ -25,7 +42,7 @@ export function pushRows(context: Context, session: Session, rows: unknown[], co
   });
 }
 
-/** Rounded up, because it also counts rows that staff may not read. */
+/** Rounded up, or it would tell staff how many rows there are that they may not read. */
 async function roughRowCount(db: Db, millId: string): Promise<number> {
   const { rows } = await db
     .selectFrom('mill_rows')
@@ -33,6 +50,22 @@ async function roughRowCount(db: Db, millId: string): Promise<number> {
     .where('mill_id', '=', millId)
     .executeTakeFirstOrThrow();
   return Math.ceil(rows / 1000) * 1000;
+}
+
+/** For the Owner's lists of members and phones, and as the earliest time of this phone's next edits. */
+async function recordPull(db: Db, caller: Caller, now: Instant): Promise<void> {
+  await db.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('memberships')
+      .set({ last_synced_at: now })
+      .where('user_id', '=', caller.userId)
+      .execute();
+    await transaction
+      .updateTable('sessions')
+      .set({ last_pulled_at: now })
+      .where('token_hash', '=', caller.tokenHash)
+      .execute();
+  });
 }
 
 export async function pullRows(
@@ -67,18 +100,7 @@ export async function pullRows(
   const cursor = more ? page[limit - 1]!.cursor : head.cursor;
 
   const now = clock();
-  await db.transaction().execute(async (transaction) => {
-    await transaction
-      .updateTable('memberships')
-      .set({ last_synced_at: now })
-      .where('user_id', '=', caller.userId)
-      .execute();
-    await transaction
-      .updateTable('sessions')
-      .set({ last_pulled_at: now })
-      .where('token_hash', '=', caller.tokenHash)
-      .execute();
-  });
+  await recordPull(db, caller, now);
   return {
     rows: await toSyncRows(millCopy(db, millId), page.map(fromStored)),
     revocations: await revocationsBetween(db, millId, since ?? -1, cursor),

@@ -80,7 +80,7 @@ export async function report(file: string, names: string[], options: ReportOptio
   if (csv) return reportCsv(file, names, balances ? writeBalancesCsv : writeEntriesCsv);
   if (balances) throw new Error('Give --balances with --csv, such as: report backup.json --csv 2026-01 --balances');
   if (ageing && !names.length) throw new Error('Give --ageing a period, such as: report backup.json --ageing 2026-01');
-  if (!ledger === !names.length)
-    throw new Error('Give either periods or --ledger, such as: report backup.json 2026-01');
+  const [hasLedger, hasPeriods] = [!!ledger, names.length > 0];
+  if (hasLedger === hasPeriods) throw new Error('Give either periods or --ledger, such as: report backup.json 2026-01');
   return ledger ? reportLedger(file, ledger) : reportPeriods(file, names, ageing ? readAgeingLine : readSummaryLine);
 }

@@ -30,7 +30,7 @@ export const BACKUP_FAULT_DETAILS = {
   no_parent: 'In {{table}}, a row belongs to one that is not in {{parents}}.',
 } as const;
 
-export interface BackupFaultDetail {
+interface BackupFaultDetail {
   code: keyof typeof BACKUP_FAULT_DETAILS;
   values?: Record<string, string | number>;
   /** More for an operator, such as the format's rule or a row's id. The app does not show it. */

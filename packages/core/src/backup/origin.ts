@@ -1,5 +1,5 @@
 // How a backup stands to the books that it is restored into, and what follows from that.
-import { isServerKept, TABLE_NAMES } from '../rows/tableLists';
+import { WORK_TABLES } from '../rows/tableLists';
 import type { Books } from '../store/books';
 import type { Sql } from '../store/database';
 import { findRow, lastRowids } from '../store/readRows';
@@ -15,8 +15,7 @@ export type BackupOrigin = 'own' | 'former' | 'other';
 export async function selectOrigin(sql: Sql, books: Books, { mill }: BackupCover): Promise<BackupOrigin> {
   if (mill.id === books.millId) return 'own';
   const sizes = await lastRowids(sql);
-  const bookTables = TABLE_NAMES.filter((table) => table !== 'mills' && !isServerKept(table));
-  if (bookTables.every((table) => sizes[table] === 0)) return 'former';
+  if (WORK_TABLES.every((table) => sizes[table] === 0)) return 'former';
   // A mill that carries on another gets a new id from the server, but keeps the instant at which that one was made.
   return mill.createdAt === (await findRow(sql, 'mills', books.millId))?.createdAt ? 'own' : 'other';
 }

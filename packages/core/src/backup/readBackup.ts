@@ -1,7 +1,8 @@
 import type { Instant } from '../periods';
 import { instant } from '../rows/fields';
 import type { Member, Mill, TableRow } from '../rows/types';
-import { fromWire, WIRE_SCHEMAS, WireError } from '../rows/wire';
+import { fromWire, WireError } from '../rows/wire';
+import { WIRE_SCHEMAS } from '../rows/wireSchemas';
 import { isOwner } from '../rules/members';
 import { damaged } from './faults';
 import type { BackupSource } from './format';

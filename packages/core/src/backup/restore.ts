@@ -1,16 +1,9 @@
 import { groupBy } from '../groupBy';
 import { refuse } from '../problem';
+import { withAuthorOf } from '../rows/authors';
 import { editRow, mergeRows } from '../rows/merge';
 import { perTable } from '../rows/tableLists';
-import {
-  fieldsOf,
-  tableRow,
-  type Customer,
-  type Delivery,
-  type Rows,
-  type TableName,
-  type TableRow,
-} from '../rows/types';
+import { tableRow, type Customer, type Delivery, type Rows, type TableName, type TableRow } from '../rows/types';
 import { asNameOnly, isOwner } from '../rules/members';
 import { nowIn, type Books } from '../store/books';
 import type { Transaction } from '../store/database';
@@ -21,7 +14,7 @@ import { lastRowids, readMill, rowsById } from '../store/readRows';
 import { recountTotals } from '../store/runningTotals';
 import { saveRows } from '../store/saveRows';
 import { withoutIndexes } from '../store/withoutIndexes';
-import { checkDeliveryCounts, checkParents } from './checkParents';
+import { checkDeliveryCounts, checkParents } from './checkRestored';
 import type { BackupSource } from './format';
 import { ownIdIn, selectOrigin } from './origin';
 import { countEffect, type RestoreOutcome } from './outcome';
@@ -44,7 +37,7 @@ interface Restoring {
 /** The file's row, with the author that it has in these books. An author never changes. */
 function withAuthorHere({ books, ownIdInFile }: Restoring, row: Row, held: Row | undefined): Row {
   const renamed = ownIdInFile ? withMemberReplaced(row, ownIdInFile, books.actor.id) : row;
-  return held && 'createdBy' in renamed ? { ...renamed, createdBy: fieldsOf(held).createdBy as string } : renamed;
+  return held ? withAuthorOf(held, renamed) : renamed;
 }
 
 /** What a row of the file makes of the row that is held. Returning `held` changes nothing. */
@@ -130,8 +123,9 @@ export async function restoreBackup(
         onProgress?.(readBytes / source.sizeBytes);
       }
     };
-    const isMostlyNew =
-      source.sizeBytes / TYPICAL_ROW_BYTES > 2 * Object.values(sizes).reduce((sum, size) => sum + size);
+    const heldRowCount = Object.values(sizes).reduce((sum, size) => sum + size);
+    // Building the indexes afresh pays only if the file is much larger than the books.
+    const isMostlyNew = source.sizeBytes / TYPICAL_ROW_BYTES > 2 * heldRowCount;
     await (isMostlyNew ? withoutIndexes(transaction, restoreAll) : restoreAll());
     await checkParents(transaction, sizes);
     await recountTotals(transaction);

@@ -14,7 +14,10 @@ export class SeenRows {
     this.seen = new Uint8Array(lastRowid + 1);
   }
 
-  /** `heldIds` are those of `ids` that the table has now. One past the last old row came from this same file. */
+  /**
+   * `heldIds` are those of `ids` that the table has now. An old row that is marked has been met before. So has one
+   * whose rowid is past the end of `seen`, since only this restore can have added it.
+   */
   async note(sql: Sql, ids: string[], heldIds: string[]): Promise<void> {
     const held = heldIds.length
       ? await sql.all<{ rowid: number }>(`SELECT rowid FROM ${this.table} WHERE id ${IN_LIST}`, [

@@ -41,7 +41,10 @@ export const NEW_CLOCK: ClockMemory = {
 
 const isJump = (aMs: number, bMs: number) => Math.abs(aMs - bMs) > JUMP_MS;
 
-/** Time does not run backwards. So of the reading and the corrected reading, the first that is not in the past is right. */
+/**
+ * Whether a clock that was days out at the last sync has since been set right, so that its offset must be dropped.
+ * Time does not run backwards: of the reading and the corrected reading, the earlier one that is not in the past is right.
+ */
 function looksPutRight({ offsetMs, agreedAt, lastActionAt, isPutRight }: ClockMemory, reading: Reading): boolean {
   if (isPutRight || !isJump(offsetMs, 0)) return isPutRight;
   const past = Math.max(agreedAt ?? 0, lastActionAt) - CLOCK_SLACK_MS;
@@ -76,12 +79,13 @@ export const afterAction = (memory: ClockMemory, reading: Reading): ClockMemory 
 });
 
 /** The server read its clock at some moment between two readings of the phone's. */
-export interface Hearing {
+interface Hearing {
   asked: Reading;
   answered: Reading;
   serverAt: Instant;
 }
 
+/** The memory just after phone and server have agreed on the time. */
 export const agreeing = (offsetMs: number, agreedAt: Instant): ClockMemory => ({
   ...NEW_CLOCK,
   offsetMs,
@@ -89,6 +93,7 @@ export const agreeing = (offsetMs: number, agreedAt: Instant): ClockMemory => ({
   lastReading: agreedAt - offsetMs,
 });
 
+/** Agrees with the server's time, or notes a dispute for the user to settle. */
 export function afterHearing(memory: ClockMemory, { asked, answered, serverAt }: Hearing): ClockMemory {
   const ownOffsetMs = offsetMsFor(memory, answered);
   // The two readings are hours apart if the phone slept, so the offset moves only as far as they prove it wrong.
@@ -102,5 +107,6 @@ export function afterHearing(memory: ClockMemory, { asked, answered, serverAt }:
   if (hasPhoneFallenBack && serverAt >= memory.agreedAt) return agreed;
   const { rejectedOffsetMs } = memory;
   if (rejectedOffsetMs === null || isJump(offsetMs, rejectedOffsetMs)) return { ...memory, disputedOffsetMs: offsetMs };
+  // The user has already called this server's date wrong, so the phone keeps its own.
   return { ...agreeing(ownOffsetMs, timeAt(memory, answered)), rejectedOffsetMs };
 }

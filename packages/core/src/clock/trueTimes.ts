@@ -14,24 +14,29 @@ export interface TrueTime {
 }
 
 const isSameDay = (a: Instant, b: Instant) => dayOf(a) === dayOf(b);
-
-/** The falls of up to `reachMs`, if they come to more than the two syncs' offsets show. */
-function unexplainedFallMs(before: ClockMemory, after: ClockMemory, reachMs: number): number {
-  const isInReach = (fallMs: number) => fallMs > 0 && fallMs <= reachMs + CLOCK_SLACK_MS;
-  const shownMs = [after.offsetMs - before.offsetMs].find(isInReach) ?? 0;
-  const totalMs = before.fallsMs.filter(isInReach).reduce((sum, fallMs) => sum + fallMs, 0);
-  return totalMs > shownMs + CLOCK_SLACK_MS ? totalMs : 0;
-}
+const isSameTime = (aMs: number, bMs: number) => Math.abs(aMs - bMs) <= CLOCK_SLACK_MS;
 
 /**
- * How far the clock went back between two syncs, beyond what their offsets show. It was then changed twice, and a
- * reading from between the changes can look true: as it stands if the fall is shorter than the span, or under the
- * wrong offset if the offsets differ by the rest.
+ * How far the clock was seen to go back between two syncs, or 0 if the change of offset accounts for it. If it does
+ * not, the clock was changed again, and a reading from between the changes can look true. Falls longer than
+ * `longestMs` are left out: their readings land before the earlier sync, and so give themselves away.
  */
-function hiddenFallMs(before: ClockMemory, after: ClockMemory, spanMs: number): number {
+function hiddenFallMs(before: ClockMemory, after: ClockMemory, longestMs: number): number {
+  const isCounted = (fallMs: number) => fallMs > 0 && fallMs <= longestMs + CLOCK_SLACK_MS;
+  const offsetRiseMs = after.offsetMs - before.offsetMs;
+  const explainedMs = isCounted(offsetRiseMs) ? offsetRiseMs : 0;
+  const totalMs = before.fallsMs.filter(isCounted).reduce((sum, fallMs) => sum + fallMs, 0);
+  return totalMs > explainedMs + CLOCK_SLACK_MS ? totalMs : 0;
+}
+
+/** How far out a reading can be and still seem to lie in the `spanMs` between two syncs. */
+function uncertaintyMs(before: ClockMemory, after: ClockMemory, spanMs: number): number {
   const offsetsMs = [before.offsetMs, after.offsetMs, 0];
   const spreadMs = Math.max(...offsetsMs) - Math.min(...offsetsMs);
-  return Math.max(...[spanMs, spanMs + spreadMs].map((reachMs) => unexplainedFallMs(before, after, reachMs)));
+  const underRightOffsetMs = hiddenFallMs(before, after, spanMs);
+  // Corrected by the wrong one of these offsets, a reading from a longer fall lands in the span too.
+  const underWrongOffsetMs = hiddenFallMs(before, after, spanMs + spreadMs);
+  return Math.max(underRightOffsetMs, underWrongOffsetMs);
 }
 
 /**
@@ -43,19 +48,19 @@ export function trueTimesOf(guesses: Guess[], before: ClockMemory, after: ClockM
   const start = before.agreedAt !== null && before.agreedAt <= now ? before.agreedAt : 0;
   const isOneDay = isSameDay(start, now);
   const times: TrueTime[] = [];
-  const fallMs = hiddenFallMs(before, after, now - start);
-  // A clock that was changed may have been right in between.
-  const isChanged = Math.abs(after.offsetMs - before.offsetMs) > CLOCK_SLACK_MS;
+  const unsureMs = uncertaintyMs(before, after, now - start);
+  const isChanged = !isSameTime(after.offsetMs, before.offsetMs);
+  // A clock that was changed may also have been right in between, which is an offset of 0.
   let offsetsMs = isChanged ? [after.offsetMs, before.offsetMs, 0] : [after.offsetMs];
   let lastCertain = start;
 
   for (const { reading, guessedAt } of guesses) {
     const candidates = offsetsMs.map((offsetMs) => reading + offsetMs);
-    const since = (from: Instant) =>
+    const fittingSince = (from: Instant) =>
       candidates.filter((at) => at >= from - CLOCK_SLACK_MS && at <= now + CLOCK_SLACK_MS);
-    const inOrder = since(Math.max(start, lastCertain - fallMs));
-    const fitting = inOrder.length ? inOrder : since(start);
-    const isGuessRight = fitting.some((at) => Math.abs(at - guessedAt) <= CLOCK_SLACK_MS);
+    const inOrder = fittingSince(Math.max(start, lastCertain - unsureMs));
+    const fitting = inOrder.length ? inOrder : fittingSince(start);
+    const isGuessRight = fitting.some((at) => isSameTime(at, guessedAt));
     // With nothing to go by it is as early as it can be, so that an edit never beats a correction that came after it.
     const earliest = (times[times.length - 1]?.at ?? (start || now)) + 1;
     const at = Math.min(Math.max(isGuessRight ? guessedAt : (fitting[0] ?? earliest), start), now);
@@ -63,12 +68,12 @@ export function trueTimesOf(guesses: Guess[], before: ClockMemory, after: ClockM
     // With no start to the span, any past day would fit.
     const isBounded = start > 0 || isSameDay(at, now);
     const isCertain = isBounded && inOrder.length > 0 && inOrder.every((each) => isSameDay(each, inOrder[0]!));
-    const survivesFall = isSameDay(at - fallMs, at + fallMs);
-    times.push({ at, isDoubtful: !isOneDay && !(isCertain && survivesFall) });
+    const isClearOfMidnight = isSameDay(at - unsureMs, at + unsureMs);
+    times.push({ at, isDoubtful: !isOneDay && !(isCertain && isClearOfMidnight) });
     if (isCertain) lastCertain = at;
     // Once only the present clock fits, the clock has been changed, and the old one is out of the question.
-    if (isCertain && inOrder.every((each) => Math.abs(each - candidates[0]!) <= CLOCK_SLACK_MS))
-      offsetsMs = [after.offsetMs];
+    const fitsOnlyPresentClock = inOrder.every((each) => isSameTime(each, reading + after.offsetMs));
+    if (isCertain && fitsOnlyPresentClock) offsetsMs = [after.offsetMs];
   }
   return times;
 }

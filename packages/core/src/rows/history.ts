@@ -5,7 +5,7 @@ import { fieldsOf, type HistoryRecord, type Stamped, type TableName } from './ty
 
 export const MAX_HISTORY_RECORDS = 1000;
 
-/** Sorts by time. Two records with one key are the same change, whoever is named for it. */
+/** Keys sort by time. Two records with one key are the same change, whoever is named for it. */
 export const recordKey = ({ at, field, value }: HistoryRecord) => `${String(at).padStart(16, '0')} ${field} ${value}`;
 
 /** The row with these records in its history too, in the same order on every phone. Returns `row` if it has them all. */

@@ -17,6 +17,10 @@ function beats(challenger: Stamped, holder: Stamped, group: FieldGroup): boolean
 export const groupsWon = (table: TableName, held: Stamped, incoming: Stamped) =>
   FIELD_GROUPS[table].filter((group) => beats(incoming, held, group));
 
+/** Those of `groupsWon` whose values differ. */
+export const groupsChanged = (table: TableName, held: Stamped, incoming: Stamped) =>
+  groupsWon(table, held, incoming).filter((group) => differ(held, incoming, group));
+
 /** `held`, with these groups' values and stamps taken from `other`. */
 export function taking<Row extends Stamped>(table: TableName, held: Row, other: Row, groups: FieldGroup[]): Row {
   if (!groups.length) return held;
@@ -47,6 +51,10 @@ export function editRow<Row extends Stamped>(
   const stampFor = (group: FieldGroup) => (differ(row, edited, group) ? stamp : stampOf(row, group));
   return withTrace(table, row, withStamps(table, edited, stampFor), by);
 }
+
+/** An edit by the server. It is stamped just after the row's last, so that it beats nothing that a person did since. */
+export const amendRow = <Row extends Stamped>(table: TableName, row: Row, changes: Partial<Values<Row>>): Row =>
+  editRow(table, row, changes, row.updatedAt + 1);
 
 /** The row with its edits moved to other times, in its stamps and its history alike. */
 export function restamped<Row extends Stamped>(table: TableName, row: Row, move: (stamp: Instant) => Instant): Row {

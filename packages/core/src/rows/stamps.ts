@@ -31,14 +31,14 @@ export function withStamps<Row extends Stamped>(
   for (let place = 0; place < groups.length; place++) {
     if (!groups[place]![0].added) stamps.base = Math.min(stamps.base, times[place]!);
   }
-  let isListed = false;
+  let hasOwnStamps = false;
   for (let place = 0; place < groups.length; place++) {
     const group = groups[place]!;
     if (times[place] === (isUnset(row, group) ? NEVER_SET : stamps.base)) continue;
     for (const { name } of group) stamps[name] = times[place];
-    isListed = true;
+    hasOwnStamps = true;
   }
-  return { ...row, updatedAt: Math.max(...times), stamps: isListed ? stamps : null };
+  return { ...row, updatedAt: Math.max(...times), stamps: hasOwnStamps ? stamps : null };
 }
 
 export const differ = (a: Stamped, b: Stamped, group: FieldGroup) =>

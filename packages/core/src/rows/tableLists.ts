@@ -25,6 +25,9 @@ export const ACCOUNT_TABLES = TABLE_NAMES.filter(isEntryTable).filter(
 
 export const isServerKept = (table: TableName) => TABLES[table].writtenBy === 'server';
 
+/** The tables that stay empty until someone enters something. */
+export const WORK_TABLES = TABLE_NAMES.filter((table) => table !== 'mills' && !isServerKept(table));
+
 export type NamedField = Field<unknown> & { name: string; wireName: string };
 
 export const FIELD_LISTS = perTable((table): NamedField[] =>

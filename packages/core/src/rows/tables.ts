@@ -1,19 +1,7 @@
 import { MONEY, QUANTITIES, type Quantity } from '../quantities/limits';
 import { TEXT_LIMITS } from '../text';
-import {
-  addedIn,
-  choice,
-  count,
-  flag,
-  id,
-  instant,
-  nullable,
-  quantity,
-  text,
-  traced,
-  withDefault,
-  type Field,
-} from './fields';
+import type { Description } from './description';
+import { addedIn, choice, count, flag, id, instant, nullable, quantity, text, traced, withDefault } from './fields';
 import {
   ADJUSTMENT_KINDS,
   CATEGORIES,
@@ -21,10 +9,8 @@ import {
   DRAWER_KINDS,
   METHODS,
   ROLES,
-  type EntryTable,
   type Rows,
   type TableName,
-  type Values,
 } from './types';
 
 /** The version of the tables and fields below. Backups, the sync protocol and the phone's database all carry it. */
@@ -33,32 +19,11 @@ export const FORMAT_VERSION = 2;
 /** What a new mill starts with. */
 export const MILL_DEFAULTS = { expectedYieldBps: 9700, currency: 'INR', roundOffLimitPaise: 500, upiId: null };
 
-type Parent<Row> = Row extends { customerId: string }
-  ? { field: 'customerId'; table: 'customers' }
-  : Row extends { orderId: string }
-    ? { field: 'orderId'; table: 'orders' }
-    : null;
-
-/** All that the rest of the program may assume of a table. No other file keeps a list of tables. */
-export interface Description<Row> {
-  /** The format version that brought it. */
-  since: number;
-  readBy: 'everyone' | 'owner';
-  /** 'server' tables change only through the server's own calls, so its copy replaces a phone's. */
-  writtenBy: 'everyone' | 'owner' | 'server';
-  /** When an entry happened. Summaries go by this, never by `updatedAt`. */
-  eventTime: Row extends Rows[EntryTable] ? keyof Row : null;
-  /** The row that it cannot be without. */
-  parent: Parent<Row>;
-  /** Fields that only make sense together, so a merge takes all of them from one side. Never an added field. */
-  mergedAsOne?: (keyof Row)[];
-  fields: { [Name in keyof Values<Row>]: Field<Row[Name]> };
-}
-
 const name = text(TEXT_LIMITS.name);
 const note = withDefault(text(TEXT_LIMITS.note), '');
 const amountPaise = traced(quantity('amount', QUANTITIES.amount));
 const yieldBps = quantity('expectedYieldPct', QUANTITIES.yield);
+/** The fields of `Booked`. */
 const booked = { createdBy: id, deleted: traced(flag), dayOnly: addedIn(2, flag) };
 const ofCustomer = { field: 'customerId', table: 'customers' } as const;
 
@@ -225,6 +190,7 @@ export const TABLES: { [Table in TableName]: Description<Rows[Table]> } = {
       madeAt: instant,
       note,
       ...booked,
+      // As old as its table, unlike the one in `booked`.
       dayOnly: flag,
       expectedPaise: nullable(quantity('expected', TOTAL)),
       seen: withDefault(text(SEEN_LIMIT), ''),

@@ -1,10 +1,9 @@
-import { z } from 'zod';
 import { toIso, type Instant } from '../periods';
 import { toDecimal } from '../quantities/decimal';
 import { KG, MONEY } from '../quantities/limits';
 import type { OrderState } from '../rules/orders';
-import { expecting, id, instant } from './fields';
-import { MAX_HISTORY_RECORDS, withRecords } from './history';
+import { id } from './fields';
+import { withRecords } from './history';
 import { NEVER_SET, withStamps } from './stamps';
 import { FIELD_LISTS, isTableName, perTable, TABLE_NAMES, type NamedField } from './tableLists';
 import {
@@ -18,53 +17,13 @@ import {
   type TableName,
   type TableRow,
 } from './types';
+import { WIRE_SCHEMAS } from './wireSchemas';
 
 /** A row as backups and sync carry it: decimal strings and ISO times. */
 export type WireRow = Record<string, unknown>;
 
 /** A row that breaks the format. The message names the field and the cause. */
 export class WireError extends Error {}
-
-/** Only the table's own fields are read, so a million other keys cost nothing. */
-const stampsSchema = (fields: NamedField[]) =>
-  z.object(
-    {
-      base: instant.schema,
-      ...Object.fromEntries(fields.map(({ wireName }) => [wireName, instant.schema.optional()])),
-    },
-    expecting('an object'),
-  );
-
-const recordSchema = ({ wireName, schema }: NamedField) =>
-  z.object({ field: z.literal(wireName), value: schema, at: instant.schema, by: id.schema.nullable().default(null) });
-
-function historySchema(fields: NamedField[]) {
-  const [first, ...others] = fields.filter(({ traced }) => traced).map(recordSchema);
-  if (!first) return {};
-  const records = z.array(z.discriminatedUnion('field', [first, ...others], 'must be a field that is traced'));
-  // The length is checked first, so that a long list is refused without reading it.
-  const checkLength = (input: unknown, { issues }: z.RefinementCtx) => {
-    if (Array.isArray(input) && input.length > MAX_HISTORY_RECORDS) {
-      issues.push({ code: 'custom', input, message: `has more than ${MAX_HISTORY_RECORDS} records` });
-    }
-    return input;
-  };
-  return { history: z.preprocess(checkLength, records).nullish() };
-}
-
-export const WIRE_SCHEMAS = perTable((table) =>
-  z.object(
-    {
-      id: id.schema,
-      ...(table !== 'mills' && { millId: id.schema }),
-      ...Object.fromEntries(FIELD_LISTS[table].map((field) => [field.wireName, field.schema])),
-      updatedAt: instant.schema,
-      stamps: stampsSchema(FIELD_LISTS[table]).nullish(),
-      ...historySchema(FIELD_LISTS[table]),
-    },
-    { error: 'is not an object' },
-  ),
-);
 
 /** A row that gains its fields one by one becomes a hash table in V8, and every later copy of it is slow. */
 const BLANK_ROWS = perTable((table) =>
@@ -93,6 +52,7 @@ function readHistory(table: TableName, row: Stamped, records: HistoryRecord[]): 
   );
 }
 
+/** What is wrong between fields that are each valid. */
 function contradiction({ table, row }: TableRow): string | undefined {
   if (table === 'orders' && (row.flourProducedGrams === null) !== (row.groundAt === null)) {
     return 'flourProducedKg and groundAt must be set together';

@@ -22,7 +22,10 @@ async function resendUnsent(transaction: Transaction, table: TableName, ahead: R
 }
 
 async function mergeTable(transaction: Transaction, table: TableName, pulled: Row[]): Promise<RowChange[]> {
-  if (isServerKept(table)) return saveRows(transaction, table, pulled).then(() => []);
+  if (isServerKept(table)) {
+    await saveRows(transaction, table, pulled);
+    return [];
+  }
   const heldRows = await rowsById(transaction, table, idsOf(pulled));
   const changes: RowChange[] = [];
   const ahead: Row[] = [];
@@ -30,7 +33,8 @@ async function mergeTable(transaction: Transaction, table: TableName, pulled: Ro
     const held: Row | undefined = heldRows.get(row.id);
     const merged = held ? mergeRows(table, held, row) : row;
     if (merged !== held) changes.push({ table, row: merged, held } as RowChange);
-    if (held && mergeRows(table, row, held) !== row) ahead.push(merged);
+    const isAheadOfServer = held && mergeRows(table, row, held) !== row;
+    if (isAheadOfServer) ahead.push(merged);
   }
   await saveRows(
     transaction,

@@ -1,9 +1,10 @@
 // Copies one person's earlier books into the mill that took their place. Rows keep their ids, so none counts twice.
 import { groupBy } from '../../groupBy';
 import { toIso } from '../../periods';
+import { authorOf, withAuthorOf } from '../../rows/authors';
 import { mergeRows } from '../../rows/merge';
 import { isEntryTable, isServerKept, TABLE_NAMES } from '../../rows/tableLists';
-import { fieldsOf, type Mill, type Rows, type TableName } from '../../rows/types';
+import type { Mill, Rows, TableName } from '../../rows/types';
 import { asNameOnly, isOwner } from '../../rules/members';
 import { mayWrite } from '../../rules/permissions';
 import { isWalkIn } from '../../rules/walkIn';
@@ -16,16 +17,11 @@ import { findRow, forEachBatch, readMill, rowsById, selectRows } from '../../sto
 import { listRefusals, recordRefusal } from '../../store/refusals';
 import { saveRows } from '../../store/saveRows';
 import { DateDisputeError, hearServer, settleDateDispute } from '../../store/timekeeping';
-import { noteChangedRows, NO_LIMIT } from './ownWork';
+import { NO_LIMIT, noteChangedRows } from './ownWork';
 
 type Row = Rows[TableName];
 
-export const authorOf = (row: object) => fieldsOf(row).createdBy;
-
-/** The row under the author that `other` has. The server takes no change of author. */
-export const withAuthorOf = (other: Row, row: Row): Row =>
-  'createdBy' in other ? { ...row, createdBy: other.createdBy } : row;
-
+/** Saves the earlier books' rows into the new ones, and queues those that this person may send. */
 class Carrier {
   constructor(
     private readonly transaction: Transaction,

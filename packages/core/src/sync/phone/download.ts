@@ -15,6 +15,7 @@ const COMMIT_EVERY_MS = 10_000;
 
 /** Counts a page towards the first sync. Returns the fraction that is here, if the server said how much there is. */
 export async function countPage(transaction: Sql, { aboutRows, rows, more }: Page): Promise<number | undefined> {
+  // Only the first page says how many rows there are.
   const held = aboutRows ? { aboutRows, fetchedRows: 0 } : (await readDeviceState(transaction)).download;
   if (!held) return undefined;
   const fetchedRows = held.fetchedRows + rows.length;

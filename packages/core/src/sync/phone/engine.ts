@@ -4,8 +4,7 @@ import type { Books } from '../../store/books';
 import type { Transaction } from '../../store/database';
 import { readDeviceState, writeDeviceState } from '../../store/deviceState';
 import { reviewArrivals } from '../../store/doubts/review';
-import { countPending, entriesAfter, hasUndatedEntries, recordAttempt, type OutboxEntry } from '../../store/outbox';
-import { countRefusals } from '../../store/refusals';
+import { entriesAfter, hasUndatedEntries, recordAttempt, type OutboxEntry } from '../../store/outbox';
 import { confirmRecentTimes, hearServer, watchClock } from '../../store/timekeeping';
 import { ensureIndexes } from '../../store/withoutIndexes';
 import { ApiError, isApiFailure, MAX_PULL_ROWS, type Api } from '../protocol';
@@ -13,8 +12,9 @@ import { applyPulled } from './applyPull';
 import { applyPushResults } from './applyPushResults';
 import { countPage, downloadAfter } from './download';
 import { anotherMill, readPage, type Page } from './page';
-import { recoverFromRollback } from './recovery';
-import { repeatingIfShutOut, withRecovery } from './withRecovery';
+import { repeatingIfShutOut } from './revocations';
+import { recoverFromRollback } from './rollback';
+import { withRecovery } from './withRecovery';
 
 const MAX_BATCH_ROWS = 500;
 const MIN_BATCH_ROWS = 10;
@@ -24,14 +24,6 @@ export interface SyncProgress {
   receivedRows: number;
   /** How much of a long first sync is here, from 0 to 1, with what earlier tries fetched. */
   fraction?: number;
-}
-
-export function readSyncStanding(books: Books) {
-  return books.database.read(async (sql) => ({
-    pending: await countPending(sql),
-    refused: await countRefusals(sql),
-    lastSyncedAt: (await readDeviceState(sql)).lastSyncedAt,
-  }));
 }
 
 /** Sends the outbox, then fetches what is new. One flush runs at a time. */
@@ -45,6 +37,7 @@ export class SyncEngine {
 
   constructor(
     private readonly books: Books,
+    /** For a download, which holds the database that `withRecovery` would wait for. */
     private readonly plainApi: Api,
     private readonly onProgress?: (progress: SyncProgress) => void,
   ) {
@@ -63,14 +56,14 @@ export class SyncEngine {
     while (this.isAskedAgain) {
       this.isAskedAgain = false;
       try {
-        // A full disk may have kept the last download from building them.
+        // A full disk may have kept the last download from building the indexes.
         await ensureIndexes(this.books.database);
         await this.pushAll();
         await this.pullAll();
         this.batchRows = Math.min(MAX_BATCH_ROWS, this.batchRows * 2);
       } catch (error) {
         if (isApiFailure(error, 'timed_out', 'too_large'))
-          this.batchRows = Math.max(MIN_BATCH_ROWS, this.batchRows >> 2);
+          this.batchRows = Math.max(MIN_BATCH_ROWS, Math.floor(this.batchRows / 4));
         await watchClock(this.books);
         if (!isApiFailure(error, 'unknown_commit')) throw error;
         await recoverFromRollback(this.books, this.api);
@@ -155,6 +148,7 @@ export class SyncEngine {
   }
 
   private async noteStored(transaction: Transaction, page: Page, isFirstSync: boolean): Promise<void> {
+    // A pull can queue rows, such as a doubt that it raised, and they go out in this same flush.
     this.isAskedAgain ||= transaction.effects.queued;
     const fraction = isFirstSync ? await countPage(transaction, page) : undefined;
     this.report({ receivedRows: this.progress.receivedRows + page.rows.length, fraction });

@@ -10,10 +10,13 @@ import { enqueue, startAction } from '../../store/outbox';
 import { forEachBatch, IN_LIST } from '../../store/readRows';
 import { recountTotals, RUNNING_TOTALS } from '../../store/runningTotals';
 
-/** As SQLite spells it. */
+/** SQLite takes a LIMIT below 0 as none. */
 export const NO_LIMIT = -1;
 
-/** A customer or a grinding names no author. So each is noted while it is among the outbox's first `limit` entries. */
+/**
+ * A customer or a grinding does not say whose work it is, and once it is sent nothing on the phone would. This adds
+ * such rows among the outbox's first `limit` entries to the list `changedRows`.
+ */
 export async function noteChangedRows(transaction: Transaction, { actor }: Books, limit: number): Promise<void> {
   const changed = await transaction.all<{ key: string }>(
     `SELECT tableName || ' ' || rowId AS key FROM (SELECT * FROM outbox ORDER BY id LIMIT ?)
@@ -28,9 +31,9 @@ export async function noteChangedRows(transaction: Transaction, { actor }: Books
 }
 
 async function deleteOthersRows(transaction: Transaction, { actor }: Books): Promise<void> {
-  const own = [JSON.stringify(await readDeviceList(transaction, 'changedRows')), actor.id];
+  const parameters = [JSON.stringify(await readDeviceList(transaction, 'changedRows')), actor.id];
   const deleteFrom = (table: string, key: string, author: string) =>
-    transaction.run(`DELETE FROM ${table} WHERE NOT ${key} ${IN_LIST} AND ${author} IS NOT ?`, own);
+    transaction.run(`DELETE FROM ${table} WHERE NOT ${key} ${IN_LIST} AND ${author} IS NOT ?`, parameters);
   for (const table of TABLE_NAMES) {
     await deleteFrom(table, `'${table} ' || id`, 'createdBy' in TABLES[table].fields ? 'createdBy' : 'NULL');
   }

@@ -1,6 +1,7 @@
 import type { ProblemCode } from '../../problem';
+import { authorOf } from '../../rows/authors';
 import { MAX_HISTORY_RECORDS, recordKey, withRecords, withTrace } from '../../rows/history';
-import { groupsWon, mergeRows, taking } from '../../rows/merge';
+import { groupsChanged, groupsWon, mergeRows, taking } from '../../rows/merge';
 import { baseStampOf, differ, stampOf } from '../../rows/stamps';
 import { groupOf, type FieldGroup } from '../../rows/tableLists';
 import { fieldsOf, type HistoryRecord, type Rows, type TableName, type TableRow } from '../../rows/types';
@@ -12,7 +13,7 @@ import type { SendingWindow } from './sendingWindow';
 type Row = Rows[TableName];
 
 /** The row that the server should now hold, or why it keeps the one that it has. */
-export type Verdict = Row | ProblemCode;
+type Verdict = Row | ProblemCode;
 
 /** Staff stop well short of the limit, so that they cannot use up the Owner's room to correct them. */
 const isOverlong = (sender: Actor, { history }: Row) =>
@@ -31,8 +32,7 @@ export function judgeNewRow(window: SendingWindow, sender: Actor, sent: TableRow
 
 function ownersEdit(window: SendingWindow, sender: Actor, subject: Subject, held: Row, sent: Row): Verdict {
   const { table } = subject;
-  const changed = groupsWon(table, held, sent).filter((group) => differ(held, sent, group));
-  const refusal = changed
+  const refusal = groupsChanged(table, held, sent)
     .map((group) => editRefusal(window.occasionOf(stampOf(sent, group)), subject, sent, group))
     .find(Boolean);
   if (refusal) return refusal;
@@ -58,7 +58,8 @@ function staffEdit(window: SendingWindow, sender: Actor, subject: Subject, held:
   }
   const merged = withTrace(table, held, taking(table, held, sent, taken), sender.id);
 
-  // The steps between are the phone's word. It may add only its own, and only after the entry was made.
+  // Values that a field held between the server's and the one sent are only the phone's word. It may add those of its
+  // own user, from after the entry was made.
   const known = new Set(merged.history?.map(recordKey));
   const isOwnStep = (record: HistoryRecord) => {
     const { field, value, at, by } = record;
@@ -75,10 +76,9 @@ function staffEdit(window: SendingWindow, sender: Actor, subject: Subject, held:
 
 /** `subject` is `held` with what the permissions need to know of it. */
 export function judgeEdit(window: SendingWindow, sender: Actor, subject: Subject, held: Row, sent: Row): Verdict {
-  const { createdBy } = fieldsOf(held);
-  // A repeat is taken, and must not show staff whether they have guessed a row that they may not read.
-  if (!mayRead(sender, subject.table) && createdBy !== sender.id) return 'owner_only';
-  if (createdBy !== fieldsOf(sent).createdBy) return 'fixed_field';
+  // An unchanged row would be taken, which would tell staff that they had guessed the values of one they may not read.
+  if (!mayRead(sender, subject.table) && authorOf(held) !== sender.id) return 'owner_only';
+  if (authorOf(held) !== authorOf(sent)) return 'fixed_field';
   const verdict = (isOwner(sender) ? ownersEdit : staffEdit)(window, sender, subject, held, sent);
   if (typeof verdict === 'string' || verdict === held) return verdict;
   return isOverlong(sender, verdict) ? 'too_many_changes' : verdict;

@@ -1,5 +1,5 @@
 // A staff order at another rate than the mill's is kept, and flagged for the Owner. Staff cannot set or clear the flag.
-import { editRow } from '../../rows/merge';
+import { amendRow } from '../../rows/merge';
 import { baseStampOf, stampOf } from '../../rows/stamps';
 import { groupOf } from '../../rows/tableLists';
 import { tableRow, type Mill, type Order } from '../../rows/types';
@@ -32,7 +32,6 @@ export async function flagAfterRateChange(copy: MillCopy, working: WorkingRows, 
     const order = working.get('orders', stored.id) ?? stored;
     if (order.createdBy === ownerId || isDecided(order)) continue;
     if (isOffRate(order, mill) === isOffRate(order, before)) continue;
-    // Stamped just after the row's last edit, so that it beats nothing that a person did since.
-    working.put(tableRow('orders', editRow('orders', order, { rateFlagged: isOffRate(order, mill) }, 0)));
+    working.put(tableRow('orders', amendRow('orders', order, { rateFlagged: isOffRate(order, mill) })));
   }
 }

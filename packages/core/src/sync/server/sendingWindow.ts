@@ -43,7 +43,7 @@ export class SendingWindow {
 
   /** A stamp from the future would beat every real correction until that day came. It counts as made now. */
   withoutFutureStamps<Row extends Stamped>(table: TableName, sent: Row, held: Stamped | undefined): Row {
-    // An edit must be able to top the row's last stamp, wherever an earlier release let that be.
+    // A row that 0.1.0 stored may be stamped in the future already, and an edit must still be able to beat it.
     const present = Math.max(this.latest, held ? held.updatedAt + 1 : 0);
     const limit = Math.max(this.latest + SLACK_MS, present);
     if (sent.updatedAt <= limit) return sent;

@@ -1,3 +1,4 @@
+// Faults between rows, which show only once the rows are saved. Throwing rolls the restore back.
 import { TABLE_NAMES } from '../rows/tableLists';
 import { TABLES } from '../rows/tables';
 import type { Delivery, TableName } from '../rows/types';
