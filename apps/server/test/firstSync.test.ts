@@ -81,6 +81,19 @@ test('a first sync fetches ahead while it writes, and commits once for many page
   expect(pagesAhead).toBeLessThan(5);
 });
 
+test('a first sync asks for the next page before it reads the rows of the last', async () => {
+  const { phone } = await millWithNewPhone();
+  const steps = [];
+  async function pull(from) {
+    const page = steps.filter((step) => step.startsWith('ask')).length + 1;
+    steps.push(`ask ${page}`);
+    const { rows, ...reply } = await phone.api.pull({ ...from, limit: PAGE_ROWS });
+    return Object.defineProperty(reply, 'rows', { get: () => (steps.push(`read ${page}`), rows) });
+  }
+  await new core.SyncEngine(phone.books, { pull }).flush();
+  expect(steps.slice(steps.indexOf('ask 20')).slice(0, 4)).toEqual(['ask 20', 'read 19', 'ask 21', 'read 20']);
+});
+
 test('on a slow network a first sync commits every few pages', async () => {
   const { phone } = await millWithNewPhone();
   let commits = 0;

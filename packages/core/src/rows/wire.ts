@@ -2,7 +2,6 @@ import { toIso, type Instant } from '../periods';
 import { toDecimal } from '../quantities/decimal';
 import { KG, MONEY } from '../quantities/limits';
 import type { OrderState } from '../rules/orders';
-import { id } from './fields';
 import { withRecords } from './history';
 import { NEVER_SET, withStamps } from './stamps';
 import { FIELD_LISTS, isTableName, perTable, TABLE_NAMES, type NamedField } from './tableLists';

@@ -34,7 +34,11 @@ export async function rememberClock(transaction: Transaction, books: Books, cloc
   transaction.afterCommit.push(() => (books.clockMemory = clock));
 }
 
+// A browser pays for each write, however small, so a new file's pages are twice the usual size. Larger ones would make
+// each save write more on a phone. Temporary data stays in memory: Android gives SQLite no folder for it, and the
+// browser's build has only six files in all.
 const SETTINGS = `
+  PRAGMA page_size = 8192;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA journal_size_limit = 8388608;

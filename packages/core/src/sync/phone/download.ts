@@ -7,7 +7,7 @@ import type { Api } from '../protocol';
 import { applyPulled } from './applyPull';
 import { readPage, type Page } from './page';
 
-const PAGES_AHEAD = 3;
+const PAGES_AHEAD = 2;
 /** Each commit rewrites index pages all over the file, so there are few. A kill loses only the pages since the last. */
 const PAGES_A_COMMIT = 25;
 /** On a slow network those pages would take minutes, and signing out waits for the database. */
@@ -23,40 +23,55 @@ export async function countPage(transaction: Sql, { aboutRows, rows, more }: Pag
   return more ? Math.min(1, fetchedRows / held.aboutRows) : 1;
 }
 
+interface Download {
+  books: Books;
+  /** It must not use the books: it is called while a transaction is open. */
+  api: Pick<Api, 'pull'>;
+  limit: number;
+}
+
+/** For a promise that may fail before anything waits for it, which would be reported as a crash. */
+function awaitedLater<Value>(promise: Promise<Value>): Promise<Value> {
+  promise.catch(() => undefined);
+  return promise;
+}
+
+/** Asks for each page before it reads the rows of the last, so that the network never waits for that. */
+async function* pagesAfter(first: Page, { books, api, limit }: Download): AsyncGenerator<Page, undefined> {
+  const askAfter = ({ more, cursor, commit }: Omit<Page, 'rows'>) =>
+    more ? awaitedLater(api.pull({ since: cursor, commit, limit })) : null;
+  let asked = askAfter(first);
+  while (asked) {
+    const reply = await asked;
+    asked = askAfter(reply);
+    yield readPage(books, reply);
+  }
+}
+
 /**
  * Stores all the pages that follow `first`, and fetches each while the last is being written. The query indexes are
  * gone meanwhile, and are back when it ends, also if it fails.
- * `api` must not use the books: it is called while a transaction is open.
  */
 export async function downloadAfter(
   first: Page,
-  { books, api, limit }: { books: Books; api: Pick<Api, 'pull'>; limit: number },
+  download: Download,
   onPage: (transaction: Transaction, page: Page) => Promise<void>,
 ): Promise<void> {
-  /** The pages that are fetched or on their way, in order. Past the last one comes null. */
-  const ahead: Promise<Page | null>[] = [];
-
-  async function fetchAfter(page: Page | null): Promise<Page | null> {
-    if (!page?.more) return null;
-    return readPage(books, await api.pull({ since: page.cursor, commit: page.commit, limit }));
-  }
-
-  function fetchAnother(): void {
-    const page = (ahead.at(-1) ?? Promise.resolve(first)).then(fetchAfter);
-    // It may fail before anything waits for it, which would be reported as a crash.
-    page.catch(() => undefined);
-    ahead.push(page);
-  }
+  const { books } = download;
+  const pages = pagesAfter(first, download);
+  const nextPage = () => awaitedLater(pages.next().then(({ value }) => value));
+  /** The pages that are read or on their way, in order. Past the last one comes undefined. */
+  const ahead = Array.from({ length: PAGES_AHEAD }, nextPage);
 
   async function storeSomePages(transaction: Transaction): Promise<void> {
     await dropIndexes(transaction);
     const commitAt = books.clock() + COMMIT_EVERY_MS;
     for (let count = 0; count < PAGES_A_COMMIT && books.clock() < commitAt; count++) {
       // The pages before a failed fetch are committed, and only then is the failure thrown.
-      const page = await ahead[0]!.catch(() => null);
+      const page = await ahead[0]!.catch(() => undefined);
       if (!page) return;
-      fetchAnother();
       void ahead.shift();
+      ahead.push(nextPage());
       await applyPulled(transaction, page.rows);
       if (page.revocations?.length) await addToDeviceList(transaction, 'revocations', page.revocations);
       await writeDeviceState(transaction, { cursor: page.cursor, commit: page.commit });
@@ -64,7 +79,6 @@ export async function downloadAfter(
     }
   }
 
-  while (ahead.length < PAGES_AHEAD) fetchAnother();
   try {
     while (await ahead[0]) await books.database.write(storeSomePages);
   } finally {
