@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import * as core from '@mill/core';
 import { describe, expect, test } from 'vitest';
+import { recoverFromRollback } from '../../../packages/core/src/sync/phone/rollback';
 import { NEW_MILL, phoneFor, signIn } from '../../../packages/core/test/testMill';
 import { DATABASES, folderForTest, serverOn } from './support/forTest';
 import { failureOf } from './support/rows';
@@ -223,7 +224,7 @@ test("after a removal, nobody else's words are in the file or its journal, also 
   await syncAll(owner, staff);
   await staff.pay(ramu, 60, { note: 'Mine' });
   await putBack();
-  await core.recoverFromRollback(staff.books, staff.api);
+  await recoverFromRollback(staff.books, staff.api);
   const readable = () => {
     const bytes = readdirSync(folder).map((file) => readFileSync(`${folder}/${file}`, 'latin1'));
     return ['Ramu', 'Kheda', 'Hari', 'Geeta', 'Wedding', 'Mine'].filter((word) => RegExp(word, 'i').test(bytes.join()));
