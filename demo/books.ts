@@ -16,6 +16,20 @@ const SURNAMES =
 /** The two lists' lengths share no factor, so a name comes again only after every pair has. */
 const nameAt = (place) => `${FIRST_NAMES[place % FIRST_NAMES.length]} ${SURNAMES[place % SURNAMES.length]}`;
 
+/** As the counter takes cash: in whole rupees, with the change rounded off. */
+function roundOff(payment) {
+  const rupees = Math.max(1, Math.round(payment.amount));
+  Object.assign(payment, { amount: rupees.toFixed(2), roundOff: (payment.amount - rupees).toFixed(2) });
+}
+
+/** The simulated rows keep no history, and Reports would show their deletions under no name. */
+function nameDeleter(entry) {
+  entry.history = [
+    { field: 'deleted', value: false, at: entry.stamps.base, by: null },
+    { field: 'deleted', value: true, at: entry.stamps.deleted, by: entry.createdBy },
+  ];
+}
+
 /** The tables of a simulated mill, from some months ago up to `now`, with shop hours in this machine's time zone. */
 export function demoBooks(now) {
   const firstDay = dayOf(now - DAYS * DAY_MS);
@@ -30,5 +44,11 @@ export function demoBooks(now) {
   });
   tables.mills[0].name = 'Demo Flour Mill';
   for (const [place, customer] of tables.customers.entries()) customer.name = nameAt(place);
+  tables.payments.filter(({ method }) => method === 'cash').forEach(roundOff);
+  const { orders, deliveries, payments, adjustments, expenses } = tables;
+  [orders, deliveries, payments, adjustments, expenses]
+    .flat()
+    .filter(({ deleted }) => deleted)
+    .forEach(nameDeleter);
   return tables;
 }

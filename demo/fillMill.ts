@@ -38,7 +38,13 @@ export async function fillMill({ settings, db }, { mills, members, invites, ...e
 
   const millId = founded.mill.id;
   const memberIds = { [owner.id]: founded.member.id, [staff.id]: joined.member.id };
-  const inThisMill = (row) => ({ ...row, millId, createdBy: memberIds[row.createdBy] ?? row.createdBy });
+  const memberIdFor = (id) => memberIds[id] ?? id;
+  const inThisMill = (row) => ({
+    ...row,
+    millId,
+    createdBy: memberIdFor(row.createdBy),
+    history: row.history?.map((record) => ({ ...record, by: memberIdFor(record.by) })),
+  });
   const rows = [
     { table: 'mills', row: { ...mill, id: millId, timeZone: founded.mill.timeZone } },
     ...formerStaff.map((member) => ({ table: 'members', row: { ...member, millId, active: false } })),
