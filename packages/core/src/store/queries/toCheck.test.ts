@@ -2,6 +2,9 @@ import { expect, test } from 'vitest';
 import { testMill } from '../../../test/testMill';
 import * as core from '../..';
 import { DOUBT_KINDS } from '../../rows/types';
+import { applyPulled } from '../../sync/phone/applyPull';
+import { actForSync } from '../action';
+import { reviewArrivals } from '../doubts/review';
 import { saveRows } from '../saveRows';
 
 test('a doubt that cannot be told yet, or at all, waits unlisted and does not hide the others', async () => {
@@ -34,4 +37,25 @@ test('a doubt that cannot be told yet, or at all, waits unlisted and does not hi
     'writeOff customers',
   ]);
   expect(await core.countToCheck(books)).toBe(listed.length);
+});
+
+test('a merge that arrives before the customer who remains is checked when they do', async () => {
+  const { owner, staff, share, setTime } = await testMill();
+  const { books } = owner;
+  const ramu = await owner.customer('Ramu');
+  await owner.intake(ramu, 40);
+  await owner.adjust(ramu, 'writeOff', 100);
+  await share();
+  setTime('2026-01-30 11:00');
+  const twin = await staff.customer('Ramu Patel');
+  const payment = await staff.row('payments', await staff.pay(twin, 100));
+  const merged = core.editRow('customers', await owner.row('customers', ramu), { mergedInto: twin }, core.nowIn(books));
+  const pull = (table, row) =>
+    actForSync(books, async (action) => reviewArrivals(action, await applyPulled(action.sql, [{ table, row }])));
+
+  await pull('payments', payment);
+  await pull('customers', merged);
+  expect(await owner.toCheck()).toEqual([]);
+  await pull('customers', await staff.row('customers', twin));
+  expect(await owner.toCheck()).toEqual(['writeOff']);
 });

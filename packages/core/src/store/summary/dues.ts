@@ -1,4 +1,4 @@
-import { DAY_MS, type Instant } from '../../periods';
+import { type Instant } from '../../periods';
 import { ACCOUNT_TABLES } from '../../rows/tableLists';
 import { TABLES } from '../../rows/tables';
 import type { Books } from '../books';
@@ -13,7 +13,7 @@ export interface DuesTotals {
   advancePaise: number;
 }
 
-export interface Balances extends DuesTotals {
+interface Balances extends DuesTotals {
   /** The largest first. */
   customers: CustomerLine[];
 }
@@ -23,7 +23,7 @@ function nearestUtcMonthStart(instant: Instant): Instant {
   return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + (date.getUTCDate() > 15 ? 1 : 0));
 }
 
-const CHANGES = ACCOUNT_TABLES.map((table) => {
+const ENTRIES_BETWEEN = ACCOUNT_TABLES.map((table) => {
   const at = TABLES[table].eventTime;
   return `SELECT customerId, changePaise FROM ${table} WHERE deleted = 0 AND ${at} >= min(?1, ?2) AND ${at} < max(?1, ?2)`;
 }).join(' UNION ALL ');
@@ -33,46 +33,29 @@ const sumOfMonths = (side: '<' | '>=') =>
 
 const jobTime = (end: 'min' | 'max') => `(SELECT ${end}(receivedAt) FROM orders WHERE deleted = 0)`;
 
-const IS_EARLY = `(SELECT 2 * ?2 < ${jobTime('min')} + ${jobTime('max')})`;
+const IS_IN_FIRST_HALF = `(SELECT 2 * ?2 < ${jobTime('min')} + ${jobTime('max')})`;
 
 /*
- * Each balance at the nearby month start ?2 is summed from whole months. The entries between ?2 and the instant ?1 then
- * put it right. So the work grows with the customers, not the entries.
+ * Each account's balance at the month start ?2 is summed from whole months, from the closer end of the books. The entries
+ * between ?2 and the instant ?1 then put it right. So the work grows with the customers, not the entries.
+ * The LIMIT makes SQLite work a balance out once, and not at each mention.
  */
-const NEARBY = `nearby AS MATERIALIZED (
-  SELECT (SELECT account FROM accounts a WHERE a.customerId = c.customerId) AS account, sign(?1 - ?2) * sum(changePaise) AS paise
-  FROM (${CHANGES}) c GROUP BY customerId)`;
-
-/** Looks up each account's months from the closer end of the books. The LIMIT makes SQLite do so once, not for each use. */
-const CLOSING = `${NEARBY},
+const CLOSING = `nearby AS MATERIALIZED (
+    SELECT (SELECT account FROM accounts a WHERE a.customerId = c.customerId) AS account, sign(?1 - ?2) * sum(changePaise) AS paise
+    FROM (${ENTRIES_BETWEEN}) c GROUP BY customerId),
   closing AS (
     SELECT account, ifnull(nearby.paise, 0) + CASE
         WHEN lastEntryAt < ?2 THEN balancePaise
-        WHEN ${IS_EARLY} THEN ${sumOfMonths('<')}
+        WHEN ${IS_IN_FIRST_HALF} THEN ${sumOfMonths('<')}
         ELSE balancePaise - ${sumOfMonths('>=')} END AS paise
     FROM accounts LEFT JOIN nearby USING (account) LIMIT -1 OFFSET 0)`;
-
-const MOVED_MONTHS = 'account_months INDEXED BY account_months_moved WHERE changePaise != 0 AND monthStart < ?2';
-
-/** The same balances, from one pass over every month in which one moved. That is quicker while there are few months. */
-const CLOSING_IN_ONE_PASS = `${NEARBY},
-  closing AS (
-    SELECT months.paise + ifnull(nearby.paise, 0) AS paise
-    FROM (SELECT account, sum(changePaise) AS paise FROM ${MOVED_MONTHS} GROUP BY account) months LEFT JOIN nearby USING (account)
-    UNION ALL SELECT paise FROM nearby WHERE NOT EXISTS (SELECT 1 FROM ${MOVED_MONTHS} AND account = nearby.account))`;
-
-/** Longer books have too many months to read them all. */
-const FEW_MONTHS_MS = 500 * DAY_MS;
-
-const HAS_FEW_MONTHS = `SELECT ${jobTime('max')} - ${jobTime('min')} < ${FEW_MONTHS_MS} AS hasFewMonths`;
 
 const TOTALS = 'ifnull(sum(max(paise, 0)), 0) AS owedPaise, ifnull(-sum(min(paise, 0)), 0) AS advancePaise';
 
 const SIDES: Record<DuesSide, string> = { owed: 'paise > 0', advance: 'paise < 0', both: 'paise != 0' };
 
-export async function selectDuesTotals(sql: Sql, instant: Instant): Promise<DuesTotals> {
-  const { hasFewMonths } = await only<{ hasFewMonths: number | null }>(sql, HAS_FEW_MONTHS);
-  const statement = `WITH ${hasFewMonths ? CLOSING_IN_ONE_PASS : CLOSING} SELECT ${TOTALS} FROM closing WHERE paise != 0`;
+export function selectDuesTotals(sql: Sql, instant: Instant): Promise<DuesTotals> {
+  const statement = `WITH ${CLOSING} SELECT ${TOTALS} FROM closing WHERE paise != 0`;
   return only<DuesTotals>(sql, statement, [instant, nearestUtcMonthStart(instant)]);
 }
 
