@@ -11,7 +11,7 @@ export interface Sql {
 }
 
 /** What a transaction did, for those who refresh screens or start a sync. */
-export interface Effects {
+interface Effects {
   rowsChanged: boolean;
   queued: boolean;
 }

@@ -3,7 +3,7 @@ import type { Instant } from '../periods';
 import type { Sql } from './database';
 
 /** What this phone alone knows about its books. It is never synced or exported. */
-export interface DeviceState {
+interface DeviceState {
   cursor: string | null;
   commit: string | null;
   clock: ClockMemory;

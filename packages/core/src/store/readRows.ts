@@ -6,7 +6,7 @@ import { only, type Sql, type SqlValue } from './database';
 import { namedCustomerIn, survivorOf } from './merges';
 
 /** Rows as the store returns them: an order comes with its state. */
-export type StoredRows = Omit<Rows, 'orders'> & { orders: OrderWithState };
+type StoredRows = Omit<Rows, 'orders'> & { orders: OrderWithState };
 
 export const STATE_COLUMNS = ['chargePaise', 'flourDeliveredGrams', 'status', 'finishedAt'] as const;
 

@@ -15,7 +15,7 @@ import { saveRows, type RowChange } from './saveRows';
 type Row = Rows[TableName];
 
 /** By the time that was guessed. */
-export type TrueTimes = Map<Instant, TrueTime>;
+type TrueTimes = Map<Instant, TrueTime>;
 
 /** The new stamp of each unsent edit of one row. An edit still tops every stamp that it had seen. */
 function newStamps(entries: OutboxEntry[], times: TrueTimes): Map<Instant, Instant> {

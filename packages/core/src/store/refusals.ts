@@ -1,6 +1,6 @@
 import type { ProblemCode } from '../problem';
 import { readStoredRow } from '../rows/stored';
-import { type TableName, type TableRow } from '../rows/types';
+import type { TableName, TableRow } from '../rows/types';
 import type { Books } from './books';
 import { only, type Sql } from './database';
 

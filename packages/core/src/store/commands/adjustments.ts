@@ -14,7 +14,7 @@ import { findRow, requireRow } from '../readRows';
 import { act, actOnce } from './act';
 import { dateEntry } from './dating';
 
-export interface AdjustmentInput extends Pick<Adjustment, 'customerId' | 'kind' | 'amountPaise' | 'method' | 'note'> {
+interface AdjustmentInput extends Pick<Adjustment, 'customerId' | 'kind' | 'amountPaise' | 'method' | 'note'> {
   day?: Day;
   /** The user has been asked, and did hand back more than the advance. */
   isExcessConfirmed?: boolean;

@@ -12,7 +12,7 @@ import { findSurvivor } from '../readRows';
 import { act, actOnce } from './act';
 import { addOpening } from './adjustments';
 
-export type CustomerInput = Pick<Customer, 'name' | 'phone' | 'village' | 'notes'>;
+type CustomerInput = Pick<Customer, 'name' | 'phone' | 'village' | 'notes'>;
 
 export interface NewCustomerInput extends CustomerInput {
   /** What the paper book says that they owe. An advance is below 0. */

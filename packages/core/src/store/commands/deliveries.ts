@@ -12,7 +12,7 @@ import { moveWalkIn } from './orders';
 import { takePayment, type PaymentInput } from './payments';
 import { refuseWalkInDebt } from './walkIns';
 
-export interface DeliveryInput extends Pick<Delivery, 'flourGrams' | 'completes'> {
+interface DeliveryInput extends Pick<Delivery, 'flourGrams' | 'completes'> {
   day?: Day;
 }
 

@@ -13,7 +13,7 @@ import { requireRow } from '../readRows';
 import { act, actOnce } from './act';
 import { dateEntry, type Dating } from './dating';
 
-export interface DrawerInput extends Pick<DrawerRecord, 'kind' | 'amountPaise' | 'note'> {
+interface DrawerInput extends Pick<DrawerRecord, 'kind' | 'amountPaise' | 'note'> {
   day: Day;
   /** For money taken home or put in on a day that has a count. It is after the count unless this says otherwise. */
   isBeforeCount?: boolean;

@@ -4,7 +4,7 @@ import type { Books } from '../books';
 import { act, actOnce } from './act';
 import { dateEntry } from './dating';
 
-export interface ExpenseInput extends Pick<Expense, 'category' | 'amountPaise' | 'method' | 'note'> {
+interface ExpenseInput extends Pick<Expense, 'category' | 'amountPaise' | 'method' | 'note'> {
   day?: Day;
 }
 

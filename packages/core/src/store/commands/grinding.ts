@@ -11,7 +11,7 @@ import { act } from './act';
 import { isFlourFreeToFollow, reweighHandOver } from './assumedFlour';
 import { dateEntry, keepInOrder } from './dating';
 
-export interface GrindingInput {
+interface GrindingInput {
   /** As it was weighed. Left out, the flour is assumed to be the expected weight. */
   flourProducedGrams?: number;
   /** Today, or the day that the grinding already has, unless given. */

@@ -2,7 +2,7 @@ import type { Mill } from '../../rows/types';
 import type { Books } from '../books';
 import { act } from './act';
 
-export type MillInput = Pick<
+type MillInput = Pick<
   Mill,
   'name' | 'defaultRateMilliPerKg' | 'expectedYieldBps' | 'timeZone' | 'roundOffLimitPaise' | 'upiId'
 >;

@@ -68,7 +68,7 @@ async function mend(action: Action, item: Mendable): Promise<void> {
 /** The kinds that have one likely cure, which needs nothing typed. */
 const MENDABLE = ['offRate', 'deliveredTwice', 'sameFlour', 'strayPayment', 'writeOff', 'refused'] as const;
 
-export type Mendable = Extract<ToCheck, { kind: (typeof MENDABLE)[number] }>;
+type Mendable = Extract<ToCheck, { kind: (typeof MENDABLE)[number] }>;
 
 export const isMendable = (item: ToCheck): item is Mendable => (MENDABLE as readonly string[]).includes(item.kind);
 

@@ -21,7 +21,7 @@ import { writePayment } from './payments';
 import { checkRoundOff } from './roundOffs';
 import { refuseWalkInDebt } from './walkIns';
 
-export interface BagToGive {
+interface BagToGive {
   orderId: string;
   /** Given only if it was weighed. Otherwise the flour that the order has, or else the expected weight. */
   flourGrams?: number;
@@ -100,7 +100,7 @@ function visitOnce(
 export const leaveBag = (books: Books, id: string, input: OrderInput) =>
   visitOnce(books, 'orders', id, [id], (action) => receiveWheat(action, id, input));
 
-export type WholeJobInput = OrderInput & Pick<Giving, 'payment'> & Pick<BagToGive, 'flourGrams'>;
+type WholeJobInput = OrderInput & Pick<Giving, 'payment'> & Pick<BagToGive, 'flourGrams'>;
 
 /** Intake, grinding, hand-over and payment, all on one day. `id` is the order's. */
 export function doWholeJob(books: Books, id: string, { payment, flourGrams, ...intake }: WholeJobInput) {

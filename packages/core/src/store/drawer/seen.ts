@@ -20,7 +20,7 @@ const seenSchema = z.object({
   lines: z.custom<SeenLine[]>((lines) => Array.isArray(lines) && lines.every(isSeenLine)),
 });
 
-export interface Seen {
+interface Seen {
   from: Instant;
   lines: CashLine[];
 }

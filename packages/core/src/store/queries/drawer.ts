@@ -13,7 +13,7 @@ import { rowsById, selectRows } from '../readRows';
 import type { Page } from './conditions';
 import { listEntries, selectEntries, type Entry, type EntryFilter, type EntryPlace } from './entries';
 
-export type CountSide = 'before' | 'after';
+type CountSide = 'before' | 'after';
 
 const selectRecords = (sql: Sql, { from, until }: TimeRange) =>
   selectRows(sql, 'drawerRecords', 'WHERE madeAt >= ? AND madeAt < ? ORDER BY madeAt, updatedAt, id', [from, until]);

@@ -4,7 +4,7 @@ import type { Books } from '../books';
 import { PAGE_ROWS } from './conditions';
 
 /** `unpaidPaise` is below 0 if too much was paid. */
-export type UnevenJob = Pick<Order, 'id' | 'receivedAt' | 'wheatGrams'> & { unpaidPaise: number };
+type UnevenJob = Pick<Order, 'id' | 'receivedAt' | 'wheatGrams'> & { unpaidPaise: number };
 
 /** A refund has its job's id. */
 const JOB_MONEY = [

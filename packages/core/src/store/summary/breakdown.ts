@@ -13,7 +13,7 @@ export interface MethodTotals {
   netPaise: number;
 }
 
-export interface Taker {
+interface Taker {
   memberId: string;
   name: string | null;
   takenPaise: number;

@@ -1,4 +1,4 @@
-import { type Instant } from '../../periods';
+import type { Instant } from '../../periods';
 import { ACCOUNT_TABLES } from '../../rows/tableLists';
 import { TABLES } from '../../rows/tables';
 import type { Books } from '../books';
