@@ -85,7 +85,7 @@ test.each(Array.from({ length: 15 }, (_, seed) => [seed, ZONES[seed % ZONES.leng
     const random = seeded(seed);
     const { owner, setTime } = await testMill('2026-08-10 10:00', { newId: random.id });
     for (let count = 0; count < 7; count++) await owner.customer(`Regular ${count}`);
-    // Dues are added up in another way once the books are long.
+    // Dues are added up from the closer end of the books. An old first job makes that the last end, for every month.
     if (seed % 2) await owner.intake(await owner.customer('First'), 1, { day: '2024-01-01' });
     let now = at('2026-08-10 10:00');
     for (let step = 0; step < 400; step++) {
