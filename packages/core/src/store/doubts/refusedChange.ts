@@ -1,12 +1,11 @@
 // A staff correction that the server refused, as a doubt carries it to the Owner.
-import { groupsWon } from '../../rows/merge';
-import { differ } from '../../rows/stamps';
+import { groupsChanged } from '../../rows/merge';
 import { FIELD_LISTS } from '../../rows/tableLists';
 import { fieldsOf, type Doubt, type Stamped, type TableName } from '../../rows/types';
 import { valueToWire } from '../../rows/wire';
 
 export function wantedText(table: TableName, held: Stamped, refused: Stamped): string {
-  const fields = groupsWon(table, held, refused).filter((group) => differ(held, refused, group));
+  const fields = groupsChanged(table, held, refused);
   const pairs = fields.flat().map((field) => [field.wireName, valueToWire(field, fieldsOf(refused)[field.name])]);
   return JSON.stringify(Object.fromEntries(pairs));
 }
