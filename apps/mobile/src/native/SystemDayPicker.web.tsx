@@ -1,5 +1,5 @@
 import { parsePeriod } from '@mill/core';
-import { View } from 'react-native';
+import { View } from './elements';
 import type { SystemDayPickerProps } from './SystemDayPicker';
 
 const EARLIEST = '1970-01-02';
@@ -7,7 +7,7 @@ const EARLIEST = '1970-01-02';
 /** The browser's own date input lies unseen over what the user taps. */
 export function SystemDayPicker({ label, day, latest, onPick, style, children }: SystemDayPickerProps) {
   return (
-    <View style={style}>
+    <View style={[style, { position: 'relative' }]}>
       {children}
       <input
         type="date"

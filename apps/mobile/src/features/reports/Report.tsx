@@ -30,8 +30,8 @@ interface ReportProps extends ReportData {
 export function Report({ summary, mill, today, onOpenDay, onOpenFor }: ReportProps) {
   const { period } = summary;
   const { unit } = period;
-  // The first screenful is drawn first, and what lies under it a moment later.
-  const showsDetail = useDeferredValue(true, false);
+  // Day and Month each open at the top. Their first screenful is drawn first, and what lies under it a moment later.
+  const showsDetail = useDeferredValue<string>(unit, '') === unit;
   const share = () =>
     attempt(() => {
       const heading = [mill.name, describeSoFar(period, today)];
@@ -46,9 +46,9 @@ export function Report({ summary, mill, today, onOpenDay, onOpenFor }: ReportPro
       {unit === 'day' && drawer}
       {!summary.hasEntries && <Banner tint="muted" icon="information-outline" text={t(`reports.${unit}.empty`)} />}
       <Comparisons summary={summary} />
+      {unit === 'month' && <Days summary={summary} onOpenDay={onOpenDay} />}
       {showsDetail && (
         <>
-          {unit === 'month' && <Days summary={summary} onOpenDay={onOpenDay} />}
           {unit === 'month' && drawer}
           <Dues summary={summary} />
           <Expenses summary={summary} />
