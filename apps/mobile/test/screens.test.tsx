@@ -52,6 +52,27 @@ test('a form whose save was refused goes on following the books', async () => {
   expect(screen.getByDisplayValue('50')).toBeOnTheScreen();
 });
 
+test('a slow save that ends after its form was left closes no other screen', async () => {
+  await openRamu();
+  await press('Record payment');
+  await type('Amount', '50');
+  let freeTheBooks;
+  void books().database.read(() => new Promise((resolve) => (freeTheBooks = resolve)));
+  for (const button of ['Save', 'Back', 'Leave without saving']) await press(button);
+  await settled(() => freeTheBooks());
+  expect(await screen.findByLabelText(/^Balance: ₹50.00/)).toBeOnTheScreen();
+});
+
+test('a screen that was covered during a write shows it on the way back', async () => {
+  const ramu = await openRamu();
+  await press('Edit');
+  await screen.findByDisplayValue('Ramu');
+  useSessionState.getState().sync.stop();
+  await act(() => clerk(books()).intake(ramu, 10));
+  await press('Back');
+  expect(await screen.findByLabelText(/^Balance: ₹25.00/)).toBeOnTheScreen();
+});
+
 test('typing a search does not draw again the rows that stay', async () => {
   const draw = spyOn(ListRows, 'ListRow');
   await act(() => clerk(books()).customer('Ramu'));

@@ -35,7 +35,9 @@ export function useScreenForm<Typed extends FieldValues, Values extends FieldVal
       isSaved.current = true;
       const message = savedMessage?.(values);
       if (message !== null) showToast(message || t('common.saved'));
-      (onSaved ?? navigation.goBack)();
+      // The user may have left during a slow save, and another screen would then be closed.
+      const isOpen = navigation.getState()?.routes.some(({ key }) => key === route.key);
+      if (isOpen) (onSaved ?? navigation.goBack)();
     },
   });
   const { isDirty } = useFormState({ control: entryForm.form.control });
