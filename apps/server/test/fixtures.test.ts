@@ -15,7 +15,7 @@ import { withApi } from './support/withApi';
 const FIXTURES = 'fixtures';
 /** Days after the entries were made, as an update would come. */
 const NOW = '2026-02-06T09:00:00+05:30';
-const ENTRY_TABLES = ['customers', 'orders', 'deliveries', 'payments', 'adjustments', 'expenses'];
+const WORK_TABLES = ['customers', 'orders', 'deliveries', 'payments', 'adjustments', 'expenses', 'drawerRecords'];
 
 const folderOf = (release, database) => join(FIXTURES, release, database.toLowerCase());
 
@@ -46,13 +46,14 @@ async function expectSameRows(phone, file, tables) {
   const [held, stored] = [await exported(phone.books), readFileSync(file, 'utf8')].map(
     (text) => JSON.parse(text).tables,
   );
-  for (const table of tables) expect(byId(held[table]), table).toMatchObject(byId(stored[table]));
+  for (const table of tables) expect(byId(held[table]), table).toMatchObject(byId(stored[table] ?? []));
 }
 
 async function expectFigures(phone, recorded) {
-  const { periods, ledgers } = await figuresOf(phone);
+  const { periods, ledgers, counts } = await figuresOf(phone);
   expect(periods).toMatchObject(recorded.periods);
   expect(ledgers).toEqual(recorded.ledgers);
+  expect(counts).toEqual(recorded.counts ?? []);
 }
 
 async function expectToOpenWhole(folder, database) {
@@ -72,10 +73,10 @@ async function expectToOpenWhole(folder, database) {
     expect(await refusalsOf(phone)).toMatchObject(phone.stored.refusals);
     await expectFigures(phone, phone.stored.beforeSync);
   }
-  await expectSameRows(owner, beforeSync, ['mills', 'members', 'invites', ...ENTRY_TABLES]);
+  await expectSameRows(owner, beforeSync, ['mills', 'members', 'invites', ...WORK_TABLES]);
   const restored = clerk(await loadBackup(beforeSync));
   await expectFigures(restored, owner.stored.beforeSync);
-  await expectSameRows(restored, beforeSync, ['mills', ...ENTRY_TABLES]);
+  await expectSameRows(restored, beforeSync, ['mills', ...WORK_TABLES]);
 
   const { token, members } = await signIn(server, owner.stored.contact);
   const newPhone = await phoneOf({ token, member: members[0] });
@@ -90,7 +91,7 @@ async function expectToOpenWhole(folder, database) {
   }
   // Apart from its refusals nothing in this mill is doubtful, so an update must give its Owner nothing to check.
   expect((await owner.rows('doubts')).filter(({ kind }) => kind !== 'refused')).toEqual([]);
-  for (const phone of [owner, newPhone]) await expectSameRows(phone, afterSync, ['mills', 'members', ...ENTRY_TABLES]);
+  for (const phone of [owner, newPhone]) await expectSameRows(phone, afterSync, ['mills', 'members', ...WORK_TABLES]);
 
   expect(await failureOf(server.api(recorded.removedToken).pull({}))).toBe('member_removed');
   const joiner = await signIn(server, 'kiran@example.com');
@@ -134,6 +135,6 @@ test("0.1.0's month end opens whole, and its phone syncs after a new sign-in", a
       dues: { owedPaise: 5000, advancePaise: 17_500 },
     });
     expect((await books.summary('2026-02')).paymentsPaise).toBe(3200);
-    await expectSameRows(books, join(folder, 'backup.json'), ENTRY_TABLES);
+    await expectSameRows(books, join(folder, 'backup.json'), WORK_TABLES);
   }
 });
