@@ -4,7 +4,6 @@ export const summaries = `
     changePaise) WHERE deleted = 0 AND cancelled = 0;
   CREATE INDEX orders_unweighed ON orders (groundAt, flourProducedGrams, wheatGrams, changePaise)
     WHERE deleted = 0 AND cancelled = 0 AND assumedFlourGrams = flourProducedGrams;
-  CREATE INDEX account_months_moved ON account_months (account, monthStart, changePaise) WHERE changePaise != 0;
   DROP INDEX payments_by_time;
   CREATE INDEX payments_by_time ON payments (paidAt, amountPaise, roundOffPaise, method) WHERE deleted = 0;
   CREATE INDEX payments_by_taker ON payments (createdBy, method, paidAt, amountPaise) WHERE deleted = 0
