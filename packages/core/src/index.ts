@@ -24,7 +24,7 @@ export { FORMAT_VERSION, MILL_DEFAULTS, TABLES } from './rows/tables';
 export * from './rows/types';
 export * from './rows/wire';
 export * from './rows/wireSchemas';
-export { BEFORE_ALL_ENTRIES } from './rules/balance';
+export { BEFORE_ALL_ENTRIES, sideOfBalance } from './rules/balance';
 export * from './rules/charge';
 export { cancelDeedFor, subjectOf, type Deed, type Subject, type Subjects } from './rules/deeds';
 export { CASH_FLOWS, drawerAmountOf, isCashMove, type CashFlow } from './rules/drawer';

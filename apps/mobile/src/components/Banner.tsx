@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
-import { radius, size, space, TINTS, type Tint } from '../design/tokens';
+import { radius, space, TINTS, type Tint } from '../design/tokens';
 import { View } from '../native/elements';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -25,7 +25,7 @@ export function Banner({ text, tint = 'accent', icon = 'alert-circle-outline', o
     </>
   );
   return onPress ? (
-    <Tappable onPress={() => onPress()} style={style}>
+    <Tappable onPress={onPress} style={style}>
       {content}
       <Icon name="chevron-right" tone={tint} scale="small" />
     </Tappable>

@@ -30,7 +30,7 @@ export function Button({ icon, label, onPress, kind = 'main', disabled, isPaired
   const { ground, tone } = KINDS[kind];
   return (
     <Tappable
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled}
       style={[
         styles.button,
@@ -59,7 +59,7 @@ export function TileButton({ icon, label, spokenLabel, onPress, isPaired }: Tile
   return (
     <Tappable
       label={spokenLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.tile, styles.outlined, isPaired && styles.paired, grounds.surface, edges.border]}
     >
       <Icon name={icon} tone="primary" />
@@ -78,7 +78,7 @@ export function IconButton({
   tone = 'primary',
 }: Pick<ButtonProps, 'icon' | 'label' | 'onPress' | 'disabled'> & { tone?: Tone }) {
   return (
-    <Tappable label={label} onPress={() => onPress()} disabled={disabled} style={layout.centered}>
+    <Tappable label={label} onPress={onPress} disabled={disabled} style={layout.centered}>
       <Icon name={icon} tone={tone} scale="alone" />
     </Tappable>
   );

@@ -47,7 +47,7 @@ export function FigureLine({ label, value, note, sign, tone, isRuled, onPress, c
     </View>
   );
   return onPress ? (
-    <Tappable label={spoken} onPress={() => onPress()} style={[style, styles.opens]}>
+    <Tappable label={spoken} onPress={onPress} style={[style, styles.opens]}>
       {content}
       <Icon name="chevron-right" scale="small" />
     </Tappable>

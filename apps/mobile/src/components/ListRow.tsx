@@ -46,7 +46,7 @@ export function ListRow({
   return (
     <Tappable
       label={[title, subtitle, note, figure, underFigure, mark?.text].filter(Boolean).join(', ')}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.row, hasArrow && styles.withArrow, grounds.surface, edges.border]}
     >
       {pageWidth / textScale >= ICON_NEEDS_WIDTH && <IconTile name={icon} tint={tint} />}

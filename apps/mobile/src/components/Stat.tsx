@@ -56,7 +56,7 @@ export function Stat(props: StatProps & Placing) {
     </>
   );
   return onPress ? (
-    <Tappable label={spoken} onPress={() => onPress()} style={style}>
+    <Tappable label={spoken} onPress={onPress} style={style}>
       {content}
     </Tappable>
   ) : (

@@ -11,6 +11,8 @@ export const BALANCE_CHANGE_PAISE = {
   adjustments: (row: Adjustment) => (row.deleted ? 0 : ADJUSTMENT_SIGNS[row.kind] * row.amountPaise),
 };
 
+export const sideOfBalance = (paise: number) => (paise > 0 ? 'owed' : paise < 0 ? 'advance' : 'settled');
+
 /** A write-off that a payment took back. It has that payment's id and time, and is never changed by hand. */
 export const isWriteBack = (row: Pick<Adjustment, 'kind' | 'amountPaise'>) =>
   row.kind === 'writeOff' && row.amountPaise < 0;

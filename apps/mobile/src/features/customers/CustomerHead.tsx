@@ -1,4 +1,4 @@
-import { bringBackCustomer, formatMoney, isOwner, listOrders, type CustomerAccount } from '@mill/core';
+import { bringBackCustomer, formatMoney, isOwner, listOrders, sideOfBalance, type CustomerAccount } from '@mill/core';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -28,7 +28,7 @@ const NOTE_LINES = 2;
 
 function BalanceCard({ customer: { id, village, phone, notes, balancePaise, standing } }: Props) {
   const navigator = useNavigator();
-  const side = balancePaise > 0 ? 'owed' : balancePaise < 0 ? 'advance' : 'settled';
+  const side = sideOfBalance(balancePaise);
   return (
     <Card style={[layout.padded, layout.tight]}>
       <View style={layout.spread}>

@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { useCallback } from 'react';
 import { Loaded } from '../../components/Loaded';
 import { useCustomer } from '../../data/queries';
 import type { ScreenProps } from '../../navigation/routes';
@@ -8,7 +7,7 @@ import { CustomerPicker } from '../../shared/customers/CustomerPicker';
 /** Asks who else is this customer, starting from those with the same name. */
 export function MergeCustomerScreen({ navigation, route: { params } }: ScreenProps<'MergeCustomer'>) {
   const { id } = params;
-  const pick = useCallback((otherId: string) => navigation.navigate('ConfirmMerge', { id, otherId }), [navigation, id]);
+  const pick = (otherId: string) => navigation.navigate('ConfirmMerge', { id, otherId });
   return (
     <Loaded query={useCustomer(id)}>
       {(customer) => (

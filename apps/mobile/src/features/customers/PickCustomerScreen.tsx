@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { handBackCustomer } from '../../shared/customers/chosenCustomer';
 import { CustomerPicker } from '../../shared/customers/CustomerPicker';
@@ -6,14 +5,11 @@ import { CustomerPicker } from '../../shared/customers/CustomerPicker';
 /** Opens over a half-filled form, so that Back returns to it. */
 export function PickCustomerScreen({ navigation, route }: ScreenProps<'PickCustomer'>) {
   const { askerId, withoutWalkIn } = route.params;
-  const pick = useCallback(
-    (customerId: string) => {
-      // A second tap would close the form too.
-      if (!navigation.isFocused()) return;
-      handBackCustomer(askerId, customerId);
-      navigation.goBack();
-    },
-    [askerId, navigation],
-  );
+  function pick(customerId: string) {
+    // A second tap would close the form too.
+    if (!navigation.isFocused()) return;
+    handBackCustomer(askerId, customerId);
+    navigation.goBack();
+  }
   return <CustomerPicker onPick={pick} withoutWalkIn={withoutWalkIn} />;
 }

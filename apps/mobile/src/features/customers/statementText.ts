@@ -1,4 +1,12 @@
-import { formatMoney, formatRate, MONEY_KINDS, type Day, type LedgerLine, type Statement } from '@mill/core';
+import {
+  formatMoney,
+  formatRate,
+  MONEY_KINDS,
+  sideOfBalance,
+  type Day,
+  type LedgerLine,
+  type Statement,
+} from '@mill/core';
 import { t } from 'i18next';
 import { formatDate, formatEntryDate } from '../../i18n/dates';
 import { describeBalance, dotted } from '../../i18n/describe';
@@ -38,16 +46,15 @@ interface StatementHeading {
   lastDay?: Day;
 }
 
-const sideOf = (paise: number) => (paise > 0 ? 'owed' : paise < 0 ? 'advance' : 'settled');
-
 /** It ends with today's balance, so that an old month's is never taken for what is to pay now. */
 export function statementText(heading: StatementHeading, statement: Statement, todayPaise: number): string {
   const { mill, customer, village, span, lastDay } = heading;
   const { closingPaise } = statement;
   const debtOf = (paise: number) => ({ mill, customer, amount: formatMoney(Math.abs(paise)) });
   const endings = [
-    lastDay && t(`statement.then.${sideOf(closingPaise)}`, { ...debtOf(closingPaise), date: formatDate(lastDay) }),
-    t(`statement.now.${sideOf(todayPaise)}`, debtOf(todayPaise)),
+    lastDay &&
+      t(`statement.then.${sideOfBalance(closingPaise)}`, { ...debtOf(closingPaise), date: formatDate(lastDay) }),
+    t(`statement.now.${sideOfBalance(todayPaise)}`, debtOf(todayPaise)),
   ];
   return [
     [mill, t('statement.title', { customer: dotted(customer, village) }), span].join('\n'),

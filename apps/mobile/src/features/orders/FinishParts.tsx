@@ -1,4 +1,4 @@
-import { DUE_NAMES, formatMoney, QUANTITIES, settledPaiseOf, toTyped, type DueName } from '@mill/core';
+import { DUE_NAMES, formatMoney, QUANTITIES, settledPaiseOf, sideOfBalance, toTyped, type DueName } from '@mill/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
@@ -44,13 +44,12 @@ function FinishNote({ till }: TillProps) {
   if (!till || !tenders) return null;
   const { cash, upi } = tenders;
   const afterPaise = till.dues.all - settledPaiseOf(cash);
-  const after = afterPaise > 0 ? 'owes' : afterPaise < 0 ? 'advance' : 'nothing';
   return (
     <Text variant="caption" tone="muted" aria-live="polite">
       {dotted(
         describeRoundOff(cash.roundOffPaise),
         upi.amountPaise !== cash.amountPaise && t('finish.byUpi', { amount: formatMoney(upi.amountPaise) }),
-        t(`finish.after.${after}`, { amount: formatMoney(Math.abs(afterPaise)) }),
+        t(`finish.after.${sideOfBalance(afterPaise)}`, { amount: formatMoney(Math.abs(afterPaise)) }),
       )}
     </Text>
   );

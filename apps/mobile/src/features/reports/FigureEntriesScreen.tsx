@@ -11,7 +11,7 @@ import {
   type EntrySearch,
 } from '@mill/core';
 import { t } from 'i18next';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { SearchBox } from '../../components/Input';
 import { Notice } from '../../components/Notice';
 import { entriesBehind, leadOf, textOf } from '../../data/figures';
@@ -48,7 +48,7 @@ export function FigureEntriesScreen({ route: { params } }: ScreenProps<'FigureEn
   });
   const showsDate = period.unit === 'month';
   const lead = leadOf(figure);
-  const row = useCallback((entry: Entry) => <EntryRow {...{ entry, showsDate, lead }} />, [showsDate, lead]);
+  const row = (entry: Entry) => <EntryRow {...{ entry, showsDate, lead }} />;
   const total = name === 'everything' ? undefined : takings && textOf(takings, { ...figure, name });
   return (
     <PagedList

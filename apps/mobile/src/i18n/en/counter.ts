@@ -42,8 +42,8 @@ export const counter = {
   finish: {
     after: {
       advance: 'Afterwards {{amount}} in advance',
-      nothing: 'Afterwards owes nothing',
-      owes: 'Afterwards owes {{amount}}',
+      owed: 'Afterwards owes {{amount}}',
+      settled: 'Afterwards owes nothing',
     },
     amountUnused: 'Tap Done or UPI to take this money. If they are not paying now, clear it.',
     byUpi: 'By UPI {{amount}}',
@@ -77,8 +77,8 @@ export const counter = {
     dated: 'Entered for {{date}}',
     given: 'Flour given, no payment',
     left: 'Took in {{wheat}} of wheat',
-    nothing: '{{name}} owes nothing',
-    owes: '{{name}} owes {{amount}}',
+    settled: '{{name}} owes nothing',
+    owed: '{{name}} owes {{amount}}',
     paid: { cash: 'Paid {{amount}} in cash', upi: 'Paid {{amount}} by UPI', other: 'Paid {{amount}}' },
     undo: 'Undo',
     undone: 'Undone',

@@ -2,6 +2,7 @@ import {
   formatMoney,
   MINUTE_MS,
   readVisit,
+  sideOfBalance,
   undoVisit,
   type Books,
   type Day,
@@ -62,9 +63,8 @@ function describeDone({ made }: Visit, { order, method, amountPaise }: VisitOutc
 }
 
 function describeOwed({ customerId, customerName, owedPaise }: VisitOutcome): string {
-  const standing = owedPaise > 0 ? 'owes' : owedPaise < 0 ? 'advance' : 'nothing';
   const name = customerNameOf(customerId, customerName);
-  return t(`lastJob.${standing}`, { name, amount: formatMoney(Math.abs(owedPaise)) });
+  return t(`lastJob.${sideOfBalance(owedPaise)}`, { name, amount: formatMoney(Math.abs(owedPaise)) });
 }
 
 function VisitLine({ visit, day }: SavedJob) {

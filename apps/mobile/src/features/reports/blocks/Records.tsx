@@ -16,7 +16,7 @@ import { useOpenEntries } from '../useFigure';
 function Tile({ icon, label, onPress }: Pick<ButtonProps, 'icon' | 'label' | 'onPress'>) {
   const { textScale } = useTheme();
   return (
-    <Tappable onPress={() => onPress()} style={[styles.tile, { flexBasis: size.header * textScale }]}>
+    <Tappable onPress={onPress} style={[styles.tile, { flexBasis: size.header * textScale }]}>
       <Icon name={icon} tone="primary" />
       <Text variant="caption" tone="primary" isCentered>
         {label}

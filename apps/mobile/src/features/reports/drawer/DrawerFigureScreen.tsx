@@ -7,7 +7,6 @@ import {
   type EntryPlace,
 } from '@mill/core';
 import { t } from 'i18next';
-import { useCallback } from 'react';
 import { Notice } from '../../../components/Notice';
 import { queryKeys } from '../../../data/queryKeys';
 import { usePages } from '../../../data/usePages';
@@ -27,11 +26,8 @@ export function DrawerFigureScreen({ route: { params: figure } }: ScreenProps<'D
     listDrawerFigure(books, figure, after),
   );
   const showsDate = period.unit === 'month';
-  const row = useCallback(
-    (item: Entry | DrawerRecord) =>
-      'table' in item ? <EntryRow entry={item} showsDate={showsDate} /> : <RecordRow record={item} />,
-    [showsDate],
-  );
+  const row = (item: Entry | DrawerRecord) =>
+    'table' in item ? <EntryRow entry={item} showsDate={showsDate} /> : <RecordRow record={item} />;
   const date = formatPeriod(period);
   return (
     <PagedList
