@@ -32,14 +32,15 @@ function watchIn(scroller: Element): Watch {
   const tellTheRest = () => startTransition(() => untold.forEach(tell));
 
   const observer = new IntersectionObserver(
-    (sightings) => {
+    (all) => {
+      // Under another screen nothing has a size, and the list must stay as it was left.
+      const sightings = all.filter(({ boundingClientRect }) => boundingClientRect.width > 0);
+      if (!sightings.length) return;
       const view = scroller.getBoundingClientRect();
       for (const sighting of sightings) {
-        const { top, bottom, width } = sighting.boundingClientRect;
-        // Under another screen nothing has a size, and the list must stay as it was left.
-        if (width === 0) continue;
+        const { top, bottom } = sighting.boundingClientRect;
         // After a fling the screen is blank until its rows are drawn. The others can give way to a tap.
-        if (bottom > view.top && top < view.bottom) tell(sighting);
+        if (bottom >= view.top && top <= view.bottom) tell(sighting);
         else untold.set(sighting.target, sighting);
       }
       if (scroller.scrollTop > 0) tellTheRest();
@@ -67,7 +68,7 @@ interface SlotProps {
 /** A row's place in the list. Far from the screen it is a gap as high as the row was. */
 function Slot({ watch, leastHeight, isInFirstScreenful, children }: SlotProps) {
   const slot = useRef<HTMLDivElement>(null);
-  const [gapHeight, setGapHeight] = useState<number | null>(leastHeight);
+  const [gapHeight, setGapHeight] = useState(isInFirstScreenful ? null : leastHeight);
   useEffect(
     () => watch(slot.current!, (seen) => setGapHeight(seen.isIntersecting ? null : seen.boundingClientRect.height)),
     [watch],

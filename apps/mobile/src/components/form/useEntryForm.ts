@@ -33,10 +33,10 @@ export function useEntryForm<Typed extends FieldValues, Values extends FieldValu
   fieldFor,
 }: EntryFormOptions<Typed, Values>) {
   const [start] = useState(initial);
-  const form = useForm<Typed, unknown, Values>({
-    resolver: zodResolver(schema),
-    defaultValues: start as DefaultValues<Typed>,
-  });
+  // Only the first is kept, or every field would be drawn again once the form is ready. Read state with `useFormState`.
+  const [form] = useState(
+    useForm<Typed, unknown, Values>({ resolver: zodResolver(schema), defaultValues: start as DefaultValues<Typed> }),
+  );
   const isSaving = useRef(false);
   useCountAsOpenForm();
 

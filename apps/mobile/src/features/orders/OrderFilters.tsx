@@ -21,8 +21,7 @@ export interface Filters {
   days: Days;
 }
 
-interface FiltersProps {
-  filters: Filters;
+interface FiltersProps extends Omit<Filters, 'search'> {
   onChange(changes: Partial<Filters>): void;
 }
 
@@ -51,6 +50,20 @@ function DaysFilter({ days: { first, last }, onChange }: { days: Days; onChange(
   );
 }
 
+function EveryFilter({ status, days, onChange }: FiltersProps) {
+  return (
+    <>
+      <Chips
+        label={t('common.show')}
+        value={status}
+        onChange={(status) => onChange({ status })}
+        options={STATUSES.map((value) => ({ value, label: t(`statuses.${value ?? 'all'}`) }))}
+      />
+      <DaysFilter days={days} onChange={(days) => onChange({ days })} />
+    </>
+  );
+}
+
 function describeDays({ first, last }: Days): string | undefined {
   if (first && last) return t('orders.between', { first: formatDate(first), last: formatDate(last) });
   if (first) return t('orders.since', { first: formatDate(first) });
@@ -58,7 +71,7 @@ function describeDays({ first, last }: Days): string | undefined {
 }
 
 /** A filter that is on stays in sight, or the list would seem to have lost orders. A tap takes it off. */
-function FiltersInUse({ filters: { status, days }, onChange }: FiltersProps) {
+function FiltersInUse({ status, days, onChange }: FiltersProps) {
   const daysText = describeDays(days);
   if (!status && !daysText) return null;
   return (
@@ -70,7 +83,7 @@ function FiltersInUse({ filters: { status, days }, onChange }: FiltersProps) {
 }
 
 /** One line, until it is opened. */
-export function OrderFilters({ filters, onChange }: FiltersProps) {
+export function OrderFilters({ search, status, days, onChange }: FiltersProps & Filters) {
   const { starts } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -79,7 +92,7 @@ export function OrderFilters({ filters, onChange }: FiltersProps) {
         <View style={starts.column}>
           <SearchBox
             label={t('orders.search')}
-            value={filters.search}
+            value={search}
             onChangeText={(search) => onChange({ search })}
           />
         </View>
@@ -90,17 +103,9 @@ export function OrderFilters({ filters, onChange }: FiltersProps) {
         />
       </View>
       {isOpen ? (
-        <>
-          <Chips
-            label={t('common.show')}
-            value={filters.status}
-            onChange={(status) => onChange({ status })}
-            options={STATUSES.map((value) => ({ value, label: t(`statuses.${value ?? 'all'}`) }))}
-          />
-          <DaysFilter days={filters.days} onChange={(days) => onChange({ days })} />
-        </>
+        <EveryFilter {...{ status, days, onChange }} />
       ) : (
-        <FiltersInUse filters={filters} onChange={onChange} />
+        <FiltersInUse {...{ status, days, onChange }} />
       )}
     </View>
   );

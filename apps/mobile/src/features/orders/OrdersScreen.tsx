@@ -26,7 +26,7 @@ function OrderList({ firstStatus }: { firstStatus: Filters['status'] }) {
     <PagedList
       pages={pages}
       row={orderRow}
-      header={<OrderFilters filters={filters} onChange={(changes) => setFilters((now) => ({ ...now, ...changes }))} />}
+      header={<OrderFilters {...filters} onChange={(changes) => setFilters((now) => ({ ...now, ...changes }))} />}
       empty={
         <Notice
           icon="sack-outline"
