@@ -36,16 +36,20 @@ function awaitedLater<Value>(promise: Promise<Value>): Promise<Value> {
   return promise;
 }
 
-/** Asks for each page before it reads the rows of the last, so that the network never waits for that. */
-async function* pagesAfter(first: Page, { books, api, limit }: Download): AsyncGenerator<Page, undefined> {
-  const askAfter = ({ more, cursor, commit }: Omit<Page, 'rows'>) =>
-    more ? awaitedLater(api.pull({ since: cursor, commit, limit })) : null;
-  let asked = askAfter(first);
-  while (asked) {
-    const reply = await asked;
-    asked = askAfter(reply);
-    yield readPage(books, reply);
-  }
+/**
+ * Each call asks for one more page. Its rows are read as it arrives, which is mostly while the database's thread is
+ * writing an earlier one.
+ */
+function pagesAfter(first: Page, { books, api, limit }: Download): () => Promise<Page | undefined> {
+  let lastReply = Promise.resolve<Omit<Page, 'rows'> | undefined>(first);
+  return () => {
+    const reply = lastReply.then((last) =>
+      last?.more ? api.pull({ since: last.cursor, commit: last.commit, limit }) : undefined,
+    );
+    lastReply = reply;
+    // The empty step lets the next request go out first, so that a slow network never waits for the reading.
+    return awaitedLater(reply.then().then((arrived) => arrived && readPage(books, arrived)));
+  };
 }
 
 /**
@@ -58,8 +62,7 @@ export async function downloadAfter(
   onPage: (transaction: Transaction, page: Page) => Promise<void>,
 ): Promise<void> {
   const { books } = download;
-  const pages = pagesAfter(first, download);
-  const nextPage = () => awaitedLater(pages.next().then(({ value }) => value));
+  const nextPage = pagesAfter(first, download);
   /** The pages that are read or on their way, in order. Past the last one comes undefined. */
   const ahead = Array.from({ length: PAGES_AHEAD }, nextPage);
 
