@@ -1,7 +1,7 @@
 import type { Instant } from './periods';
 
 export const MAX_PIN_TRIES = 5;
-export const PIN_LOCKOUT_MS = 5 * 60_000;
+const PIN_LOCKOUT_MS = 5 * 60_000;
 const PIN_NEEDED_AFTER_AWAY_MS = 2 * 60_000;
 /** Phones nudge their clocks by a second or two on their own. */
 const CLOCK_DRIFT_MS = 5000;

@@ -71,7 +71,7 @@ export type FigureName = keyof typeof FIGURES;
 /** A total, or the part of it with one method, category or taker. */
 export type Figure = { name: FigureName | 'everything' } & Pick<EntryFilter, 'method' | 'category' | 'createdBy'>;
 
-export const DAY_BOOK_KINDS = ENTRY_KINDS.filter((kind) => kind !== 'ground');
+const DAY_BOOK_KINDS = ENTRY_KINDS.filter((kind) => kind !== 'ground');
 
 export function amountOf(
   takings: Takings,

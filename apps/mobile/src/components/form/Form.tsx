@@ -32,7 +32,7 @@ interface FormProps<Typed extends FieldValues, Values extends FieldValues> exten
 const LARGE_TEXT_SCALE = 1.5;
 
 /** In large text an ending of several buttons scrolls with the fields, or it would leave them no room. */
-export const useIsEndingPinned = () => useTheme().textScale < LARGE_TEXT_SCALE;
+const useIsEndingPinned = () => useTheme().textScale < LARGE_TEXT_SCALE;
 
 /** Fields that scroll, and one large button at the bottom. */
 export function Form<Typed extends FieldValues, Values extends FieldValues>(props: FormProps<Typed, Values>) {

@@ -90,11 +90,7 @@ export function OrderFilters({ search, status, days, onChange }: FiltersProps & 
     <View style={layout.stack}>
       <View style={layout.wrap}>
         <View style={starts.column}>
-          <SearchBox
-            label={t('orders.search')}
-            value={search}
-            onChangeText={(search) => onChange({ search })}
-          />
+          <SearchBox label={t('orders.search')} value={search} onChangeText={(search) => onChange({ search })} />
         </View>
         <TileButton
           icon={isOpen ? 'chevron-up' : 'filter-variant'}
@@ -102,11 +98,7 @@ export function OrderFilters({ search, status, days, onChange }: FiltersProps & 
           onPress={() => setIsOpen(!isOpen)}
         />
       </View>
-      {isOpen ? (
-        <EveryFilter {...{ status, days, onChange }} />
-      ) : (
-        <FiltersInUse {...{ status, days, onChange }} />
-      )}
+      {isOpen ? <EveryFilter {...{ status, days, onChange }} /> : <FiltersInUse {...{ status, days, onChange }} />}
     </View>
   );
 }
