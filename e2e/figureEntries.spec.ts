@@ -35,7 +35,12 @@ test('every figure opens entries that add up to it, and they can be searched', a
   async function behind(region, figure) {
     await owner.role('region', region).getByRole('button', { name: figure, exact: true }).click();
     const heading = owner.role('group', /2026: /);
-    await expect(owner.page.getByRole('progressbar')).toHaveCount(0);
+    await heading.waitFor();
+    await owner
+      .role('button', /, /)
+      .or(owner.text(/^No(body| entries)/))
+      .first()
+      .waitFor();
     const total = numberIn((await heading.getAttribute('aria-label')).split(': ')[1]);
     const rows = (await owner.spoken()).filter((label) => label !== 'Back' && !label.includes('2026: '));
     await owner.back();

@@ -51,8 +51,9 @@ test('a lockout runs while the app is closed, and the third in a row goes by the
   const { page } = owner;
   let aheadMs = 0;
   async function reopenAfter(minutes) {
+    await page.goto('about:blank');
     await page.clock.setSystemTime(Date.now() + (aheadMs += minutes * 60_000));
-    await page.reload();
+    await page.goto(server.url);
   }
   async function lockOut() {
     for (const left of ['4 tries', '3 tries', '2 tries', '1 try']) {
