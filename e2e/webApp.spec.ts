@@ -4,6 +4,7 @@ import { cpSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs
 import { join } from 'node:path';
 import { scratchFolder } from '../apps/server/test/support/scratch';
 import { startServer } from '../apps/server/test/support/testServer';
+import { findChromium } from '../scripts/programs.js';
 import { writeServiceWorker } from '../scripts/serviceWorker.js';
 import { expect, test as base, WEB_ROOT } from './support/test';
 
@@ -94,7 +95,9 @@ test('after one visit it opens, unlocks and takes an entry with the server stopp
   await (await (await newPhone()).joinAsStaff(owner)).shows('Cash collected: ₹60.00');
 });
 
-test('it can be installed, asks to keep its storage, and keeps no answer of the API', async ({ owner, server }) => {
+test('it can be installed, asks to keep its storage, and keeps no answer of the API', async ({ newPhone, server }) => {
+  // Only the whole browser checks whether a page can be installed.
+  const owner = await (await newPhone({ executablePath: findChromium() })).signUpAsOwner();
   await whenKept(owner);
   expect(await owner.devTools.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });
 

@@ -56,7 +56,11 @@ const web = () =>
   ]);
 
 async function programs() {
-  const missing = [!findChromium() && 'chromium', !findPostgres() && 'postgresql', !findCaddy() && 'caddy']
+  const missing = [
+    !findChromium() && 'chromium chromium-headless-shell',
+    !findPostgres() && 'postgresql',
+    !findCaddy() && 'caddy',
+  ]
     .filter(Boolean)
     .join(' ');
   if (!missing) return;

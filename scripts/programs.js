@@ -12,6 +12,10 @@ export const findProgram = (...names) => names.map(onPath).find(Boolean);
 export const findChromium = () =>
   process.env.CHROMIUM_PATH ?? findProgram('chromium', 'chromium-browser', 'google-chrome');
 
+/** The same engine without the browser around it, which starts with half the work. */
+export const findLightChromium = () =>
+  process.env.CHROMIUM_PATH ?? findProgram('chromium-headless-shell') ?? findChromium();
+
 export const findCaddy = () => findProgram('caddy');
 
 /** The folder with PostgreSQL's server programs, which Debian keeps off the PATH. */

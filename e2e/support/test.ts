@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { startServer } from '../../apps/server/test/support/testServer';
+import { findLightChromium } from '../../scripts/programs.js';
 import { Phone } from './Phone';
 
 export { expect };
@@ -20,7 +21,7 @@ export const test = base.extend({
   newPhone: async ({ server }, provide) => {
     const phones = [];
     await provide((options) => {
-      phones.push(new Phone(server, options));
+      phones.push(new Phone(server, { executablePath: findLightChromium(), ...options }));
       return phones.at(-1).launch();
     });
     for (const phone of phones) await phone.dispose();
