@@ -80,6 +80,7 @@ test('the Owner closes the day, and is told of cash that arrives from an offline
 
   server.setTime('2026-03-20T08:00:00+05:30');
   await owner.syncNow();
+  await expect(owner.text('Today, 20 Mar')).toBeVisible();
   await owner.tap('Close the day');
   await owner.shows('Morning cash: ₹270.00, Worked out since 18 Mar, not counted');
   await owner.tap('Close yesterday instead');
