@@ -56,11 +56,7 @@ const web = () =>
   ]);
 
 async function programs() {
-  const missing = [
-    !findChromium() && 'chromium chromium-headless-shell',
-    !findPostgres() && 'postgresql',
-    !findCaddy() && 'caddy',
-  ]
+  const missing = [!findChromium() && 'chromium', !findPostgres() && 'postgresql', !findCaddy() && 'caddy']
     .filter(Boolean)
     .join(' ');
   if (!missing) return;
@@ -70,6 +66,8 @@ async function programs() {
   }
   const apt = `${process.getuid() === 0 ? '' : 'sudo '}env DEBIAN_FRONTEND=noninteractive apt-get -qq`;
   await run(`${apt} update && ${apt} install -y ${missing}`);
+  // It only makes the tests quicker, and not every system with apt has it.
+  if (missing.includes('chromium')) await run(`${apt} install -y chromium-headless-shell || true`);
 }
 
 const together =
