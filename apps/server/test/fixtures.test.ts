@@ -1,5 +1,6 @@
 import { cpSync, existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { WORK_TABLES } from '@mill/core';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { version } from '../../../package.json';
@@ -15,7 +16,8 @@ import { withApi } from './support/withApi';
 const FIXTURES = 'fixtures';
 /** Days after the entries were made, as an update would come. */
 const NOW = '2026-02-06T09:00:00+05:30';
-const WORK_TABLES = ['customers', 'orders', 'deliveries', 'payments', 'adjustments', 'expenses', 'drawerRecords'];
+/** Doubts are checked apart, since a later release may raise its own. */
+const ENTERED_TABLES = WORK_TABLES.filter((table) => table !== 'doubts');
 
 const folderOf = (release, database) => join(FIXTURES, release, database.toLowerCase());
 
@@ -73,10 +75,10 @@ async function expectToOpenWhole(folder, database) {
     expect(await refusalsOf(phone)).toMatchObject(phone.stored.refusals);
     await expectFigures(phone, phone.stored.beforeSync);
   }
-  await expectSameRows(owner, beforeSync, ['mills', 'members', 'invites', ...WORK_TABLES]);
+  await expectSameRows(owner, beforeSync, ['mills', 'members', 'invites', ...ENTERED_TABLES]);
   const restored = clerk(await loadBackup(beforeSync));
   await expectFigures(restored, owner.stored.beforeSync);
-  await expectSameRows(restored, beforeSync, ['mills', ...WORK_TABLES]);
+  await expectSameRows(restored, beforeSync, ['mills', ...ENTERED_TABLES]);
 
   const { token, members } = await signIn(server, owner.stored.contact);
   const newPhone = await phoneOf({ token, member: members[0] });
@@ -91,7 +93,8 @@ async function expectToOpenWhole(folder, database) {
   }
   // Apart from its refusals nothing in this mill is doubtful, so an update must give its Owner nothing to check.
   expect((await owner.rows('doubts')).filter(({ kind }) => kind !== 'refused')).toEqual([]);
-  for (const phone of [owner, newPhone]) await expectSameRows(phone, afterSync, ['mills', 'members', ...WORK_TABLES]);
+  for (const phone of [owner, newPhone])
+    await expectSameRows(phone, afterSync, ['mills', 'members', ...ENTERED_TABLES]);
 
   expect(await failureOf(server.api(recorded.removedToken).pull({}))).toBe('member_removed');
   const joiner = await signIn(server, 'kiran@example.com');
@@ -135,6 +138,6 @@ test("0.1.0's month end opens whole, and its phone syncs after a new sign-in", a
       dues: { owedPaise: 5000, advancePaise: 17_500 },
     });
     expect((await books.summary('2026-02')).paymentsPaise).toBe(3200);
-    await expectSameRows(books, join(folder, 'backup.json'), WORK_TABLES);
+    await expectSameRows(books, join(folder, 'backup.json'), ENTERED_TABLES);
   }
 });
