@@ -39,7 +39,8 @@ test('the Owner closes the day, and is told of cash that arrives from an offline
   await owner.save({ 'Cash that you counted': 'Rs. 670/-' });
   await owner.tap('Take money home');
   await owner.fill({ Amount: 4000 });
-  await expect(owner.page.getByRole('alert')).toContainText('The drawer should hold only ₹670.00. Check the amount.');
+  const warning = 'The drawer should hold only ₹670.00. Check the amount.';
+  await expect(owner.page.getByRole('alert').getByText(warning, { exact: true })).toBeVisible();
   await owner.fill({ Amount: 670 });
   await expect(owner.page.getByRole('alert')).toHaveCount(0);
   await owner.save({ Amount: 400 });
