@@ -33,6 +33,10 @@ export async function readDeviceState(sql: Sql): Promise<DeviceState> {
   return { ...NEW_DEVICE, ...Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value)])) };
 }
 
+/** SQL for one part of the state. It is NULL on a new phone. */
+export const deviceValue = (name: keyof DeviceState) =>
+  `(SELECT value ->> '$' FROM device_state WHERE name = '${name}')`;
+
 export function writeDeviceState(sql: Sql, changes: Partial<DeviceState>): Promise<void> {
   return sql.run('REPLACE INTO device_state SELECT key, json_quote(value) FROM json_each(?)', [
     JSON.stringify(changes),

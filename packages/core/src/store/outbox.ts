@@ -103,17 +103,11 @@ export const removeEntries = (sql: Sql, entries: OutboxEntry[]) =>
 export const recordAttempt = (sql: Sql, entries: OutboxEntry[], error: string) =>
   sql.run(`UPDATE outbox SET attempts = attempts + 1, lastError = ? WHERE id ${IN_LIST}`, [error, idsOf(entries)]);
 
-/** Hops from action to action, so a restore's million entries cost one step. */
-export async function countPending(sql: Sql): Promise<number> {
-  const { pending } = await only<{ pending: number }>(
-    sql,
-    `WITH RECURSIVE hop (action) AS (
-       SELECT min(action) FROM outbox
-       UNION ALL SELECT (SELECT min(action) FROM outbox WHERE action > hop.action) FROM hop WHERE action IS NOT NULL)
-     SELECT count(action) AS pending FROM hop`,
-  );
-  return pending;
-}
+/** SQL for how many actions wait. It hops from action to action, so a restore's million entries cost one step. */
+export const PENDING_COUNT = `(WITH RECURSIVE hop (action) AS (
+    SELECT min(action) FROM outbox
+    UNION ALL SELECT (SELECT min(action) FROM outbox WHERE action > hop.action) FROM hop WHERE action IS NOT NULL)
+  SELECT count(action) FROM hop)`;
 
 export const hasUndatedEntries = async (sql: Sql) =>
   (await sql.all('SELECT 1 FROM outbox WHERE reading IS NOT NULL LIMIT 1')).length > 0;

@@ -45,10 +45,12 @@ export async function selectRows<Table extends TableName>(
   clauses = '',
   parameters: SqlValue[] = [],
 ): Promise<StoredRows[Table][]> {
-  // One JSON value crosses from SQLite several times faster than its rows would, column by column.
+  // One JSON value crosses from SQLite several times faster than its rows would, column by column. With no
+  // value at all, nothing found takes one trip to the database's thread and not two.
   const statement = `SELECT json_group_array(${ROW_OBJECTS[table]}) AS rows
-    FROM (SELECT ${SELECTED_COLUMNS[table].join(', ')} FROM ${table} ${clauses})`;
-  const rows: Record<string, unknown>[] = JSON.parse((await only<{ rows: string }>(sql, statement, parameters)).rows);
+    FROM (SELECT ${SELECTED_COLUMNS[table].join(', ')} FROM ${table} ${clauses}) HAVING count(*) > 0`;
+  const [found] = await sql.all<{ rows: string }>(statement, parameters);
+  const rows: Record<string, unknown>[] = found ? JSON.parse(found.rows) : [];
   for (const column of FLAG_COLUMNS[table]) for (const row of rows) row[column] = row[column] === 1;
   return rows as unknown as StoredRows[Table][];
 }

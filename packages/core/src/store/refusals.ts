@@ -2,7 +2,7 @@ import type { ProblemCode } from '../problem';
 import { readStoredRow } from '../rows/stored';
 import type { TableName, TableRow } from '../rows/types';
 import type { Books } from './books';
-import { only, type Sql } from './database';
+import type { Sql } from './database';
 
 /** A change that the server would not take, kept readable until it is dismissed. */
 export type Refusal = TableRow & { id: number; code: ProblemCode; customerName: string | null };
@@ -15,10 +15,6 @@ export function recordRefusal(sql: Sql, { table, row }: TableRow, code: string):
     JSON.stringify(row),
     code,
   ]);
-}
-
-export async function countRefusals(sql: Sql): Promise<number> {
-  return (await only<{ count: number }>(sql, 'SELECT count(*) AS count FROM refusals')).count;
 }
 
 export function listRefusals(books: Books): Promise<Refusal[]> {

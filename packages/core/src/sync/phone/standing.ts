@@ -1,16 +1,20 @@
+import type { Instant } from '../../periods';
 import { WORK_TABLES } from '../../rows/tableLists';
 import type { Books } from '../../store/books';
-import { readDeviceState } from '../../store/deviceState';
-import { countPending } from '../../store/outbox';
+import { only } from '../../store/database';
+import { deviceValue } from '../../store/deviceState';
+import { PENDING_COUNT } from '../../store/outbox';
 import { lastRowids, selectRows } from '../../store/readRows';
-import { countRefusals } from '../../store/refusals';
 
+/** One statement, because it is read after every save, ahead of the screen. */
 export function readSyncStanding(books: Books) {
-  return books.database.read(async (sql) => ({
-    pending: await countPending(sql),
-    refused: await countRefusals(sql),
-    lastSyncedAt: (await readDeviceState(sql)).lastSyncedAt,
-  }));
+  return books.database.read((sql) =>
+    only<{ pending: number; refused: number; lastSyncedAt: Instant | null }>(
+      sql,
+      `SELECT ${PENDING_COUNT} AS pending, (SELECT count(*) FROM refusals) AS refused,
+         ${deviceValue('lastSyncedAt')} AS lastSyncedAt`,
+    ),
+  );
 }
 
 /** Whether its Owner can still leave the mill for another: they are alone in it, and have entered nothing. */
