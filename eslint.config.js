@@ -131,7 +131,8 @@ export default defineConfig(
     files: [`${APP}/**`],
     ignores: TESTS,
     extends: [reactHooks.configs.flat.recommended],
-    rules: { ...notOnPhones, ...wordsFollowTheLanguage },
+    // `todo` finds syntax that the React Compiler cannot take yet. It would skip the whole component, and say nothing.
+    rules: { ...notOnPhones, ...wordsFollowTheLanguage, 'react-hooks/todo': 'error' },
   },
   layerRules,
   featureRules,

@@ -10,6 +10,9 @@ import { Text } from './Text';
 /** On a narrower page, or in larger text, the words need the icon's room. */
 const ICON_NEEDS_WIDTH = 340;
 
+/** The least room that a row takes in a list. Each overlaps the one above by its line. */
+export const LEAST_ROW_HEIGHT = size.row - size.line;
+
 interface ListRowProps {
   icon: IconName;
   tint?: Tint;

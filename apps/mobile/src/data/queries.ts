@@ -18,17 +18,17 @@ import { query, useFreshRead, useRead } from './useRead';
 
 export const millQuery = query(queryKeys.mill(), readMillSettings);
 
-export const useMill = () => useRead(...millQuery);
+export const useMill = () => useRead(millQuery);
 
 export const membersQuery = query(queryKeys.members(), listMembers);
 
-export const useMembers = () => useRead(...membersQuery);
+export const useMembers = () => useRead(membersQuery);
 
 export const customerQuery = (id: string) => query(queryKeys.customer(id), (books) => readCustomer(books, id));
 
-export const useCustomer = (id: string) => useRead(...customerQuery(id));
+export const useCustomer = (id: string) => useRead(customerQuery(id));
 
-export const useBackupStanding = () => useRead(queryKeys.backupStanding(), readBackupStanding);
+export const useBackupStanding = () => useRead([queryKeys.backupStanding(), readBackupStanding]);
 
 /** The row that a form corrects, or null when the form makes a new one. */
 export const useRowToCorrect = <Table extends TableName>(table: Table, id: string | undefined) =>

@@ -30,7 +30,7 @@ const optionsOf = <Item, Place>(books: Books, [queryKey, readPage]: PagedQuery<I
 export const readFirstPageAhead = <Item, Place>(books: Books, query: PagedQuery<Item, Place>) =>
   queryClient.prefetchInfiniteQuery({ ...optionsOf(books, query), pages: 1 });
 
-export function usePages<Item, Place>(...query: PagedQuery<Item, Place>): Pages<Item> {
+export function usePages<Item, Place>(query: PagedQuery<Item, Place>): Pages<Item> {
   const books = useBooks();
   const { data, dataUpdatedAt, error, refetch, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
     ...optionsOf(books, query),

@@ -13,7 +13,7 @@ export type Query<Data> = [queryKey: NamedKey, read: Read<Data>];
 
 export const query = <Data>(...parts: Query<Data>) => parts;
 
-export function useRead<Data>(queryKey: NamedKey, read: Read<Data>, { keepsLast = false } = {}) {
+export function useRead<Data>([queryKey, read]: Query<Data>, { keepsLast = false } = {}) {
   const books = useBooks();
   return useQuery({
     queryKey,

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Button, type ButtonProps } from '../components/Button';
 import { Rule } from '../components/Card';
+import { LEAST_ROW_HEIGHT } from '../components/ListRow';
 import { Loaded } from '../components/Loaded';
 import { useShownZone } from '../components/shownZone';
 import { Toast } from '../components/Toast';
@@ -49,7 +50,7 @@ export function PagedList<Item extends { id: string }>({
         items={items}
         keyOf={keyOf}
         draw={(item) => <Row item={item} draw={row} />}
-        leastRowHeight={size.row}
+        leastRowHeight={LEAST_ROW_HEIGHT}
         onEndReached={pages.loadMore}
         refreshControl={usePullToSync()}
         header={<View style={layout.page}>{header}</View>}

@@ -30,10 +30,11 @@ const debtorRow = (debtor: Debtor) => <DebtorRow debtor={debtor} />;
 function DebtorList({ age, totals }: { age?: DebtAge; totals(ageing: Ageing): ReactNode }) {
   const today = useToday();
   const [order, setOrder] = useState<DebtorOrder>('largest');
-  const ageing = useRead(queryKeys.ageing(today), (books) => readAgeing(books, today), { keepsLast: true });
-  const pages = usePages(queryKeys.debtors(today, { order, age }), (books, offset?: number) =>
-    listDebtors(books, today, { order, age }, offset),
-  );
+  const ageing = useRead([queryKeys.ageing(today), (books) => readAgeing(books, today)], { keepsLast: true });
+  const pages = usePages([
+    queryKeys.debtors(today, { order, age }),
+    (books, offset?: number) => listDebtors(books, today, { order, age }, offset),
+  ]);
   return (
     <Loaded query={ageing}>
       {(figures) => (

@@ -84,7 +84,7 @@ export const openOrdersQuery = (customerId: string) =>
 function OpenOrders({ customerId }: { customerId: string }) {
   const navigator = useNavigator();
   const [showsAll, setShowsAll] = useState(false);
-  const orders = useRead(...openOrdersQuery(customerId)).data?.items;
+  const orders = useRead(openOrdersQuery(customerId)).data?.items;
   if (!orders?.length) return null;
   const shown = showsAll ? orders : orders.slice(0, 1);
   return (

@@ -19,11 +19,12 @@ function Ledger({ namedId }: { namedId: string }) {
   const account = useCustomer(namedId);
   // A merged customer's entries are in the survivor's ledger.
   const id = account.data?.id ?? namedId;
-  const ledger = usePages(queryKeys.ledger(id), (books, after: Parameters<typeof listLedger>[2]) =>
-    listLedger(books, id, after),
-  );
+  const ledger = usePages([
+    queryKeys.ledger(id),
+    (books, after: Parameters<typeof listLedger>[2]) => listLedger(books, id, after),
+  ]);
   // Asked for now, and not when the head is drawn, or its answer would push the ledger down.
-  useRead(...openOrdersQuery(id));
+  useRead(openOrdersQuery(id));
   useScreenTitle(account.data?.name);
   return (
     <Loaded query={account}>

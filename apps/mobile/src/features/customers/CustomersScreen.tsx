@@ -22,7 +22,7 @@ export function CustomersScreen() {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<CustomerFilter>('all');
   const pages = useCustomerPages(search, filter);
-  const totals = useRead(queryKeys.customerTotals(), readCustomerTotals).data;
+  const totals = useRead([queryKeys.customerTotals(), readCustomerTotals]).data;
   const add = () => navigator.navigate('CustomerForm', {});
 
   if (totals && !totals.hasAny) {

@@ -18,7 +18,7 @@ const jobRow = (order: OrderLine) => <OrderRow order={order} isCustomerKnown />;
 
 function UnevenJobs() {
   const navigator = useNavigator();
-  const jobs = useRead(queryKeys.unevenWalkInJobs(), listUnevenWalkInJobs).data;
+  const jobs = useRead([queryKeys.unevenWalkInJobs(), listUnevenWalkInJobs]).data;
   if (!jobs?.length) return null;
   return (
     <>
@@ -47,9 +47,10 @@ function UnevenJobs() {
 
 /** Each job is another stranger's, so there is no balance and no ledger. */
 export function WalkInJobs() {
-  const jobs = usePages(queryKeys.walkInJobs(), (books, after: Parameters<typeof listOrders>[2]) =>
-    listOrders(books, { customerId: WALK_IN_ID }, after),
-  );
+  const jobs = usePages([
+    queryKeys.walkInJobs(),
+    (books, after: Parameters<typeof listOrders>[2]) => listOrders(books, { customerId: WALK_IN_ID }, after),
+  ]);
   return (
     <PagedList
       pages={jobs}

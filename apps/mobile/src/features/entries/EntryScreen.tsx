@@ -74,7 +74,7 @@ function Actions({ entry }: { entry: ShownEntry }) {
 export function EntryScreen({ route: { params }, navigation }: ScreenProps<'Entry'>) {
   const members = useMembers().data;
   return (
-    <Loaded query={useRead(queryKeys.entry(params.table, params.id), (books) => readEntry(books, params))}>
+    <Loaded query={useRead([queryKeys.entry(params.table, params.id), (books) => readEntry(books, params)])}>
       {({ entry, customer, isAssumed }) => {
         const { table, row } = entry;
         const author = members?.find(({ id }) => id === row.createdBy);

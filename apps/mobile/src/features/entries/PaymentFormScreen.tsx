@@ -3,7 +3,7 @@ import {
   dayOf,
   editPayment,
   isWalkIn,
-  listOrders,
+  listLinkableOrders,
   METHODS,
   QUANTITIES,
   readMillSettings,
@@ -34,8 +34,6 @@ import { PaymentFields } from '../../shared/tender/PaymentFields';
 import { duesQuery, rounderFor, roundsToSchema, typedTender, type Till } from '../../shared/tender/tender';
 import { useNewId, useScreenForm } from '../../shared/useScreenForm';
 
-const ORDERS_OFFERED = 3;
-
 const schema = z.object({
   customerId: z.string(),
   amountPaise: typedQuantity(QUANTITIES.amount),
@@ -46,17 +44,11 @@ const schema = z.object({
   note: typedNote,
 });
 
-/** The customer's latest orders that are charged for, and the linked one however old it is. */
 const linkableOrdersQuery = (customerId: string, linkedId: string | null) =>
-  query(queryKeys.linkableOrders(customerId, linkedId), async (books) => {
-    const { items } = await listOrders(books, { customerId });
-    const latest = items.filter(({ status }) => status !== 'cancelled').slice(0, ORDERS_OFFERED);
-    const isMissing = linkedId && !latest.some(({ id }) => id === linkedId);
-    return isMissing ? [...latest, await readRow(books, 'orders', linkedId)] : latest;
-  });
+  query(queryKeys.linkableOrders(customerId, linkedId), (books) => listLinkableOrders(books, customerId, linkedId));
 
 function OrderField({ customerId, linkedId }: { customerId: string; linkedId: string | null }) {
-  const orders = useRead(...linkableOrdersQuery(customerId, linkedId)).data;
+  const orders = useRead(linkableOrdersQuery(customerId, linkedId)).data;
   if (!orders?.length) return null;
   const options = orders.map((order) => ({
     value: order.id,
@@ -112,7 +104,7 @@ function PaymentForm({ payment, mill, params }: PaymentFormProps) {
   });
   const [customerId, orderId] = useWatch({ control: entryForm.form.control, name: ['customerId', 'orderId'] });
   const isSamePayer = customerId === first.customerId;
-  const dues = useRead(...duesQuery({ customerId, orderId }, payment?.id)).data;
+  const dues = useRead(duesQuery({ customerId, orderId }, payment?.id)).data;
   const till: Till | undefined = dues && tillFor(dues, rounderFor(books, mill), isSamePayer ? payment : null);
   return (
     <CustomerFirstForm {...entryForm} withoutWalkIn isDisabled={!till}>

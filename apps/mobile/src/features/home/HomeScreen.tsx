@@ -27,7 +27,7 @@ import { TodaysMoney, TodaysWork } from './TodaysFigures';
 export function HomeScreen() {
   const owns = isOwner(useBooks().actor);
   const today = useToday();
-  const query = useRead(queryKeys.home(today), (books) => readHome(books, today));
+  const query = useRead([queryKeys.home(today), (books) => readHome(books, today)]);
   const page = useRef<ScrollView>(null);
   // Back from a form, what was just saved and its Undo are at the top.
   useFocusEffect(useCallback(() => page.current?.scrollTo({ y: 0, animated: false }), []));

@@ -8,7 +8,7 @@ import { useNavigator } from '../../navigation/routes';
 
 export function OwnersBanners() {
   const navigator = useNavigator();
-  const { data: count } = useRead(queryKeys.toCheckCount(), countToCheck);
+  const { data: count } = useRead([queryKeys.toCheckCount(), countToCheck]);
   const { data: backup } = useBackupStanding();
   return (
     <>

@@ -13,9 +13,10 @@ const bagRow = (order: OrderLine) => <OrderRow order={order} givesFlour />;
 /** Every bag at the mill, oldest first, for when Home cannot show them all. */
 export function WaitingBagsScreen() {
   const [search, setSearch] = useState('');
-  const pages = usePages(queryKeys.waitingBags(search), (books, after?: OrderPlace) =>
-    listOrders(books, { status: 'open', isOldestFirst: true, search }, after),
-  );
+  const pages = usePages([
+    queryKeys.waitingBags(search),
+    (books, after?: OrderPlace) => listOrders(books, { status: 'open', isOldestFirst: true, search }, after),
+  ]);
   return (
     <PagedList
       pages={pages}

@@ -66,7 +66,7 @@ export function NewIntakeForm({ mill, fromCustomerId }: { mill: Mill; fromCustom
   const opensOrder = (): boolean => !!fromCustomerId && form.getValues('ending') === 'left';
 
   const customerId: string = useWatch({ control: form.control, name: 'customerId' });
-  const earlier = useRead(...duesQuery({ customerId, orderId: null })).data;
+  const earlier = useRead(duesQuery({ customerId, orderId: null })).data;
   const tillFor = (chargePaise: number): Till => ({
     dues: duesOf(customerId, (earlier?.all ?? 0) + chargePaise, chargePaise),
     rounder: rounderFor(books, mill),

@@ -133,7 +133,7 @@ async function readWholeScreen(books: Books, id: string) {
 
 export function OrderScreen({ route: { params } }: ScreenProps<'Order'>) {
   return (
-    <Loaded query={useRead(queryKeys.order(params.id), (books) => readWholeScreen(books, params.id))}>
+    <Loaded query={useRead([queryKeys.order(params.id), (books) => readWholeScreen(books, params.id)])}>
       {(detail) => {
         const { order } = detail;
         const { icon, tint } = STATUS_LOOKS[order.status];

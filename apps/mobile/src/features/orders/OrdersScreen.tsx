@@ -16,11 +16,14 @@ function OrderList({ firstStatus }: { firstStatus: Filters['status'] }) {
   const navigator = useNavigator();
   const [filters, setFilters] = useState<Filters>({ status: firstStatus, search: '', days: {} });
   const { status, search, days } = filters;
-  const pages = usePages(queryKeys.orders(status, search, days), (books, after?: OrderPlace) => {
-    const from = days.first ? rangeOfDays(days.first, days.first).from : ALL_TIME.from;
-    const until = days.last ? rangeOfDays(days.last, days.last).until : ALL_TIME.until;
-    return listOrders(books, { status, search, range: { from, until } }, after);
-  });
+  const pages = usePages([
+    queryKeys.orders(status, search, days),
+    (books, after?: OrderPlace) => {
+      const from = days.first ? rangeOfDays(days.first, days.first).from : ALL_TIME.from;
+      const until = days.last ? rangeOfDays(days.last, days.last).until : ALL_TIME.until;
+      return listOrders(books, { status, search, range: { from, until } }, after);
+    },
+  ]);
   const isFiltered = !!(status ?? days.first ?? days.last ?? search);
   return (
     <PagedList

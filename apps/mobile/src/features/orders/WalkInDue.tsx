@@ -12,7 +12,7 @@ import { useNavigator } from '../../navigation/routes';
 export function WalkInDue({ order: { id, customerId, finishedAt } }: { order: OrderWithState }) {
   const books = useBooks();
   const navigator = useNavigator();
-  const job = useRead(queryKeys.walkInJob(id), (books) => readWalkInJob(books, id)).data;
+  const job = useRead([queryKeys.walkInJob(id), (books) => readWalkInJob(books, id)]).data;
   if (!job) return null;
   const { unpaidPaise, refundedPaise } = job;
   const amount = formatMoney(Math.abs(unpaidPaise));

@@ -14,10 +14,11 @@ import { ListTotal } from './ListTotal';
 export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>) {
   const { period, edge, side } = params;
   const instant = rangeOf(period)[edge === 'opening' ? 'from' : 'until'];
-  const pages = usePages(queryKeys.dues(instant, side), (books, offset?: number) =>
-    listDues(books, instant, side, offset),
-  );
-  const totalPaise = useRead(queryKeys.duesTotal(instant, side), (books) => readDuesTotal(books, instant, side)).data;
+  const pages = usePages([
+    queryKeys.dues(instant, side),
+    (books, offset?: number) => listDues(books, instant, side, offset),
+  ]);
+  const totalPaise = useRead([queryKeys.duesTotal(instant, side), (books) => readDuesTotal(books, instant, side)]).data;
   return (
     <PagedList
       pages={pages}

@@ -41,11 +41,14 @@ export function FigureEntriesScreen({ route: { params } }: ScreenProps<'FigureEn
   const { name } = figure;
   const [typed, setTyped] = useState('');
   const text = typed.trim();
-  const takings = useRead(queryKeys.takings(period), (books) => readTakings(books, period)).data;
-  const pages = usePages(queryKeys.entries(period, figure, text), (books, after?: EntryPlace) => {
-    const search = text ? searchFor(text) : undefined;
-    return listEntries(books, { ...entriesBehind(figure), range: rangeOfCut(period), search }, after);
-  });
+  const takings = useRead([queryKeys.takings(period), (books) => readTakings(books, period)]).data;
+  const pages = usePages([
+    queryKeys.entries(period, figure, text),
+    (books, after?: EntryPlace) => {
+      const search = text ? searchFor(text) : undefined;
+      return listEntries(books, { ...entriesBehind(figure), range: rangeOfCut(period), search }, after);
+    },
+  ]);
   const showsDate = period.unit === 'month';
   const lead = leadOf(figure);
   const row = (entry: Entry) => <EntryRow {...{ entry, showsDate, lead }} />;

@@ -20,7 +20,7 @@ export type ReportData = Awaited<ReturnType<typeof readReport>>;
 /** A period's report. The ones a tap away are read ahead, so that the tap has only to draw. */
 export function useReport({ unit, day }: Period, today: Day) {
   const books = useBooks();
-  const report = useRead(...reportQuery({ unit, day }, today), { keepsLast: true });
+  const report = useRead(reportQuery({ unit, day }, today), { keepsLast: true });
   useEffect(() => {
     const timer = setTimeout(() => {
       const toggled: Period = { unit: unit === 'day' ? 'month' : 'day', day };

@@ -16,7 +16,7 @@ import { useAskServer } from './useAskServer';
 
 export function Invites() {
   const { api, account } = useSession();
-  const invites = useRead(queryKeys.invites(), listOpenInvites);
+  const invites = useRead([queryKeys.invites(), listOpenInvites]);
   const { askServer, isBusy } = useAskServer();
 
   const share = ({ code }: Invite) => attempt(() => shareText(t('members.message', { code, server: account.server })));

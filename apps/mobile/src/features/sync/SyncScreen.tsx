@@ -44,7 +44,7 @@ export function SyncScreen() {
   const status = useSyncStatus();
   const today = useToday();
   const { icon, label } = badgeOf(status);
-  const refusals = useRead(queryKeys.refusals(), listRefusals);
+  const refusals = useRead([queryKeys.refusals(), listRefusals]);
   return (
     <Page>
       <Notice

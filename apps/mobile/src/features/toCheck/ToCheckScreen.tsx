@@ -24,7 +24,7 @@ export function ToCheckScreen() {
   }
   return (
     <Page>
-      <Loaded query={useRead(queryKeys.toCheck(), listToCheck)}>
+      <Loaded query={useRead([queryKeys.toCheck(), listToCheck])}>
         {(items) =>
           items.length ? (
             items.map((item) => <ToCheckItem key={item.id} item={item} settle={isSettling ? undefined : settle} />)

@@ -28,7 +28,7 @@ export const choicesQuery = (search: string, leftOutId?: string): PagedQuery<Cus
 export function CustomerPicker({ onPick, title, withoutWalkIn, otherThan }: CustomerPickerProps) {
   const navigator = useNavigator();
   const [search, setSearch] = useState(otherThan?.name ?? '');
-  const pages = usePages(...choicesQuery(search, otherThan?.id));
+  const pages = usePages(choicesQuery(search, otherThan?.id));
   const askerId = useChosenCustomer(onPick);
   // Above a name that was found, Walk-in would catch the tap that was meant for it.
   const showsWalkIn = !withoutWalkIn && (!search.trim() || pages.data?.length === 0);

@@ -16,7 +16,7 @@ export const historyQuery = (table: EntryTable, id: string) =>
 
 /** Who changed or deleted an entry, when, and what it was before. Absent for one that was never changed. */
 export function EntryHistory({ table, id }: { table: EntryTable; id: string }) {
-  const { data: history = [] } = useRead(...historyQuery(table, id));
+  const { data: history = [] } = useRead(historyQuery(table, id));
   const changes = history
     .map((change) => ({ ...change, lines: describeChange(change) }))
     .filter(({ lines }) => lines.length);

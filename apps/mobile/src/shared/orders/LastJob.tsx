@@ -72,7 +72,7 @@ function VisitLine({ visit, day }: SavedJob) {
   const navigator = useNavigator();
   const { grounds, starts } = useTheme();
   const today = useToday();
-  const outcome = useRead(queryKeys.visit(visit), (books) => readVisit(books, visit)).data;
+  const outcome = useRead([queryKeys.visit(visit), (books) => readVisit(books, visit)]).data;
   if (!outcome?.stands) return null;
   const done = describeDone(visit, outcome);
   const owed = describeOwed(outcome);

@@ -5,7 +5,6 @@ import { searchTermsOf } from '../../search/keys';
 import type { Books } from '../books';
 import { only, type Sql } from '../database';
 import { survivorOf } from '../merges';
-import { idsOf, IN_LIST, selectRows } from '../readRows';
 import {
   allOf,
   anyOf,
@@ -22,9 +21,12 @@ import {
 import { IS_NAMESAKE } from './customerLine';
 import { selectUnpaid, type JobPayment } from './unpaid';
 
-/** Whose an order is, and what tells them from a namesake. After a merge, that is the customer who remains. */
-interface OrderCustomer {
-  customerId: string;
+/** What a list shows of an order, and of its customer. After a merge, that is the customer who remains. */
+interface ListedOrder extends Pick<
+  OrderWithState,
+  'id' | 'customerId' | 'receivedAt' | 'status' | 'wheatGrams' | 'chargePaise' | 'note'
+> {
+  dayOnly: number;
   customerName: string | null;
   village: string | null;
   phone: string | null;
@@ -32,7 +34,10 @@ interface OrderCustomer {
   isNamesake: number;
 }
 
-export type OrderLine = OrderWithState & OrderCustomer & JobPayment;
+const LISTED_ORDER = `o.id AS id, customerId, receivedAt, status, wheatGrams, chargePaise, note, dayOnly,
+  name AS customerName, village, phone, ifnull(notes, '') AS customerNotes, ${IS_NAMESAKE} AS isNamesake`;
+
+export type OrderLine = ListedOrder & JobPayment;
 
 export interface OrderFilter {
   status?: OrderStatus | 'open';
@@ -93,18 +98,6 @@ async function routesTo(sql: Sql, { status, search = '', customerId }: OrderFilt
   ];
 }
 
-async function linesOf(sql: Sql, orders: OrderWithState[]): Promise<OrderLine[]> {
-  const customers = await sql.all<OrderCustomer & { id: string }>(
-    `SELECT o.id, customerId, name AS customerName, village, phone, ifnull(notes, '') AS customerNotes,
-       ${IS_NAMESAKE} AS isNamesake
-     FROM orders o LEFT JOIN customers c ON c.id = customerId WHERE o.id ${IN_LIST}`,
-    [idsOf(orders)],
-  );
-  const customerOf = new Map(customers.map((customer) => [customer.id, customer]));
-  const paymentOf = await selectUnpaid(sql, [...customerOf.keys()]);
-  return orders.map((order) => ({ ...order, ...customerOf.get(order.id)!, ...paymentOf.get(order.id)! }));
-}
-
 /** The orders that follow a place in the list. Its time narrows the range too, which is all that an index can use. */
 function within({ from, until }: TimeRange, after: OrderPlace | undefined, isOldestFirst: boolean): Condition {
   const between = (since: Instant, before: Instant) => condition('receivedAt >= ? AND receivedAt < ?', since, before);
@@ -129,12 +122,14 @@ export function listOrders(
     const found = routes.map(
       ({ index, text }) => `rowid IN (SELECT rowid FROM orders INDEXED BY ${index} WHERE ${text} ${firstRows})`,
     );
-    const orders = await selectRows(
-      sql,
-      'orders',
-      `WHERE ${found.join(' OR ')} ${firstRows}`,
+    const orders = await sql.all<ListedOrder>(
+      `SELECT ${LISTED_ORDER} FROM (SELECT * FROM orders WHERE ${found.join(' OR ')} ${firstRows}) o
+       LEFT JOIN customers c ON c.id = o.customerId ${firstRows}`,
       routes.flatMap((route) => route.parameters),
     );
-    return pageOf(await linesOf(sql, orders), ({ receivedAt, id }) => ({ receivedAt, id }), pageRows);
+    const orderIds = orders.map(({ id }) => id);
+    const payments = await selectUnpaid(sql, orderIds);
+    const lines = orders.map((order) => ({ ...order, ...payments.get(order.id)! }));
+    return pageOf(lines, ({ receivedAt, id }) => ({ receivedAt, id }), pageRows);
   });
 }

@@ -123,3 +123,17 @@ test('after a merge, orders go by the customer who remains', async () => {
   }
   expect(await standings()).toEqual(['paid 0', 'unpaid 50']);
 });
+
+test('a payment is offered the three latest charged orders, and the one that it is linked to', async () => {
+  const jobs = [];
+  for (let count = 0; count < 7; count++) jobs.push(await job());
+  await job(await owner.customer('Sita'));
+  await core.cancelOrder(owner.books, jobs[6]);
+  await core.deleteEntry(owner.books, 'orders', jobs[4]);
+  const offered = async (linkedId) => (await core.listLinkableOrders(owner.books, ramu, linkedId)).map(({ id }) => id);
+
+  const latest = [jobs[5], jobs[3], jobs[2]];
+  expect(await offered(null)).toEqual(latest);
+  expect(await offered(jobs[3])).toEqual(latest);
+  expect(await offered(jobs[0])).toEqual([...latest, jobs[0]]);
+});

@@ -2,7 +2,8 @@ import type { Delivery, Payment } from '../../rows/types';
 import type { Subjects } from '../../rules/deeds';
 import { flourHeldGrams, type OrderWithState } from '../../rules/orders';
 import type { Books } from '../books';
-import { liveDeliveriesOf, livePaymentsFor, requireRow } from '../readRows';
+import { survivorOf } from '../merges';
+import { liveDeliveriesOf, livePaymentsFor, requireRow, selectRows } from '../readRows';
 import { isToCheck } from '../readSubject';
 import { IS_OPEN_ORDER } from './conditions';
 
@@ -25,6 +26,22 @@ export function readOrder(books: Books, id: string): Promise<OrderDetail> {
     };
   });
 }
+
+const LINKABLE_ORDERS = 3;
+
+/** What a payment can be for: the customer's latest orders that are charged for, and the linked one however old it is. */
+export const listLinkableOrders = (books: Books, customerId: string, linkedId: string | null) =>
+  books.database.read((sql) =>
+    selectRows(
+      sql,
+      'orders',
+      `WHERE id = ?2 OR rowid IN (
+         SELECT rowid FROM orders WHERE customerId = ${survivorOf('?1')} AND deleted = 0 AND NOT cancelled
+         ORDER BY receivedAt DESC, id DESC LIMIT ${LINKABLE_ORDERS})
+       ORDER BY receivedAt DESC, id DESC`,
+      [customerId, linkedId],
+    ),
+  );
 
 export interface Stock {
   openOrders: number;

@@ -71,10 +71,11 @@ const row = (change: ListedChange) => <ChangeRow change={change} />;
 /** A period's deleted, changed, back-dated and rounded-off entries, under each person's totals. */
 export function ChangesScreen({ route: { params } }: ScreenProps<'Changes'>) {
   const { period, filter } = params;
-  const changes = useRead(queryKeys.changes(period), (books) => readChanges(books, period)).data;
-  const pages = usePages(queryKeys.changeList(period, filter), (books, offset?: number) =>
-    listChanges(books, period, filter, offset),
-  );
+  const changes = useRead([queryKeys.changes(period), (books) => readChanges(books, period)]).data;
+  const pages = usePages([
+    queryKeys.changeList(period, filter),
+    (books, offset?: number) => listChanges(books, period, filter, offset),
+  ]);
   return (
     <PagedList
       pages={pages}

@@ -105,7 +105,7 @@ function Records({ drawer: { base, count }, records }: ClosingDay) {
 export function CloseDayScreen({ route: { params } }: ScreenProps<'CloseDay'>) {
   const { day } = params;
   const today = useToday();
-  const closing = useRead(queryKeys.closingDay(day), (books) => readClosingDay(books, day));
+  const closing = useRead([queryKeys.closingDay(day), (books) => readClosingDay(books, day)]);
   // Cash that is still on another phone would make the drawer look over.
   const lag = useSyncStatus((status) => describeLag(status, today));
   return (

@@ -21,10 +21,11 @@ import { RecordRow } from './RecordRow';
 /** The entries behind one of the drawer's figures, under that figure as it stands now. */
 export function DrawerFigureScreen({ route: { params: figure } }: ScreenProps<'DrawerFigure'>) {
   const { period, side } = figure;
-  const totalPaise = useRead(queryKeys.drawerFigure(figure), (books) => readDrawerFigure(books, figure)).data;
-  const pages = usePages(queryKeys.drawerFigureList(figure), (books, after?: EntryPlace) =>
-    listDrawerFigure(books, figure, after),
-  );
+  const totalPaise = useRead([queryKeys.drawerFigure(figure), (books) => readDrawerFigure(books, figure)]).data;
+  const pages = usePages([
+    queryKeys.drawerFigureList(figure),
+    (books, after?: EntryPlace) => listDrawerFigure(books, figure, after),
+  ]);
   const showsDate = period.unit === 'month';
   const row = (item: Entry | DrawerRecord) =>
     'table' in item ? <EntryRow entry={item} showsDate={showsDate} /> : <RecordRow record={item} />;

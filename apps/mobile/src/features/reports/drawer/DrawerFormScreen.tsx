@@ -134,7 +134,7 @@ function DrawerForm({ kind, drawer, record, onDeleted }: DrawerFormProps) {
 
 export function DrawerFormScreen({ route: { params }, navigation }: ScreenProps<'DrawerForm'>) {
   const { id, day, kind } = params;
-  const drawer = useRead(queryKeys.drawerDay(day), (books) => readDrawerDay(books, day));
+  const drawer = useRead([queryKeys.drawerDay(day), (books) => readDrawerDay(books, day)]);
   const held = useRowToCorrect('drawerRecords', id);
   // The form goes before the screen does, or it would ask whether to keep what was typed for a deleted record.
   const [isDeleted, setIsDeleted] = useState(false);

@@ -16,7 +16,7 @@ import { describeMonthOver, describeOver, toneOfOver } from './drawerWords';
 /** The days of a month that were short or over, under their sum. */
 export function UnevenDaysScreen({ route: { params }, navigation }: ScreenProps<'UnevenDays'>) {
   const { period } = params;
-  const month = useRead(queryKeys.drawerMonth(period.day), (books) => readDrawerMonth(books, period.day));
+  const month = useRead([queryKeys.drawerMonth(period.day), (books) => readDrawerMonth(books, period.day)]);
   return (
     <Page>
       <Loaded query={month}>
