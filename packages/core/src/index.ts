@@ -85,7 +85,14 @@ export { listEntries, type Entry, type EntryFilter, type EntryPlace } from './st
 export * from './store/queries/entryKinds';
 export type { EntrySearch } from './store/queries/entrySearch';
 export { readHistory, type NamedChange } from './store/queries/history';
-export { listLedger, MONEY_KINDS, readStatement, type LedgerLine, type Statement } from './store/queries/ledger';
+export {
+  listLedger,
+  MONEY_KINDS,
+  readStatement,
+  type LedgerLine,
+  type LedgerPlace,
+  type Statement,
+} from './store/queries/ledger';
 export { listPossibleDoubles } from './store/queries/namesakes';
 export * from './store/queries/orderLists';
 export * from './store/queries/orders';

@@ -2,6 +2,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { radius, size, space, type Colors, type Tone } from '../design/tokens';
+import type { Presses } from '../native/elementProps';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -14,10 +15,9 @@ const KINDS = {
   plain: { ground: undefined, tone: 'primary' },
 } satisfies Record<string, { ground: keyof Colors | undefined; tone: Tone }>;
 
-export interface ButtonProps {
+export interface ButtonProps extends Presses {
   icon: IconName;
   label: string;
-  onPress(): unknown;
   kind?: keyof typeof KINDS;
   disabled?: boolean;
   /** Shares a wrapping row with other buttons. */
@@ -25,12 +25,13 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ icon, label, onPress, kind = 'main', disabled, isPaired, style }: ButtonProps) {
+export function Button({ icon, label, onPress, onPressIn, kind = 'main', disabled, isPaired, style }: ButtonProps) {
   const { grounds, edges } = useTheme();
   const { ground, tone } = KINDS[kind];
   return (
     <Tappable
       onPress={onPress}
+      onPressIn={onPressIn}
       disabled={disabled}
       style={[
         styles.button,
@@ -48,18 +49,19 @@ export function Button({ icon, label, onPress, kind = 'main', disabled, isPaired
   );
 }
 
-interface TileButtonProps extends Pick<ButtonProps, 'icon' | 'label' | 'onPress' | 'isPaired'> {
+interface TileButtonProps extends Presses, Pick<ButtonProps, 'icon' | 'label' | 'isPaired'> {
   /** What a screen reader says, where the label is not enough. */
   spokenLabel?: string;
 }
 
 /** A lesser action, with its word under its icon so that three share a line. */
-export function TileButton({ icon, label, spokenLabel, onPress, isPaired }: TileButtonProps) {
+export function TileButton({ icon, label, spokenLabel, onPress, onPressIn, isPaired }: TileButtonProps) {
   const { grounds, edges } = useTheme();
   return (
     <Tappable
       label={spokenLabel}
       onPress={onPress}
+      onPressIn={onPressIn}
       style={[styles.tile, styles.outlined, isPaired && styles.paired, grounds.surface, edges.border]}
     >
       <Icon name={icon} tone="primary" />

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { radius, size, space } from '../design/tokens';
+import type { Presses } from '../native/elementProps';
 import { View } from '../native/elements';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -14,16 +15,15 @@ export interface ChoicesProps<Value> {
   onChange(value: Value): void;
 }
 
-interface ChipProps {
+interface ChipProps extends Presses {
   label: string;
   icon?: IconName;
   /** Left out for a chip that acts instead of choosing. */
   isChosen?: boolean;
   disabled?: boolean;
-  onPress(): void;
 }
 
-export function Chip({ label, icon, isChosen, disabled, onPress }: ChipProps) {
+export function Chip({ label, icon, isChosen, disabled, onPress, onPressIn }: ChipProps) {
   const { grounds, edges } = useTheme();
   const isShortcut = isChosen === undefined;
   const tone = isChosen ? 'onPrimary' : isShortcut ? 'primary' : 'text';
@@ -34,6 +34,7 @@ export function Chip({ label, icon, isChosen, disabled, onPress }: ChipProps) {
       aria-checked={isChosen}
       disabled={disabled}
       onPress={onPress}
+      onPressIn={onPressIn}
       style={[styles.chip, grounds[ground], edges[isChosen === false ? 'border' : ground]]}
     >
       {icon && <Icon name={icon} tone={tone} scale="small" />}
@@ -44,7 +45,11 @@ export function Chip({ label, icon, isChosen, disabled, onPress }: ChipProps) {
   );
 }
 
-export function Chips<Value>({ label, options, value, onChange }: ChoicesProps<Value>) {
+interface ChipsProps<Value> extends ChoicesProps<Value> {
+  onPressIn?(value: Value): unknown;
+}
+
+export function Chips<Value>({ label, options, value, onChange, onPressIn }: ChipsProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={layout.wrap}>
       {options.map((option) => (
@@ -53,6 +58,7 @@ export function Chips<Value>({ label, options, value, onChange }: ChoicesProps<V
           label={option.label}
           isChosen={option.value === value}
           onPress={() => onChange(option.value)}
+          onPressIn={() => onPressIn?.(option.value)}
         />
       ))}
     </View>

@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { size, space, type Tone } from '../design/tokens';
+import type { Presses } from '../native/elementProps';
 import { View } from '../native/elements';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-interface FigureLineProps {
+interface FigureLineProps extends Partial<Presses> {
   label: string;
   value: string;
   note?: string | false;
@@ -16,13 +17,12 @@ interface FigureLineProps {
   sign?: '+' | '−' | '=';
   tone?: Tone;
   isRuled?: boolean;
-  onPress?(): unknown;
   /** Drawn under the line, such as a bar. */
   children?: ReactNode;
 }
 
 /** A label and its value, on one line of a card. */
-export function FigureLine({ label, value, note, sign, tone, isRuled, onPress, children }: FigureLineProps) {
+export function FigureLine({ label, value, note, sign, tone, isRuled, onPress, onPressIn, children }: FigureLineProps) {
   const { grounds, edges, starts } = useTheme();
   const isTotal = sign === '=';
   const title = sign ? `${sign} ${label}` : label;
@@ -47,7 +47,7 @@ export function FigureLine({ label, value, note, sign, tone, isRuled, onPress, c
     </View>
   );
   return onPress ? (
-    <Tappable label={spoken} onPress={onPress} style={[style, styles.opens]}>
+    <Tappable label={spoken} onPress={onPress} onPressIn={onPressIn} style={[style, styles.opens]}>
       {content}
       <Icon name="chevron-right" scale="small" />
     </Tappable>

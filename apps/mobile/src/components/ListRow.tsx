@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { layout } from '../design/layout';
 import { useTheme } from '../design/theme';
 import { size, space, type Tint, type Tone } from '../design/tokens';
+import type { Presses } from '../native/elementProps';
 import { View } from '../native/elements';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -13,7 +14,7 @@ const ICON_NEEDS_WIDTH = 340;
 /** The least room that a row takes in a list. Each overlaps the one above by its line. */
 export const LEAST_ROW_HEIGHT = size.row - size.line;
 
-interface ListRowProps {
+interface ListRowProps extends Presses {
   icon: IconName;
   tint?: Tint;
   title: string;
@@ -28,7 +29,6 @@ interface ListRowProps {
   isStruck?: boolean;
   /** False where the words need the arrow's room. */
   hasArrow?: boolean;
-  onPress(): unknown;
 }
 
 export function ListRow({
@@ -44,12 +44,14 @@ export function ListRow({
   isStruck,
   hasArrow = true,
   onPress,
+  onPressIn,
 }: ListRowProps) {
   const { grounds, edges, starts, pageWidth, textScale } = useTheme();
   return (
     <Tappable
       label={[title, subtitle, note, figure, underFigure, mark?.text].filter(Boolean).join(', ')}
       onPress={onPress}
+      onPressIn={onPressIn}
       style={[styles.row, hasArrow && styles.withArrow, grounds.surface, edges.border]}
     >
       {pageWidth / textScale >= ICON_NEEDS_WIDTH && <IconTile name={icon} tint={tint} />}

@@ -4,12 +4,13 @@ import { layout } from '../design/layout';
 import { sized } from '../design/themedStyles';
 import { size, space, type Tone } from '../design/tokens';
 import { dotted } from '../i18n/describe';
+import type { Presses } from '../native/elementProps';
 import { View } from '../native/elements';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-export interface StatProps {
+export interface StatProps extends Partial<Presses> {
   label: string;
   value: string;
   note?: string | false;
@@ -18,7 +19,6 @@ export interface StatProps {
   tone?: Tone;
   noteTone?: Tone;
   isLarge?: boolean;
-  onPress?(): unknown;
   /** Drawn under the figure, such as a bar. */
   children?: ReactNode;
 }
@@ -33,7 +33,7 @@ interface Placing {
 
 /** A figure under its name. */
 export function Stat(props: StatProps & Placing) {
-  const { label, value, note, share, tone, noteTone = 'muted', isLarge, onPress, children } = props;
+  const { label, value, note, share, tone, noteTone = 'muted', isLarge, onPress, onPressIn, children } = props;
   const { fontSize, isNarrow, style = styles.stat } = props;
   const spoken = [`${label}: ${value}`, share, note].filter(Boolean).join(', ');
   const content = (
@@ -56,7 +56,7 @@ export function Stat(props: StatProps & Placing) {
     </>
   );
   return onPress ? (
-    <Tappable label={spoken} onPress={onPress} style={style}>
+    <Tappable label={spoken} onPress={onPress} onPressIn={onPressIn} style={style}>
       {content}
     </Tappable>
   ) : (

@@ -53,6 +53,7 @@ export const queryKeys = {
   linkableOrders: named<[customerId: string, linkedId: string | null]>('linkableOrders'),
   members: named('members'),
   mill: named('mill'),
+  openBags: named<[customerId: string, orderId?: string]>('openBags'),
   openOrders: named<[customerId: string]>('openOrders'),
   order: named<[id: string]>('order'),
   orders: named<[status: OrderFilter['status'], search: string, days: { first?: Day; last?: Day }]>('orders'),

@@ -27,8 +27,8 @@ const optionsOf = <Item, Place>(books: Books, [queryKey, readPage]: PagedQuery<I
   });
 
 /** As `readAhead`, for a list. */
-export const readFirstPageAhead = <Item, Place>(books: Books, query: PagedQuery<Item, Place>) =>
-  queryClient.prefetchInfiniteQuery({ ...optionsOf(books, query), pages: 1 });
+export const readListAhead = <Item, Place>(books: Books, query: PagedQuery<Item, Place>) =>
+  queryClient.prefetchInfiniteQuery(optionsOf(books, query));
 
 export function usePages<Item, Place>(query: PagedQuery<Item, Place>): Pages<Item> {
   const books = useBooks();

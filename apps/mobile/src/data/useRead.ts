@@ -23,7 +23,7 @@ export function useRead<Data>([queryKey, read]: Query<Data>, { keepsLast = false
   });
 }
 
-/** For a form's starting values, which must never come from an earlier visit's cache. */
+/** For a form's starting values. `useRead` would first give an earlier visit's, and the form would keep those. */
 export function useFreshRead<Data>(read: Read<Data>) {
   const books = useBooks();
   return useQuery({
@@ -33,6 +33,10 @@ export function useFreshRead<Data>(read: Read<Data>) {
     gcTime: 0,
   });
 }
+
+/** A query's answer as the books now stand. It is read again only if something was written since the last time. */
+export const readNow = <Data>(books: Books, [queryKey, read]: Query<Data>) =>
+  queryClient.fetchQuery({ queryKey, queryFn: () => read(books) });
 
 /** Reads what the parts of a screen will ask for. The screen is then drawn once, and nothing on it jumps. */
 export async function readAhead(books: Books, ...queries: Query<unknown>[]): Promise<void> {

@@ -19,8 +19,13 @@ export interface WordsProps extends ElementProps {
   style?: StyleProp<TextStyle>;
 }
 
-export interface TouchableProps extends ElementProps {
+export interface Presses {
+  onPress(): unknown;
+  /** The finger has landed. It may yet scroll away, so this only gets ready for the tap. */
+  onPressIn?(): unknown;
+}
+
+export interface TouchableProps extends ElementProps, Presses {
   disabled?: boolean;
-  onPress(): void;
   style?: StyleProp<ViewStyle>;
 }

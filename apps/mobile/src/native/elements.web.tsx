@@ -35,8 +35,10 @@ export function Words({ style, numberOfLines, selectable, ...props }: WordsProps
   return <div dir="auto" aria-level={props.role === 'heading' ? 1 : undefined} {...dom} />;
 }
 
-export function Touchable({ style, onPress, ...props }: TouchableProps) {
-  return <button type="button" onClick={() => onPress()} {...domProps('view', [style], props)} />;
+export function Touchable({ style, onPress, onPressIn, ...props }: TouchableProps) {
+  return (
+    <button type="button" onPointerDown={onPressIn} onClick={() => onPress()} {...domProps('view', [style], props)} />
+  );
 }
 
 const styles = StyleSheet.create({ systemFont: { fontFamily: 'System' } });

@@ -17,9 +17,10 @@ import { OrdersScreen } from '../features/orders/OrdersScreen';
 import { ReportsScreen } from '../features/reports/ReportsScreen';
 import { carriedOver } from '../i18n/carriedOver';
 import { COVERING } from '../native/coveredScreens';
+import { ReadAheadContext } from '../navigation/links';
 import type { Routes, TabRoutes } from '../navigation/routes';
 import { bareFrame, StackFrame, TabsFrame } from './frames';
-import { STACK_SCREENS } from './stackScreens';
+import { readAheadFor, STACK_SCREENS } from './stackScreens';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -62,17 +63,19 @@ export function Navigator() {
       onStateChange={readWhatWasMissed}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ ...COVERING, headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} layout={bareFrame} />
-        {STACK_SCREENS.filter(({ isOwners }) => !isOwners || isOwner(actor)).map(({ name, component, title }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            layout={({ route, children }) => <StackFrame title={title(route.params)}>{children}</StackFrame>}
-          />
-        ))}
-      </Stack.Navigator>
+      <ReadAheadContext value={readAheadFor}>
+        <Stack.Navigator screenOptions={{ ...COVERING, headerShown: false }}>
+          <Stack.Screen name="Tabs" component={Tabs} layout={bareFrame} />
+          {STACK_SCREENS.filter(({ isOwners }) => !isOwners || isOwner(actor)).map(({ name, component, title }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              layout={({ route, children }) => <StackFrame title={title(route.params)}>{children}</StackFrame>}
+            />
+          ))}
+        </Stack.Navigator>
+      </ReadAheadContext>
     </NavigationContainer>
   );
 }

@@ -1,3 +1,4 @@
+import type { Books } from '@mill/core';
 import type { ComponentType } from 'react';
 import { backupScreens } from '../features/backup/screens';
 import { collectScreens } from '../features/collect/screens';
@@ -18,6 +19,7 @@ interface AnyScreen {
   name: keyof Routes;
   component: ComponentType;
   title(params: unknown): string;
+  readAhead?(books: Books, params: unknown): Promise<unknown>;
   isOwners?: boolean;
 }
 
@@ -35,3 +37,9 @@ export const STACK_SCREENS = Object.entries({
   ...syncScreens,
   ...toCheckScreens,
 }).map(([name, screen]) => ({ name, ...screen }) as AnyScreen);
+
+export function readAheadFor(name: keyof Routes, books: Books, params: unknown): void {
+  const screen = STACK_SCREENS.find((each) => each.name === name);
+  // After a failure the screen reads again, and says why.
+  screen?.readAhead?.(books, params).catch(() => undefined);
+}

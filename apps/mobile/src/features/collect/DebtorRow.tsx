@@ -13,7 +13,7 @@ import { formatDate } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { tellApart } from '../../i18n/namesakes';
 import { View } from '../../native/elements';
-import { useNavigator } from '../../navigation/routes';
+import { useLinkTo } from '../../navigation/links';
 import { call, remind } from './chase';
 
 function detailsOf(debtor: Debtor): string[] {
@@ -33,7 +33,7 @@ function detailsOf(debtor: Debtor): string[] {
 export function DebtorRow({ debtor }: { debtor: Debtor }) {
   const { grounds, edges, pageWidth, textScale } = useTheme();
   const books = useBooks();
-  const navigator = useNavigator();
+  const linkTo = useLinkTo();
   const { id } = debtor;
   const [name, amount, details] = [customerNameOf(id, debtor.name), formatMoney(debtor.partPaise), detailsOf(debtor)];
   // The buttons move under the words before these get narrower than this.
@@ -43,7 +43,7 @@ export function DebtorRow({ debtor }: { debtor: Debtor }) {
     <View style={[styles.row, grounds.surface, edges.border]}>
       <Tappable
         label={[name, amount, ...details].join(', ')}
-        onPress={() => navigator.push('Customer', { id })}
+        {...linkTo('Customer', { id })}
         style={[layout.start, { flexBasis: wordsWidth }]}
       >
         <Text variant="strong">{name}</Text>

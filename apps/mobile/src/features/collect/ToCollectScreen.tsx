@@ -1,13 +1,18 @@
 import {
+  dayOf,
   DEBT_AGES,
   DEBTOR_ORDERS,
   formatCount,
   formatMoney,
   listDebtors,
+  nowIn,
   readAgeing,
   type Ageing,
+  type Books,
+  type Day,
   type DebtAge,
   type Debtor,
+  type DebtorFilter,
   type DebtorOrder,
 } from '@mill/core';
 import { t } from 'i18next';
@@ -19,22 +24,37 @@ import { Notice } from '../../components/Notice';
 import { Stat, StatRow } from '../../components/Stat';
 import { queryKeys } from '../../data/queryKeys';
 import { useToday } from '../../data/today';
-import { usePages } from '../../data/usePages';
-import { useRead } from '../../data/useRead';
+import { readListAhead, usePages, type PagedQuery } from '../../data/usePages';
+import { query, readAhead, useRead } from '../../data/useRead';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
 import { PagedList } from '../../shared/PagedList';
 import { DebtorRow } from './DebtorRow';
 
 const debtorRow = (debtor: Debtor) => <DebtorRow debtor={debtor} />;
 
+const FIRST_ORDER: DebtorOrder = 'largest';
+
+const ageingQuery = (today: Day) => query(queryKeys.ageing(today), (books) => readAgeing(books, today));
+
+const debtorsQuery = (today: Day, filter: DebtorFilter): PagedQuery<Debtor, number> => [
+  queryKeys.debtors(today, filter),
+  (books, offset) => listDebtors(books, today, filter, offset),
+];
+
+/** The totals come last, because the screen is drawn as soon as it has them. */
+export function readDebtsAhead(books: Books) {
+  const today = dayOf(nowIn(books));
+  return Promise.all([
+    readListAhead(books, debtorsQuery(today, { order: FIRST_ORDER })),
+    readAhead(books, ageingQuery(today)),
+  ]);
+}
+
 function DebtorList({ age, totals }: { age?: DebtAge; totals(ageing: Ageing): ReactNode }) {
   const today = useToday();
-  const [order, setOrder] = useState<DebtorOrder>('largest');
-  const ageing = useRead([queryKeys.ageing(today), (books) => readAgeing(books, today)], { keepsLast: true });
-  const pages = usePages([
-    queryKeys.debtors(today, { order, age }),
-    (books, offset?: number) => listDebtors(books, today, { order, age }, offset),
-  ]);
+  const [order, setOrder] = useState(FIRST_ORDER);
+  const ageing = useRead(ageingQuery(today), { keepsLast: true });
+  const pages = usePages(debtorsQuery(today, { order, age }));
   return (
     <Loaded query={ageing}>
       {(figures) => (

@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 import type { StackScreens } from '../../navigation/stackScreen';
 import { AccountantScreen } from './AccountantScreen';
-import { DebtsOfAgeScreen, ToCollectScreen } from './ToCollectScreen';
+import { DebtsOfAgeScreen, readDebtsAhead, ToCollectScreen } from './ToCollectScreen';
 
 export const collectScreens: StackScreens = {
-  ToCollect: { component: ToCollectScreen, title: () => t('collect.title'), isOwners: true },
+  ToCollect: { component: ToCollectScreen, readAhead: readDebtsAhead, title: () => t('collect.title'), isOwners: true },
   DebtsOfAge: { component: DebtsOfAgeScreen, title: ({ age }) => t(`collect.ages.${age}`), isOwners: true },
   Accountant: { component: AccountantScreen, title: () => t('accountant.title'), isOwners: true },
 };

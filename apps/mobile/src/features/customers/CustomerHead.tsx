@@ -15,6 +15,7 @@ import { query, useRead } from '../../data/useRead';
 import { layout } from '../../design/layout';
 import { dotted } from '../../i18n/describe';
 import { View } from '../../native/elements';
+import { useLinkTo } from '../../navigation/links';
 import { useNavigator } from '../../navigation/routes';
 import { TakeButtons } from '../../shared/customers/TakeButtons';
 import { OrderRow } from '../../shared/orders/OrderRow';
@@ -82,7 +83,7 @@ export const openOrdersQuery = (customerId: string) =>
 
 /** Of several only the latest shows at first, which leaves room for the ledger's start. */
 function OpenOrders({ customerId }: { customerId: string }) {
-  const navigator = useNavigator();
+  const linkTo = useLinkTo();
   const [showsAll, setShowsAll] = useState(false);
   const orders = useRead(openOrdersQuery(customerId)).data?.items;
   if (!orders?.length) return null;
@@ -99,7 +100,7 @@ function OpenOrders({ customerId }: { customerId: string }) {
             kind="plain"
             icon="sack-outline"
             label={t('customers.giveFlour')}
-            onPress={() => navigator.navigate('GiveFlour', { customerId })}
+            {...linkTo('GiveFlour', { customerId })}
           />
           {shown.length < orders.length && (
             <Button

@@ -7,21 +7,24 @@ import { SearchBox } from '../../components/Input';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
+import { useBooks } from '../../data/books';
 import { queryKeys } from '../../data/queryKeys';
+import { readListAhead, usePages } from '../../data/usePages';
 import { useRead } from '../../data/useRead';
 import { useNavigator } from '../../navigation/routes';
 import { customerRow } from '../../shared/customers/CustomerRow';
 import { RoughMatchNote } from '../../shared/customers/RoughMatchNote';
 import { PagedList } from '../../shared/PagedList';
-import { useCustomerPages } from './useCustomerPages';
+import { customersQuery } from './customersQuery';
 
 const FILTERS = ['all', 'owing', 'openOrders'] as const;
 
 export function CustomersScreen() {
+  const books = useBooks();
   const navigator = useNavigator();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<CustomerFilter>('all');
-  const pages = useCustomerPages(search, filter);
+  const pages = usePages(customersQuery(search, filter));
   const totals = useRead([queryKeys.customerTotals(), readCustomerTotals]).data;
   const add = () => navigator.navigate('CustomerForm', {});
 
@@ -41,10 +44,11 @@ export function CustomersScreen() {
       header={
         <>
           <SearchBox label={t('customers.search')} value={search} onChangeText={setSearch} />
-          <Chips
+          <Chips<CustomerFilter>
             label={t('common.show')}
             value={filter}
             onChange={setFilter}
+            onPressIn={(pressed) => readListAhead(books, customersQuery(search, pressed))}
             options={FILTERS.map((value) => ({ value, label: t(`customers.filters.${value}`) }))}
           />
           {filter === 'owing' && totals && (

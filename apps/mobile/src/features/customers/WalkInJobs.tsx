@@ -10,14 +10,14 @@ import { usePages } from '../../data/usePages';
 import { useRead } from '../../data/useRead';
 import { formatDate } from '../../i18n/dates';
 import { formatKg } from '../../i18n/weights';
-import { useNavigator } from '../../navigation/routes';
+import { useLinkTo } from '../../navigation/links';
 import { OrderRow } from '../../shared/orders/OrderRow';
 import { PagedList } from '../../shared/PagedList';
 
 const jobRow = (order: OrderLine) => <OrderRow order={order} isCustomerKnown />;
 
 function UnevenJobs() {
-  const navigator = useNavigator();
+  const linkTo = useLinkTo();
   const jobs = useRead([queryKeys.unevenWalkInJobs(), listUnevenWalkInJobs]).data;
   if (!jobs?.length) return null;
   return (
@@ -35,7 +35,7 @@ function UnevenJobs() {
               figure={formatMoney(Math.abs(unpaidPaise))}
               figureTone="accent"
               underFigure={t(unpaidPaise > 0 ? 'customers.uneven.unpaid' : 'customers.uneven.overpaid')}
-              onPress={() => navigator.push('Order', { id })}
+              {...linkTo('Order', { id })}
             />
           ))}
         </Card>

@@ -2,7 +2,7 @@ import { isWalkIn } from '@mill/core';
 import { t } from 'i18next';
 import type { StackScreens } from '../../navigation/stackScreen';
 import { ConfirmMergeScreen } from './ConfirmMergeScreen';
-import { CustomerScreen } from './CustomerScreen';
+import { CustomerScreen, readLedgerAhead } from './CustomerScreen';
 import { CustomerFormScreen } from './CustomerFormScreen';
 import { MergeCustomerScreen } from './MergeCustomerScreen';
 import { PickCustomerScreen } from './PickCustomerScreen';
@@ -11,6 +11,7 @@ import { PutAwayCustomersScreen } from './PutAwayCustomersScreen';
 export const customersScreens: StackScreens = {
   Customer: {
     component: CustomerScreen,
+    readAhead: readLedgerAhead,
     title: ({ id }) => t(isWalkIn(id) ? 'customers.walkIn' : 'titles.Customer'),
   },
   CustomerForm: {

@@ -6,11 +6,11 @@ import {
   listLinkableOrders,
   METHODS,
   QUANTITIES,
-  readMillSettings,
   readRow,
   settledPaiseOf,
   toTyped,
   type AmountsDue,
+  type Books,
   type Mill,
   type Payment,
   type Rounder,
@@ -22,8 +22,9 @@ import { ChoiceField, NoteField } from '../../components/form/fields';
 import { typedNote, typedQuantity } from '../../components/form/schemas';
 import { Loaded } from '../../components/Loaded';
 import { useBooks } from '../../data/books';
+import { millQuery } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
-import { query, useFreshRead, useRead } from '../../data/useRead';
+import { query, readNow, useFreshRead, useRead } from '../../data/useRead';
 import { formatShortDate } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { formatKg } from '../../i18n/weights';
@@ -116,15 +117,17 @@ function PaymentForm({ payment, mill, params }: PaymentFormProps) {
   );
 }
 
+export async function readPaymentStart(books: Books, params: Routes['PaymentForm']) {
+  const payment = params.id ? await readRow(books, 'payments', params.id) : null;
+  const { customerId, orderId } = firstPayer(payment, params);
+  await readStartAhead(books, customerId, [
+    duesQuery({ customerId, orderId }, params.id),
+    linkableOrdersQuery(customerId, orderId),
+  ]);
+  return { payment, mill: await readNow(books, millQuery) };
+}
+
 export function PaymentFormScreen({ route: { params } }: ScreenProps<'PaymentForm'>) {
-  const start = useFreshRead(async (books) => {
-    const payment = params.id ? await readRow(books, 'payments', params.id) : null;
-    const { customerId, orderId } = firstPayer(payment, params);
-    await readStartAhead(books, customerId, [
-      duesQuery({ customerId, orderId }, params.id),
-      linkableOrdersQuery(customerId, orderId),
-    ]);
-    return { payment, mill: await readMillSettings(books) };
-  });
+  const start = useFreshRead((books) => readPaymentStart(books, params));
   return <Loaded query={start}>{(found) => <PaymentForm {...found} params={params} />}</Loaded>;
 }

@@ -3,11 +3,15 @@ import type { StackScreens } from '../../navigation/stackScreen';
 import { AdjustmentFormScreen } from './AdjustmentFormScreen';
 import { EntryScreen } from './EntryScreen';
 import { ExpenseFormScreen } from './ExpenseFormScreen';
-import { PaymentFormScreen } from './PaymentFormScreen';
+import { PaymentFormScreen, readPaymentStart } from './PaymentFormScreen';
 
 export const entriesScreens: StackScreens = {
   Entry: { component: EntryScreen, title: () => t('titles.Entry') },
-  PaymentForm: { component: PaymentFormScreen, title: ({ id }) => t(id ? 'entry.correct' : 'titles.PaymentForm') },
+  PaymentForm: {
+    component: PaymentFormScreen,
+    readAhead: readPaymentStart,
+    title: ({ id }) => t(id ? 'entry.correct' : 'titles.PaymentForm'),
+  },
   AdjustmentForm: {
     component: AdjustmentFormScreen,
     title: ({ id, kind }) => t(id ? 'entry.correct' : `adjustments.${kind}.action`),

@@ -3,10 +3,12 @@ import { Button, TileButton } from '../../components/Button';
 import { useToday } from '../../data/today';
 import { layout } from '../../design/layout';
 import { View } from '../../native/elements';
+import { useLinkTo } from '../../navigation/links';
 import { useNavigator } from '../../navigation/routes';
 
 export function OwnersButtons() {
   const navigator = useNavigator();
+  const linkTo = useLinkTo();
   const day = useToday();
   return (
     <View style={layout.wrap}>
@@ -20,7 +22,7 @@ export function OwnersButtons() {
         isPaired
         icon="account-cash-outline"
         label={t('home.toCollect')}
-        onPress={() => navigator.navigate('ToCollect')}
+        {...linkTo('ToCollect', undefined)}
       />
       <TileButton
         isPaired

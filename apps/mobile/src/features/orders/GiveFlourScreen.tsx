@@ -5,9 +5,9 @@ import {
   giveFlour,
   isFlourAssumed,
   QUANTITIES,
-  readMillSettings,
   readOpenBags,
   type Bag,
+  type Books,
   type Mill,
   type OpenBags,
 } from '@mill/core';
@@ -23,12 +23,13 @@ import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useBooks } from '../../data/books';
-import { customerQuery } from '../../data/queries';
-import { readAhead, useFreshRead } from '../../data/useRead';
+import { customerQuery, millQuery } from '../../data/queries';
+import { queryKeys } from '../../data/queryKeys';
+import { query, readAhead, readNow, useFreshRead } from '../../data/useRead';
 import { layout } from '../../design/layout';
 import { formatKg } from '../../i18n/weights';
 import { View } from '../../native/elements';
-import { useNavigator, type ScreenProps } from '../../navigation/routes';
+import { useNavigator, type Routes, type ScreenProps } from '../../navigation/routes';
 import { CustomerCard } from '../../shared/customers/CustomerRow';
 import { DayField } from '../../shared/days/dayFields';
 import { showLastJob } from '../../shared/orders/LastJob';
@@ -155,10 +156,13 @@ function GiveFlourForm({ customerId, orderId, bags, balancePaise, mill }: GiveFl
   );
 }
 
+export async function readGivingStart(books: Books, { customerId, orderId }: Routes['GiveFlour']) {
+  await readAhead(books, customerQuery(customerId));
+  const bagsQuery = query(queryKeys.openBags(customerId, orderId), (books) => readOpenBags(books, customerId, orderId));
+  return { ...(await readNow(books, bagsQuery)), mill: await readNow(books, millQuery) };
+}
+
 export function GiveFlourScreen({ route: { params } }: ScreenProps<'GiveFlour'>) {
-  const open = useFreshRead(async (books) => {
-    await readAhead(books, customerQuery(params.customerId));
-    return { ...(await readOpenBags(books, params.customerId, params.orderId)), mill: await readMillSettings(books) };
-  });
+  const open = useFreshRead((books) => readGivingStart(books, params));
   return <Loaded query={open}>{(found) => <GiveFlourForm {...found} {...params} />}</Loaded>;
 }

@@ -2,8 +2,8 @@ import {
   editOrder,
   enterOrderAgain,
   formatMoney,
-  readMillSettings,
   readOrder,
+  type Books,
   type Mill,
   type OrderDetail,
 } from '@mill/core';
@@ -12,8 +12,9 @@ import { useWatch } from 'react-hook-form';
 import { Banner } from '../../components/Banner';
 import { Loaded } from '../../components/Loaded';
 import { useBooks } from '../../data/books';
-import { useFreshRead } from '../../data/useRead';
-import { useNavigator, type ScreenProps } from '../../navigation/routes';
+import { millQuery } from '../../data/queries';
+import { readNow, useFreshRead } from '../../data/useRead';
+import { useNavigator, type Routes, type ScreenProps } from '../../navigation/routes';
 import { CustomerFirstForm, readStartAhead } from '../../shared/customers/CustomerFirstForm';
 import { duesQuery } from '../../shared/tender/tender';
 import { useNewId, useScreenForm } from '../../shared/useScreenForm';
@@ -51,13 +52,15 @@ function ChangeIntakeForm({ detail: { order, paidPaise }, mill, isEnteredAgain }
   );
 }
 
+export async function readIntakeStart(books: Books, params: Routes['IntakeForm']) {
+  const detail = params.id ? await readOrder(books, params.id) : null;
+  const customerId = detail?.order.customerId ?? params.customerId ?? '';
+  await readStartAhead(books, customerId, [duesQuery({ customerId, orderId: null })]);
+  return { detail, mill: await readNow(books, millQuery) };
+}
+
 export function IntakeFormScreen({ route: { params } }: ScreenProps<'IntakeForm'>) {
-  const start = useFreshRead(async (books) => {
-    const detail = params.id ? await readOrder(books, params.id) : null;
-    const customerId = detail?.order.customerId ?? params.customerId ?? '';
-    await readStartAhead(books, customerId, [duesQuery({ customerId, orderId: null })]);
-    return { detail, mill: await readMillSettings(books) };
-  });
+  const start = useFreshRead((books) => readIntakeStart(books, params));
   return (
     <Loaded query={start}>
       {({ detail, mill }) =>

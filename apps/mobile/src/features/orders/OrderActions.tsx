@@ -7,6 +7,7 @@ import { useBooks } from '../../data/books';
 import { useWhyNot } from '../../data/queries';
 import { layout } from '../../design/layout';
 import { View } from '../../native/elements';
+import { useLinkTo } from '../../navigation/links';
 import { useNavigator } from '../../navigation/routes';
 import { confirmCancel } from './confirmCancel';
 import { confirmDeleteOrder } from './confirmDeleteOrder';
@@ -16,7 +17,7 @@ type Props = { order: Subjects['orders'] };
 
 /** The short way, and beside it the next of the separate steps. */
 export function NextSteps({ order }: Props) {
-  const navigator = useNavigator();
+  const linkTo = useLinkTo();
   const whyNot = useWhyNot(subjectOf('orders', order));
   const { id: orderId, customerId } = order;
   const isToGrind = order.groundAt === null && !whyNot('grind');
@@ -28,14 +29,14 @@ export function NextSteps({ order }: Props) {
         isPaired
         icon="hand-extended-outline"
         label={t('giveFlour.title')}
-        onPress={() => navigator.navigate('GiveFlour', { customerId, orderId })}
+        {...linkTo('GiveFlour', { customerId, orderId })}
       />
       <Button
         isPaired
         kind="tinted"
         icon={isToGrind ? 'grain' : 'sack-outline'}
         label={t(`titles.${step}`)}
-        onPress={() => navigator.navigate(step, { orderId })}
+        {...linkTo(step, { orderId })}
       />
     </View>
   );
@@ -44,6 +45,7 @@ export function NextSteps({ order }: Props) {
 export function OtherActions({ order, paidPaise }: Props & { paidPaise: number }) {
   const books = useBooks();
   const navigator = useNavigator();
+  const linkTo = useLinkTo();
   const whyNot = useWhyNot(subjectOf('orders', order));
   const { id, customerId, status } = order;
   const isStranger = isWalkIn(customerId);
@@ -72,7 +74,7 @@ export function OtherActions({ order, paidPaise }: Props & { paidPaise: number }
             kind="tinted"
             icon="currency-inr"
             label={t('titles.PaymentForm')}
-            onPress={() => navigator.navigate('PaymentForm', { customerId, orderId: id })}
+            {...linkTo('PaymentForm', { customerId, orderId: id })}
           />
         )}
         {isStranger && !whyNot('nameWalkIn') && (
@@ -84,7 +86,7 @@ export function OtherActions({ order, paidPaise }: Props & { paidPaise: number }
             kind="tinted"
             icon="pencil-outline"
             label={t(mayEnterAgain ? 'order.enterAgain' : 'entry.correct')}
-            onPress={() => navigator.navigate('IntakeForm', { id, isEnteredAgain: mayEnterAgain })}
+            {...linkTo('IntakeForm', { id, isEnteredAgain: mayEnterAgain })}
           />
         )}
         {order.groundAt !== null && !whyNot('regrind') && (
@@ -93,7 +95,7 @@ export function OtherActions({ order, paidPaise }: Props & { paidPaise: number }
             kind="tinted"
             icon="grain"
             label={t('order.correctFlour')}
-            onPress={() => navigator.navigate('GrindForm', { orderId: id })}
+            {...linkTo('GrindForm', { orderId: id })}
           />
         )}
         {!whyNot(cancelDeedFor(order)) && (

@@ -25,6 +25,10 @@ interface FiltersProps extends Omit<Filters, 'search'> {
   onChange(changes: Partial<Filters>): void;
 }
 
+interface EveryFilterProps extends FiltersProps {
+  onPressInStatus(status: Filters['status']): unknown;
+}
+
 const STATUSES: Filters['status'][] = [undefined, 'open', ...ORDER_STATUSES];
 
 function DaysFilter({ days: { first, last }, onChange }: { days: Days; onChange(days: Days): void }) {
@@ -50,13 +54,14 @@ function DaysFilter({ days: { first, last }, onChange }: { days: Days; onChange(
   );
 }
 
-function EveryFilter({ status, days, onChange }: FiltersProps) {
+function EveryFilter({ status, days, onChange, onPressInStatus }: EveryFilterProps) {
   return (
     <>
       <Chips
         label={t('common.show')}
         value={status}
         onChange={(status) => onChange({ status })}
+        onPressIn={onPressInStatus}
         options={STATUSES.map((value) => ({ value, label: t(`statuses.${value ?? 'all'}`) }))}
       />
       <DaysFilter days={days} onChange={(days) => onChange({ days })} />
@@ -83,7 +88,7 @@ function FiltersInUse({ status, days, onChange }: FiltersProps) {
 }
 
 /** One line, until it is opened. */
-export function OrderFilters({ search, status, days, onChange }: FiltersProps & Filters) {
+export function OrderFilters({ search, status, days, onChange, onPressInStatus }: EveryFilterProps & Filters) {
   const { starts } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -98,7 +103,11 @@ export function OrderFilters({ search, status, days, onChange }: FiltersProps & 
           onPress={() => setIsOpen(!isOpen)}
         />
       </View>
-      {isOpen ? <EveryFilter {...{ status, days, onChange }} /> : <FiltersInUse {...{ status, days, onChange }} />}
+      {isOpen ? (
+        <EveryFilter {...{ status, days, onChange, onPressInStatus }} />
+      ) : (
+        <FiltersInUse {...{ status, days, onChange }} />
+      )}
     </View>
   );
 }

@@ -22,13 +22,13 @@ import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { customerQuery, membersQuery, millQuery, useMembers, useMill, useWhyNot } from '../../data/queries';
 import { queryKeys } from '../../data/queryKeys';
-import { readAhead, useRead } from '../../data/useRead';
+import { query, readAhead, useRead } from '../../data/useRead';
 import { layout } from '../../design/layout';
 import { formatEntryTime } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { formatKg } from '../../i18n/weights';
 import { View } from '../../native/elements';
-import { useNavigator, type ScreenProps } from '../../navigation/routes';
+import { useNavigator, type Routes, type ScreenProps } from '../../navigation/routes';
 import { CustomerCard } from '../../shared/customers/CustomerRow';
 import { DeletedNotice } from '../../shared/entries/DeletedNotice';
 import { EntryHistory, historyQuery } from '../../shared/entries/EntryHistory';
@@ -125,15 +125,18 @@ function DeliveriesAndPayments({ order, deliveries, payments }: OrderDetail) {
   );
 }
 
-async function readWholeScreen(books: Books, id: string) {
-  const detail = await readOrder(books, id);
-  await readAhead(books, customerQuery(detail.order.customerId), millQuery, membersQuery, historyQuery('orders', id));
-  return detail;
-}
+const wholeScreenQuery = (id: string) =>
+  query(queryKeys.order(id), async (books) => {
+    const detail = await readOrder(books, id);
+    await readAhead(books, customerQuery(detail.order.customerId), millQuery, membersQuery, historyQuery('orders', id));
+    return detail;
+  });
+
+export const readOrderAhead = (books: Books, { id }: Routes['Order']) => readAhead(books, wholeScreenQuery(id));
 
 export function OrderScreen({ route: { params } }: ScreenProps<'Order'>) {
   return (
-    <Loaded query={useRead([queryKeys.order(params.id), (books) => readWholeScreen(books, params.id)])}>
+    <Loaded query={useRead(wholeScreenQuery(params.id))}>
       {(detail) => {
         const { order } = detail;
         const { icon, tint } = STATUS_LOOKS[order.status];

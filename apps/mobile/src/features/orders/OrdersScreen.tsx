@@ -3,33 +3,44 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { Notice } from '../../components/Notice';
+import { useBooks } from '../../data/books';
 import { queryKeys } from '../../data/queryKeys';
-import { usePages } from '../../data/usePages';
-import { useNavigator, type TabRoutes } from '../../navigation/routes';
+import { readListAhead, usePages, type PagedQuery } from '../../data/usePages';
+import { useLinkTo } from '../../navigation/links';
+import type { TabRoutes } from '../../navigation/routes';
 import { OrderRow } from '../../shared/orders/OrderRow';
 import { PagedList } from '../../shared/PagedList';
 import { OrderFilters, type Filters } from './OrderFilters';
 
 const orderRow = (order: OrderLine) => <OrderRow order={order} />;
 
+const ordersQuery = ({ status, search, days }: Filters): PagedQuery<OrderLine, OrderPlace> => [
+  queryKeys.orders(status, search, days),
+  (books, after) => {
+    const from = days.first ? rangeOfDays(days.first, days.first).from : ALL_TIME.from;
+    const until = days.last ? rangeOfDays(days.last, days.last).until : ALL_TIME.until;
+    return listOrders(books, { status, search, range: { from, until } }, after);
+  },
+];
+
 function OrderList({ firstStatus }: { firstStatus: Filters['status'] }) {
-  const navigator = useNavigator();
+  const books = useBooks();
+  const linkTo = useLinkTo();
   const [filters, setFilters] = useState<Filters>({ status: firstStatus, search: '', days: {} });
   const { status, search, days } = filters;
-  const pages = usePages([
-    queryKeys.orders(status, search, days),
-    (books, after?: OrderPlace) => {
-      const from = days.first ? rangeOfDays(days.first, days.first).from : ALL_TIME.from;
-      const until = days.last ? rangeOfDays(days.last, days.last).until : ALL_TIME.until;
-      return listOrders(books, { status, search, range: { from, until } }, after);
-    },
-  ]);
+  const pages = usePages(ordersQuery(filters));
   const isFiltered = !!(status ?? days.first ?? days.last ?? search);
   return (
     <PagedList
       pages={pages}
       row={orderRow}
-      header={<OrderFilters {...filters} onChange={(changes) => setFilters((now) => ({ ...now, ...changes }))} />}
+      header={
+        <OrderFilters
+          {...filters}
+          onChange={(changes) => setFilters((now) => ({ ...now, ...changes }))}
+          onPressInStatus={(pressed) => readListAhead(books, ordersQuery({ ...filters, status: pressed }))}
+        />
+      }
       empty={
         <Notice
           icon="sack-outline"
@@ -37,7 +48,7 @@ function OrderList({ firstStatus }: { firstStatus: Filters['status'] }) {
           body={t(isFiltered ? 'common.tryOtherSearch' : 'orders.noneBody')}
         />
       }
-      add={{ label: t('titles.IntakeForm'), onPress: () => navigator.navigate('IntakeForm', {}) }}
+      add={{ label: t('titles.IntakeForm'), ...linkTo('IntakeForm', {}) }}
     />
   );
 }

@@ -6,12 +6,12 @@ import { attempt } from '../../components/questions';
 import { useBooks } from '../../data/books';
 import { queryKeys } from '../../data/queryKeys';
 import { useRead } from '../../data/useRead';
-import { useNavigator } from '../../navigation/routes';
+import { useLinkTo } from '../../navigation/links';
 
 /** A walk-in has no balance, so the order says what is left, and offers to even it up however old it is. */
 export function WalkInDue({ order: { id, customerId, finishedAt } }: { order: OrderWithState }) {
   const books = useBooks();
-  const navigator = useNavigator();
+  const linkTo = useLinkTo();
   const job = useRead([queryKeys.walkInJob(id), (books) => readWalkInJob(books, id)]).data;
   if (!job) return null;
   const { unpaidPaise, refundedPaise } = job;
@@ -24,7 +24,7 @@ export function WalkInDue({ order: { id, customerId, finishedAt } }: { order: Or
           tint="muted"
           icon="cash-refund"
           text={t('order.refunded', { amount: formatMoney(refundedPaise) })}
-          onPress={() => navigator.push('Entry', { table: 'adjustments', id })}
+          {...linkTo('Entry', { table: 'adjustments', id })}
         />
       )}
       {unpaidPaise > 0 && (
@@ -34,7 +34,7 @@ export function WalkInDue({ order: { id, customerId, finishedAt } }: { order: Or
             kind="tinted"
             icon="currency-inr"
             label={t('titles.PaymentForm')}
-            onPress={() => navigator.navigate('PaymentForm', { customerId, orderId: id })}
+            {...linkTo('PaymentForm', { customerId, orderId: id })}
           />
         </>
       )}

@@ -6,6 +6,7 @@ import {
   rangeOfCut,
   readTakings,
   WALK_IN_ID,
+  type Books,
   type Entry,
   type EntryPlace,
   type EntrySearch,
@@ -16,10 +17,10 @@ import { SearchBox } from '../../components/Input';
 import { Notice } from '../../components/Notice';
 import { entriesBehind, leadOf, textOf } from '../../data/figures';
 import { queryKeys } from '../../data/queryKeys';
-import { usePages } from '../../data/usePages';
-import { useRead } from '../../data/useRead';
+import { readListAhead, usePages, type PagedQuery } from '../../data/usePages';
+import { query, readAhead, useRead } from '../../data/useRead';
 import { customerNameOf } from '../../i18n/customerName';
-import type { ScreenProps } from '../../navigation/routes';
+import type { Routes, ScreenProps } from '../../navigation/routes';
 import { EntryRow } from '../../shared/entries/EntryRow';
 import { PagedList } from '../../shared/PagedList';
 import { ListTotal } from './ListTotal';
@@ -35,20 +36,29 @@ const searchFor = (text: string): EntrySearch => ({
   ]),
 });
 
+type Params = Routes['FigureEntries'];
+
+const takingsQuery = ({ period }: Params) => query(queryKeys.takings(period), (books) => readTakings(books, period));
+
+const entriesQuery = ({ period, figure }: Params, text: string): PagedQuery<Entry, EntryPlace> => [
+  queryKeys.entries(period, figure, text),
+  (books, after) => {
+    const search = text ? searchFor(text) : undefined;
+    return listEntries(books, { ...entriesBehind(figure), range: rangeOfCut(period), search }, after);
+  },
+];
+
+export const readEntriesAhead = (books: Books, params: Params) =>
+  Promise.all([readAhead(books, takingsQuery(params)), readListAhead(books, entriesQuery(params, ''))]);
+
 /** The entries behind one figure, under that figure as it stands now. */
 export function FigureEntriesScreen({ route: { params } }: ScreenProps<'FigureEntries'>) {
   const { period, figure } = params;
   const { name } = figure;
   const [typed, setTyped] = useState('');
   const text = typed.trim();
-  const takings = useRead([queryKeys.takings(period), (books) => readTakings(books, period)]).data;
-  const pages = usePages([
-    queryKeys.entries(period, figure, text),
-    (books, after?: EntryPlace) => {
-      const search = text ? searchFor(text) : undefined;
-      return listEntries(books, { ...entriesBehind(figure), range: rangeOfCut(period), search }, after);
-    },
-  ]);
+  const takings = useRead(takingsQuery(params)).data;
+  const pages = usePages(entriesQuery(params, text));
   const showsDate = period.unit === 'month';
   const lead = leadOf(figure);
   const row = (entry: Entry) => <EntryRow {...{ entry, showsDate, lead }} />;

@@ -1,8 +1,13 @@
 import type { StackScreens } from '../../navigation/stackScreen';
 import { DuesScreen } from './DuesScreen';
-import { FigureEntriesScreen } from './FigureEntriesScreen';
+import { FigureEntriesScreen, readEntriesAhead } from './FigureEntriesScreen';
 
 export const reportsScreens: StackScreens = {
-  FigureEntries: { component: FigureEntriesScreen, title: ({ title }) => title, isOwners: true },
+  FigureEntries: {
+    component: FigureEntriesScreen,
+    readAhead: readEntriesAhead,
+    title: ({ title }) => title,
+    isOwners: true,
+  },
   Dues: { component: DuesScreen, title: ({ title }) => title, isOwners: true },
 };

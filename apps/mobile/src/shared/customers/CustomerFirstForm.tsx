@@ -3,7 +3,7 @@ import { useCallback, type ComponentProps } from 'react';
 import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Form } from '../../components/form/Form';
 import { customerQuery } from '../../data/queries';
-import { readFirstPageAhead } from '../../data/usePages';
+import { readListAhead } from '../../data/usePages';
 import { readAhead, type Query } from '../../data/useRead';
 import { useNavigator } from '../../navigation/routes';
 import { useChosenCustomer } from './chosenCustomer';
@@ -12,7 +12,7 @@ import { CustomerCard } from './CustomerRow';
 
 /** What such a form starts with: the picker's first page, or the customer's card and `more`. */
 export function readStartAhead(books: Books, customerId: string, more: Query<unknown>[]) {
-  if (!customerId) return readFirstPageAhead(books, choicesQuery(''));
+  if (!customerId) return readListAhead(books, choicesQuery(''));
   return readAhead(books, customerQuery(customerId), ...more);
 }
 

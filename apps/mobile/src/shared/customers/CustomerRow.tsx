@@ -7,7 +7,7 @@ import { size } from '../../design/tokens';
 import { customerNameOf } from '../../i18n/customerName';
 import { dotted } from '../../i18n/describe';
 import { tellApart } from '../../i18n/namesakes';
-import { useNavigator } from '../../navigation/routes';
+import { useLinkTo } from '../../navigation/links';
 
 /** What a customer's row shows, wherever it stands. */
 export function customerLooks(customer: CustomerLine) {
@@ -27,12 +27,9 @@ export function customerLooks(customer: CustomerLine) {
 
 /** Opens the customer, unless it is told what else to do. */
 export function CustomerRow({ customer, onPress }: { customer: CustomerLine; onPress?(): void }) {
-  const navigator = useNavigator();
+  const linkTo = useLinkTo();
   return (
-    <ListRow
-      {...customerLooks(customer)}
-      onPress={onPress ?? (() => navigator.push('Customer', { id: customer.id }))}
-    />
+    <ListRow {...customerLooks(customer)} {...(onPress ? { onPress } : linkTo('Customer', { id: customer.id }))} />
   );
 }
 
@@ -45,13 +42,13 @@ interface CustomerCardProps {
 
 /** With no figure: that would be other strangers' money. */
 function WalkInRow({ id, onPress }: CustomerCardProps) {
-  const navigator = useNavigator();
+  const linkTo = useLinkTo();
   return (
     <ListRow
       icon="walk"
       title={t('customers.walkIn')}
       subtitle={t('customers.walkInHint')}
-      onPress={onPress ?? (() => navigator.push('Customer', { id }))}
+      {...(onPress ? { onPress } : linkTo('Customer', { id }))}
     />
   );
 }

@@ -30,7 +30,7 @@ import { dotted } from '../../i18n/describe';
 import { formatKg } from '../../i18n/weights';
 import { View } from '../../native/elements';
 import { showToast } from '../../native/toast';
-import { useNavigator } from '../../navigation/routes';
+import { useLinkTo } from '../../navigation/links';
 import { describeRoundOff, formatRupees } from '../tender/tender';
 
 /** Long enough to notice a slip. Any longer, and a stray tap would undo a job whose customer has gone. */
@@ -69,7 +69,7 @@ function describeOwed({ customerId, customerName, owedPaise }: VisitOutcome): st
 
 function VisitLine({ visit, day }: SavedJob) {
   const books = useBooks();
-  const navigator = useNavigator();
+  const linkTo = useLinkTo();
   const { grounds, starts } = useTheme();
   const today = useToday();
   const outcome = useRead([queryKeys.visit(visit), (books) => readVisit(books, visit)]).data;
@@ -88,7 +88,7 @@ function VisitLine({ visit, day }: SavedJob) {
       <Tappable
         aria-live="polite"
         label={`${done}, ${dotted(owed, rounded, dated)}`}
-        onPress={() => navigator.push('Order', { id: outcome.order.id })}
+        {...linkTo('Order', { id: outcome.order.id })}
         style={[starts.column, styles.words]}
       >
         <Text variant="strong" tone="primary">

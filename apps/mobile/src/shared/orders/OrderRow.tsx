@@ -9,7 +9,7 @@ import { formatDate, formatTime } from '../../i18n/dates';
 import { dotted } from '../../i18n/describe';
 import { tellApart } from '../../i18n/namesakes';
 import { formatKg } from '../../i18n/weights';
-import { useNavigator } from '../../navigation/routes';
+import { useLinkTo } from '../../navigation/links';
 
 export const STATUS_LOOKS: Record<OrderStatus, { icon: IconName; tint: Tint }> = {
   received: { icon: 'barley', tint: 'accent' },
@@ -26,7 +26,7 @@ interface OrderRowProps {
 }
 
 export function OrderRow({ order, isCustomerKnown, givesFlour }: OrderRowProps) {
-  const navigator = useNavigator();
+  const linkTo = useLinkTo();
   const today = useToday();
   const { id, customerId, payment, unpaidPaise } = order;
   const status = t(`statuses.${order.status}`);
@@ -43,9 +43,7 @@ export function OrderRow({ order, isCustomerKnown, givesFlour }: OrderRowProps) 
       underFigure={formatMoney(order.chargePaise)}
       mark={paymentText ? { text: paymentText, tone: unpaidPaise ? 'accent' : 'primary' } : undefined}
       isStruck={order.status === 'cancelled'}
-      onPress={() =>
-        givesFlour ? navigator.navigate('GiveFlour', { customerId, orderId: id }) : navigator.push('Order', { id })
-      }
+      {...(givesFlour ? linkTo('GiveFlour', { customerId, orderId: id }) : linkTo('Order', { id }))}
     />
   );
 }

@@ -21,7 +21,7 @@ export const selectAccountLines = (sql: Sql, customerId: string, from: Instant =
 export type LedgerLine = Entry & { balancePaise: number };
 
 /** Carries the balance before the last line, where the next page starts. */
-type LedgerPlace = EntryPlace & { balancePaise: number };
+export type LedgerPlace = EntryPlace & { balancePaise: number };
 
 function walkBack(newestFirst: Entry[], closingPaise: number): LedgerLine[] {
   let balancePaise = closingPaise;

@@ -25,7 +25,7 @@ const toneOf = (change: number): Tone => (change ? (change > 0 ? 'primary' : 'ac
 function ComparisonStrip({ comparison }: { comparison: Comparison }) {
   const { span, earlier, change } = comparison;
   const open = useOpenEntries(span);
-  const named = (name: Compared) => ({ label: t(`figures.${name}`), onPress: open({ name }, t(`figures.${name}`)) });
+  const named = (name: Compared) => ({ label: t(`figures.${name}`), ...open({ name }, t(`figures.${name}`)) });
   const stats = (['wheat', 'payments', 'net'] as const).map((name) => {
     const { amount, way } = describeChange(name, change[SUMS[name]]);
     const tone = toneOf(change[SUMS[name]]);

@@ -9,6 +9,7 @@ import { amountOf } from '../../../data/figures';
 import { layout } from '../../../design/layout';
 import { space } from '../../../design/tokens';
 import { View } from '../../../native/elements';
+import { useLinkTo } from '../../../navigation/links';
 import { useNavigator, type Routes } from '../../../navigation/routes';
 import { useFigure } from '../useFigure';
 
@@ -27,6 +28,7 @@ const MOVES = [
 
 export function Dues({ summary }: { summary: Summary }) {
   const navigator = useNavigator();
+  const linkTo = useLinkTo();
   const figure = useFigure(summary);
   const { period, dues } = summary;
   const { openingPaise, closingPaise, owedPaise, advancePaise } = dues;
@@ -66,7 +68,7 @@ export function Dues({ summary }: { summary: Summary }) {
           note={advancePaise > 0 && t('reports.dues.beforeAdvances')}
           style={styles.figure}
         />
-        <Chip icon="phone-outline" label={t('collect.title')} onPress={() => navigator.navigate('ToCollect')} />
+        <Chip icon="phone-outline" label={t('collect.title')} {...linkTo('ToCollect', undefined)} />
       </View>
     </Panel>
   );

@@ -13,10 +13,10 @@ import { size, space } from '../../../design/tokens';
 import { exportAndShare } from '../../../shared/backup/backupActions';
 import { useOpenEntries } from '../useFigure';
 
-function Tile({ icon, label, onPress }: Pick<ButtonProps, 'icon' | 'label' | 'onPress'>) {
+function Tile({ icon, label, ...presses }: Pick<ButtonProps, 'icon' | 'label' | 'onPress' | 'onPressIn'>) {
   const { textScale } = useTheme();
   return (
-    <Tappable onPress={onPress} style={[styles.tile, { flexBasis: size.header * textScale }]}>
+    <Tappable {...presses} style={[styles.tile, { flexBasis: size.header * textScale }]}>
       <Icon name={icon} tone="primary" />
       <Text variant="caption" tone="primary" isCentered>
         {label}
@@ -32,7 +32,7 @@ export function Records({ period, onOpenAccountant }: { period: Period; onOpenAc
   const entries = t(`reports.${period.unit}.entries`);
   return (
     <Card style={styles.tiles}>
-      <Tile icon="format-list-bulleted" label={entries} onPress={open({ name: 'everything' }, entries)} />
+      <Tile icon="format-list-bulleted" label={entries} {...open({ name: 'everything' }, entries)} />
       <Tile icon="file-table-outline" label={t('accountant.title')} onPress={onOpenAccountant} />
       <Tile icon="export-variant" label={t('backup.export')} onPress={() => exportAndShare(books)} />
     </Card>
