@@ -1,22 +1,25 @@
 import { defineConfig } from 'vitest/config';
 
-const SERVER_TESTS = 'apps/server/test/**/*.test.ts';
-
 export default defineConfig({
   test: {
     env: { TZ: 'Asia/Kolkata' },
     testTimeout: 120_000,
     hookTimeout: 60_000,
-    // A project's set-up runs only when one of its files does, so the pure tests start no PostgreSQL.
+    // Loading core afresh for every file takes longer than most files' tests.
+    isolate: false,
+    // A project's set-up runs only when one of its files does, so only the server's tests start PostgreSQL.
     projects: [
+      { extends: true, test: { name: 'core', include: ['packages/*/{src,test}/**/*.test.ts'] } },
       {
         extends: true,
-        test: { name: 'pure', include: ['{packages,apps}/*/{src,test}/**/*.test.ts'], exclude: [SERVER_TESTS] },
+        test: {
+          name: 'server',
+          include: ['apps/server/{src,test}/**/*.test.ts'],
+          globalSetup: 'apps/server/test/support/postgres.ts',
+        },
       },
-      {
-        extends: true,
-        test: { name: 'server', include: [SERVER_TESTS], globalSetup: 'apps/server/test/support/postgres.ts' },
-      },
+      // These replace modules, and so cannot share them.
+      { extends: true, test: { name: 'app', include: ['apps/mobile/{src,test}/**/*.test.ts'], isolate: true } },
     ],
   },
 });

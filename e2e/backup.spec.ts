@@ -75,7 +75,7 @@ test('a new, empty mill takes the settings of the file, and has one Owner', asyn
 });
 
 test('a file that would fill the memory is refused in words, under a 256 MB heap', async ({ newPhone }) => {
-  const owner = await newPhone({ args: ['--disable-gpu', '--disable-quic', '--js-flags=--max-old-space-size=256'] });
+  const owner = await newPhone({ args: ['--js-flags=--max-old-space-size=256'] });
   await owner.signUpAsOwner();
   const text = readFileSync(await backupOf(scratch('good.json'), playMonthEnd), 'utf8');
   for (const oversized of OVERSIZED) {

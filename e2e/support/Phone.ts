@@ -23,13 +23,14 @@ export class Phone {
   ) {}
 
   async launch() {
+    const { args = [], ...options } = this.options;
     this.context = await chromium.launchPersistentContext(this.profile, {
       executablePath: findChromium(),
       // An app's window has no address bar, whose own pages would double the work of each launch.
-      args: ['--app=data:,', '--disable-gpu', '--disable-quic'],
+      args: ['--app=data:,', '--disable-gpu', '--disable-quic', ...args],
       viewport: { width: 360, height: 740 },
       permissions: ['clipboard-read', 'clipboard-write'],
-      ...this.options,
+      ...options,
     });
     this.context.setDefaultTimeout(20_000);
     this.page = this.context.pages()[0];

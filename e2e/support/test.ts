@@ -8,6 +8,9 @@ export { expect };
 
 export const WEB_ROOT = resolve('dist/web');
 
+/** Every test starts a browser, and with these it starts two processes fewer. */
+const FEWER_PROCESSES = ['--in-process-gpu', '--enable-features=NetworkServiceInProcess2'];
+
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   server: async ({}, provide) => {
@@ -21,7 +24,7 @@ export const test = base.extend({
   newPhone: async ({ server }, provide) => {
     const phones = [];
     await provide((options) => {
-      phones.push(new Phone(server, { executablePath: findLightChromium(), ...options }));
+      phones.push(new Phone(server, { executablePath: findLightChromium(), args: FEWER_PROCESSES, ...options }));
       return phones.at(-1).launch();
     });
     for (const phone of phones) await phone.dispose();
