@@ -1,6 +1,8 @@
 import { OWNER, PIN } from './support/Phone';
 import { expect, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('acceptance 1: a new mill is empty, and offers to add the first customer', async ({ owner, server }) => {
   await owner.tab('Customers');
   await expect(owner.role('heading', 'No customers yet')).toBeVisible();

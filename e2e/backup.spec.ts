@@ -64,6 +64,7 @@ test('a new, empty mill takes the settings of the file, and has one Owner', asyn
   await owner.syncNow();
   await owner.shows('Sync: Synced');
   await owner.report('Month', '2026-01-01');
+  await owner.role('heading', 'January 2026').waitFor();
   await unfold(owner);
   await owner.shows('Hari: ₹300.00');
 

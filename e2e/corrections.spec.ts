@@ -104,6 +104,7 @@ test('a write-off never turns into an advance', async ({ owner }) => {
   await owner.pay('Ramu', 20);
   await owner.shows('Balance: ₹0.00', 'Write-off taken back');
   await owner.report('Day');
+  await owner.shows('Payments: ₹20.00');
   await unfold(owner);
   await owner.shows('− Written off: ₹40.00', 'Payments: ₹20.00');
 
@@ -196,6 +197,7 @@ test("saving the mill's form abroad keeps its time zone, unless the Owner picks 
 
 test('the Owner sees what staff deleted and cut, and brings it back', async ({ owner, staff }) => {
   await owner.spend(40, 'Wages');
+  await owner.shows('Expenses: ₹40.00');
   await unfold(owner);
   await owner.tap('The day’s entries');
   await owner.row('Wages, ').click();

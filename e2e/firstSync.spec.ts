@@ -11,6 +11,8 @@ async function customersOn(phone) {
   return (await phone.role('button', /₹/).allTextContents()).slice(0, 5);
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a first sync shows how far it is, and after a kill halfway carries on to the same books', async ({
   owner,
   newPhone,

@@ -16,6 +16,8 @@ async function leaveFor(page, ms) {
   await setAway(page, false);
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('two minutes away, or a clock set back, hides the books and keeps a half-typed form', async ({ owner }) => {
   const { page } = owner;
   await owner.addCustomer('Ramu');

@@ -4,6 +4,8 @@ import { startServerProcess } from '../apps/server/test/support/serverProcess';
 import { OWNER, Phone, STAFF } from './support/Phone';
 import { expect, test } from './support/test';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('the built command serves a working sign-in, with the code on its console', async () => {
   const folder = scratchFolder();
   const server = await startServerProcess({ DATA_DIR: folder });

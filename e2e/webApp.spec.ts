@@ -69,6 +69,8 @@ async function restart(phone) {
   await phone.launch();
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('after one visit it opens, unlocks and takes an entry with the server stopped, and syncs later', async ({
   owner,
   server,

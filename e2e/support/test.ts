@@ -21,10 +21,11 @@ export const test = base.extend({
     await server.dispose();
   },
 
-  newPhone: async ({ server }, provide) => {
+  newPhone: async ({ server, serviceWorkers }, provide) => {
+    const usual = { executablePath: findLightChromium(), args: FEWER_PROCESSES, serviceWorkers };
     const phones = [];
     await provide((options) => {
-      phones.push(new Phone(server, { executablePath: findLightChromium(), args: FEWER_PROCESSES, ...options }));
+      phones.push(new Phone(server, { ...usual, ...options }));
       return phones.at(-1).launch();
     });
     for (const phone of phones) await phone.dispose();

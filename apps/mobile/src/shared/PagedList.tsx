@@ -22,7 +22,7 @@ interface PagedListProps<Item> {
   empty: ReactNode;
   footer?: ReactNode;
   /** Stays in view under the list. */
-  add?: Pick<ButtonProps, 'label' | 'onPress'> | false;
+  add?: Pick<ButtonProps, 'label' | 'onPress' | 'onPressIn'> | false;
 }
 
 /** An order is in a list twice when both its intake and its grinding are. */
