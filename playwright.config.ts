@@ -7,7 +7,7 @@ export default defineConfig({
   forbidOnly: true,
   // A test often waits for a frame or a timer, so it takes three to keep two cores busy.
   workers: 3,
-  // Keeping the app's files is a fifth of a new phone's work. The tests of opening offline and of sync allow it.
+  // The worker has every new phone fetch and compile the app again. Tests of sync and of opening offline allow it.
   use: { serviceWorkers: 'block' },
   timeout: 180_000,
   expect: { timeout: 15_000 },

@@ -7,7 +7,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     // Loading core afresh for every file takes longer than most files' tests.
     isolate: false,
-    // One more than usual, because the tests often wait for the disk or a timeout.
+    // No core is left spare, because the tests often wait for the disk or a timeout.
     maxWorkers: '100%',
     // A project's set-up runs only when one of its files does, so only the server's tests start PostgreSQL.
     projects: [
