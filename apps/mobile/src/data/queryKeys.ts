@@ -57,6 +57,7 @@ export const queryKeys = {
   openOrders: named<[customerId: string]>('openOrders'),
   order: named<[id: string]>('order'),
   orders: named<[status: OrderFilter['status'], search: string, days: { first?: Day; last?: Day }]>('orders'),
+  orderToChange: named<[id: string]>('orderToChange'),
   payersDues: named<[payer: Payer, paymentId?: string]>('payersDues'),
   refusals: named('refusals'),
   report: named<[period: Period, today: Day]>('report'),

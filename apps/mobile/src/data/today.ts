@@ -14,21 +14,22 @@ function subscribe(listener: () => void) {
   return () => void listeners.delete(listener);
 }
 
+export const todayIn = (books: Books): Day => dayOf(nowIn(books));
+
 export function useToday(): Day {
   const books = useBooks();
-  return useSyncExternalStore(subscribe, () => dayOf(nowIn(books)));
+  return useSyncExternalStore(subscribe, () => todayIn(books));
 }
 
 /** Days move at midnight, and with the time zone. Neither sends an event everywhere, so both are watched. */
 export function useMidnightWatch(books: Books): void {
   useEffect(() => {
-    const readToday = () => dayOf(nowIn(books));
-    let today = readToday();
+    let today = todayIn(books);
     const timer = setInterval(() => {
       const isNewZone = followTimeZone();
       showZone(followedTimeZone());
-      if (!isNewZone && today === readToday()) return;
-      today = readToday();
+      if (!isNewZone && today === todayIn(books)) return;
+      today = todayIn(books);
       for (const listener of listeners) listener();
       refreshQueries();
     }, CHECK_EVERY_MS);

@@ -13,11 +13,12 @@ export type Query<Data> = [queryKey: NamedKey, read: Read<Data>];
 
 export const query = <Data>(...parts: Query<Data>) => parts;
 
-export function useRead<Data>([queryKey, read]: Query<Data>, { keepsLast = false } = {}) {
+const optionsOf = <Data>(books: Books, [queryKey, read]: Query<Data>) => ({ queryKey, queryFn: () => read(books) });
+
+export function useRead<Data>(asked: Query<Data>, { keepsLast = false } = {}) {
   const books = useBooks();
   return useQuery({
-    queryKey,
-    queryFn: () => read(books),
+    ...optionsOf(books, asked),
     enabled: useShouldRead(),
     placeholderData: keepsLast ? keepPreviousData : undefined,
   });
@@ -35,12 +36,9 @@ export function useFreshRead<Data>(read: Read<Data>) {
 }
 
 /** A query's answer as the books now stand. It is read again only if something was written since the last time. */
-export const readNow = <Data>(books: Books, [queryKey, read]: Query<Data>) =>
-  queryClient.fetchQuery({ queryKey, queryFn: () => read(books) });
+export const readNow = <Data>(books: Books, asked: Query<Data>) => queryClient.fetchQuery(optionsOf(books, asked));
 
 /** Reads what the parts of a screen will ask for. The screen is then drawn once, and nothing on it jumps. */
 export async function readAhead(books: Books, ...queries: Query<unknown>[]): Promise<void> {
-  await Promise.all(
-    queries.map(([queryKey, read]) => queryClient.prefetchQuery({ queryKey, queryFn: () => read(books) })),
-  );
+  await Promise.all(queries.map((asked) => queryClient.prefetchQuery(optionsOf(books, asked))));
 }

@@ -1,11 +1,9 @@
 import {
-  dayOf,
   DEBT_AGES,
   DEBTOR_ORDERS,
   formatCount,
   formatMoney,
   listDebtors,
-  nowIn,
   readAgeing,
   type Ageing,
   type Books,
@@ -23,7 +21,7 @@ import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Stat, StatRow } from '../../components/Stat';
 import { queryKeys } from '../../data/queryKeys';
-import { useToday } from '../../data/today';
+import { todayIn, useToday } from '../../data/today';
 import { readListAhead, usePages, type PagedQuery } from '../../data/usePages';
 import { query, readAhead, useRead } from '../../data/useRead';
 import { useNavigator, type ScreenProps } from '../../navigation/routes';
@@ -43,7 +41,7 @@ const debtorsQuery = (today: Day, filter: DebtorFilter): PagedQuery<Debtor, numb
 
 /** The totals come last, because the screen is drawn as soon as it has them. */
 export function readDebtsAhead(books: Books) {
-  const today = dayOf(nowIn(books));
+  const today = todayIn(books);
   return Promise.all([
     readListAhead(books, debtorsQuery(today, { order: FIRST_ORDER })),
     readAhead(books, ageingQuery(today)),

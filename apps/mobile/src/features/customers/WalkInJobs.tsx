@@ -1,4 +1,4 @@
-import { formatMoney, listOrders, listUnevenWalkInJobs, WALK_IN_ID, type OrderLine } from '@mill/core';
+import { formatMoney, listOrders, listUnevenWalkInJobs, WALK_IN_ID, type OrderLine, type OrderPlace } from '@mill/core';
 import { t } from 'i18next';
 import { Banner } from '../../components/Banner';
 import { Card, Heading, Section } from '../../components/Card';
@@ -49,7 +49,7 @@ function UnevenJobs() {
 export function WalkInJobs() {
   const jobs = usePages([
     queryKeys.walkInJobs(),
-    (books, after: Parameters<typeof listOrders>[2]) => listOrders(books, { customerId: WALK_IN_ID }, after),
+    (books, after?: OrderPlace) => listOrders(books, { customerId: WALK_IN_ID }, after),
   ]);
   return (
     <PagedList

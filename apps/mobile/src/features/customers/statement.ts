@@ -1,8 +1,6 @@
 import {
   ALL_TIME,
-  dayOf,
   daysOf,
-  nowIn,
   rangeOf,
   readCustomer,
   readMillSettings,
@@ -14,6 +12,7 @@ import {
 } from '@mill/core';
 import { t } from 'i18next';
 import { ask, attempt } from '../../components/questions';
+import { todayIn } from '../../data/today';
 import { customerNameOf } from '../../i18n/customerName';
 import { formatDate, formatPeriod } from '../../i18n/dates';
 import { shareText } from '../../native/shareText';
@@ -31,7 +30,7 @@ export function shareStatement(books: Books, customer: Customer): Promise<void> 
     }));
     const span = await ask({ title: t('statement.share'), answers });
     if (!span) return;
-    const today = dayOf(nowIn(books));
+    const today = todayIn(books);
     const thisMonth: Period = { unit: 'month', day: today };
     const month = span === 'lastMonth' ? stepPeriod(thisMonth, -1, today) : thisMonth;
     const isEverything = span === 'everything';

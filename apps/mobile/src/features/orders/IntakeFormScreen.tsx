@@ -13,7 +13,8 @@ import { Banner } from '../../components/Banner';
 import { Loaded } from '../../components/Loaded';
 import { useBooks } from '../../data/books';
 import { millQuery } from '../../data/queries';
-import { readNow, useFreshRead } from '../../data/useRead';
+import { queryKeys } from '../../data/queryKeys';
+import { query, readNow, useFreshRead } from '../../data/useRead';
 import { useNavigator, type Routes, type ScreenProps } from '../../navigation/routes';
 import { CustomerFirstForm, readStartAhead } from '../../shared/customers/CustomerFirstForm';
 import { duesQuery } from '../../shared/tender/tender';
@@ -52,8 +53,10 @@ function ChangeIntakeForm({ detail: { order, paidPaise }, mill, isEnteredAgain }
   );
 }
 
+const orderQuery = (id: string) => query(queryKeys.orderToChange(id), (books) => readOrder(books, id));
+
 export async function readIntakeStart(books: Books, params: Routes['IntakeForm']) {
-  const detail = params.id ? await readOrder(books, params.id) : null;
+  const detail = params.id ? await readNow(books, orderQuery(params.id)) : null;
   const customerId = detail?.order.customerId ?? params.customerId ?? '';
   await readStartAhead(books, customerId, [duesQuery({ customerId, orderId: null })]);
   return { detail, mill: await readNow(books, millQuery) };

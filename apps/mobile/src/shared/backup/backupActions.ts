@@ -1,7 +1,5 @@
 import {
-  dayOf,
   exportBackup,
-  nowIn,
   readBackupCover,
   readBackupOrigin,
   readMillSettings,
@@ -13,6 +11,7 @@ import {
 import { t } from 'i18next';
 import { withProgress } from '../../components/progress';
 import { attempt, confirm, tell } from '../../components/questions';
+import { todayIn } from '../../data/today';
 import { formatDateTime } from '../../i18n/dates';
 import { describeRestore } from '../../i18n/describeBackup';
 import { pickBackupFile, type PickedFile } from '../../native/backupFile';
@@ -21,7 +20,7 @@ import { showToast } from '../../native/toast';
 
 export function exportAndShare(books: Books): Promise<void> {
   return attempt(async () => {
-    const name = `flour-mill-backup-${dayOf(nowIn(books))}.json`;
+    const name = `flour-mill-backup-${todayIn(books)}.json`;
     await withProgress(t('backup.exporting'), (report) =>
       shareFile('backups', name, (write) => exportBackup(books, write, report)),
     );

@@ -2,10 +2,9 @@ import type { Delivery, Payment } from '../../rows/types';
 import type { Subjects } from '../../rules/deeds';
 import { flourHeldGrams, type OrderWithState } from '../../rules/orders';
 import type { Books } from '../books';
-import { survivorOf } from '../merges';
 import { liveDeliveriesOf, livePaymentsFor, requireRow, selectRows } from '../readRows';
 import { isToCheck } from '../readSubject';
-import { IS_OPEN_ORDER } from './conditions';
+import { inAccountOf, IS_OPEN_ORDER } from './conditions';
 
 export interface OrderDetail {
   order: Subjects['orders'];
@@ -30,18 +29,20 @@ export function readOrder(books: Books, id: string): Promise<OrderDetail> {
 const LINKABLE_ORDERS = 3;
 
 /** What a payment can be for: the customer's latest orders that are charged for, and the linked one however old it is. */
-export const listLinkableOrders = (books: Books, customerId: string, linkedId: string | null) =>
-  books.database.read((sql) =>
+export function listLinkableOrders(books: Books, customerId: string, linkedId: string | null) {
+  const account = inAccountOf(customerId);
+  return books.database.read((sql) =>
     selectRows(
       sql,
       'orders',
-      `WHERE id = ?2 OR rowid IN (
-         SELECT rowid FROM orders WHERE customerId = ${survivorOf('?1')} AND deleted = 0 AND NOT cancelled
+      `WHERE id = ? OR rowid IN (
+         SELECT rowid FROM orders WHERE ${account.text} AND deleted = 0 AND NOT cancelled
          ORDER BY receivedAt DESC, id DESC LIMIT ${LINKABLE_ORDERS})
        ORDER BY receivedAt DESC, id DESC`,
-      [customerId, linkedId],
+      [linkedId, ...account.parameters],
     ),
   );
+}
 
 export interface Stock {
   openOrders: number;
